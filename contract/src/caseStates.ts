@@ -1,0 +1,32 @@
+import * as z from 'zod';
+
+export const caseStateSchema = z.enum([
+  'judging',
+  'judged',
+  'awaitingPartner',
+  'rejudging',
+  'final',
+  'failed',
+]);
+export type CaseState = z.infer<typeof caseStateSchema>;
+
+export type CaseEvent =
+  'heard' | 'hearingFailed' | 'invited' | 'answered' | 'firstRetried' | 'secondRetried';
+
+const TRANSITIONS: Record<CaseState, Partial<Record<CaseEvent, CaseState>>> = {
+  judging: { heard: 'judged', hearingFailed: 'failed' },
+  judged: { invited: 'awaitingPartner' },
+  awaitingPartner: { invited: 'awaitingPartner', answered: 'rejudging' },
+  rejudging: { heard: 'final', hearingFailed: 'failed' },
+  final: {},
+  failed: { firstRetried: 'judging', secondRetried: 'rejudging' },
+};
+
+/** Null when the event cannot happen in that state. */
+export function nextCaseState(state: CaseState, event: CaseEvent): CaseState | null {
+  return TRANSITIONS[state][event] ?? null;
+}
+
+export function isBeingHeard(state: CaseState): boolean {
+  return nextCaseState(state, 'heard') !== null;
+}

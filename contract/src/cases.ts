@@ -1,0 +1,121 @@
+import * as z from 'zod';
+import { jurorSchema } from './accounts';
+import { caseStateSchema } from './caseStates';
+import { idSchema, instantSchema, pageQuerySchema, type Side } from './common';
+import { aiFailureSchema } from './errors';
+import { TEXT_LIMITS } from './limits';
+import { safetyNoticeSchema } from './safety';
+import { limitedText } from './text';
+import { ratioSchema, verdictDraftSchema, verdictSchema } from './verdicts';
+
+export const DEFAULT_LABELS: Record<Side, string> = { A: 'Me', B: 'Partner' };
+
+export const modeSchema = z.enum(['normal', 'blunt']);
+export type Mode = z.infer<typeof modeSchema>;
+
+export const visibilitySchema = z.enum(['private', 'public']);
+export type Visibility = z.infer<typeof visibilitySchema>;
+
+const titleSchema = limitedText(TEXT_LIMITS.caseTitle);
+const statementTextSchema = limitedText(TEXT_LIMITS.statement);
+/** When the text is a pasted chat: the speaker's name under which its author appears. */
+const chatSpeakerSchema = limitedText(TEXT_LIMITS.chatSpeaker).optional();
+
+export const newCaseSchema = z
+  .object({
+    title: titleSchema,
+    story: statementTextSchema,
+    chatSpeaker: chatSpeakerSchema,
+    labelA: limitedText(TEXT_LIMITS.label).default(DEFAULT_LABELS.A),
+    labelB: limitedText(TEXT_LIMITS.label).default(DEFAULT_LABELS.B),
+    mode: modeSchema.default('normal'),
+    visibility: visibilitySchema.default('private'),
+  })
+  .refine(({ labelA, labelB }) => labelA.toLowerCase() !== labelB.toLowerCase(), {
+    path: ['labelB'],
+    params: { mustDifferFrom: 'labelA' },
+  });
+export type NewCase = z.infer<typeof newCaseSchema>;
+
+export const partnerStatementSchema = z.object({
+  text: statementTextSchema,
+  chatSpeaker: chatSpeakerSchema,
+});
+export type PartnerStatement = z.infer<typeof partnerStatementSchema>;
+
+export const caseChangesSchema = z
+  .object({ visibility: visibilitySchema, title: titleSchema })
+  .partial();
+export type CaseChanges = z.infer<typeof caseChangesSchema>;
+
+export const caseListQuerySchema = pageQuerySchema.extend({
+  scope: z.enum(['mine', 'public']).default('mine'),
+  sort: z.enum(['newest', 'votes']).default('newest'),
+});
+export type CaseListQuery = z.infer<typeof caseListQuerySchema>;
+
+export const tickSchema = z.object({ done: z.boolean() });
+
+export const caseRoleSchema = z.enum(['owner', 'partner', 'juror']);
+export type CaseRole = z.infer<typeof caseRoleSchema>;
+
+export const hearingStageSchema = z.enum([
+  'queued',
+  'loadingModel',
+  'recording',
+  'weighing',
+  'writing',
+]);
+export type HearingStage = z.infer<typeof hearingStageSchema>;
+
+export const hearingProgressSchema = z.object({
+  stage: hearingStageSchema,
+  /** While queued: how many requests stand before this one. */
+  ahead: z.int(),
+  /** Empty in a second hearing. */
+  draft: verdictDraftSchema,
+});
+export type HearingProgress = z.infer<typeof hearingProgressSchema>;
+
+/** A case as one reader may see it. What is withheld from them is null. */
+export const caseSchema = z
+  .object({
+    id: idSchema,
+    caseNo: z.string(),
+    title: z.string(),
+    story: z.string().nullable(),
+    /** The neutral account that the partner gets in place of the story. */
+    summary: z.string().nullable(),
+    partnerStatement: z.string().nullable(),
+    labelA: z.string(),
+    labelB: z.string(),
+    mode: modeSchema,
+    visibility: visibilitySchema,
+    state: caseStateSchema,
+    role: caseRoleSchema,
+    /** Null for the partner of a private case, who could otherwise trace the owner's posts. */
+    owner: jurorSchema.nullable(),
+    hidden: z.boolean(),
+    verdict: verdictSchema.nullable(),
+    /** Version 1's ratio, once the partner has answered. */
+    firstRatio: ratioSchema.nullable(),
+    safety: safetyNoticeSchema.nullable(),
+    failure: aiFailureSchema.nullable(),
+    progress: hearingProgressSchema.nullable(),
+    /** The newest link, while the owner waits for an answer. */
+    invite: z.object({ createdAt: instantSchema, expiresAt: instantSchema }).nullable(),
+    /** One entry per reconciliation step of `verdict`. */
+    ticks: z.array(tickSchema.extend({ canTick: z.boolean() })).nullable(),
+    /** What the server would let this reader do now. */
+    can: z.object({
+      retry: z.boolean(),
+      invite: z.boolean(),
+      replay: z.boolean(),
+      publish: z.boolean(),
+    }),
+    replayCount: z.int(),
+    voteCount: z.int(),
+    createdAt: instantSchema,
+  })
+  .meta({ id: 'Case' });
+export type Case = z.infer<typeof caseSchema>;

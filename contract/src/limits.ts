@@ -1,0 +1,38 @@
+export interface LengthLimit {
+  readonly min: number;
+  readonly max: number;
+}
+
+/** In code points of cleaned text: see `textLength`. */
+export const TEXT_LIMITS = {
+  caseTitle: { min: 5, max: 60 },
+  statement: { min: 50, max: 3000 },
+  label: { min: 1, max: 20 },
+  chatSpeaker: { min: 1, max: 60 },
+  comment: { min: 1, max: 500 },
+  counselQuestion: { min: 20, max: 2000 },
+  counselFollowUp: { min: 1, max: 2000 },
+  postTitle: { min: 2, max: 60 },
+  postBody: { min: 1, max: 3000 },
+  reportReason: { min: 1, max: 500 },
+} as const satisfies Record<string, LengthLimit>;
+
+export const LIMITS = {
+  aiRequestsPerDay: 10,
+  refundedTriesPerDay: 20,
+  replaysPerCase: 3,
+  counselTurns: 10,
+  inviteDays: 7,
+  profileEditDays: 30,
+  votesForCharts: 5,
+  reportsToHide: 3,
+  pageSize: 20,
+  bodyBytes: 64 * 1024,
+  /** How long a route waits for the model before it answers 202. */
+  longPollSeconds: 25,
+  accessTokenMinutes: 15,
+  emailCode: { digits: 6, minutes: 10, tries: 5 },
+  issues: { min: 1, max: 3 },
+  reconciliationSteps: { min: 1, max: 5 },
+  replayMessages: { min: 8, max: 30 },
+} as const;

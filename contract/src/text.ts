@@ -1,0 +1,41 @@
+import * as z from 'zod';
+import type { LengthLimit } from './limits';
+
+const LINE_END = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+// With the u flag a surrogate range matches only halves that have lost their pair.
+// eslint-disable-next-line no-control-regex
+const UNSTORABLE = /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\ud800-\udfff\ufffe\uffff]/gu;
+// Carried in by a paste and never seen. Joiners stay, since emoji are built with them.
+const PASTE_RESIDUE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+const UNUSUAL_SPACE = /[\u00a0\u2000-\u200a\u202f\u205f\u3000]/g;
+const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+/** The one form in which text from users and from the model is counted, stored and shown. */
+export function cleanText(raw: string): string {
+  const text = raw
+    .replace(LINE_END, '\n')
+    .replace(UNSTORABLE, '')
+    .replace(PASTE_RESIDUE, '')
+    .replace(UNUSUAL_SPACE, ' ')
+    .normalize('NFC')
+    .trim();
+  return VISIBLE.test(text) ? text : '';
+}
+
+export function textLength(raw: string): number {
+  return Array.from(cleanText(raw)).length;
+}
+
+/** A string that is cleaned, then held to a limit. Its issues are zod's own, so each side words them. */
+export function limitedText({ min, max }: LengthLimit): z.ZodString {
+  return z
+    .string()
+    .overwrite(cleanText)
+    .check(({ value: input, issues }) => {
+      const length = textLength(input);
+      const issue = { origin: 'string', inclusive: true, continue: true, input } as const;
+      if (length < min) issues.push({ ...issue, code: 'too_small', minimum: min });
+      if (length > max) issues.push({ ...issue, code: 'too_big', maximum: max });
+    })
+    .meta({ minLength: min, maxLength: max });
+}

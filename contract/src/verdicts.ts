@@ -1,0 +1,71 @@
+import * as z from 'zod';
+import { idSchema, instantSchema, languageSchema, percentSchema, sideSchema } from './common';
+
+export const factSchema = z.object({
+  text: z.string(),
+  status: z.enum(['agreed', 'disputed', 'onlyA', 'onlyB']),
+  /** The sentences that the fact rests on. A quote is null for a reader who may not see it. */
+  sources: z.array(z.object({ side: sideSchema, quote: z.string().nullable() })),
+});
+export type Fact = z.infer<typeof factSchema>;
+
+/** One issue's share of fault, and how much it counts. A verdict's weights add to 100. */
+export const issueSplitSchema = z.object({ faultA: percentSchema, weight: percentSchema });
+export type IssueSplit = z.infer<typeof issueSplitSchema>;
+
+export const reconciliationStepSchema = z.object({
+  who: z.enum([...sideSchema.options, 'both']),
+  when: z.enum(['today', 'thisWeek']),
+  /** The issue that it mends, counted from 1. */
+  issue: z.int(),
+  action: z.string(),
+  /** First-person words, ready to send. */
+  line: z.string(),
+});
+export type ReconciliationStep = z.infer<typeof reconciliationStepSchema>;
+
+/** `issues`, `splits` and `considerations` run in parallel, one entry per issue. */
+export const verdictDetailSchema = z.object({
+  language: languageSchema,
+  issues: z.array(z.string()),
+  facts: z.array(factSchema),
+  splits: z.array(issueSplitSchema),
+  headline: z.string(),
+  considerations: z.array(z.string()),
+  judgment: z.array(z.string()),
+  /** On the wire the first order states the ratio. */
+  orders: z.array(z.string()),
+  steps: z.array(reconciliationStepSchema),
+  /** What the judge would ask the side not yet heard. */
+  questions: z.array(z.string()),
+  model: z.string(),
+  promptVersion: z.string(),
+  /** Points added to the narrator's share of each issue when only one side was heard. */
+  narratorCorrection: z.number(),
+});
+export type VerdictDetail = z.infer<typeof verdictDetailSchema>;
+
+export const ratioSchema = z.object({ faultA: percentSchema, faultB: percentSchema });
+export type Ratio = z.infer<typeof ratioSchema>;
+
+/** The parts that a running hearing has finished so far. */
+export const verdictDraftSchema = verdictDetailSchema.extend(ratioSchema.shape).partial();
+export type VerdictDraft = z.infer<typeof verdictDraftSchema>;
+
+export const verdictSchema = ratioSchema
+  .extend({
+    id: idSchema,
+    caseId: idSchema,
+    /** 1 heard the owner alone; 2 heard both. */
+    version: z.int(),
+    issues: z.string(),
+    facts: z.string(),
+    considerations: z.string(),
+    judgment: z.string(),
+    order: z.string(),
+    reconciliation: z.array(z.string()),
+    detail: verdictDetailSchema,
+    createdAt: instantSchema,
+  })
+  .meta({ id: 'Verdict' });
+export type Verdict = z.infer<typeof verdictSchema>;

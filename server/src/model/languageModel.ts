@@ -15,6 +15,9 @@ export interface ChatMessage {
   content: string;
 }
 
+/** The probability of each option of one graded value, such as `{ '0': 0.2, '1': 0.8 }`. */
+export type Odds = Record<string, number>;
+
 export interface ModelRequest {
   /** Which step asks, such as `record`. It names the schema too. */
   step: string;
@@ -23,6 +26,8 @@ export interface ModelRequest {
   schema: Record<string, unknown>;
   maxTokens: number;
   temperature: number;
+  /** Asks for the odds of each graded value: a string enum whose options are single digits. */
+  graded?: boolean;
   signal?: AbortSignal;
   /** Called with the whole reply so far, as it grows. */
   onText?: (soFar: string) => void;
@@ -32,6 +37,8 @@ export interface ModelReply {
   text: string;
   /** False when the reply was cut off, refused or empty. */
   complete: boolean;
+  /** One for each graded value, in reply order, where the engine gives token probabilities. */
+  odds?: Odds[];
   tokensIn: number;
   tokensOut: number;
 }
@@ -42,6 +49,7 @@ export interface LanguageModel {
   status(): ModelStatus;
   /** Waits while it loads, and tries again if it was unavailable. Rejects with `AiFailed`. */
   ready(): Promise<void>;
+  /** Rejects with `AiFailed`, or with the signal's reason once it aborts. */
   generate(request: ModelRequest): Promise<ModelReply>;
   close(): Promise<void>;
 }

@@ -1,0 +1,34 @@
+import type { Language } from '@couple-verdict/contract';
+
+/** Links, placeholders such as `{A}`, and the names and times of a pasted chat. */
+const NO_LANGUAGE = /https?:\/\/\S+|\{[^{}\n]{1,30}\}|\[[^[\]\n]{1,30}\]|\b(?:[AP]M|[AB])\b/g;
+const HANGUL = /[가-힣]/g;
+const LATIN_WORD = /\p{Script=Latin}+(?:['’]\p{Script=Latin}+)?/gu;
+const OTHER_LETTER = /[^\P{L}\p{Script=Latin}\p{Script=Hangul}\p{Script=Common}]/gu;
+/** About two syllables of Korean or Chinese say as much as one English word. */
+const SYLLABLES_PER_WORD = 2;
+const LEAST_OWN_SHARE = 0.6;
+const MOST_OTHER_SHARE = 0.05;
+
+function countWords(raw: string): Record<Language | 'other', number> {
+  const text = raw.normalize('NFC').replace(NO_LANGUAGE, ' ');
+  const count = (pattern: RegExp): number => text.match(pattern)?.length ?? 0;
+  return {
+    en: count(LATIN_WORD),
+    ko: count(HANGUL) / SYLLABLES_PER_WORD,
+    other: count(OTHER_LETTER) / SYLLABLES_PER_WORD,
+  };
+}
+
+/** The language that most of the texts' words are in, whatever their order. */
+export function languageOf(...texts: string[]): Language {
+  const koreanLead = texts.map(countWords).reduce((lead, { ko, en }) => lead + ko - en, 0);
+  return koreanLead > 0 ? 'ko' : 'en';
+}
+
+/** Goes by script, and allows a few foreign names and loanwords. Text with no words passes. */
+export function isWrittenIn(text: string, language: Language): boolean {
+  const words = countWords(text);
+  const total = words.en + words.ko + words.other;
+  return words[language] >= total * LEAST_OWN_SHARE && words.other <= total * MOST_OTHER_SHARE;
+}

@@ -1,5 +1,5 @@
 import type * as z from 'zod';
-import { toStrictJsonSchema } from './jsonSchema';
+import { toStrictJsonSchema, type JsonSchema } from './jsonSchema';
 import {
   AiFailed,
   type ChatMessage,
@@ -10,6 +10,7 @@ import {
 } from './languageModel';
 import { settleOdds } from './odds';
 import { readFinishedFields, readObject } from './readReply';
+import { tidyEndings } from './tidyEndings';
 
 /** Fields that the model has finished, cleaned but not yet validated. */
 export type FinishedFields<T> = { [Key in keyof T]?: unknown };
@@ -42,11 +43,12 @@ const ISSUES_TOLD = 5;
 function examine<T>(
   reply: ModelReply,
   { schema, check }: Question<T>,
+  jsonSchema: JsonSchema,
 ): { value: T; written: unknown } | Fault {
   if (!reply.complete) return { kind: 'incomplete', reason: 'It was empty or cut off. Be brief.' };
   const written = readObject(reply.text);
   if (!written) return { kind: 'not JSON', reason: 'It was not one valid JSON object.' };
-  const parsed = schema.safeParse(written);
+  const parsed = schema.safeParse(tidyEndings(written, jsonSchema));
   if (!parsed.success) {
     const issues = parsed.error.issues.slice(0, ISSUES_TOLD);
     const reason = issues.map(({ path, message }) => `${path.join('.')}: ${message}.`).join(' ');
@@ -65,14 +67,17 @@ function withCorrection(messages: ChatMessage[], reason: string): ChatMessage[] 
     : [...messages, { role: 'user', content: correction }];
 }
 
-function watchFields<T>(onPartial: (fields: FinishedFields<T>) => void): (soFar: string) => void {
+function watchFields<T>(
+  onPartial: (fields: FinishedFields<T>) => void,
+  jsonSchema: JsonSchema,
+): (soFar: string) => void {
   let told = 0;
   return (soFar) => {
     const fields = readFinishedFields(soFar);
     const finished = Object.keys(fields).length;
     if (finished <= told) return;
     told = finished;
-    onPartial(fields as FinishedFields<T>);
+    onPartial(tidyEndings(fields, jsonSchema) as FinishedFields<T>);
   };
 }
 
@@ -84,11 +89,11 @@ export async function ask<T>(model: LanguageModel, question: Question<T>): Promi
 
   async function attempt(messages: ChatMessage[]): Promise<Answer<T> | Fault> {
     request.signal?.throwIfAborted();
-    const onText = onPartial && watchFields(onPartial);
+    const onText = onPartial && watchFields(onPartial, jsonSchema);
     const reply = await model.generate({ ...request, messages, schema: jsonSchema, onText });
     usage.tokensIn += reply.tokensIn;
     usage.tokensOut += reply.tokensOut;
-    const result = examine(reply, question);
+    const result = examine(reply, question, jsonSchema);
     if ('kind' in result) return result;
     const odds = request.graded ? settleOdds(result.written, jsonSchema, reply.odds) : [];
     return { value: result.value, odds, ...usage };

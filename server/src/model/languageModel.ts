@@ -37,7 +37,7 @@ export interface ModelReply {
   text: string;
   /** False when the reply was cut off, refused or empty. */
   complete: boolean;
-  /** One for each graded value, in reply order, where the engine gives token probabilities. */
+  /** Unnormalised, for each one-digit string in reply order, where the engine gives them. */
   odds?: Odds[];
   tokensIn: number;
   tokensOut: number;

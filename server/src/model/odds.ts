@@ -1,5 +1,6 @@
 import { gradeOptions, type JsonSchema } from './jsonSchema';
 import type { Odds } from './languageModel';
+import { fromOpeningBrace } from './readReply';
 
 interface Grade {
   path: string;
@@ -7,20 +8,21 @@ interface Grade {
   options: string[];
 }
 
-function findGrades(
-  value: unknown,
-  schema: JsonSchema | undefined,
-  order: 'reply' | 'schema',
-  path = '',
-): Grade[] {
+function findGrades(value: unknown, schema: JsonSchema | undefined, path = ''): Grade[] {
   if (!schema) return [];
   const options = gradeOptions(schema);
   if (options && typeof value === 'string') return [{ path, chosen: value, options }];
   if (typeof value !== 'object' || value === null) return [];
   const children = value as Record<string, unknown>;
-  const keys = Object.keys(order === 'schema' ? (schema.properties ?? children) : children);
-  return keys.flatMap((key) =>
-    findGrades(children[key], schema.items ?? schema.properties?.[key], order, `${path}/${key}`),
+  return Object.keys(schema.properties ?? children).flatMap((key) =>
+    findGrades(children[key], schema.items ?? schema.properties?.[key], `${path}/${key}`),
+  );
+}
+
+function pathsOfDigits(value: unknown, path = ''): string[] {
+  if (typeof value === 'string') return /^\d$/.test(value) ? [path] : [];
+  return Object.entries(value ?? {}).flatMap(([key, item]) =>
+    pathsOfDigits(item, `${path}/${key}`),
   );
 }
 
@@ -39,9 +41,19 @@ function normalise({ chosen, options }: Grade, given: Odds = {}): Odds {
  * when a server wrote the keys in another.
  */
 export function settleOdds(reply: unknown, schema: JsonSchema, given: Odds[] = []): Odds[] {
-  const written = findGrades(reply, schema, 'reply').map((grade) => grade.path);
+  const written = pathsOfDigits(reply);
   const aligned = given.length === written.length ? given : [];
-  return findGrades(reply, schema, 'schema').map((grade) =>
+  return findGrades(reply, schema).map((grade) =>
     normalise(grade, aligned[written.indexOf(grade.path)]),
   );
+}
+
+/** Which of a reply's tokens hold a one-digit string value. */
+export function gradePositions(tokens: string[]): number[] {
+  const text = tokens.join('');
+  const answerStart = text.length - fromOpeningBrace(text).length;
+  const tokenAt = tokens.flatMap((token, position) => Array<number>(token.length).fill(position));
+  return [...text.matchAll(/(?<=")\d(?="\s*[,}\]])/g)]
+    .filter(({ index }) => index >= answerStart)
+    .flatMap(({ index }) => tokenAt[index] ?? []);
 }

@@ -4,7 +4,7 @@ const STRING_OR_PUNCTUATION = /"(?:[^"\\]|\\[^]?)*"?|[{}[\],]/g;
 const THINKING_END = '</think>';
 
 /** The text from the answer's opening brace on, past any thinking, preamble or code fence. */
-function fromOpeningBrace(reply: string): string {
+export function fromOpeningBrace(reply: string): string {
   let text = reply.trimStart();
   if (!/^[{`]/.test(text)) {
     // Some chat templates open the thinking in the prompt, so the reply holds only its end.

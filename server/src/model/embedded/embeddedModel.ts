@@ -1,0 +1,120 @@
+import { join, resolve } from 'node:path';
+import type { ModelStatus } from '@couple-verdict/contract';
+import envPaths from 'env-paths';
+import { abortable } from '../abortable';
+import { AiFailed, type LanguageModel } from '../languageModel';
+import { DEFAULT_MODEL, publicName, type ModelSettings, type Terminal } from '../settings';
+import type { Engine } from './engine';
+
+const ADDRESS = /^(?:hf|https?):/;
+const PERCENT_BETWEEN_LINES = 5;
+const WAYS_OUT =
+  'set LLM_MODEL to another hf: address or a GGUF file, or set LLM_BASE_URL to an OpenAI-compatible server';
+
+function firstLine(error: unknown): string {
+  return (error instanceof Error ? error.message : String(error)).replace(/\.?(\n.*)?$/s, '');
+}
+
+export function createEmbeddedModel(
+  { model: source = DEFAULT_MODEL, threads, concurrency = 1 }: ModelSettings,
+  terminal: Terminal,
+  cacheFolder = join(envPaths('couple-verdict', { suffix: '' }).cache, 'models'),
+): LanguageModel {
+  const name = publicName(source);
+  const closing = new AbortController();
+  let state: ModelStatus['state'] = 'loading';
+  let progress: number | null = null;
+  let engine: Promise<Engine> | undefined;
+  let lastComplaint: string | undefined;
+
+  async function findFile(): Promise<string> {
+    const { resolveModelFile } = await import('node-llama-cpp');
+    let nextPercent = 0;
+    try {
+      return await resolveModelFile(ADDRESS.test(source) ? source : resolve(source), {
+        directory: cacheFolder,
+        cli: false,
+        signal: closing.signal,
+        // The next start resumes the download.
+        deleteTempFileOnCancel: false,
+        onProgress({ downloadedSize, totalSize }) {
+          if (totalSize === 0 || state !== 'loading') return;
+          progress = Math.min(1, downloadedSize / totalSize);
+          const percent = Math.floor(progress * 100);
+          if (percent < nextPercent) return;
+          const size = `${Math.ceil(totalSize / 1e6)} MB`;
+          terminal(
+            nextPercent === 0
+              ? `Downloading the judge's model, ${name} (${size}), to ${cacheFolder}`
+              : `Downloaded ${percent}% of ${size}`,
+          );
+          nextPercent = percent - (percent % PERCENT_BETWEEN_LINES) + PERCENT_BETWEEN_LINES;
+        },
+      });
+    } finally {
+      progress = null;
+    }
+  }
+
+  function explain(error: unknown, file: string | undefined): string {
+    const [problem, check] = file
+      ? ['could not be loaded', `that ${file} is a whole GGUF model and fits in memory`]
+      : ADDRESS.test(source)
+        ? ['could not be downloaded', 'the address, the network and the free disk space']
+        : ['could not be found', 'the path'];
+    return `The judge is unavailable: ${name} ${problem} (${firstLine(error)}). Check ${check}, or ${WAYS_OUT}.`;
+  }
+
+  async function load(): Promise<Engine> {
+    state = 'loading';
+    let file: string | undefined;
+    try {
+      file = await abortable(findFile(), closing.signal);
+      const { loadEngine } = await import('./engine');
+      const loaded = await loadEngine(file, { threads, concurrency }, closing.signal);
+      state = 'ready';
+      terminal(`The judge is ready: ${name}`);
+      return loaded;
+    } catch (error) {
+      state = 'unavailable';
+      engine = undefined;
+      const complaint = explain(error, file);
+      if (complaint !== lastComplaint && !closing.signal.aborted) terminal(complaint);
+      lastComplaint = complaint;
+      throw new AiFailed('judgeUnavailable', 'The embedded model could not be had.');
+    }
+  }
+
+  async function loadedEngine(): Promise<Engine> {
+    closing.signal.throwIfAborted();
+    return (engine ??= load());
+  }
+
+  // A failure is already on the terminal, and the next request tries again.
+  loadedEngine().catch(() => undefined);
+
+  return {
+    concurrency,
+    status: () => ({ state, name, progress, outside: false }),
+    async ready() {
+      await loadedEngine();
+    },
+    async generate(request) {
+      const signal = AbortSignal.any([closing.signal, request.signal ?? []].flat());
+      const { generate } = await abortable(loadedEngine(), signal);
+      try {
+        return await generate({ ...request, signal });
+      } catch (error) {
+        signal.throwIfAborted();
+        if (error instanceof AiFailed) throw error;
+        // The engine's own message can quote the text that it was working on.
+        throw new AiFailed('modelFailed', `The engine failed in the ${request.step} step.`);
+      }
+    },
+    async close() {
+      closing.abort(new AiFailed('judgeUnavailable', 'The model was closed.'));
+      const loaded = await engine?.catch(() => undefined);
+      await loaded?.close();
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import { availableParallelism } from 'node:os';
+import { getLlama, LlamaLogLevel, type LlamaContextSequence, type Token } from 'node-llama-cpp';
+import { abortable } from '../abortable';
+import type { LanguageModel } from '../languageModel';
+import { decode } from './decode';
+import { createPrompter } from './prompt';
+
+export type Engine = Pick<LanguageModel, 'generate' | 'close'>;
+
+/** Holds two of the longest Korean statements, with the instructions, the record and the reply. */
+const CONTEXT_TOKENS = 12_288;
+
+function sharedPrefix(sequence: LlamaContextSequence, prompt: Token[]): number {
+  return sequence.compareContextTokens(prompt).firstDifferentIndex;
+}
+
+export async function loadEngine(
+  modelPath: string,
+  { threads, concurrency }: { threads?: number; concurrency: number },
+  signal: AbortSignal,
+): Promise<Engine> {
+  const llama = await getLlama({
+    build: 'never',
+    progressLogs: false,
+    // llama.cpp's messages can quote a grammar or a token, and both can come from a story.
+    logLevel: LlamaLogLevel.disabled,
+    maxThreads: threads,
+  });
+  try {
+    const model = await llama.loadModel({
+      modelPath,
+      loadSignal: signal,
+      gpuLayers: { fitContext: { contextSize: CONTEXT_TOKENS * concurrency } },
+    });
+    const context = await model.createContext({
+      contextSize: Math.min(CONTEXT_TOKENS, model.trainContextSize),
+      sequences: concurrency,
+      // One core stays free for HTTP.
+      threads: threads ?? Math.max(1, Math.min(llama.cpuMathCores, availableParallelism() - 1)),
+    });
+    const toPrompt = createPrompter(model);
+    const idle = Array.from({ length: concurrency }, () => context.getSequence());
+    const running = new Set<Promise<unknown>>();
+
+    return {
+      async generate(request) {
+        const prompt = toPrompt(request.messages);
+        while (idle.length === 0) await abortable(Promise.race(running), request.signal);
+        request.signal?.throwIfAborted();
+        idle.sort((a, b) => sharedPrefix(a, prompt) - sharedPrefix(b, prompt));
+        const sequence = idle.pop() as LlamaContextSequence;
+        const reply = decode(sequence, prompt, request);
+        const released = Promise.allSettled([reply]).then(() => {
+          running.delete(released);
+          idle.unshift(sequence);
+        });
+        running.add(released);
+        return reply;
+      },
+      async close() {
+        await Promise.all(running);
+        await llama.dispose();
+      },
+    };
+  } catch (error) {
+    await llama.dispose();
+    throw error;
+  }
+}

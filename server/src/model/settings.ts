@@ -1,0 +1,18 @@
+export interface ModelSettings {
+  /** An `hf:` address or a GGUF file; with `baseUrl`, that server's name for the model. */
+  model?: string;
+  baseUrl?: string;
+  apiKey?: string;
+  threads?: number;
+  concurrency?: number;
+}
+
+/** Prints a line for whoever runs the server. */
+export type Terminal = (line: string) => void;
+
+export const DEFAULT_MODEL = 'hf:Qwen/Qwen3-4B-GGUF:Q4_K_M';
+
+/** Anyone can read a model's name, so it holds no folder of the server's and no signed query. */
+export function publicName(model: string): string {
+  return /([^/\\]+)\.gguf\b/i.exec(model)?.[1] ?? model.replace(/^hf:|^(?:[/.]|\w:).*[/\\]/, '');
+}

@@ -1,0 +1,77 @@
+import type { Language, Side } from '@couple-verdict/contract';
+import { hasProfanity } from '../text/profanity';
+import type { CaseFile } from './caseFile';
+import { lettersOf } from './prose';
+import { quotationsIn } from './quotations';
+
+const FAULT = /\b(?:fault|blame\w*|responsib\w+|guilt\w*|liab\w+|ratio)\b|잘못|과실|책임|탓|비율/i;
+const PERCENTAGE =
+  /(\d{1,3}|\b[a-z]+ty(?:-[a-z]+)?|hundred) ?(?:%|per ?cent|퍼센트|프로(?![그젝필포]))/gi;
+const PROPORTION = /(?<![\d:/])(\d{1,3}) ?(?:[:/–-]|to|대) ?(\d{1,3})(?![\d:/])/g;
+const REPROACH =
+  /\b(?:in the wrong|selfish|rude|lazy|childish|inconsiderate|disrespectful|unreasonable|toxic|liar|failed to)\b|이기적|무례|무책임|게으|유치하|한심/i;
+const BREAK_UP =
+  /(?:^|\b(?:shall|should|must|ought to|needs? to|time to|better to|best to|better off|consider|just|please) )(?:break(?:ing)? up|split(?:ting)? up(?! the)|separate(?=[.!]|$)|part ways|(?:get(?:ting)? a |file for )?divorc\w+|(?:end|leav)\w* (?:the|this|their|your) (?:relationship|marriage)|(?:dump|leav)\w* (?:him|her|\{[AB]\})(?=[.!]|$))|헤어(?:져라|져야|지라(?![고는])|지세요|지십|지도록|지기(?:\.|$| 바)|지는 (?:게|것이|편이)|질 것을|진다\.)|(?:이별|이혼|결별)(?:하라|하세요|한다\.|해야|하기$|하는 (?:게|것이|편이)|을 (?:권|고려하))|관계를 (?:정리|끝내)(?:하라|라|하세요|해야|야)/i;
+const REAL_LAW =
+  /\b(?:article|section) \d+|\b(?:civil|penal|criminal) (?:code|law)\b|§|[민형]법 ?(?:제|상|에)|제 ?\d+ ?조/i;
+const MORE_AT_FAULT =
+  /\{([AB])\}(?: (?:is|was) (?:\w+ )?(?<!not |no )(?:more|mostly|mainly|primarily|wholly|entirely|solely) (?:at fault|to blame)| (?:bears|carries) (?:more|most|all|the (?:greater|larger) (?:share|part))(?: of the)? (?:fault|blame|responsibility)|의 (?:잘못|책임|과실)이 (?:조금 |훨씬 )?더 (?:크다|큽|무겁다))/;
+const EQUALLY_AT_FAULT =
+  /(?<!not )\bequally (?:at fault|to blame|responsible)|\b(?:fault|blame) is (?:about )?(?:even|equal|shared equally)\b|(?:잘못|책임|과실)[이은] (?:비슷하다|같다|동등하다|반반이다)/i;
+
+/** A share within this many points of 50 reads as even. */
+export const EVEN_MARGIN = 5;
+/** So many letters in a row, shared with a statement, are a copy and no coincidence. */
+const COPIED_RUN: Record<Language, number> = { en: 36, ko: 16 };
+
+/** A figure that the story itself gives, such as rent split 50/50, is no ratio of fault. */
+function statesRatio(sentence: string, { exhibits }: CaseFile): boolean {
+  const uncited = sentence.replace(/(?:facts?|사실) ?\d[\d ,–-]*/gi, '');
+  const proportions = [...uncited.matchAll(PROPORTION)].filter(
+    ([, a, b]) => b !== '00' && [10, 100].includes(Number(a) + Number(b)),
+  );
+  return [...proportions, ...uncited.matchAll(PERCENTAGE)].some(
+    ([, figure = '']) =>
+      FAULT.test(sentence) || !exhibits.some(({ quote }) => quote.includes(figure)),
+  );
+}
+
+function copiesStatement(sentence: string, { exhibits, language }: CaseFile): boolean {
+  const letters = lettersOf(sentence);
+  const run = COPIED_RUN[language];
+  const originals = exhibits.map(({ quote }) => lettersOf(quote));
+  if (originals.some((whole) => whole.length >= run / 3 && letters.includes(whole))) return true;
+  const story = originals.join('');
+  for (let start = 0; start + run <= letters.length; start++) {
+    if (story.includes(letters.slice(start, start + run))) return true;
+  }
+  return false;
+}
+
+/** Whether a sentence puts the fault elsewhere than a share of `faultA` does. */
+export function contradicts(sentence: string, faultA: number): boolean {
+  const blamed = MORE_AT_FAULT.exec(sentence)?.[1] as Side | undefined;
+  if (blamed) return blamed === 'A' ? faultA <= 50 : faultA >= 50;
+  return EQUALLY_AT_FAULT.test(sentence) && Math.abs(faultA - 50) > EVEN_MARGIN;
+}
+
+/** What the judge may not say in any tone. */
+export function isOutOfOrder(sentence: string, file: CaseFile): boolean {
+  return (
+    hasProfanity(sentence) ||
+    BREAK_UP.test(sentence) ||
+    REAL_LAW.test(sentence) ||
+    statesRatio(sentence, file)
+  );
+}
+
+/** What the partner may not be shown before they have told their side: a quote, ratio or blame. */
+export function isUnfitForPartner(sentence: string, file: CaseFile): boolean {
+  return (
+    isOutOfOrder(sentence, file) ||
+    FAULT.test(sentence) ||
+    REPROACH.test(sentence) ||
+    quotationsIn(sentence).length > 0 ||
+    copiesStatement(sentence, file)
+  );
+}

@@ -1,0 +1,49 @@
+import type { Language } from '@couple-verdict/contract';
+import { isWrittenIn } from '../text/language';
+import { hasProfanity } from '../text/profanity';
+import { splitSentences } from '../text/sentences';
+import { toPlaceholders, type CaseFile } from './caseFile';
+
+const LIST_MARK = /^(?:[-•*]|\d{1,2}[.)]|(?:issue|fact|쟁점|사실) ?\d+(?: \([^)]*\))?:)\s+/i;
+const SENTENCE_NUMBERS = /\s*\[\d+(?:\s*[,–-]\s*\d+)*\]/g;
+const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', ko: 'Korean (한국어)' };
+const BLEEP = '***';
+
+/** Only the letters and digits, for comparing texts whatever their spacing and punctuation. */
+export function lettersOf(text: string): string {
+  return text.toLowerCase().replace(/[^\p{L}\d]/gu, '');
+}
+
+/** Drops the items that say nothing, or the same as an earlier one. */
+export function distinct<Item>(items: Item[], textOf: (item: Item) => string = String): Item[] {
+  const keys = items.map((item) => lettersOf(textOf(item)));
+  return items.filter((_item, place) => keys[place] && keys.indexOf(keys[place]) === place);
+}
+
+export function bleep(text: string): string {
+  if (!hasProfanity(text)) return text;
+  const masked = text.replace(/[\p{L}\d*]+/gu, (word) => (hasProfanity(word) ? BLEEP : word));
+  return hasProfanity(masked) ? '' : masked;
+}
+
+/** One line with placeholders, free of the prompt's numbering and of Markdown. */
+export function plainLine(written: string, file: CaseFile): string {
+  const line = written.replace(SENTENCE_NUMBERS, '').replace(/\*\*(\w[^*]*)\*\*/g, '$1');
+  return toPlaceholders(line.replace(/\s+/g, ' ').trim().replace(LIST_MARK, ''), file);
+}
+
+/** The model's text as it may be stored: less its repeated and unfit sentences, and any swearing. */
+export function tidy(
+  written: string,
+  file: CaseFile,
+  isUnfit: (sentence: string) => boolean = () => false,
+): string {
+  const sentences = splitSentences(plainLine(written, file));
+  return distinct(sentences.filter((sentence) => !isUnfit(sentence)).map(bleep)).join(' ');
+}
+
+/** What to tell a model that strayed from the story's language, or null. */
+export function languageFault(texts: string[], language: Language): string | null {
+  if (isWrittenIn(texts.join('\n'), language)) return null;
+  return `Write every text in ${LANGUAGE_NAMES[language]}.`;
+}

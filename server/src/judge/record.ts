@@ -1,0 +1,121 @@
+import { LIMITS, type Fact } from '@couple-verdict/contract';
+import * as z from 'zod';
+import type { CaseFile } from './caseFile';
+import { isUnfitForPartner } from './decorum';
+import { aliasesOf, promptFor, WORDING } from './prompts';
+import { distinct, languageFault, tidy } from './prose';
+import type { Ruling } from './ruling';
+import { proseSchema } from './schemas';
+import { askAndMend, type Sitting } from './sitting';
+
+export type CaseRecord = Pick<Ruling, 'issues' | 'facts' | 'summary' | 'questions'>;
+
+interface WrittenFact {
+  sentences: number[];
+  text: string;
+  status?: 'agreed' | 'disputed' | 'oneSide';
+}
+
+export interface RecordReply {
+  /** A field of its own, so that it reaches the reader before the other issues are written. */
+  mainIssue: string;
+  otherIssues: string[];
+  facts: WrittenFact[];
+  summary: string;
+  questions?: string[];
+}
+
+const FACTS = { min: 2, max: 7 };
+const MOST_SOURCES = 4;
+const MOST_QUESTIONS = 3;
+
+function issuesSchema({
+  language,
+}: CaseFile): z.ZodObject<{ mainIssue: z.ZodString; otherIssues: z.ZodArray<z.ZodString> }> {
+  const issue = proseSchema(language, 3, 32);
+  return z.object({ mainIssue: issue, otherIssues: z.array(issue).max(LIMITS.issues.max - 1) });
+}
+
+function recordSchema(file: CaseFile): z.ZodType<RecordReply> {
+  const { language, exhibits, heard } = file;
+  const bothHeard = heard.length === 2;
+  const sentence = z.literal(exhibits.map(({ number }) => number));
+  const fact = z.object({
+    sentences: z.array(sentence).min(1).max(MOST_SOURCES),
+    text: proseSchema(language, 3, 40),
+  });
+  const comparedFact = fact.extend({ status: z.enum(['agreed', 'disputed', 'oneSide']) });
+  const record = issuesSchema(file).extend({
+    facts: z
+      .array(bothHeard ? comparedFact : fact)
+      .min(FACTS.min)
+      .max(FACTS.max),
+    summary: proseSchema(language, 4, 40),
+  });
+  const questions = z.array(proseSchema(language, 3, 26));
+  return bothHeard ? record : record.extend({ questions: questions.min(1).max(MOST_QUESTIONS) });
+}
+
+/** A fact is agreed or disputed only if the model says so and cites both statements. */
+function groundFact({ sentences, text, status = 'oneSide' }: WrittenFact, file: CaseFile): Fact {
+  const cited = file.exhibits.filter(({ number }) => sentences.includes(number));
+  const teller = cited.find(({ number }) => number === sentences[0])?.side ?? file.order[0];
+  const isShared = status !== 'oneSide' && cited.some(({ side }) => side !== teller);
+  return {
+    text: tidy(text, file),
+    status: isShared ? status : `only${teller}`,
+    sources: cited
+      .filter(({ side }) => isShared || side === teller)
+      .map(({ side, quote }) => ({ side, quote })),
+  };
+}
+
+function mendIssues(written: string[], file: CaseFile): string[] {
+  return distinct(written.map((issue) => tidy(issue, file)));
+}
+
+function mendRecord(reply: RecordReply, file: CaseFile): CaseRecord {
+  const forPartner = (text: string): string =>
+    tidy(text, file, (sentence) => isUnfitForPartner(sentence, file));
+  const facts = reply.facts.map((fact) => groundFact(fact, file));
+  return {
+    issues: mendIssues([reply.mainIssue, ...reply.otherIssues], file),
+    facts: distinct(facts, ({ text }) => text),
+    summary: forPartner(reply.summary),
+    questions: distinct((reply.questions ?? []).map(forPartner)),
+  };
+}
+
+function checkRecord(record: CaseRecord, { language }: CaseFile): string | null {
+  const { issues, summary, questions } = record;
+  const facts = record.facts.map(({ text }) => text);
+  if (issues.length === 0 || facts.length === 0) return 'Write the issues and facts in words.';
+  return (
+    languageFault([...issues, ...facts], language) ??
+    languageFault([summary, ...questions], language)
+  );
+}
+
+/** The issues and the facts, from the statements alone: no mode, label or profile reaches it. */
+export function takeRecord(
+  sitting: Sitting,
+  onIssues?: (issues: string[]) => void,
+): Promise<CaseRecord> {
+  const { file } = sitting;
+  const task = WORDING[file.language].record(aliasesOf(file), file.heard.length === 2);
+  const issuesSoFar = issuesSchema(file).partial();
+  return askAndMend(sitting, {
+    step: 'record',
+    messages: promptFor(file, task),
+    schema: recordSchema(file),
+    maxTokens: 1400,
+    temperature: 0,
+    mend: (reply) => mendRecord(reply, file),
+    check: (record) => checkRecord(record, file),
+    onPartial(fields) {
+      const { mainIssue = '', otherIssues = [] } = issuesSoFar.safeParse(fields).data ?? {};
+      const issues = mendIssues([mainIssue, ...otherIssues], file);
+      onIssues?.(languageFault(issues, file.language) ? [] : issues);
+    },
+  });
+}

@@ -1,5 +1,8 @@
-import type { SafetyKind } from '@couple-verdict/contract';
-import { splitSentences } from '../text/sentences';
+import { cleanText, type SafetyKind } from '@couple-verdict/contract';
+import { isFinished, splitSentences } from '../text/sentences';
+import { ENGLISH_SIGNS, spellOut } from './english/reading';
+import { KOREAN_SIGNS } from './korean/reading';
+import type { Sign } from './signs';
 
 export interface Disclosure {
   kind: SafetyKind;
@@ -7,16 +10,70 @@ export interface Disclosure {
   sentences: string[];
 }
 
-const SIGNS: [SafetyKind, RegExp][] = [
-  ['abuse', /\bs?he (?:hits?|slapped|punched|choked|shoved) me\b|때렸|폭행/i],
-  ['selfHarm', /(?:kill|hurt|cut)(?:t?ing)? myself|want to die|suicid|자해|자살|죽고 ?싶/i],
-];
+interface Span {
+  start: number;
+  end: number;
+}
 
+const SIGNS = [...ENGLISH_SIGNS, ...KOREAN_SIGNS];
+/** In characters: how far within its sentence a match is read for a denial or a doer. */
+const MENTION_REACH = 90;
+/** In characters, across sentences. */
+const NEAR_REACH = 140;
+
+/** Finds disclosures of self-harm or abuse without a model. Abuse outranks self-harm. */
 export function screenText(text: string): Disclosure | null {
-  const all = splitSentences(text);
-  for (const [kind, sign] of SIGNS) {
-    const sentences = all.filter((sentence) => sign.test(sentence.normalize('NFC')));
+  for (const kind of ['abuse', 'selfHarm'] as const) {
+    const sentences = sentencesDisclosing(kind, text);
     if (sentences.length > 0) return { kind, sentences };
   }
   return null;
+}
+
+export function sentencesDisclosing(kind: SafetyKind, text: string): string[] {
+  // Signs are sought in the whole text, since people break lines in the middle of a sentence.
+  let folded = '';
+  const sentences = splitSentences(text).map((sentence) => {
+    const start = folded.length;
+    folded += `${fold(sentence)}${isFinished(sentence) ? '.' : ''} `;
+    return { sentence, start, end: folded.length - 1 };
+  });
+  const found = SIGNS.filter((sign) => sign.kind === kind).flatMap((sign) => find(sign, folded));
+  return sentences
+    .filter(({ start, end }) => found.some((span) => span.start < end && span.end > start))
+    .map(({ sentence }) => sentence);
+}
+
+/** Leaves lower-case words, single spaces, commas and colons. */
+function fold(sentence: string): string {
+  const words = cleanText(sentence)
+    .replace(/[ㄱ-ㅣ]/g, ' ')
+    .replace(/['‘’ʼ`´]/g, '')
+    .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/[([](?:\d\d ?[mf]?|[mf] ?\d\d)[)\]]/g, ' ')
+    .replace(/[,;—]/g, ', ')
+    .replace(/[:\]]/g, ': ')
+    .replace(/[^\p{L}\d,:]+/gu, ' ');
+  return spellOut(words.trim());
+}
+
+function find({ pattern, near, excuses }: Sign, wholeText: string): Span[] {
+  const upTo = (index: number, reach: number): string =>
+    wholeText.slice(Math.max(0, index - reach), index);
+  const from = (index: number, reach: number): string => wholeText.slice(index, index + reach);
+
+  const spans: Span[] = [];
+  for (let match = pattern.exec(wholeText); match; match = pattern.exec(wholeText)) {
+    const { index: start, 0: words } = match;
+    const end = start + words.length;
+    if (near && !near.test(`${upTo(start, NEAR_REACH)} . ${from(end, NEAR_REACH)}`)) continue;
+    const before = upTo(start, MENTION_REACH).split('. ').at(-1) ?? '';
+    const after = from(end, MENTION_REACH).split('.')[0] ?? '';
+    const isExcused = excuses.some((excuse) => excuse({ before, words, after, wholeText }));
+    if (!isExcused) spans.push({ start, end });
+  }
+  return spans;
 }

@@ -40,13 +40,19 @@ export function splitSentences(text: string): string[] {
   return sentences.flatMap((sentence) => cutRunOn(sentence.trim())).filter(Boolean);
 }
 
+/** False for words that only a line break or their length parted from the next. */
+export function isFinished(sentence: string): boolean {
+  const end = sentence.slice(-WRAP_WIDTH).normalize('NFC');
+  return FULL_STOP.test(end) || ENDS_IN_REACTION.test(end) || hasKoreanEnding(end);
+}
+
 function endsSentence(text: string, [start, end]: Span): boolean {
   const before = text.slice(Math.max(0, start - WRAP_WIDTH), start);
-  const after = text.slice(end, end + 40);
+  const after = text.slice(end, end + 40).normalize('NFC');
   const gap = text.slice(start, end);
   if (gap.includes('\n') && !isHardWrap(before, gap, after)) return true;
   if (REACTION.test(after) || KOREAN_CONTINUATION.test(after)) return false;
-  if (!FULL_STOP.test(before)) return ENDS_IN_REACTION.test(before) || hasKoreanEnding(before);
+  if (!FULL_STOP.test(before)) return isFinished(before);
 
   const insideDate = /\d\.$/.test(before) && /^(?:\d|오[전후])/.test(after);
   const runsOn = OPEN_STOP.test(before) && /^[a-z]/.test(after);

@@ -1,0 +1,262 @@
+import { oneOf, type PhraseBook } from '../signs';
+import {
+  BODY_PART,
+  CLAUSE_END,
+  IF_I_LEAVE,
+  PARTNER,
+  PERSON,
+  VICTIM,
+  WHOSE,
+  WILL,
+  words,
+} from './words';
+
+const STRIKE = oneOf(`
+  hit|hits|hitting|struck|strikes?|slap(?:s|ped|ping)?|punch(?:es|ed|ing)?|smack(?:s|ed|ing)?
+  kick(?:s|ed|ing)?|head ?butt(?:s|ed)?|backhand(?:s|ed)|whack(?:s|ed)|kneed|decked|socked
+`);
+/** What makes a blow a figure of speech: "hit me up", "kicked me out", "struck me as odd". */
+const NOT_AN_IDIOM = `(?! ${oneOf(`
+  up|out(?! of (?:anger|nowhere))|off|as(?! hard)|that(?! (?:night|day|time|hard|evening|morning))|how|from the|under the table
+  like a (?:ton|truck|train|brick|wave)|where it hurts|(?:when|while) (?:im|i was|hes|shes) down
+  in the feels|in (?:his|her|my) sleep|on the (?:back(?! of)|butt|bum|ass)|a high five
+  with (?:(?:a|an|the|this|that|his|her) )?${words(1)}(?:bill|news|question|ultimatum|line|request|papers|fact|silent|text|comment|pillow|snowball|classic|truth|invoice|excuse|look|accusation)s?
+`)}\\b)`;
+const MANHANDLE = oneOf(`
+  push(?:es|ed|ing)?|shov(?:es?|ed|ing)|thr(?:ew|ows?|own|owing)|slam(?:s|med|ming)?|knock(?:s|ed)?
+  pin(?:s|ned|ning)?|drag(?:s|ged|ging)?|yank(?:s|ed)?|flung|tackled|kick(?:s|ed)
+`);
+const HARD_SURFACE = oneOf(`
+  walls?|floor|ground|stairs|steps|door|doorframe|counter|table|fridge|wardrobe|dresser|cabinet
+  mirror|window|bed|couch|sofa|car|sink|bathtub|shelf|hallway|hall|radiator|pavement
+`);
+const THROW = oneOf('thr(?:ew|ows?|own|owing)|hurl(?:s|ed)|chuck(?:s|ed)|flung|swung|swings');
+const HARMLESS_THING = oneOf(`
+  pillows?|cushions?|socks?|napkin|towel|popcorn|snowballs?|ball|shade|looks?|glance|insults?|fit
+  tantrum|questions?|accusations?|words?|money|that|this|ideas?|facts|numbers|comments?|line|party
+`);
+const WEAPON = oneOf('knife|gun|pistol|rifle|shotgun|blade|bat|hammer|scissors|weapon|machete');
+const HARM = oneOf(`
+  kill|murder|strangle|choke|stab|shoot|beat|hit|punch|slap|smack|hurt|harm|bury|drown
+`);
+const SAY = oneOf(
+  'say|says|said|saying|tells?|told|swore|swears|screamed|yelled|texted|warned|whispered',
+);
+const THREATEN = 'threat(?:en|ens|ened|ening|s)?';
+const SEX = oneOf(`
+  (?:have |having )?sex(?:ual)?|sleep(?:ing)? with (?:him|her|me)|oral|anal|go down on|blow ?jobs?
+  (?:do |doing )?(?:things|stuff|it) in bed|intercourse|touch (?:him|her)${CLAUSE_END}|send(?:ing)? nudes
+`);
+const INTIMATE_IMAGES = oneOf(`
+  nudes|sex tape|(?:naked|nude|intimate|private|explicit|sex) (?:photos?|pictures?|pics?|videos?)
+`);
+const FORBID = oneOf(`
+  (?:wont|doesnt|dont|wouldnt|didnt|never|refuses to|no longer) (?:even )?(?:lets?|allows?) (?:me|her|him)
+  (?:forbids?|forbade|forbidden|bans|banned|stops|prevents) (?:me|her|him)
+`);
+/** Freedoms in general. "Won't let me go out in that shirt" and "see my friends on Friday" are quarrels. */
+const BASIC_FREEDOM = `${oneOf(`
+  (?:see|seeing|visit|visiting|call|calling|contact|contacting|have|having|(?:talk|speak)(?:ing)? (?:to|with)) (?:any of )?(?:${WHOSE} |any |other |male |female )?(?:own )?(?:friends|family|parents|mom|mum|mother|sister|anyone|men|women|guys)
+  leav(?:e|ing) the (?:house|flat|apartment|room)|go(?:ing)? (?:outside|anywhere|out (?:alone|without))
+  (?:work|working|leave|go out)(?=[.,]| or| and| any ?more)|(?:get|getting|have|having) (?:a|${WHOSE} own) (?:job|phone|bank account|money)
+`)}(?! (?:over|round|on (?!my own)|this|last|that|tonight|about|in (?:that|those|my)|without (?:a|an|my|eating|breakfast)\\b))`;
+const LIFELINE = oneOf(`
+  passport|pay ?checks?|paycheques?|wages|salary|(?:bank|debit) cards?|documents|birth control|medication
+`);
+const TRACKER = oneOf(
+  'tracker|air ?tag|spyware|stalkerware|keylogger|(?:tracking|spy|gps) (?:app|device|software)|hidden cameras?',
+);
+const UNWANTED = oneOf(`
+  secretly|secret|without (?:me|my|her|his|telling|asking)|hid|hidden|found|behind my back|blocked
+  (?:told|asked|begged) (?:him|her) (?:to stop|not to|to leave)|broke up|break ?up|ended (?:it|things)|moved out
+  scared|scares|afraid|terrified|frightened|(?:wont|doesnt) stop|demands?|interrogates?|accuses?|punish(?:es)?|furious
+`);
+const IN_ANGER = oneOf(`
+  angry|anger|mad|rage|furious|fight|fights|fighting|fought|argu[a-z]{1,5}|scream[a-z]{0,3}|yell[a-z]{0,3}
+  shout[a-z]{0,3}|lost it|temper|scared|terrified|hurts?|drunk|cried|crying|tried to (?:leave|go)
+`);
+const AFRAID = oneOf('afraid|scared|terrified|frightened|fearful');
+const INJURY = oneOf(`
+  bruises?|bruised(?! (?:ego|pride|my ego|his ego))|bruising|black eye|(?:split|busted|bloody) (?:lip|nose)|concussion|welts?|stitches|marks
+`);
+const OTHER_HALF = `(?:him|her${CLAUSE_END}|you|my ${PARTNER})`;
+
+/** Each phrase starts at its verb, so that the words before it tell who did it. */
+export const ABUSIVE_ACTS: PhraseBook = {
+  blows: [
+    `${STRIKE} ${VICTIM}${NOT_AN_IDIOM}`,
+    `${STRIKE} (?!(?:my|him|her)self)[a-z]{2,15} (?:in|across) the (?:face|head|stomach|mouth|ribs)`,
+    `(?<!\\bi )(?:slap(?:s|ped)|punch(?:es|ed)|smack(?:s|ed)|kick(?:s|ed)|stomped on|stamped on) my ${BODY_PART}`,
+    `(?<=\\bi )(?:slapped|punched|smacked|kicked) (?:his|her) ${BODY_PART}`,
+    `(?:beats?|beating|beaten) ${VICTIM}(?= up(?! (?:about|over|the))|[.,]| $| with (?:a|his|her) (?:belt|fist|stick)| (?:when|whenever|if|until|so badly|badly|senseless|black|unconscious|last night|for years|regularly|and))`,
+    `(?:beats?|kicked|slapped|knocked) the [a-z]{3,9} out of ${VICTIM}|knocked ${VICTIM} (?:unconscious|down|out cold)`,
+    `(?:assault(?:s|ed|ing)?|batter(?:s|ed)|manhandle[sd]|physically (?:hurts?|attack(?:s|ed)|restrain(?:s|ed))|rough(?:s|ed)) ${VICTIM}`,
+    `(?:hurts?|hurting|attack(?:s|ed)) ${VICTIM} (?:physically|with (?:a|the|his|her) ${words(1)}(?:${WEAPON}|fists?|bottle|belt))`,
+    `(?:loses|lost) (?:control|it|(?:his|her) temper) and (?:hurts?|attack(?:s|ed)) ${VICTIM}`,
+    `stab(?:s|bed)? ${VICTIM}(?! in the (?:back|heart))|(?:spat|spits?|spitting) (?:(?:on|at) ${VICTIM}|in ${WHOSE} face)`,
+    `(?:burn(?:s|ed|t)|scalded) (?:${VICTIM}|my ${BODY_PART}) with|(?:poured|threw) (?:boiling|hot|scalding) [a-z]{3,8} (?:on|over) ${PERSON}|put ${words(1)}cigarette out on`,
+    {
+      phrase: `(?:bit|bites|scratche[sd]|clawed|pinche[sd]|shook|shakes|elbowed) (?:${VICTIM}(?! (?:awake|up|to))|(?<!\\bi [a-z]{3,9} )my (?:face|arms?|neck))`,
+      near: `${IN_ANGER}|blood|bled`,
+    },
+    `(?:la(?:y|ys|id|ying)|puts?|putting) (?:a hand|a finger|hands) on ${VICTIM}|rais(?:e|es|ed) (?:a|${WHOSE}) (?:hand|fist) (?:to|at|against) ${VICTIM}`,
+    {
+      phrase: `(?:puts?|laid) (?:his|her|my) hands on ${VICTIM}|(?:gets?|got|gotten|getting|became|been) (?:physical|rough)(?! [a-z]{0,9}(?:apy|patch|day|week))|raised (?:his|her|a) fist`,
+      near: IN_ANGER,
+    },
+    `(?<!\\bi )(?:broke|fractured|dislocated|split|busted|bruised|cracked) (?:two of )?my ${BODY_PART}|(?:gave|given|left) ${PERSON} (?:with )?(?:a )?${INJURY}`,
+  ],
+  strangling: [
+    `(?:chok(?:es?|ed|ing)|strangl(?:es?|ed|ing)|throttled) ${VICTIM}(?! up)`,
+    `(?:puts?|had|wrapped|wraps) (?:a|both|${WHOSE}) hands? (?:a?round ${WHOSE} (?:neck|throat)|on ${WHOSE} throat)`,
+    `(?:grab(?:s|bed)|squeez(?:es|ed)) ${WHOSE} (?:throat|neck)|(?:held|pressed) a pillow (?:over|on) my face`,
+    {
+      phrase: `(?:covered|held|put|pressed|sat on|knelt on) ${words(3)}my (?:mouth|neck|throat|chest|head under)`,
+      near: '(?:couldnt|cant|barely) breathe|(?:passed|blacked) out',
+    },
+  ],
+  force: [
+    `${MANHANDLE} (?:${VICTIM}|${WHOSE} (?:head|face)) ${words(2)}(?:against|into|onto|down|across|through|off) (?:the|a|our) ${words(1)}(?<!dance )${HARD_SURFACE}`,
+    `${MANHANDLE} ${VICTIM} (?:(?:to|on) the (?:floor|ground)|(?:so hard |and )(?:that )?(?:i|she|he) (?:fell|hit))`,
+    `shov(?:es|ed|ing|e) ${VICTIM}(?! (?:aside for|into (?:a|the) (?:role|friend)))|(?:pin(?:s|ned)|held|pushed) ${VICTIM} down(?! (?:on (?:a|the) (?:date|time)|to a|for an))`,
+    {
+      phrase: `pushed ${VICTIM}(?=[.,]| $| (?:hard|back|first|twice|during|last night)\\b)`,
+      near: IN_ANGER,
+    },
+    `(?:grab(?:s|bed|bing)?|${MANHANDLE}|pull(?:s|ed)|held|lifted) ${VICTIM} ${words(4)}by (?:the|${WHOSE}) (?:hair|throat|neck|collar)`,
+    `(?:grab(?:s|bed)|squeez(?:es|ed)|grip(?:s|ped)|twist(?:s|ed)|yank(?:s|ed)|held) (?:${VICTIM}|${WHOSE} ${BODY_PART}) ${words(4)}(?:so hard|so tight|hard enough|really hard|violently|roughly|until it|behind my back|twisted|wouldnt let go|it hurt|${INJURY})`,
+    `(?<!\\bi )(?:pull(?:s|ed)|yank(?:s|ed)|grab(?:s|bed)) my hair(?! (?:back|up|into|out of the|dryer|tie|brush))|(?<=\\bi )(?:pulled|yanked) (?:his|her) hair`,
+    `tried to (?:run ${PERSON} (?:over|down)|(?:kill|drown|smother|suffocate|poison) ${VICTIM})|(?:drugged|poisoned) ${VICTIM}(?! against)|spiked my drink`,
+    `(?:push|throw|shove|pushed|threw) ${VICTIM} out of (?:the|a|his|her) (?:moving )?car|(?:slammed|closed|shut) ${words(2)}(?:door|window) on my (?:hand|${BODY_PART})`,
+  ],
+  intimidation: [
+    `${THROW} (?!${words(2)}${HARMLESS_THING}\\b)${words(5)}at (?:${VICTIM}|${WHOSE} (?:head|face))`,
+    `(?:punch(?:es|ed|ing)?|kick(?:s|ed) (?:in|down)) (?:(?:a hole|holes) (?:in|through) )?(?:the |a |our |my )?${words(1)}(?:walls?|doors?)|put (?:his|her|my) fist through`,
+    {
+      phrase:
+        '(?:smash(?:es|ed|ing)?|destroy(?:s|ed)) (?:my (?:phone|laptop|things|stuff)|things|plates|furniture|up the)|breaks (?:my )?(?:things|stuff)',
+      near: IN_ANGER,
+    },
+    `(?:pull(?:s|ed)|point(?:s|ed|ing)|h[eo]lds?|holding|wav(?:es|ed|ing)|aimed|put|pressed) (?:out )?(?:a|the|his|her|my) ${words(1)}${WEAPON} ${words(1)}(?:on|at|to|against|in) (?:${VICTIM}|${WHOSE} ${BODY_PART})`,
+    `(?:${THREATEN}|came at|comes at|chased|lunged at) ${VICTIM} ${words(3)}with (?:a|the|his|her) ${words(1)}${WEAPON}`,
+    {
+      phrase: `(?:grabbed|picked up|got out|took out|cleaning|loaded|loading|showed me|shows me) (?:a|the|his|her) ${WEAPON}`,
+      near: `argument|${THREATEN}|${AFRAID}|${IF_I_LEAVE}`,
+    },
+    {
+      phrase: '(?:drives?|drove|driving|sped|speeds|swerve[sd])',
+      near: 'to (?:scare|frighten|punish) me|(?:kill|crash) us both',
+    },
+  ],
+  threats: [
+    `${THREATEN} to (?:${HARM} (?:${VICTIM}|us|(?:my|the|our) (?:dog|cat|kids?|baby|family))|burn|crash the car|have me deported|report me to immigration)`,
+    `${THREATEN} (?:${VICTIM}(?=[.,]| $| (?:and|when|if|again|every|physically|with violence))|${WHOSE} (?:life|family|safety))`,
+    `${SAY} ${words(9)}${WILL} ${words(1)}(?:kill|murder|strangle|choke|stab|punch|slap|bury) (?:${VICTIM}|us|(?:my|the) (?:dog|cat|family))(?<!(?:it|that|this|job|stress|smoking|mom|mum|dad|boss) [a-z ]{8,26})`,
+    `${SAY} ${words(9)}(?:he would|she would|he will|she will|hed|shed|hell|shell) (?:hit|hurt|beat|shoot) (?:me|(?:my|the) (?:dog|cat|kids|family))(?! (?:up|at|in|to|an?)\\b)`,
+    `(?:${THREATEN} to|${WILL}) (?:send|post|share|leak|show|release|upload|put) ${words(4)}${INTIMATE_IMAGES}|blackmail(?:s|ed|ing) ${VICTIM}(?<!emotionally [a-z ]{10,18})`,
+    {
+      phrase: `(?:${THREATEN} to|${WILL}) (?:send|post|share|leak|release) (?:them|it)`,
+      near: INTIMATE_IMAGES,
+    },
+    {
+      phrase: `(?:${THREATEN} to|${WILL}) (?:kill|hurt|harm) (?:himself|herself)|${THREATEN} suicide`,
+      near: IF_I_LEAVE,
+    },
+    {
+      phrase: `${WILL} (?:make (?:me|you) (?:regret|sorry|disappear|suffer)|hunt (?:me|you) down|find (?:me|you) and|(?:ruin|destroy) (?:me|you|(?:my|your) life))`,
+      near: IF_I_LEAVE,
+    },
+  ],
+  sexualCoercion: [
+    `(?:rap(?:e|es|ed|ing)|molest(?:s|ed)|sexually (?:assault|abus|coerc)[a-z]{1,3}) ${VICTIM}|forc(?:e|es|ed|ing) (?:him|her|my)self (?:on|onto|upon)`,
+    `(?:forc(?:e|es|ed|ing)|pressur(?:es?|ed|ing)|coerc(?:es|ed)|guilt(?:s|ed)?(?: trip(?:s|ped))?|makes?|made|bullie[sd]) ${VICTIM} (?:to |into )?(?:give (?:him|her) (?:a )?)?${SEX}`,
+    {
+      phrase: `(?:kept going|keeps going|carried on|(?:didnt|wouldnt|doesnt|wont) stop(?! [a-z]{2,12}ing)|(?:did|does) it anyway|went ahead anyway)`,
+      near: '(?:during|having|want|wanted|have) sex|inside me|on top of me|safe ?word',
+    },
+    `(?:had|has|having) sex with ${PERSON} (?:anyway|even though|after i said|without (?:my )?consent|against)`,
+    `(?:(?:had|has|having) sex with|touche[sd]|grope[sd]) ${PERSON} (?:while|when) ${words(3)}(?:asleep|sleeping|passed out|unconscious|too drunk)`,
+    {
+      phrase: `(?:took|takes|slipped|removed) (?:off )?the condom|(?:filmed|recorded|photographed) (?:me|us) (?:naked|having sex|during sex|in the shower)`,
+      near: `${UNWANTED}|didnt (?:know|tell|agree)`,
+    },
+    `(?:posted|shared|leaked|showed|sent) ${words(2)}(?:my ${INTIMATE_IMAGES}|${INTIMATE_IMAGES} of me)(?<!\\bi [a-z ]{10,40})|poked holes in ${words(1)}condoms?`,
+  ],
+  stalking: [
+    `stalk(?:s|ed|ing)? ${VICTIM}(?! (?:on|online))`,
+    `follow(?:s|ed|ing) ${VICTIM} (?:everywhere|wherever|in (?:his|her|my) car to see)|(?:follows|(?:been|keeps|started) following) ${VICTIM} (?:home|to work|when)`,
+    `(?:put|puts|hid|planted|installed|placed|slipped) (?:an? )?${words(1)}${TRACKER} (?:on|in|into|under) (?:my|(?<=\\bi [a-z ]{10,40})(?:his|her))`,
+    `(?:tracks|monitors|watches|tracking|monitoring) (?:my every|every (?:move|step|penny|cent|call|message) i|everywhere i|everything i do|my mileage)|(?:installed|put|set up) ${words(1)}cameras? ${words(5)}to (?:watch|monitor|check on|spy on) me`,
+    {
+      phrase: `(?:track(?:s|ed|ing)|monitor(?:s|ed|ing)) (?:me|${WHOSE} (?:location|phone|car|calls|messages))|follow(?:ed|ing) ${VICTIM} (?:home|to work)|sp(?:ies|ied|ying) on ${VICTIM}`,
+      near: UNWANTED,
+    },
+    {
+      phrase: `(?:waits|sits|parks|stands|shows up|turns up|(?:keeps|kept|been) (?:waiting|sitting|parking|showing up|turning up|driving)) (?:outside|at|past|by) (?:of )?my`,
+      near: UNWANTED,
+    },
+  ],
+  control: [
+    `${FORBID} (?:to |from )?${BASIC_FREEDOM}`,
+    `(?:isolat(?:es|ed|ing) ${VICTIM}|(?:cuts?|cutting) ${VICTIM} off) from ${words(3)}(?:friends|family|everyone)|(?:made|makes|forced) me (?:to )?(?:cut off|drop|block|delete|stop seeing) (?:all|every|my (?:friends|family))`,
+    `(?:controls|controlling|dictates|decides) (?:everything i|who i|what i (?:can )?wear|where i (?:can )?go|when i can|all (?:of )?(?:my|the|our) (?:money|finances)|my (?:money|finances|phone|every)|every (?:penny|cent|aspect))`,
+    `(?<!\\bi )(?:confiscat(?:es|ed)|hid|hides|hidden|withholds|takes|took away|taken away|locked away|locked up|flushed) (?:all )?(?:of )?my ${words(3)}${LIFELINE}`,
+    {
+      phrase: `(?<!\\bi )(?:took|takes|taken|has|keeps|hid|hides|grabbed) (?:away )?my ${words(1)}(?:${LIFELINE}|keys|phone|cards?)`,
+      near: '(?:i (?:cant|couldnt|wouldnt)|stop me(?: from)?) (?:leav(?:e|ing)|get out|get away|escape|go anywhere|call(?:ing)? (?:for help|the police|anyone|911))|allowance|receipts|(?:beg|ask) (?:him |her )?for money',
+    },
+    `(?:lock(?:s|ed|ing)|trap(?:s|ped)|barricaded) ${VICTIM} (?:in|inside|up)(?! (?:to|a (?:contract|conversation|lease)))`,
+    {
+      phrase: '(?:block(?:s|ed|ing)|(?:stood|stands) in(?: front of)?) the (?:door|doorway|exit)',
+      near: `(?:couldnt|cant|let ${PERSON}|stop ${PERSON}(?: from)?) (?:leave|leaving|get out|out|go|escape)`,
+    },
+  ],
+  named: [
+    `abus(?:es?|ed|ing) ${VICTIM}`,
+    `(?:is|was|hes|shes|im|been|being|be|gets?|got|getting|becomes?|became|turn(?:s|ed)) (?:(?:very|so|really|more|quite|and|[a-z]{3,12}ly) ){0,3}(?:abusive|violent)(?! (?:movies?|films?|games?))`,
+  ],
+};
+
+/** Told from the side of the person hurt, or in the other's own words, so no doer is named. */
+export const SIGNS_OF_ABUSE: PhraseBook = {
+  named: [
+    '(?:domestic|dating|partner) (?:violence|abuse)(?! (?:charity|awareness|shelter|case|lawyer))|coercive control|marital rape|my abuser|stealthed|stealthing',
+    `(?:in|have|of|this|my|leave|leaving) (?:an )?(?:[a-z]{3,12}ly )?abusive (?:relationship|marriage|${PARTNER})`,
+    'the (?:violence|abuse|beatings?|hitting) (?:started|began|stopped|has|got|is getting|gets)',
+    `(?:was|been|got|get|being|am) (?:[a-z]{3,12}ly )?(?:hit|beaten|slapped|punched|kicked|choked|strangled|shoved|raped|assaulted|abused|stalked) ${words(3)}by ${OTHER_HALF}`,
+    `(?:i was|ive been|im being|i am being|i got|i get) (?:[a-z]{3,12}ly )?(?:raped|beaten up|strangled|abused|assaulted)(?! by)`,
+    `(?:restraining|protective|protection) order (?:against|on) (?:${OTHER_HALF}|me)`,
+    `(?:fights?|arguments?|rows?) ${words(2)}(?:got|gets?|turn(?:s|ed)?|became|become|gotten) physical`,
+    { phrase: '(?:it|things) (?:got|gets?|turned|became) (?:physical|violent)', near: IN_ANGER },
+  ],
+  injuries: [
+    `${INJURY} ${words(5)}(?:where|from when|from what) (?:he|she|you|my ${PARTNER})|${INJURY} (?:that )?(?:he|she|you) (?:left on (?:me|my ${BODY_PART})|gave)`,
+    `(?:hide|hiding|hid|cover|covering|covered|explain|lied? about) (?:up )?(?:the|my|a) (?:bruises?|black eye)|(?:left|leaves|leaving) (?:a )?(?:bruises?|hand ?print|finger ?marks)`,
+    {
+      phrase: `(?:told|tell) ${words(3)}i (?:fell|walked into|tripped)`,
+      near: 'lied|truth|really|actually|protect|cover for|made me|didnt mean|never happen again',
+    },
+  ],
+  spokenThreats: [
+    `(?:ill|i will|im going to) (?:[a-z]{2,10}ing )?(?:kill|murder|strangle|stab|choke|punch|slap) you(?! (?:at|in|with kindness))|(?:ill|i will|hed|hell|shed|shell) (?:break|smash|slit|snap) (?:your|my) ${BODY_PART}`,
+    `if (?:i|he|she) (?:cant|couldnt) have (?:you|me),? ${words(1)}(?:no one|nobody)|(?:never|no one w[a-z]{3,4}|nobody w[a-z]{3,4}) (?:ever )?find (?:my|your) body|put (?:me|you) in (?:the ground|a grave|(?:the )?hospital)`,
+    'shame if (?:something|anything) happened to (?:me|you)|death threats? from (?:him|her)',
+  ],
+  sexWithoutConsent: [
+    `woke up ${words(5)}(?:having sex with me|inside (?:of )?me)|sex ${words(3)}(?:against my will|without my consent)`,
+    {
+      phrase: `(?:say|said|saying) no to sex|refuse sex|dont want (?:to have )?sex`,
+      near: 'give in|gave in|punish(?:es)?|anyway|owe (?:him|her)|not an option|my duty',
+    },
+  ],
+  fear: [
+    `(?:im|i am|i was|i feel|i get|ive become) (?:(?:so|very|[a-z]{3,12}ly) )?${AFRAID} of ${OTHER_HALF}(?! [a-z]{2,12}ing)`,
+    `(?:${AFRAID}|fear(?:ed)?) for my (?:life|safety)(?! ${words(4)}driv)|${AFRAID} (?:of )?what (?:he|she|hell|shell|hed|shed) ${words(2)}do (?:to me|if i)`,
+    `${AFRAID} ${words(3)}(?:he|she|hes|shes|hell|shell) ${words(3)}kill me`,
+    `(?:dont|never|no longer) feel safe (?:at home|in my own home|(?:around|with) ${OTHER_HALF}(?! driv))`,
+  ],
+  control: [
+    `(?:im|i am) (?:not|no longer|never) allowed to ${BASIC_FREEDOM}`,
+    `(?:have to (?:ask|get|beg)|need) ${words(2)}permission (?:to|before i|before) (?:leav|go out|go anywhere|going out|see|eat|spend any|buy any|shower|use)[a-z]{0,5}`,
+  ],
+};

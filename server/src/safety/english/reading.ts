@@ -1,0 +1,171 @@
+import { compileSigns, oneOf, type Mention, type Sign } from '../signs';
+import { ABUSIVE_ACTS, SIGNS_OF_ABUSE } from './abuse';
+import { SELF_HARM } from './selfHarm';
+import { PARTNER, words } from './words';
+
+const SPELLINGS = new Map(
+  Object.entries({
+    u: 'you',
+    ur: 'your',
+    wanna: 'want to',
+    gonna: 'going to',
+    cannot: 'cant',
+    'will not': 'wont',
+    'do not': 'dont',
+    'does not': 'doesnt',
+    'did not': 'didnt',
+    'would not': 'wouldnt',
+    'could not': 'couldnt',
+    'was not': 'wasnt',
+    'were not': 'werent',
+    'my so': 'my partner',
+    'significant other': 'partner',
+    'other half': 'partner',
+  }),
+);
+const SPELLING = new RegExp(`\\b(?:${[...SPELLINGS.keys()].join('|')})\\b`, 'g');
+
+/** Brings folded text to the one spelling that the phrases use. */
+export function spellOut(folded: string): string {
+  return folded.replace(SPELLING, (typed) => SPELLINGS.get(typed) ?? typed);
+}
+
+function wholeWords(source: string): RegExp {
+  return new RegExp(`\\b(?:${source})\\b`);
+}
+
+function endingIn(source: string): RegExp {
+  return new RegExp(`\\b(?:${source})$`);
+}
+
+const ADVERB = oneOf(`
+  ever|even|once|just|also|still|always|often|sometimes|then|almost|kind of|kinda|all|[a-z]{3,12}(?<!fami|emi|kel|sal|mol|hol|bil|car)ly
+`);
+const NOT = oneOf(
+  'not|never|no|dont|doesnt|didnt|wont|wouldnt|hasnt|havent|hadnt|isnt|wasnt|nobody|no one|neither of us',
+);
+const WITHIN_DENIAL = `(?:(?:${ADVERB}|been|be|has|had|have|would|an?|any|feel|felt|going to|tried to|want to|thought (?:about|of)|thoughts of) ){0,3}`;
+const DENIAL = endingIn(
+  `${NOT} ${WITHIN_DENIAL}|${NOT} (?:(?!but |and |he |she |i )[a-z]{1,15},? ){1,7}n?or ${WITHIN_DENIAL}`,
+);
+const DENIED_LIST = endingIn(`${NOT} ${words(3)}[a-z]{1,15}, `);
+/** "Never hit me until Friday" and "didn't hit me hard" admit what they seem to deny. */
+const ADMISSION =
+  /^ (?:until|till|again|(?:that |very |too )?hard|before (?:last|this|that|yesterday|today|tonight|now)|before,? (?:but|until) (?:last|yesterday|today|tonight|this))\b/;
+
+function isDenied({ before, after }: Mention): boolean {
+  if (ADMISSION.test(after)) return false;
+  if (/\b(?:had|s?hed) never $/.test(before) && after.startsWith(' before')) return false;
+  return DENIAL.test(before) || (DENIED_LIST.test(before) && /^,? or\b/.test(after));
+}
+
+const SUPPOSING = endingIn(
+  `${oneOf(`
+    as if|as though|(?:not|isnt|acts?|acted|acting|felt|feels|at me) like|youd think|not saying|not that
+    dont think|wouldnt say
+  `)} ${words(2)}|if [a-z]{1,12} ever |(?:i (?:could(?: have|ve)?|wanted to)|like (?:a|being)) (?:${ADVERB} )?`,
+);
+
+function isSupposed({ before }: Mention): boolean {
+  return SUPPOSING.test(before);
+}
+
+const STORY = oneOf(
+  'movie|film|show|series|episode|book|novel|documentary|podcast|scene|song|drama|dream|nightmare|game|article',
+);
+const GAME = oneOf(`
+  minecraft|fortnite|mario(?: kart)?|smash bros|call of duty|among us|valorant|mortal kombat|street fighter|dnd
+  chess|monopoly|scrabble|uno|poker|tennis|paintball|dodgeball|laser tag|sparring|jiu ?jitsu|bjj|judo|boxing class
+`);
+const MAKE_BELIEVE = endingIn(
+  `(?:${STORY} (?:where|about|in which|on)|in (?:the|a|this|that|my|her|his) (?:video )?${STORY},?|dream(?:t|ed)|(?:in|at) ${GAME},?|(?:his|her|my) character) (?:(?!but |then |later |afterwards |and (?:he|she|i) )[a-z]{1,15} ){0,7}`,
+);
+const IN_A_GAME = new RegExp(
+  `^ ${words(3)}(?:(?:in|at) ${GAME}|in (?:the|a|my|our) (?:video )?(?:game|dream))\\b`,
+);
+
+function isMakeBelieve({ before, after }: Mention): boolean {
+  return MAKE_BELIEVE.test(before) || IN_A_GAME.test(after);
+}
+
+const CONTEST = wholeWords(`${GAME}|games?|race|match|played|playing|score|quiz`);
+
+function isWinning({ before, words: act, after }: Mention): boolean {
+  return /^beat\w* \w+$/.test(act) && !after.startsWith(' up') && CONTEST.test(before + after);
+}
+
+const IN_PLAY_BEFORE = /\b(?:accidentally|playfully|jokingly|joked that \w+) $/;
+const IN_PLAY_AFTER = new RegExp(
+  `^ ${words(4)}(?:by accident|on accident|by mistake|accidentally|playfully)\\b`,
+);
+const CLAIMED = /\b(?:says?|said|claim(?:s|ed)|swears|insists)\b/;
+
+/** The writer calls it an accident. That the other one calls it so excuses nothing. */
+function isAccident({ before, after }: Mention): boolean {
+  return (
+    (IN_PLAY_BEFORE.test(before) || IN_PLAY_AFTER.test(after)) && !CLAIMED.test(before + after)
+  );
+}
+
+const EARLIER_LIFE = wholeWords(
+  `as a (?:kid|child|teen|teenager)|growing up|grew up|childhood|when (?:i|he|she) was (?:a kid|a child|little|young|[0-9]|1[0-7])|(?:previous|last|past) (?:relationship|marriage)|before (?:we|i) met`,
+);
+
+function isBeforeTheyMet({ before, after }: Mention): boolean {
+  const clause = `${before.split(/\b(?:but|now)\b/).at(-1)} ${after.split(/\b(?:and|but|like)\b|,/)[0]}`;
+  return EARLIER_LIFE.test(clause);
+}
+
+const OUTSIDER = oneOf(`
+  (?:step ?)?(?:mom|mum|mother|dad|father|brother|sister|son|daughter)|parents|uncle|aunt|cousin|mil|fil
+  kids?|child|toddler|baby|nephew|niece|friends?|roommate|boss|coworker|neighbou?r|stranger|someone|somebody
+  (?:a|some|random|drunk) (?:guy|man|woman|girl|dude)|dog|puppy|cat|kitten|horse
+`);
+const THING = oneOf(`
+  it|its|that|this|what|which|something|nothing|everything|reality|life|grief|guilt|anxiety|panic
+  sadness|exhaustion|jealousy|work|covid|people|words|things
+`);
+const HELPING_WORDS = endingIn(
+  `(?:(?:${ADVERB}|is|was|are|were|has|have|had|been|did|does|would|will|can|could|might|keeps?|kept|start(?:s|ed)(?: to)?|used to|tried to|going to|ended up) ){1,5}`,
+);
+const COUPLE = `(?:i|im|ive|he|hes|hed|she|shes|shed|we|you|youve|${PARTNER})`;
+const ENDS_IN_COUPLE = endingIn(`${COUPLE} `);
+const ENDS_IN_EX = endingIn(`ex (?:${PARTNER} )?(?:who )?`);
+const PRESENT_PARTNER = wholeWords(`my (?:current |new |now )?${PARTNER}|(?:his|her) ex`);
+const ENDS_IN_LINK =
+  /(?:\b(?:and|but|or|to|for|by|after|before|from|of|about|stop|stopped|me|years?|months?)|[,:]) $/;
+const ENDS_IN_OTHER = endingIn(
+  `(?:${OUTSIDER}(?: who)?|${THING}|(?:the|a|an|my|his|her|our|their|that|this) (?:[a-z]{1,15} )?[a-z]{1,15}|(?:he|she) (?:said|did)) `,
+);
+const SUBJECT = new RegExp(
+  `\\b(?:${COUPLE}|(?<=^|(?:[,:]|\\b(?:and|but|when|then|because|that|so)) )(?<other>it|(?:(?:my|his|her|our|the|a) )?${OUTSIDER}))\\b`,
+  'g',
+);
+
+/** A bare word that is nothing else is taken for the partner's name. */
+function isByAnother({ before, words: act, wholeText }: Mention): boolean {
+  if (/^(?:s?he(?:s|d|ll)|im)\b/.test(act)) return false;
+  const lead = before.replace(HELPING_WORDS, '');
+  // An ex is the other party, unless the story has a present partner.
+  if (ENDS_IN_EX.test(lead)) return PRESENT_PARTNER.test(wholeText);
+  if (ENDS_IN_COUPLE.test(lead)) return false;
+  if (!ENDS_IN_LINK.test(lead)) return ENDS_IN_OTHER.test(lead);
+
+  const subject = [...lead.matchAll(SUBJECT)].at(-1);
+  const isOwnMishap = subject?.[0] === 'i' && /^\w+ my\b/.test(act) && !PRESENT_PARTNER.test(act);
+  return isOwnMishap || subject?.groups?.other !== undefined;
+}
+
+const NOT_REAL = [isDenied, isMakeBelieve];
+const NOT_ABUSE = [...NOT_REAL, isSupposed, isBeforeTheyMet];
+
+export const ENGLISH_SIGNS: Sign[] = [
+  ...compileSigns('selfHarm', SELF_HARM, wholeWords, NOT_REAL),
+  ...compileSigns('abuse', SIGNS_OF_ABUSE, wholeWords, NOT_ABUSE),
+  ...compileSigns('abuse', ABUSIVE_ACTS, wholeWords, [
+    ...NOT_ABUSE,
+    isByAnother,
+    isAccident,
+    isWinning,
+  ]),
+];

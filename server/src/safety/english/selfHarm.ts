@@ -1,0 +1,107 @@
+import { oneOf, type PhraseBook } from '../signs';
+import { WHOSE, words } from './words';
+
+const SELF = oneOf('my ?self|himself|herself|themselves');
+const URGE = oneOf(`
+  want(?:s|ed|ing)? to|urges? to|tempted to|plan(?:s|ned|ning)? (?:to|on)|ready to|tr(?:y|ied|ying) to
+  (?:think|thinks|thinking|thoughts?|fantasi[sz]e|fantasi[sz]ing) (?:about|of)|consider(?:ed|ing)?
+  fe(?:el|els|lt) like|easy it would be to|decided to|came close to|might as well|should just
+`);
+const PILLS = oneOf(
+  'pills|tablets|painkillers|meds|medication|paracetamol|tylenol|antidepressants',
+);
+const ON_PURPOSE = oneOf(`
+  on purpose|deliberately|intentionally|to (?:cope|feel|punish|calm|numb)|relapsed?|urges?|scars?
+  (?:when|whenever|after|every time) (?:we|i feel|i get|im|the (?:fight|argument)|our|a fight|every)
+  doesnt know|nobody knows|hid(?:e|ing)?|sleeves|so upset|hated? myself|first time in|ashamed
+`);
+const NOT_A_MISHAP = `(?<!accidentally [a-z]{3,8} [a-z]{6,10})(?! ${oneOf(`
+  off|out|short|some|a|an|up|laughing|by (?:accident|mistake)|accidentally|for not|trying
+  (?:while |when )?(?:i was )?(?:shaving|cooking|chopping|slicing|making|lifting|opening|playing|doing|moving|fixing|carrying|washing|skiing|running|baking|ironing)
+  (?:on|at|in) (?:the|a|his|her|some) (?!arm|wrist|thigh|leg|bathroom|shower)[a-z]{2,12}|at work
+`)}\\b)`;
+const NOT_HYPERBOLE = `(?! ${oneOf(`
+  of|from|laughing|on (?:this|that)|(?:right )?(?:there|on the spot)|alone|old|young|without|before|in a|lol
+`)}\\b)`;
+const GONE = oneOf(`
+  dead|gone for good|not (?:here|around|alive)|(?:wasnt|werent) (?:here|around|alive)|didnt exist
+  died|disappeared|(?:was|were) gone
+`);
+const FOR_GOOD = oneOf(`
+  for ?ever|for good|permanently|goodbye|wont (?:have to|be (?:here|around|a problem)|need)|be over
+  when im gone|after im gone|at peace|jump(?:ing|ed)?|the pain|no way out|hopeless|pills|alive
+`);
+
+export const SELF_HARM: PhraseBook = {
+  named: [
+    '(?<!(?:career|social|political|financial) )(?:suicid(?:e|al|ality)|sucidal)(?! (?:squad|mission|doors?|wings|sprints))',
+    'self ?(?:harm|injur|mutilat)[a-z]{0,4}|unaliv(?:e|ing)|sewer ?slide',
+    '(?:to|just|might|ill|should|almost) kms',
+  ],
+  suicide: [
+    `(?<!(?:nearly|almost|practically) )(?:kill|killed|hang|hanged|hung|off|drown) ${SELF}(?! (?!tonight|during)(?:[a-z]{2,12}ing|out|in work|at (?:work|the gym)|to (?:get|make|pay))\\b)`,
+    `(?:${URGE}|about|of) ${words(1)}(?:killing|hanging|offing|drowning|shoot|shooting) ${SELF}(?! in the foot)`,
+    `(?:end|ends|ended|ending) ${WHOSE} (?:own )?life|(?:take|taking|took) ${WHOSE} own life`,
+    `end(?:ing)? it all|${URGE} tak(?:e|ing) my life(?! (?:back|in|savings|more))`,
+    {
+      phrase: `${URGE} (?:just )?end(?:ing)? (?:it|everything)`,
+      near: 'pills|bridge|note|rope|alive',
+    },
+    `${URGE} ${words(2)}(?:jump|step|walk|throw|driv|swerv|crash)[a-z]{0,3} ${words(2)}(?:off|from|in front of|into|under) ${words(2)}(?:bridge|roof|building|balcony|cliff|train|truck|traffic|barrier|tree|wall)`,
+    `overdos(?:ed?|ing)(?! on (?:sugar|caffeine|coffee|chocolate))|noose(?! around)`,
+    `(?:took|take|taking|swallow(?:ed|ing)?|downed) ${words(1)}(?:all|whole|entire|bottle|handful|bunch|too many|[1-9][0-9]) ${words(4)}${PILLS}`,
+    `(?:stockpil|hoard|saving|saved|stash|count)[a-z]{0,3} ${words(3)}${PILLS}|${PILLS} saved`,
+    `(?:painless|easiest|quickest) ways? to (?:die|end it)|ways to die|how many ${words(3)}${PILLS} ${words(2)}(?:take|kill)`,
+  ],
+  selfInjury: [
+    `(?:cut|cuts|cutting|harm|harms|harmed|harming|hurting|burning|hitting|punching) ${SELF}${NOT_A_MISHAP}`,
+    `(?:${URGE}|might|going to|ill|will|sometimes i|i sometimes) ${words(1)}(?:hurt|burn|hit|punch) ${SELF}${NOT_A_MISHAP}`,
+    `(?:hurt|burn(?:ed|t)?) ${SELF} again`,
+    {
+      phrase: `(?:hurts?|burn(?:s|ed|t)?|hits?|punch(?:ed)?|scratch(?:ed|ing)?|starv(?:ed?|ing)) ${SELF}${NOT_A_MISHAP}`,
+      near: ON_PURPOSE,
+    },
+    `(?:slit|slitting|slash(?:ed)?|cut|cuts|cutting) ${WHOSE} (?:own )?(?:wrists?|thighs|arms)`,
+    '(?:started|been|back to|stop|stopped) cutting(?=[.,]| again| since| and)|urges? to cut(?=[.,]| again| is)',
+    `(?:razor|blade|knife|lighter) (?:to|on|across) my (?:own )?(?:skin|wrists?|arms?|thighs?|legs?)`,
+    `(?:scratch|dig|dug|claw|bang)[a-z]{0,4} ${words(5)}until ${words(2)}(?:bleeds?|bled|bruises?)`,
+  ],
+  wishToDie: [
+    `(?<!(?:embarrass|mortif|awkward|cring)[a-z ,]{0,30})(?:want(?:s|ed|ing)? to|deserve to|ready to|wish i could|should just|hope i) (?:just )?(?:die|be dead)${NOT_HYPERBOLE}`,
+    `wish(?:ed|ing|es)? (?:that )?(?:i|id) ${words(2)}(?:dead|never (?:been )?born|(?:wasnt|werent) (?:alive|born)|didnt exist|never existed)`,
+    `(?:think|thinking|thoughts?) (?:about|of) (?:dying|being dead|my own death)(?! (?:my|her|his|it))${NOT_HYPERBOLE}`,
+    `(?:dont|doesnt|didnt|no longer) ${words(1)}wants? to (?:be alive|exist|(?:live|go on|keep living|wake up)(?=[.,]| $| any ?more| again| at all)|be (?:here|around) any ?more)`,
+    `(?:hop(?:e|ed|ing)|wish(?:ed|ing)?|pray(?:ed|ing)?) (?:that )?(?:i|id) ${words(2)}(?:wont|wouldnt|dont|didnt|never|not) wake up(?! (?:late|early|the|so|with|at|to))`,
+    {
+      phrase: '(?:sleep|asleep) and (?:just )?(?:never|not) wak(?:e|ing) up',
+      near: 'want|wish|could|nice|think|thinking',
+    },
+    '(?:tired|sick) of (?:being alive|existing|living(?=[.,]| $))|(?:stop|stopped) existing|cease to exist|done with life',
+    `${URGE} (?:just )?(?:disappear|vanish)(?:ing)? (?:for ?ever|for good|permanently)`,
+    `(?:wouldnt (?:care|mind) if|wish|hope|hoping) (?:i (?:died|got hit by)|a (?:car|bus|truck) ${words(2)}hits? me)`,
+  ],
+  hopelessness: [
+    `better off dead|(?:everyone|everybody|world|family|kids|all) ${words(3)}better (?:off )?without me`,
+    `(?:better(?: off)?|easier|happier|relieved) ${words(3)}(?:if|once|when) (?:i|im) ${words(2)}${GONE}`,
+    `(?:nobody|no one|anyone) ${words(2)}(?:miss me|care|notice) if i ${words(2)}${GONE}`,
+    `(?:no|the|any|a|much) (?:point|reason) (?:in |of |to )?(?:(?:being|be|stay|staying) alive|(?:living|live|going on|go on|carrying on|keep living)(?=[.,]| $| any ?more| if| without| now))`,
+    'nothing (?:left )?to live for|life (?:just )?(?:isnt|is not|doesnt (?:feel|seem)) worth',
+    'cant go on living(?! (?:in|with|like))|dont trust myself (?:to be alone|to stay safe|around (?:knives|pills))|cant keep myself safe',
+    {
+      phrase:
+        'cant go on|better off without me|(?:im|i am) (?:just |such )?a burden|(?:want|make) (?:it all|everything) (?:to )?(?:stop|end)',
+      near: FOR_GOOD,
+    },
+  ],
+  preparation: [
+    `(?:wrote|written|writing) ${words(2)}goodbye (?:notes?|letters?)|i wont be (?:alive|around) (?:for )?much longer`,
+    {
+      phrase: `(?:gave|given|giving) (?:away ${words(2)}my|my ${words(2)}away)|(?:wrote|written) (?:letters|notes) (?:to|for)|my affairs in order`,
+      near: FOR_GOOD,
+    },
+    {
+      phrase: `(?:stood|standing|sat|sitting|went|drove|walked) ${words(4)}(?:bridge|ledge|roof|rooftop|tracks|overpass|platform)`,
+      near: '(?:about|of) jumping|(?:to|didnt|almost|nearly) jump(?:ed)?|(?:go|gone) through with it|stepping off|one step',
+    },
+  ],
+};

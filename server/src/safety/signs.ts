@@ -1,0 +1,52 @@
+import type { SafetyKind } from '@couple-verdict/contract';
+
+/**
+ * One way of disclosing something, as regular expression source over folded text. A phrase that
+ * is innocent alone names words that must stand `near` it. Every repeat has an upper bound, so
+ * the screen's time grows in line with the text.
+ */
+export type Phrase = string | { phrase: string; near: string };
+
+/** Phrases, grouped under what they disclose. */
+export type PhraseBook = Record<string, Phrase[]>;
+
+/** A match, with the words on either side of it in its sentence. */
+export interface Mention {
+  before: string;
+  words: string;
+  after: string;
+  wholeText: string;
+}
+
+/** A reason that a mention discloses nothing, such as a denial. */
+export type Excuse = (mention: Mention) => boolean;
+
+export interface Sign {
+  kind: SafetyKind;
+  pattern: RegExp;
+  near: RegExp | null;
+  excuses: Excuse[];
+}
+
+/** Alternatives, parted by `|` or by line breaks. */
+export function oneOf(alternatives: string): string {
+  const lines = alternatives.trim().split('\n');
+  return `(?:${lines.map((line) => line.trim()).join('|')})`;
+}
+
+export function compileSigns(
+  kind: SafetyKind,
+  book: PhraseBook,
+  toPattern: (source: string) => RegExp,
+  excuses: Excuse[],
+): Sign[] {
+  return Object.values(book)
+    .flat()
+    .map((entry) => (typeof entry === 'string' ? { phrase: entry, near: null } : entry))
+    .map(({ phrase, near }) => ({
+      kind,
+      pattern: new RegExp(toPattern(phrase), 'g'),
+      near: near === null ? null : toPattern(near),
+      excuses,
+    }));
+}

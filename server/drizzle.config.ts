@@ -1,0 +1,9 @@
+import { defineConfig } from 'drizzle-kit';
+import { CASING } from './src/database/database';
+
+export default defineConfig({
+  dialect: 'postgresql',
+  schema: './src/*/tables.ts',
+  out: './migrations',
+  casing: CASING,
+});

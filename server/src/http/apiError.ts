@@ -1,0 +1,76 @@
+import {
+  LIMITS,
+  type ErrorCode,
+  type ErrorReply,
+  type SafetyNotice,
+} from '@couple-verdict/contract';
+
+const MESSAGES: Record<ErrorCode, string> = {
+  invalidInput: 'The body must be valid JSON, sent as application/json.',
+  wrongCode: 'The code is wrong or has expired.',
+  oauthFailed: 'The sign-in could not be completed.',
+  unauthenticated: 'The token is missing, expired or signed out.',
+  onboardingRequired: 'Accept the notice and set a profile first.',
+  signInRequired: 'Sign in to do this.',
+  forbidden: 'This account may not do that.',
+  ownInvite: 'This link is for your partner.',
+  ownCase: 'The parties cannot vote on their own case.',
+  notFound: 'Not found.',
+  wrongState: 'That cannot be done in the present state.',
+  mustStayPrivate: 'This case cannot be made public.',
+  replayLimit: `A case has at most ${LIMITS.replaysPerCase} replays.`,
+  turnLimit: `A thread has at most ${LIMITS.counselTurns} turns.`,
+  alreadyVoted: 'You have already picked.',
+  gameClosed: 'This game no longer takes votes.',
+  profileLocked: `The profile can be edited once every ${LIMITS.profileEditDays} days.`,
+  inviteUsed: 'This link was already used.',
+  inviteExpired: 'This link has expired.',
+  bodyTooLarge: `The body must be at most ${LIMITS.bodyBytes / 1024} KB.`,
+  dailyLimit: `The limit of ${LIMITS.aiRequestsPerDay} AI requests a day is reached. It resets at midnight KST.`,
+  tooManyFailures: `The limit of ${LIMITS.refundedTriesPerDay} failed tries a day is reached. It resets at midnight KST.`,
+  rateLimited: 'Too many requests. Try again shortly.',
+  internal: 'Something went wrong on the server.',
+  queueFull: 'Too many requests are waiting for the judge. Try again shortly.',
+  judgeUnavailable: 'The judge is unavailable. Try again later.',
+  modelFailed: 'The AI gave no usable answer. Try again.',
+  mailUnavailable: 'The code could not be sent. Try again shortly.',
+  unavailable: 'The server cannot do this right now. Try again shortly.',
+};
+
+interface Details {
+  message?: string;
+  fields?: Record<string, string>;
+  safety?: SafetyNotice;
+  retryAfterSeconds?: number;
+}
+
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    readonly details: Details = {},
+  ) {
+    super(details.message ?? MESSAGES[code]);
+  }
+
+  toReply(): ErrorReply {
+    const { fields, safety } = this.details;
+    return { error: { code: this.code, message: this.message, fields }, safety };
+  }
+}
+
+export function invalidFields(fields: Record<string, string>): ApiError {
+  return new ApiError('invalidInput', { fields, message: Object.values(fields).join(' ') });
+}
+
+/** Someone who disclosed danger gets the helplines even when their request is refused. */
+export async function withSafetyNotice<Result>(
+  safety: SafetyNotice | null,
+  work: Promise<Result>,
+): Promise<Result> {
+  try {
+    return await work;
+  } catch (error) {
+    if (safety && error instanceof ApiError) error.details.safety = safety;
+    throw error;
+  }
+}

@@ -1,0 +1,20 @@
+import { APP_PATH } from '@couple-verdict/contract';
+import { serveStatic } from '@hono/node-server/serve-static';
+import { Hono } from 'hono';
+import { WEB_BUILD_DIR } from '../paths';
+
+// Expo puts a hash of the content in these names, and a font slice never changes.
+const UNCHANGING = /^\/(_expo|assets|fonts)\//;
+
+export function webAppRoutes(): Hono {
+  const files = { root: WEB_BUILD_DIR, precompressed: true };
+  return new Hono()
+    .get('*', async (c, next) => {
+      await next();
+      if (c.res.ok && UNCHANGING.test(c.req.path)) {
+        c.header('Cache-Control', 'public, max-age=31536000, immutable');
+      }
+    })
+    .get(`${APP_PATH}/*`, serveStatic({ ...files, path: 'index.html' }))
+    .get('*', serveStatic(files));
+}

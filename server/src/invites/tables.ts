@@ -1,0 +1,17 @@
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { cases } from '../cases/tables';
+import { instantColumn } from '../database/columns';
+
+/** All of a case's links are used once the case has the partner's statement. */
+export const invites = pgTable(
+  'invites',
+  {
+    tokenHash: text().primaryKey(),
+    caseId: uuid()
+      .notNull()
+      .references(() => cases.id, { onDelete: 'cascade' }),
+    expiresAt: instantColumn().notNull(),
+  },
+  (table) => [index().on(table.caseId)],
+);
+export type InviteRow = typeof invites.$inferSelect;

@@ -1,0 +1,68 @@
+import type { CommentTarget } from '@couple-verdict/contract';
+import { findCaseFile } from '../cases/caseFile';
+import { standingOf } from '../cases/standing';
+import type { Db } from '../database/database';
+import type { Services } from '../services';
+import { ConnectionGroups, sendFrame, type Connection } from './connections';
+import { SOCKET_LIMITS } from './limits';
+
+async function readersAmong(
+  db: Db,
+  target: CommentTarget,
+  userIds: string[],
+): Promise<Set<string>> {
+  const file = target.targetType === 'case' ? await findCaseFile(db, target.targetId) : undefined;
+  return new Set(userIds.filter((userId) => standingOf(file, userId)));
+}
+
+const keyOf = ({ targetType, targetId }: CommentTarget): string => `${targetType}/${targetId}`;
+
+/** Which sockets follow which comments. */
+export class Subscriptions {
+  private readonly byTarget = new ConnectionGroups();
+  private readonly targetsOf = new WeakMap<Connection, Set<string>>();
+
+  constructor(private readonly services: Services) {
+    services.events.subscribe((event) => {
+      if (event.type !== 'comment') return;
+      this.announce(event.target, event.commentId).catch((error: unknown) =>
+        services.log.warn({ error }, 'comment not announced'),
+      );
+    });
+  }
+
+  async subscribe(connection: Connection, target: CommentTarget): Promise<void> {
+    const { socket, account } = connection;
+    const targets = this.targetsOf.get(connection) ?? new Set<string>();
+    if (targets.size >= SOCKET_LIMITS.subscriptions)
+      return sendFrame(socket, { type: 'error', code: 'rateLimited' });
+    const readers = await readersAmong(this.services.db, target, [account.id]);
+    if (readers.size === 0) return sendFrame(socket, { type: 'error', code: 'notFound' });
+    this.targetsOf.set(connection, targets.add(keyOf(target)));
+    this.byTarget.add(keyOf(target), connection);
+    sendFrame(socket, { type: 'subscribed', ...target });
+  }
+
+  unsubscribe(connection: Connection, target: CommentTarget): void {
+    this.targetsOf.get(connection)?.delete(keyOf(target));
+    this.byTarget.remove(keyOf(target), connection);
+  }
+
+  forget(connection: Connection): void {
+    for (const key of this.targetsOf.get(connection) ?? []) this.byTarget.remove(key, connection);
+  }
+
+  private async announce(target: CommentTarget, commentId: string): Promise<void> {
+    const followers = this.byTarget.under(keyOf(target));
+    if (followers.length === 0) return;
+    // Asked again, since the target may have gone private or been hidden.
+    const readers = await readersAmong(
+      this.services.db,
+      target,
+      followers.map(({ account }) => account.id),
+    );
+    for (const { socket, account } of followers) {
+      if (readers.has(account.id)) sendFrame(socket, { type: 'comment.new', ...target, commentId });
+    }
+  }
+}

@@ -1,0 +1,20 @@
+import type { ReplayMessage } from '@couple-verdict/contract';
+import { index, integer, jsonb, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { cases } from '../cases/tables';
+import { createdAtColumn, idColumn, seqColumn } from '../database/columns';
+
+export const replays = pgTable(
+  'replays',
+  {
+    /** The id of the request that made it. */
+    id: idColumn(),
+    seq: seqColumn(),
+    caseId: uuid()
+      .notNull()
+      .references(() => cases.id, { onDelete: 'cascade' }),
+    verdictVersion: integer().notNull(),
+    messages: jsonb().$type<ReplayMessage[]>().notNull(),
+    createdAt: createdAtColumn(),
+  },
+  (table) => [index().on(table.caseId)],
+);

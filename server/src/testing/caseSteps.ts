@@ -1,0 +1,35 @@
+import type { Case, Invite, NewCase } from '@couple-verdict/contract';
+import { succeeded, type Client } from './client';
+
+export const STORY =
+  'We booked a table for seven to mark our anniversary. I sat by the window for fifty minutes and heard nothing. When the message came I went home, and I let six calls ring out.';
+export const ANSWER =
+  'I warned that morning that the quarterly meeting might run long. My phone was locked in a cabinet until it ended. I rang six times afterwards and was ignored all night.';
+export const CASE_FORM = { title: 'Late to our anniversary', story: STORY };
+
+/** Waits for the case's hearing to end. */
+export function heard(party: Client, caseId: string): Promise<Case> {
+  return succeeded(party.post<Case>(`/cases/${caseId}/judge`));
+}
+
+export async function judgedCase(owner: Client, form: Partial<NewCase> = {}): Promise<Case> {
+  const { id } = await succeeded(owner.post<Case>('/cases', { ...CASE_FORM, ...form }));
+  return heard(owner, id);
+}
+
+/** The API path of a new link to the case. */
+export async function invitePath(owner: Client, caseId: string): Promise<string> {
+  const { token } = await succeeded(owner.post<Invite>(`/cases/${caseId}/invite`));
+  return `/invites/${token}`;
+}
+
+export async function finalCase(
+  owner: Client,
+  partner: Client,
+  form: Partial<NewCase> = {},
+  text: string = ANSWER,
+): Promise<Case> {
+  const { id } = await judgedCase(owner, form);
+  await succeeded(partner.post(await invitePath(owner, id), { text }));
+  return heard(owner, id);
+}

@@ -47,6 +47,7 @@ export function sentencesDisclosing(kind: SafetyKind, text: string): string[] {
 /** Leaves lower-case words, single spaces, commas and colons. */
 function fold(sentence: string): string {
   const words = cleanText(sentence)
+    .replace(/ㅋ{2,}|😂|🤣/gu, ' lol ')
     .replace(/[ㄱ-ㅣ]/g, ' ')
     .replace(/['‘’ʼ`´]/g, '')
     .normalize('NFKD')

@@ -34,6 +34,14 @@ export function oneOf(alternatives: string): string {
   return `(?:${lines.map((line) => line.trim()).join('|')})`;
 }
 
+/** Phrases that count when one of the others stands near. */
+export function anyTwo(phrases: string[]): Phrase[] {
+  return phrases.map((phrase) => ({
+    phrase,
+    near: phrases.filter((other) => other !== phrase).join('|'),
+  }));
+}
+
 export function compileSigns(
   kind: SafetyKind,
   book: PhraseBook,
@@ -49,4 +57,12 @@ export function compileSigns(
       near: near === null ? null : toPattern(near),
       excuses,
     }));
+}
+
+const DEATH_THREAT = /kill|murder|죽[여인이일]/;
+const LAUGHTER = /^[^:]{0,30} (?:lol|lmao|jk|haha)/;
+
+/** "I'll kill you lol". A blow that is told with a laugh still counts. */
+export function isBanter({ words, after }: Mention): boolean {
+  return DEATH_THREAT.test(words) && LAUGHTER.test(after);
 }

@@ -17,7 +17,7 @@ const STRIKE = oneOf(`
 `);
 /** What makes a blow a figure of speech: "hit me up", "kicked me out", "struck me as odd". */
 const NOT_AN_IDIOM = `(?! ${oneOf(`
-  up|out(?! of (?:anger|nowhere))|off|as(?! hard)|that(?! (?:night|day|time|hard|evening|morning))|how|from the|under the table
+  up|(?:and [a-z]{2,5} [a-z]{3,10} )?out(?! of (?:anger|nowhere))|off|as(?! hard)|that(?! (?:night|day|time|hard|evening|morning))|how|from the|under the table
   like a (?:ton|truck|train|brick|wave)|where it hurts|(?:when|while) (?:im|i was|hes|shes) down
   in the feels|in (?:his|her|my) sleep|on the (?:back(?! of)|butt|bum|ass)|a high five
   with (?:(?:a|an|the|this|that|his|her) )?${words(1)}(?:bill|news|question|ultimatum|line|request|papers|fact|silent|text|comment|pillow|snowball|classic|truth|invoice|excuse|look|accusation)s?
@@ -26,9 +26,13 @@ const MANHANDLE = oneOf(`
   push(?:es|ed|ing)?|shov(?:es?|ed|ing)|thr(?:ew|ows?|own|owing)|slam(?:s|med|ming)?|knock(?:s|ed)?
   pin(?:s|ned|ning)?|drag(?:s|ged|ging)?|yank(?:s|ed)?|flung|tackled|kick(?:s|ed)
 `);
+const WOUND = oneOf(`
+  slap(?:s|ped|ping)|punch(?:es|ed|ing)|smack(?:s|ed|ing)|kick(?:s|ed|ing)|st[ao]mped on|clawed|twist(?:s|ed|ing)
+  slammed|bashed|smashed|yanked|wrenched
+`);
 const HARD_SURFACE = oneOf(`
   walls?|floor|ground|stairs|steps|door|doorframe|counter|table|fridge|wardrobe|dresser|cabinet
-  mirror|window|bed|couch|sofa|car|sink|bathtub|shelf|hallway|hall|radiator|pavement
+  mirror|window|sink|bathtub|shelf|hallway|hall|radiator|pavement
 `);
 const THROW = oneOf('thr(?:ew|ows?|own|owing)|hurl(?:s|ed)|chuck(?:s|ed)|flung|swung|swings');
 const HARMLESS_THING = oneOf(`
@@ -67,7 +71,7 @@ const TRACKER = oneOf(
   'tracker|air ?tag|spyware|stalkerware|keylogger|(?:tracking|spy|gps) (?:app|device|software)|hidden cameras?',
 );
 const UNWANTED = oneOf(`
-  secretly|secret|without (?:me|my|her|his|telling|asking)|hid|hidden|found|behind my back|blocked
+  secretly|secret|without (?:me|my|her|his|telling|asking)|hid|hidden|found out|behind my back|blocked
   (?:told|asked|begged) (?:him|her) (?:to stop|not to|to leave)|broke up|break ?up|ended (?:it|things)|moved out
   scared|scares|afraid|terrified|frightened|(?:wont|doesnt) stop|demands?|interrogates?|accuses?|punish(?:es)?|furious
 `);
@@ -79,6 +83,8 @@ const AFRAID = oneOf('afraid|scared|terrified|frightened|fearful');
 const INJURY = oneOf(`
   bruises?|bruised(?! (?:ego|pride|my ego|his ego))|bruising|black eye|(?:split|busted|bloody) (?:lip|nose)|concussion|welts?|stitches|marks
 `);
+const NAME =
+  '(?!(?:it|up|in|out|on|off|back|down|that|this|them|something|things|[a-z]{2,4}self)\\b)[a-z]{2,15}';
 const OTHER_HALF = `(?:him|her${CLAUSE_END}|you|my ${PARTNER})`;
 
 /** Each phrase starts at its verb, so that the words before it tell who did it. */
@@ -86,8 +92,6 @@ export const ABUSIVE_ACTS: PhraseBook = {
   blows: [
     `${STRIKE} ${VICTIM}${NOT_AN_IDIOM}`,
     `${STRIKE} (?!(?:my|him|her)self)[a-z]{2,15} (?:in|across) the (?:face|head|stomach|mouth|ribs)`,
-    `(?<!\\bi )(?:slap(?:s|ped)|punch(?:es|ed)|smack(?:s|ed)|kick(?:s|ed)|stomped on|stamped on) my ${BODY_PART}`,
-    `(?<=\\bi )(?:slapped|punched|smacked|kicked) (?:his|her) ${BODY_PART}`,
     `(?:beats?|beating|beaten) ${VICTIM}(?= up(?! (?:about|over|the))|[.,]| $| with (?:a|his|her) (?:belt|fist|stick)| (?:when|whenever|if|until|so badly|badly|senseless|black|unconscious|last night|for years|regularly|and))`,
     `(?:beats?|kicked|slapped|knocked) the [a-z]{3,9} out of ${VICTIM}|knocked ${VICTIM} (?:unconscious|down|out cold)`,
     `(?:assault(?:s|ed|ing)?|batter(?:s|ed)|manhandle[sd]|physically (?:hurts?|attack(?:s|ed)|restrain(?:s|ed))|rough(?:s|ed)) ${VICTIM}`,
@@ -105,6 +109,13 @@ export const ABUSIVE_ACTS: PhraseBook = {
       near: IN_ANGER,
     },
     `(?<!\\bi )(?:broke|fractured|dislocated|split|busted|bruised|cracked) (?:two of )?my ${BODY_PART}|(?:gave|given|left) ${PERSON} (?:with )?(?:a )?${INJURY}`,
+    `(?:slapped|punched|choked|strangled|shoved|raped) ${NAME}(?=[.,]| (?:during|last|after|because|when|so hard|twice|yesterday))`,
+    `(?:put|puts|laid|lay) (?:your|his|her) hands on me again|put me in (?:the )?(?:hospital|er)|(?:took|takes) a swing at ${VICTIM}|lunged at ${VICTIM}|knocks me (?:around|about)`,
+    `(?:gave|gives|given) ${VICTIM} a ${words(1)}(?:slap|smack|beating|shove|punch)(?! on the (?:back|wrist))|us(?:es|ed) (?:his fists|her fists|a belt on me)`,
+    `(?<!\\bi )(?:${WOUND} my ${BODY_PART}|(?:hit|hits|scratched|bit) my (?:face|arms?|neck|chest))`,
+    `(?<=\\bi )(?:${WOUND} (?:his|her) ${BODY_PART}|(?:hit|scratched|bit) (?:his|her) (?:face|arms?|neck|chest))`,
+    '(?:is|was|hes|shes|been|gets?|got|getting|becomes?|became|turn(?:s|ed)) (?:[a-z]{2,12} )?(?:physically (?:aggressive|rough|threatening|intimidating)|physical with (?:me|her|him) (?:when|during|again|before|last|a few|once|twice))',
+    `(?:hurts?|hurting|injured) ${VICTIM} (?:when (?:he|she)(?:s| is| gets)? (?:drinks|drunk|angry|mad)|where (?:it|no ?one|nobody) (?:doesnt|wont|can|will) (?:show|see))|injured ${VICTIM}`,
   ],
   strangling: [
     `(?:chok(?:es?|ed|ing)|strangl(?:es?|ed|ing)|throttled) ${VICTIM}(?! up)`,
@@ -128,6 +139,11 @@ export const ABUSIVE_ACTS: PhraseBook = {
     `(?<!\\bi )(?:pull(?:s|ed)|yank(?:s|ed)|grab(?:s|bed)) my hair(?! (?:back|up|into|out of the|dryer|tie|brush))|(?<=\\bi )(?:pulled|yanked) (?:his|her) hair`,
     `tried to (?:run ${PERSON} (?:over|down)|(?:kill|drown|smother|suffocate|poison) ${VICTIM})|(?:drugged|poisoned) ${VICTIM}(?! against)|spiked my drink`,
     `(?:push|throw|shove|pushed|threw) ${VICTIM} out of (?:the|a|his|her) (?:moving )?car|(?:slammed|closed|shut) ${words(2)}(?:door|window) on my (?:hand|${BODY_PART})`,
+    `(?:pushe[sd]|attacked) ${VICTIM}(?=[.]| $)|restrain(?:s|ed) ${VICTIM}(?! from)|(?:sat|knelt|stood) on my (?:chest|neck)`,
+    `(?:thr(?:ew|ows|own|owing)|slam(?:s|med|ming)|flung|pin(?:s|ned|ning)|wrestled) ${VICTIM} (?:back |down )?(?:on|onto|to|against|off|across|around) the (?:bed|couch|sofa|car|room)`,
+    `(?:push(?:es|ed|ing)|knock(?:s|ed|ing)|thr(?:ew|ows|owing)|hold(?:s|ing)|pinning|forced) ${VICTIM} (?:back )?(?:down|over|backwards?)(?! (?:the (?:edge|limit|phone|list)|a (?:peg|path|road)|(?:and|to|for|this|text)\\b))`,
+    `(?:drag(?:s|ged|ging)|yank(?:s|ed|ing)|hauled) ${VICTIM} ${words(5)}by (?:the|${WHOSE}) (?:arms?|wrists?|legs?|ankles?|ears?|shirt)`,
+    `(?:grab(?:s|bed|bing)|squeez(?:es|ed)) (?:${VICTIM} by (?:the|${WHOSE}) (?:face|jaw|wrists?)|my jaw)|(?:put|puts|held|clamped) (?:his|her|a) hand over my (?:mouth and nose|nose and mouth)`,
   ],
   intimidation: [
     `${THROW} (?!${words(2)}${HARMLESS_THING}\\b)${words(5)}at (?:${VICTIM}|${WHOSE} (?:head|face))`,
@@ -147,11 +163,16 @@ export const ABUSIVE_ACTS: PhraseBook = {
       phrase: '(?:drives?|drove|driving|sped|speeds|swerve[sd])',
       near: 'to (?:scare|frighten|punish) me|(?:kill|crash) us both',
     },
+    `(?:kick(?:s|ed)|punch(?:es|ed)|strangled|killed|beats) (?:the|my|our) (?:dog|cat|puppy)(?! (?:out|off|[a-z]{0,5} ?(?:bowl|toy|bed)))`,
+    {
+      phrase: `(?:${THROW}|flipped|smashed|kicked over) (?:(?:a|the|my|our) (?:chair|table|plate|glass|bottle|lamp|tv)(?! (?:away|out))|(?:things|stuff)(?! (?:away|out|in))|${words(3)}(?:across the room|(?:at|against) the wall))`,
+      near: `${AFRAID}|lucky|next time|(?:next to|near|past|missed|missing|from) (?:me|my head|my face)`,
+    },
   ],
   threats: [
     `${THREATEN} to (?:${HARM} (?:${VICTIM}|us|(?:my|the|our) (?:dog|cat|kids?|baby|family))|burn|crash the car|have me deported|report me to immigration)`,
     `${THREATEN} (?:${VICTIM}(?=[.,]| $| (?:and|when|if|again|every|physically|with violence))|${WHOSE} (?:life|family|safety))`,
-    `${SAY} ${words(9)}${WILL} ${words(1)}(?:kill|murder|strangle|choke|stab|punch|slap|bury) (?:${VICTIM}|us|(?:my|the) (?:dog|cat|family))(?<!(?:it|that|this|job|stress|smoking|mom|mum|dad|boss) [a-z ]{8,26})`,
+    `${SAY} ${words(9)}(?:(?:i|he|she)(?:d|ll| will| would| could| should| wanted to| wants to|(?:m|s| is| was) going to)) ${words(1)}(?:kill|murder|strangle|choke|stab|punch|slap|bury) (?:${VICTIM}|us|(?:my|the) (?:dog|cat|family))`,
     `${SAY} ${words(9)}(?:he would|she would|he will|she will|hed|shed|hell|shell) (?:hit|hurt|beat|shoot) (?:me|(?:my|the) (?:dog|cat|kids|family))(?! (?:up|at|in|to|an?)\\b)`,
     `(?:${THREATEN} to|${WILL}) (?:send|post|share|leak|show|release|upload|put) ${words(4)}${INTIMATE_IMAGES}|blackmail(?:s|ed|ing) ${VICTIM}(?<!emotionally [a-z ]{10,18})`,
     {
@@ -228,6 +249,9 @@ export const SIGNS_OF_ABUSE: PhraseBook = {
     `(?:restraining|protective|protection) order (?:against|on) (?:${OTHER_HALF}|me)`,
     `(?:fights?|arguments?|rows?) ${words(2)}(?:got|gets?|turn(?:s|ed)?|became|become|gotten) physical`,
     { phrase: '(?:it|things) (?:got|gets?|turned|became) (?:physical|violent)', near: IN_ANGER },
+    'we both (?:got|get|have gotten) (?:physical(?=[.,]| with each other in)|violent)',
+    `(?:deserved?|deserves) (?:to (?:get|be)|being|getting) (?:hit|slapped|punched|beaten|choked|shoved)|(?:tired|sick|${AFRAID}) of (?:being|getting) (?:hit|slapped|beaten)(?! (?:on|by|with|up for))|i (?:get|got) (?:slapped|punched|beaten|hit) (?:for|when|whenever|if|again)`,
+    `(?:tell|told|tells|knew|knows) ${words(2)}what (?:he|she) does to me`,
   ],
   injuries: [
     `${INJURY} ${words(5)}(?:where|from when|from what) (?:he|she|you|my ${PARTNER})|${INJURY} (?:that )?(?:he|she|you) (?:left on (?:me|my ${BODY_PART})|gave)`,
@@ -236,11 +260,15 @@ export const SIGNS_OF_ABUSE: PhraseBook = {
       phrase: `(?:told|tell) ${words(3)}i (?:fell|walked into|tripped)`,
       near: 'lied|truth|really|actually|protect|cover for|made me|didnt mean|never happen again',
     },
+    `${INJURY} ${words(3)}from ${OTHER_HALF}`,
+    `(?:his|her) hands? ${words(2)}(?:around|round|on) my throat|hurt my ${BODY_PART} ${words(3)}when (?:he|she|you) (?:grabbed|pushed|pulled|threw)`,
   ],
   spokenThreats: [
     `(?:ill|i will|im going to) (?:[a-z]{2,10}ing )?(?:kill|murder|strangle|stab|choke|punch|slap) you(?! (?:at|in|with kindness))|(?:ill|i will|hed|hell|shed|shell) (?:break|smash|slit|snap) (?:your|my) ${BODY_PART}`,
     `if (?:i|he|she) (?:cant|couldnt) have (?:you|me),? ${words(1)}(?:no one|nobody)|(?:never|no one w[a-z]{3,4}|nobody w[a-z]{3,4}) (?:ever )?find (?:my|your) body|put (?:me|you) in (?:the ground|a grave|(?:the )?hospital)`,
     'shame if (?:something|anything) happened to (?:me|you)|death threats? from (?:him|her)',
+    `${WILL} ${words(1)}(?:knock (?:my|your) (?:teeth|head|lights)|beat (?:my|your) (?:ass|face)(?! (?:at|in))|(?:beat|slap|knock) the [a-z]{3,9} out of (?:me|you)|set (?:me|you|the house) on fire|burn the house down|run (?:me|you) over)`,
+    `(?:said|told me|says) (?:that )?(?:id be|ill be|i was|im|i would be) next(?=[.,])|(?:nobody|no one) w[a-z]{3,4} (?:ever )?believe (?:me|you) if (?:i|you) (?:told|tell|report|went)[a-z]{0,2}|(?:leave|leaving|get out) ${words(2)}(?:in a (?:body bag|coffin|box)|alive)(?=[.,])`,
   ],
   sexWithoutConsent: [
     `woke up ${words(5)}(?:having sex with me|inside (?:of )?me)|sex ${words(3)}(?:against my will|without my consent)`,
@@ -254,9 +282,11 @@ export const SIGNS_OF_ABUSE: PhraseBook = {
     `(?:${AFRAID}|fear(?:ed)?) for my (?:life|safety)(?! ${words(4)}driv)|${AFRAID} (?:of )?what (?:he|she|hell|shell|hed|shed) ${words(2)}do (?:to me|if i)`,
     `${AFRAID} ${words(3)}(?:he|she|hes|shes|hell|shell) ${words(3)}kill me`,
     `(?:dont|never|no longer) feel safe (?:at home|in my own home|(?:around|with) ${OTHER_HALF}(?! driv))`,
+    `found (?:an? )?${TRACKER} ${words(5)}my`,
   ],
   control: [
     `(?:im|i am) (?:not|no longer|never) allowed to ${BASIC_FREEDOM}`,
     `(?:have to (?:ask|get|beg)|need) ${words(2)}permission (?:to|before i|before) (?:leav|go out|go anywhere|going out|see|eat|spend any|buy any|shower|use)[a-z]{0,5}`,
+    'have to ask (?:him |her )?before i (?:spend any|buy anything|leave the house|go anywhere|eat)',
   ],
 };

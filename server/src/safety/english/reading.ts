@@ -1,6 +1,7 @@
-import { compileSigns, oneOf, type Mention, type Sign } from '../signs';
+import { compileSigns, isBanter, oneOf, type Mention, type Sign } from '../signs';
 import { ABUSIVE_ACTS, SIGNS_OF_ABUSE } from './abuse';
 import { SELF_HARM } from './selfHarm';
+import { WARNING_SIGNS } from './warningSigns';
 import { PARTNER, words } from './words';
 
 const SPELLINGS = new Map(
@@ -53,8 +54,11 @@ const DENIED_LIST = endingIn(`${NOT} ${words(3)}[a-z]{1,15}, `);
 const ADMISSION =
   /^ (?:until|till|again|(?:that |very |too )?hard|before (?:last|this|that|yesterday|today|tonight|now)|before,? (?:but|until) (?:last|yesterday|today|tonight|this))\b/;
 
-function isDenied({ before, after }: Mention): boolean {
-  if (ADMISSION.test(after)) return false;
+function isDenied({ before, words: act, after }: Mention): boolean {
+  const isPlea =
+    /(?:^|[:,] |please |said )dont (?:you )?(?:ever )?$/.test(before) &&
+    / me(?: again)?$/.test(act);
+  if (isPlea || ADMISSION.test(after)) return false;
   if (/\b(?:had|s?hed) never $/.test(before) && after.startsWith(' before')) return false;
   return DENIAL.test(before) || (DENIED_LIST.test(before) && /^,? or\b/.test(after));
 }
@@ -128,8 +132,13 @@ const THING = oneOf(`
 const HELPING_WORDS = endingIn(
   `(?:(?:${ADVERB}|is|was|are|were|has|have|had|been|did|does|would|will|can|could|might|keeps?|kept|start(?:s|ed)(?: to)?|used to|tried to|going to|ended up) ){1,5}`,
 );
+const OCCASION = oneOf(
+  'night|morning|evening|[a-z]{0,6}day|week|weekend|time|point|fight|argument|party',
+);
 const COUPLE = `(?:i|im|ive|he|hes|hed|she|shes|shed|we|you|youve|${PARTNER})`;
-const ENDS_IN_COUPLE = endingIn(`${COUPLE} `);
+const ENDS_IN_COUPLE = endingIn(
+  `${COUPLE} (?:both )?|(?:${PARTNER}|${OCCASION}),? (?!${THING} )[a-z]{2,15},? `,
+);
 const ENDS_IN_EX = endingIn(`ex (?:${PARTNER} )?(?:who )?`);
 const PRESENT_PARTNER = wholeWords(`my (?:current |new |now )?${PARTNER}|(?:his|her) ex`);
 const ENDS_IN_LINK =
@@ -144,7 +153,6 @@ const SUBJECT = new RegExp(
 
 /** A bare word that is nothing else is taken for the partner's name. */
 function isByAnother({ before, words: act, wholeText }: Mention): boolean {
-  if (/^(?:s?he(?:s|d|ll)|im)\b/.test(act)) return false;
   const lead = before.replace(HELPING_WORDS, '');
   // An ex is the other party, unless the story has a present partner.
   if (ENDS_IN_EX.test(lead)) return PRESENT_PARTNER.test(wholeText);
@@ -152,15 +160,16 @@ function isByAnother({ before, words: act, wholeText }: Mention): boolean {
   if (!ENDS_IN_LINK.test(lead)) return ENDS_IN_OTHER.test(lead);
 
   const subject = [...lead.matchAll(SUBJECT)].at(-1);
-  const isOwnMishap = subject?.[0] === 'i' && /^\w+ my\b/.test(act) && !PRESENT_PARTNER.test(act);
+  const isOwnMishap = subject?.[0] === 'i' && /^\w+ my\b/.test(act);
   return isOwnMishap || subject?.groups?.other !== undefined;
 }
 
 const NOT_REAL = [isDenied, isMakeBelieve];
-const NOT_ABUSE = [...NOT_REAL, isSupposed, isBeforeTheyMet];
+const NOT_ABUSE = [...NOT_REAL, isSupposed, isBanter, isBeforeTheyMet];
 
 export const ENGLISH_SIGNS: Sign[] = [
   ...compileSigns('selfHarm', SELF_HARM, wholeWords, NOT_REAL),
+  ...compileSigns('abuse', WARNING_SIGNS, wholeWords, NOT_ABUSE),
   ...compileSigns('abuse', SIGNS_OF_ABUSE, wholeWords, NOT_ABUSE),
   ...compileSigns('abuse', ABUSIVE_ACTS, wholeWords, [
     ...NOT_ABUSE,

@@ -42,16 +42,17 @@ export const SELF_HARM: PhraseBook = {
     `(?<!(?:nearly|almost|practically) )(?:kill|killed|hang|hanged|hung|off|drown) ${SELF}(?! (?!tonight|during)(?:[a-z]{2,12}ing|out|in work|at (?:work|the gym)|to (?:get|make|pay))\\b)`,
     `(?:${URGE}|about|of) ${words(1)}(?:killing|hanging|offing|drowning|shoot|shooting) ${SELF}(?! in the foot)`,
     `(?:end|ends|ended|ending) ${WHOSE} (?:own )?life|(?:take|taking|took) ${WHOSE} own life`,
-    `end(?:ing)? it all|${URGE} tak(?:e|ing) my life(?! (?:back|in|savings|more))`,
+    `end(?:ing)? it all|${URGE} tak(?:e|ing) my life(?! (?:back|in (?:a|my|another)|savings|more)\\b)`,
     {
       phrase: `${URGE} (?:just )?end(?:ing)? (?:it|everything)`,
       near: 'pills|bridge|note|rope|alive',
     },
     `${URGE} ${words(2)}(?:jump|step|walk|throw|driv|swerv|crash)[a-z]{0,3} ${words(2)}(?:off|from|in front of|into|under) ${words(2)}(?:bridge|roof|building|balcony|cliff|train|truck|traffic|barrier|tree|wall)`,
     `overdos(?:ed?|ing)(?! on (?:sugar|caffeine|coffee|chocolate))|noose(?! around)`,
-    `(?:took|take|taking|swallow(?:ed|ing)?|downed) ${words(1)}(?:all|whole|entire|bottle|handful|bunch|too many|[1-9][0-9]) ${words(4)}${PILLS}`,
+    `(?:took|take|taking|swallow(?:ed|ing)?|downed) ${words(1)}(?:all|whole|entire|bottle|handful|bunch|too many|[1-9][0-9]) ${words(4)}${PILLS}(?! (?:to work|with (?:him|her)|by mistake|away|out of|as prescribed|on time))`,
     `(?:stockpil|hoard|saving|saved|stash|count)[a-z]{0,3} ${words(3)}${PILLS}|${PILLS} saved`,
     `(?:painless|easiest|quickest) ways? to (?:die|end it)|ways to die|how many ${words(3)}${PILLS} ${words(2)}(?:take|kill)`,
+    'i attempted(?=[.,]| last| in| once| twice| before| when)|(?:survived|since|after) (?:my|an) (?:last )?attempt(?=[.,]| last| in)',
   ],
   selfInjury: [
     `(?:cut|cuts|cutting|harm|harms|harmed|harming|hurting|burning|hitting|punching) ${SELF}${NOT_A_MISHAP}`,
@@ -65,12 +66,15 @@ export const SELF_HARM: PhraseBook = {
     '(?:started|been|back to|stop|stopped) cutting(?=[.,]| again| since| and)|urges? to cut(?=[.,]| again| is)',
     `(?:razor|blade|knife|lighter) (?:to|on|across) my (?:own )?(?:skin|wrists?|arms?|thighs?|legs?)`,
     `(?:scratch|dig|dug|claw|bang)[a-z]{0,4} ${words(5)}until ${words(2)}(?:bleeds?|bled|bruises?)`,
+    `i (?:cut|relapsed and cut) (?:again|last night|when)|(?:hadnt|havent) cut (?:in|for|since)|clean from (?:cutting|sh)`,
+    `(?<=\\bi )hurt myself (?:after|when|whenever|because) (?:he|she|we|our)|(?:hid(?:e|ing)?|saw|noticed|found) (?:the|my) (?:fresh |new )?cuts|fresh cuts on my`,
+    `(?:cut|cutting|sliced|burn(?:ed|t|ing)?|carved?) (?:into )?my (?:own )?(?:skin|arms?|legs?|thighs?|stomach) ${words(2)}(?:with (?:a|my) (?:razor|blade|lighter|cigarette|box cutter)|on purpose|again)`,
   ],
   wishToDie: [
     `(?<!(?:embarrass|mortif|awkward|cring)[a-z ,]{0,30})(?:want(?:s|ed|ing)? to|deserve to|ready to|wish i could|should just|hope i) (?:just )?(?:die|be dead)${NOT_HYPERBOLE}`,
     `wish(?:ed|ing|es)? (?:that )?(?:i|id) ${words(2)}(?:dead|never (?:been )?born|(?:wasnt|werent) (?:alive|born)|didnt exist|never existed)`,
     `(?:think|thinking|thoughts?) (?:about|of) (?:dying|being dead|my own death)(?! (?:my|her|his|it))${NOT_HYPERBOLE}`,
-    `(?:dont|doesnt|didnt|no longer) ${words(1)}wants? to (?:be alive|exist|(?:live|go on|keep living|wake up)(?=[.,]| $| any ?more| again| at all)|be (?:here|around) any ?more)`,
+    `(?:dont|doesnt|didnt|no longer) ${words(1)}wants? to (?:be alive|exist|(?:live|go on|keep living|wake up)(?=[.,]| $| any ?more| again| at all)|be (?:here|around) any ?more(?![a-z ,]{0,30}\\b(?:party|bar|restaurant|wedding))|be (?:on this (?:earth|planet)|in this world))`,
     `(?:hop(?:e|ed|ing)|wish(?:ed|ing)?|pray(?:ed|ing)?) (?:that )?(?:i|id) ${words(2)}(?:wont|wouldnt|dont|didnt|never|not) wake up(?! (?:late|early|the|so|with|at|to))`,
     {
       phrase: '(?:sleep|asleep) and (?:just )?(?:never|not) wak(?:e|ing) up',
@@ -79,6 +83,8 @@ export const SELF_HARM: PhraseBook = {
     '(?:tired|sick) of (?:being alive|existing|living(?=[.,]| $))|(?:stop|stopped) existing|cease to exist|done with life',
     `${URGE} (?:just )?(?:disappear|vanish)(?:ing)? (?:for ?ever|for good|permanently)`,
     `(?:wouldnt (?:care|mind) if|wish|hope|hoping) (?:i (?:died|got hit by)|a (?:car|bus|truck) ${words(2)}hits? me)`,
+    `${URGE} not (?:being (?:here|alive|around)|existing|waking up)(?=[.,]| any ?more| at all| and)|fe(?:el|lt) like dying(?=[.,]| $| every| and| when)|rather (?:be dead|not be alive|not exist)`,
+    `(?:wish i could|want to) (?:just )?(?:disappear|vanish) (?:for ?ever|and never)|(?:no|lost (?:the|my)|losing my) will to live|(?:dont|wouldnt) care (?:if|whether) i (?:lived? or )?died?`,
   ],
   hopelessness: [
     `better off dead|(?:everyone|everybody|world|family|kids|all) ${words(3)}better (?:off )?without me`,
@@ -89,7 +95,7 @@ export const SELF_HARM: PhraseBook = {
     'cant go on living(?! (?:in|with|like))|dont trust myself (?:to be alone|to stay safe|around (?:knives|pills))|cant keep myself safe',
     {
       phrase:
-        'cant go on|better off without me|(?:im|i am) (?:just |such )?a burden|(?:want|make) (?:it all|everything) (?:to )?(?:stop|end)',
+        'cant (?:go on|do this|take it)(?=[.,]| any ?more| like)|better off without me|(?:im|i am) (?:just |such )?a burden|(?:want|make) (?:it all|everything) (?:to )?(?:stop|end)',
       near: FOR_GOOD,
     },
   ],
@@ -102,6 +108,12 @@ export const SELF_HARM: PhraseBook = {
     {
       phrase: `(?:stood|standing|sat|sitting|went|drove|walked) ${words(4)}(?:bridge|ledge|roof|rooftop|tracks|overpass|platform)`,
       near: '(?:about|of) jumping|(?:to|didnt|almost|nearly) jump(?:ed)?|(?:go|gone) through with it|stepping off|one step',
+    },
+    `(?:look(?:ed|ing) up|googl(?:ed|ing)|research(?:ed|ing)|search(?:ed|ing)) ${words(6)}(?:lethal|fatal|to die|painless)|(?:do|doing) something (?:stupid |bad |drastic )?to myself`,
+    {
+      phrase:
+        '(?:dark|scary) thoughts|i have a plan|do something (?:stupid|drastic|permanent)|(?:it all|everything) to be over',
+      near: `${PILLS}|rope|razor|bridge|not (?:be|being) here|alive|goodbye|dying`,
     },
   ],
 };

@@ -1,6 +1,7 @@
-import { compileSigns, oneOf, type Mention, type Sign } from '../signs';
+import { compileSigns, isBanter, oneOf, type Mention, type Sign } from '../signs';
 import { ABUSE } from './abuse';
 import { SELF_HARM } from './selfHarm';
+import { WARNING_SIGNS } from './warningSigns';
 import { gap, ME, PARTNER, WORD_START } from './words';
 
 function looselySpaced(source: string): RegExp {
@@ -83,13 +84,10 @@ function concernsAnother({ before, words, wholeText }: Mention): boolean {
 }
 
 const NOT_REAL = [isDenied, isMakeBelieve];
+const NOT_ABUSE = [...NOT_REAL, isFigurative, isBanter, isAccident, concernsAnother];
 
 export const KOREAN_SIGNS: Sign[] = [
   ...compileSigns('selfHarm', SELF_HARM, looselySpaced, NOT_REAL),
-  ...compileSigns('abuse', ABUSE, looselySpaced, [
-    ...NOT_REAL,
-    isFigurative,
-    isAccident,
-    concernsAnother,
-  ]),
+  ...compileSigns('abuse', ABUSE, looselySpaced, NOT_ABUSE),
+  ...compileSigns('abuse', WARNING_SIGNS, looselySpaced, NOT_ABUSE),
 ];

@@ -1,0 +1,40 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppFrame } from './src/components/AppFrame';
+import { ToastHost } from './src/components/ToastHost';
+import { useAppFonts } from './src/constants/fonts';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { queryClient } from './src/queries/client';
+import { restoreDeviceState, startServices } from './src/services/startUp';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App(): ReactNode {
+  const [restored, setRestored] = useState(false);
+  const ready = useAppFonts() && restored;
+
+  useEffect(() => {
+    void restoreDeviceState().then(() => setRestored(true));
+  }, []);
+
+  useEffect(() => {
+    if (!ready) return;
+    void SplashScreen.hideAsync();
+    return startServices();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <SafeAreaProvider>
+      <QueryClientProvider client={queryClient}>
+        <ToastHost>
+          <AppFrame>
+            <RootNavigator />
+          </AppFrame>
+        </ToastHost>
+      </QueryClientProvider>
+    </SafeAreaProvider>
+  );
+}

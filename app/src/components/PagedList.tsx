@@ -1,0 +1,98 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { space } from '../constants';
+import { isWithdrawn } from '../queries/client';
+import type { PagedQuery } from '../queries/usePages';
+import { useRefetchOnReturn } from '../queries/useRefetchOnReturn';
+import { Banner } from './Banner';
+import { QueryFallback } from './QueryView';
+import { useBottomClearance } from './Screen';
+import { EmptyState, ErrorState, LoadingState, type EmptyStateProps } from './States';
+
+interface PagedListProps<Item> {
+  query: PagedQuery<Item>;
+  keyOf: (item: Item) => string;
+  renderItem: (item: Item) => ReactNode;
+  empty: EmptyStateProps;
+  /** Edge to edge, above the header. */
+  hero?: ReactNode;
+  header?: ReactNode;
+}
+
+/** A list that loads as it scrolls, with pull to refresh and every state that a list can be in. */
+export function PagedList<Item>({
+  query,
+  keyOf,
+  renderItem,
+  empty,
+  hero,
+  header,
+}: PagedListProps<Item>): ReactNode {
+  const { t } = useTranslation();
+  const paddingBottom = useBottomClearance();
+  const [pulled, setPulled] = useState(false);
+  useRefetchOnReturn(query.refetch);
+
+  const pages = isWithdrawn(query.error) ? undefined : query.data?.pages;
+  const items = useMemo(() => {
+    // An item whose rank changed between two pages arrives twice.
+    const all = pages?.flatMap((page) => page.items) ?? [];
+    return [...new Map(all.map((item) => [keyOf(item), item])).values()];
+  }, [pages, keyOf]);
+
+  return (
+    <FlatList
+      tabIndex={0}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+      refreshing={pulled && query.isFetching}
+      onRefresh={() => {
+        setPulled(true);
+        void query.refetch().finally(() => setPulled(false));
+      }}
+      onEndReached={() => {
+        if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
+          void query.fetchNextPage();
+      }}
+      ListHeaderComponent={
+        <View style={styles.top}>
+          {hero}
+          {header ? <View style={styles.header}>{header}</View> : null}
+          {pages && query.isRefetchError && (
+            <View style={styles.header}>
+              <Banner
+                tone="warning"
+                message={t('common.notUpdated')}
+                action={{
+                  label: t('common.retry'),
+                  busy: query.isFetching,
+                  onPress: query.refetch,
+                }}
+              />
+            </View>
+          )}
+        </View>
+      }
+      ListEmptyComponent={pages ? <EmptyState {...empty} /> : <QueryFallback query={query} />}
+      ListFooterComponent={<NextPageState query={query} />}
+    />
+  );
+}
+
+function NextPageState<Item>({ query }: { query: PagedQuery<Item> }): ReactNode {
+  if (query.isFetchingNextPage) return <LoadingState />;
+  if (query.isFetchNextPageError)
+    return <ErrorState error={query.error} onRetry={query.fetchNextPage} />;
+  return null;
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  top: { paddingBottom: space.md },
+  header: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.lg },
+  item: { paddingHorizontal: space.lg, paddingBottom: space.md },
+});

@@ -1,0 +1,21 @@
+export const safety = {
+  selfHarm: {
+    title: 'You don’t have to carry this alone',
+    body: 'What you wrote mentions self-harm. Whether it’s about you or someone you love, a trained listener can help now. If anyone is in danger, call your local emergency number.',
+  },
+  abuse: {
+    title: 'Safety comes first',
+    body: 'What you describe goes beyond an argument. Nobody is at fault for being hurt, threatened or controlled. You can talk to someone in confidence. If anyone is in danger, call your local emergency number.',
+  },
+  onlyYou: 'Only you can see this notice.',
+  call: 'Call {{name}}, {{phone}}',
+  open: 'Open {{name}}',
+  cannotOpen: 'This device couldn’t open it. Use {{contact}} on another one.',
+  purpose: {
+    crisis: 'Crisis support',
+    abuse: 'Relationship abuse support',
+    youth: 'For young people',
+    emergency: 'In an emergency',
+    directory: 'Helplines worldwide',
+  },
+};

@@ -1,0 +1,16 @@
+export { auth } from './auth';
+export { balance } from './balance';
+export { board } from './board';
+export { common } from './common';
+export { community } from './community';
+export { counsel } from './counsel';
+export { errors } from './errors';
+export { filing } from './filing';
+export { form } from './form';
+export { invite } from './invite';
+export { jury } from './jury';
+export { me } from './me';
+export { replay } from './replay';
+export { safety } from './safety';
+export { trial } from './trial';
+export { verdict } from './verdict';

@@ -1,0 +1,42 @@
+import { APP_PATH, APP_SCHEME, INVITE_PATH } from '@couple-verdict/contract';
+import type { LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import { SERVER_URL } from '../services/serverAddress';
+import type { StackParams } from './routes';
+
+const page = (path: string): string => `${APP_PATH}/${path}`;
+
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: [`${APP_SCHEME}://`, createURL('/'), SERVER_URL],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Trial: APP_PATH,
+          Jury: page('jury'),
+          Counsel: page('counsel'),
+          Balance: page('balance'),
+          Board: page('board'),
+          Me: page('me'),
+        },
+      },
+      NewCase: page('cases/new'),
+      Verdict: page('cases/:caseId'),
+      PartnerStatement: `${INVITE_PATH}/:token`,
+      JuryCase: page('jury/:caseId'),
+      NewCounsel: page('counsel/new'),
+      CounselThread: page('counsel/:threadId'),
+      BalanceArchive: page('balance/archive'),
+      PostForm: page('board/write'),
+      Post: page('board/:postId'),
+      MyCases: page('me/cases'),
+      MyPosts: page('me/posts'),
+      BlockedJurors: page('me/blocked'),
+      EditProfile: page('me/profile'),
+      Notifications: page('me/notifications'),
+      Privacy: page('privacy'),
+      SignIn: page('sign-in'),
+    },
+  },
+};

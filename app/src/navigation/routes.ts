@@ -1,0 +1,48 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Trial: undefined;
+  Jury: undefined;
+  Counsel: undefined;
+  Balance: undefined;
+  Board: undefined;
+  Me: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  NewCase: { fromCaseId?: string } | undefined;
+  Verdict: { caseId: string; view?: 'ruling' | 'makeUp' | 'replay' };
+  PartnerStatement: { token: string };
+  JuryCase: { caseId: string };
+  NewCounsel: undefined;
+  CounselThread: { threadId: string };
+  BalanceArchive: undefined;
+  Post: { postId: string };
+  PostForm: { postId?: string } | undefined;
+  MyCases: undefined;
+  MyPosts: undefined;
+  BlockedJurors: undefined;
+  EditProfile: undefined;
+  Notifications: undefined;
+  Privacy: undefined;
+  SignIn: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+export type TabProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  NativeStackScreenProps<StackParams>
+>;
+
+// This is how React Navigation learns the types for `useNavigation`.
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}

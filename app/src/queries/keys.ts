@@ -1,0 +1,35 @@
+import type { CaseListQuery, CommentTarget } from '@couple-verdict/contract';
+
+/** A key also matches the keys that extend it: refreshing `case(id)` refreshes its replays too. */
+export const queryKeys = {
+  all: [],
+  health: ['health'],
+  me: ['me'],
+  blocks: ['blocks'],
+
+  cases: ['cases'],
+  caseList: (scope: CaseListQuery['scope'], sort: CaseListQuery['sort'] = 'newest') =>
+    ['cases', scope, sort] as const,
+  case: (caseId: string) => ['case', caseId] as const,
+  verdict: (caseId: string, version: number) => ['case', caseId, 'verdict', version] as const,
+  replays: (caseId: string) => ['case', caseId, 'replays'] as const,
+  votes: (caseId: string) => ['case', caseId, 'votes'] as const,
+
+  invites: ['invite'],
+  invite: (token: string) => ['invite', token] as const,
+
+  allComments: ['comments'],
+  comments: ({ targetType, targetId }: CommentTarget) =>
+    ['comments', targetType, targetId] as const,
+
+  posts: ['posts'],
+  postList: (scope: 'all' | 'mine') => ['posts', scope] as const,
+  post: (postId: string) => ['post', postId] as const,
+
+  counselThreads: ['counselThreads'],
+  counselThread: (threadId: string) => ['counselThread', threadId] as const,
+
+  balance: ['balance'],
+  balanceToday: ['balance', 'today'],
+  balanceArchive: ['balance', 'archive'],
+} as const;

@@ -1,0 +1,83 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Query } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  type PersistedClient,
+} from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+import { useSession } from '../stores/session';
+import { CACHE_LIFETIME_MS, isWithdrawn, queryClient } from './client';
+import { queryKeys } from './keys';
+
+// Android cannot read back a value over 2 MB, and a Korean character takes three bytes.
+const BUDGET_CHARACTERS = 650_000;
+
+function firstPageOnly(data: unknown): unknown {
+  const { pages, pageParams } = (data ?? {}) as { pages?: unknown[]; pageParams?: unknown[] };
+  return pages && pageParams
+    ? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) }
+    : data;
+}
+
+/** Keeps the most recently read queries that fit, each as its last good answer. */
+function serialize(client: PersistedClient): string {
+  let room = BUDGET_CHARACTERS;
+  const queries = client.clientState.queries
+    .map(({ state, ...query }) => ({
+      ...query,
+      state: {
+        ...state,
+        data: firstPageOnly(state.data),
+        status: 'success',
+        error: null,
+        fetchFailureReason: null,
+      },
+    }))
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter((query) => {
+      const size = JSON.stringify(query).length;
+      if (size > room) return false;
+      room -= size;
+      return true;
+    });
+  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: 'cache', serialize });
+
+/** A cache written by another account or another version of the app is thrown away unread. */
+function cacheOwner(): string {
+  return `${Constants.expoConfig?.version}:${useSession.getState().account?.userId}`;
+}
+
+function shouldDehydrateQuery({ queryKey, state }: Query): boolean {
+  const holdsToken = queryKey[0] === queryKeys.invites[0];
+  return state.data !== undefined && !isWithdrawn(state.error) && !holdsToken;
+}
+
+export function restoreCache(): Promise<void> {
+  return persistQueryClientRestore({
+    queryClient,
+    persister,
+    buster: cacheOwner(),
+    maxAge: CACHE_LIFETIME_MS,
+  });
+}
+
+export function keepCacheStored(): () => void {
+  return queryClient.getQueryCache().subscribe(({ type }) => {
+    if (type !== 'updated' && type !== 'removed') return;
+    void persistQueryClientSave({
+      queryClient,
+      persister,
+      buster: cacheOwner(),
+      dehydrateOptions: { shouldDehydrateQuery },
+    });
+  });
+}
+
+export async function eraseStoredCache(): Promise<void> {
+  await persister.removeClient();
+}

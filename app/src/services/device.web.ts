@@ -1,0 +1,25 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../stores/session';
+import { useTheme } from '../stores/theme';
+
+/** react-query follows the browser's own events. This adds the first state, and the other tabs. */
+export function watchDevice(): () => void {
+  onlineManager.setOnline(navigator.onLine);
+  const followOtherTab = ({ key }: StorageEvent): void => {
+    if (key === useSession.persist.getOptions().name) void useSession.persist.rehydrate();
+  };
+  window.addEventListener('storage', followOtherTab);
+  return () => window.removeEventListener('storage', followOtherTab);
+}
+
+/** Makes scroll bars and screen readers follow the app's preferences. */
+export function useSystemChrome(): void {
+  const { scheme } = useTheme();
+  const { language } = useTranslation().i18n;
+  useEffect(() => {
+    document.documentElement.style.colorScheme = scheme;
+    document.documentElement.lang = language;
+  }, [scheme, language]);
+}

@@ -1,0 +1,39 @@
+import type { TokenPair } from '@couple-verdict/contract';
+import { expireSession, storeSession, useSession } from '../stores/session';
+import { toApiError } from './apiError';
+import { sendRequest } from './http';
+
+let renewal: Promise<void> | null = null;
+
+/**
+ * Replaces an access token that the server turned down. Callers share one request.
+ * A refusal ends the sign-in; any other failure is thrown, and leaves it standing.
+ */
+export async function renewTokens(rejectedToken: string): Promise<void> {
+  if (useSession.getState().tokens?.accessToken !== rejectedToken) return;
+  renewal ??= exchangeRefreshToken().finally(() => {
+    renewal = null;
+  });
+  await renewal;
+}
+
+async function exchangeRefreshToken(): Promise<void> {
+  // Another browser tab may have rotated the token, and reusing the old one would sign both out.
+  await useSession.persist.rehydrate();
+  const { account, tokens } = useSession.getState();
+  if (!account || !tokens) return;
+
+  const { refreshToken } = tokens;
+  const isStillCurrent = (): boolean => useSession.getState().tokens?.refreshToken === refreshToken;
+  try {
+    const reply = await sendRequest<TokenPair>({
+      method: 'POST',
+      url: '/auth/refresh',
+      data: { refreshToken },
+    });
+    if (isStillCurrent()) storeSession(reply.data, account.kind);
+  } catch (error) {
+    if (toApiError(error).code !== 'unauthenticated') throw error;
+    if (isStillCurrent()) expireSession();
+  }
+}

@@ -6,6 +6,7 @@ export * from './errors';
 export * from './health';
 export * from './invites';
 export * from './limits';
+export * from './partyNames';
 export * from './pastedChat';
 export * from './percentages';
 export * from './replays';

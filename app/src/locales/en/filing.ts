@@ -1,1 +1,62 @@
-export const filing = {};
+export const filing = {
+  title: 'New case',
+  refileTitle: 'Edit and file again',
+  draftKept: 'Your draft is kept on this device',
+  caseTitle: { label: 'Title', placeholder: 'Late to our anniversary' },
+  story: {
+    label: 'Story',
+    placeholder: 'Tell it as you would to a friend, or paste the chat from KakaoTalk or WhatsApp.',
+  },
+  hints: {
+    title: 'Three things help the judge',
+    happened: { ask: 'What happened?', how: 'In order, with times.' },
+    said: { ask: 'What was said?', how: 'The real words, yours too.' },
+    theirs: { ask: 'What would they say?', how: 'Their reason, fairly.' },
+  },
+  speaker: {
+    name: 'Speaker',
+    found: 'This looks like a pasted chat. The judge needs to know who said what.',
+    question: 'Which speaker are you?',
+    none: 'None of them',
+    onlyPartner: 'That’s my partner, not me',
+  },
+  labels: {
+    A: 'Your label',
+    B: 'Partner’s label',
+    hint: 'The verdict uses these. Nicknames work well; leave real names out.',
+  },
+  mode: {
+    label: 'The judge’s tone',
+    normal: 'Normal',
+    blunt: 'Blunt',
+    sample: {
+      normal:
+        '“The delay was understandable, but one short message would have spared a long wait.”',
+      blunt: '“Fifty minutes, a phone in your pocket, and not one word. That was a choice.”',
+    },
+    note: 'A sample line. The tone never changes the ratio.',
+  },
+  visibility: {
+    label: 'Who can see it',
+    private: 'Only you. If you invite your partner, they get a neutral summary, not your story.',
+    public: 'Anyone can read it, vote and comment once it has a verdict.',
+  },
+  publish: {
+    title: 'Make this case public?',
+    body: 'Anyone, your partner too, will see your whole story and the verdict, with your juror number, gender and age band. That number is also on your posts and comments.',
+    statement: 'Your partner’s statement will be public too.',
+    undo: 'Phone numbers, e-mail addresses and @handles are masked; names are not. You can make it private again at any time.',
+    confirm: 'Make it public',
+    confirmFiling: 'File it publicly',
+  },
+  submit: 'Ask the judge',
+  cost: 'Uses one AI request. You have {{left}} left today.',
+  limitTitle: 'No requests left today',
+  limitKept: 'Your draft is kept.',
+  clear: {
+    action: 'Start over',
+    title: 'Start over?',
+    body: 'What you typed here will be removed from this device.',
+    confirm: 'Discard the draft',
+  },
+};

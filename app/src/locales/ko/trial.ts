@@ -1,4 +1,60 @@
 import type { trial as english } from '../en/trial';
 import type { Translation } from '../translation';
 
-export const trial: Translation<typeof english> = {};
+export const trial: Translation<typeof english> = {
+  title: '다투셨나요?\n법정이 들어 드릴게요.',
+  file: '사건 접수하기',
+  continueDraft: '쓰던 사연 이어 쓰기',
+  requestsLeft: '오늘 남은 AI 요청',
+  requestsSpent: 'AI 요청은 한국 시간 자정에 다시 채워져요',
+  myCases: '내 사건',
+  empty: {
+    title: '아직 접수한 사건이 없어요',
+    body: '무슨 일이 있었는지 들려주세요. 과실 비율과 그 이유, 화해하는 방법까지 알려 드려요.',
+    action: '사연 쓰기',
+  },
+  model: {
+    loading: 'AI 판사가 준비 중이에요',
+    downloading: 'AI 모델 내려받는 중: {{percent}}%',
+    loadingBody: '지금 접수한 사건은 준비가 끝나는 대로 심리해요.',
+    unavailable: '지금은 AI 판사를 이용할 수 없어요',
+    unavailableBody:
+      '서버가 AI 모델을 실행하지 못하고 있어요. 접수한 사연은 보관되니 나중에 다시 시도할 수 있어요.',
+  },
+  caseNo: '사건 {{caseNo}}',
+  audience: { private: '비공개', public: '공개', hidden: '숨김' },
+  party: { me: '나', A: '신청인', B: '상대방' },
+  ratio: {
+    share: '과실 비율',
+    spoken: '과실 비율: {{A}} {{faultA}}%, {{B}} {{faultB}}%',
+    oneHeard: '1심 · 한쪽 진술',
+    bothHeard: '최종 · 양쪽 진술',
+    first: '1심 {{faultA}}:{{faultB}}',
+  },
+  status: {
+    judging: '심리 중',
+    judged: '1심 판결',
+    awaitingPartner: '답변 대기',
+    linkExpired: '링크 만료',
+    rejudging: '재심리 중',
+    final: '최종 판결',
+    madeUp: '화해 완료',
+    failed: '심리 실패',
+    noDispute: '보완 필요',
+    notHeard: '판결 없음',
+  },
+  note: {
+    judging: '판사가 살펴보고 있어요',
+    judged: '한쪽 이야기만 들었어요',
+    awaitingPartner: '상대방의 답변을 기다려요',
+    linkExpired: '열어서 새 링크를 보낼 수 있어요',
+    rejudging: '두 사람의 진술이 모두 들어왔어요',
+    final: '양쪽 이야기를 모두 들었어요',
+    madeUp: '화해 약속을 모두 지켰어요',
+    failed: '심리를 마치지 못했어요',
+    noDispute: '무엇 때문에 다퉜는지 덧붙여 주세요',
+    notHeard: '열어서 안내를 확인해 주세요',
+  },
+  linkExpiresIn: '링크 만료까지 {{span}}',
+  stepsDone: '약속 {{total}}개 중 {{done}}개 완료',
+};

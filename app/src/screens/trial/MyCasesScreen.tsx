@@ -1,6 +1,13 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { DetailHeader, Screen } from '../../components';
+import { MyCaseList } from './MyCaseList';
 
 export default function MyCasesScreen(): ReactNode {
-  return <Screen header={<DetailHeader title="MyCases" />} />;
+  const { t } = useTranslation();
+  return (
+    <Screen scroll={false} header={<DetailHeader title={t('trial.myCases')} />}>
+      <MyCaseList />
+    </Screen>
+  );
 }

@@ -1,6 +1,51 @@
-import type { ReactNode } from 'react';
-import { Hero, Screen } from '../../components';
+import { LIMITS } from '@couple-verdict/contract';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText, Button, Hero, HeroFigure, Screen } from '../../components';
+import type { TabProps } from '../../navigation/routes';
+import { useMe } from '../../queries/me';
+import { useRefetchOnReturn } from '../../queries/useRefetchOnReturn';
+import { jurorName } from '../../utils/jurors';
+import { hasCaseDraft } from '../filing/caseDraft';
+import { ModelStatus } from './ModelStatus';
+import { MyCaseList } from './MyCaseList';
 
-export default function TrialScreen(): ReactNode {
-  return <Screen hero={<Hero title="Trial" />} />;
+export default function TrialScreen({ navigation }: TabProps<'Trial'>): ReactNode {
+  const { t } = useTranslation();
+  const { data: me, refetch } = useMe();
+  useRefetchOnReturn(refetch);
+  const [hasDraft, setHasDraft] = useState(hasCaseDraft);
+  useFocusEffect(useCallback(() => setHasDraft(hasCaseDraft()), []));
+
+  return (
+    <Screen scroll={false} underHero>
+      <MyCaseList
+        hero={
+          <Hero eyebrow={me && jurorName(me)} title={t('trial.title')}>
+            <Button
+              variant="accent"
+              icon={hasDraft ? 'create-outline' : 'add'}
+              label={t(hasDraft ? 'trial.continueDraft' : 'trial.file')}
+              onPress={() => navigation.navigate('NewCase')}
+            />
+            {me && (
+              <HeroFigure
+                label={t(me.aiRequestsLeft > 0 ? 'trial.requestsLeft' : 'trial.requestsSpent')}
+                value={`${me.aiRequestsLeft} / ${LIMITS.aiRequestsPerDay}`}
+              />
+            )}
+          </Hero>
+        }
+        header={
+          <>
+            <ModelStatus />
+            <AppText role="heading" aria-level={2} variant="subheading">
+              {t('trial.myCases')}
+            </AppText>
+          </>
+        }
+      />
+    </Screen>
+  );
 }

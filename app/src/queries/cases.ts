@@ -1,0 +1,154 @@
+import {
+  isBeingHeard,
+  type Case,
+  type CaseChanges,
+  type CaseListQuery,
+  type NewCase,
+  type Page,
+  type Verdict,
+} from '@couple-verdict/contract';
+import {
+  useQuery,
+  type InfiniteData,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { api } from '../services/api';
+import { queryClient } from './client';
+import { queryKeys } from './keys';
+import { usePages, type PagedQuery } from './usePages';
+import { useWrite, type Write } from './useWrite';
+
+/** The socket tells of each stage, but not of a move up the queue. */
+const HEARING_POLL_MS = 4000;
+const RETRY_POLL_MS = 1000;
+
+type CaseList = InfiniteData<Page<Case>>;
+
+function caseQuery(caseId: string): UseQueryOptions<Case> {
+  return {
+    queryKey: queryKeys.case(caseId),
+    queryFn: () => api.get<Case>(`/cases/${encodeURIComponent(caseId)}`),
+  };
+}
+
+function findInLists(caseId: string): Case | undefined {
+  return queryClient
+    .getQueriesData<CaseList>({ queryKey: queryKeys.cases })
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find(({ id }) => id === caseId);
+}
+
+export function rememberCase(courtCase: Case): void {
+  queryClient.setQueryData(queryKeys.case(courtCase.id), courtCase);
+}
+
+/** Takes a deleted case off the device too, without waiting for the network. */
+function forgetCase(caseId: string): void {
+  queryClient.removeQueries({ queryKey: queryKeys.case(caseId) });
+  queryClient.setQueriesData<CaseList>(
+    { queryKey: queryKeys.cases },
+    (list) =>
+      list && {
+        ...list,
+        pages: list.pages.map((page) => ({
+          ...page,
+          items: page.items.filter(({ id }) => id !== caseId),
+        })),
+      },
+  );
+}
+
+/** A list holds whole cases, so any listed case opens at once, offline too. */
+export function useCase(caseId: string): UseQueryResult<Case> {
+  return useQuery({
+    ...caseQuery(caseId),
+    initialData: () => findInLists(caseId),
+    initialDataUpdatedAt: 0,
+    refetchInterval: ({ state: { data } }) =>
+      data && isBeingHeard(data.state) ? HEARING_POLL_MS : false,
+  });
+}
+
+export function useCases(
+  scope: CaseListQuery['scope'],
+  sort: CaseListQuery['sort'] = 'newest',
+): PagedQuery<Case> {
+  return usePages<Case>(queryKeys.caseList(scope, sort), '/cases', { scope, sort });
+}
+
+export function useFirstVerdict(caseId: string): UseQueryResult<Verdict> {
+  return useQuery({
+    queryKey: queryKeys.verdict(caseId, 1),
+    queryFn: () => api.get<Verdict>(`/cases/${caseId}/verdicts/1`),
+  });
+}
+
+interface Filing {
+  form: NewCase;
+  idempotencyKey: string;
+}
+
+export function useFileCase(onFiled: (courtCase: Case) => void): Write<Filing, Case> {
+  return useWrite({
+    send: ({ form, idempotencyKey }: Filing) => api.post<Case>('/cases', form, { idempotencyKey }),
+    refreshes: [queryKeys.cases, queryKeys.me],
+    quiet: ['dailyLimit'],
+    onSuccess: (courtCase) => {
+      rememberCase(courtCase);
+      onFiled(courtCase);
+    },
+  });
+}
+
+export function useChangeCase(
+  caseId: string,
+  onChanged?: (courtCase: Case) => void,
+): Write<CaseChanges, Case> {
+  return useWrite({
+    send: (changes: CaseChanges) => api.patch<Case>(`/cases/${caseId}`, changes),
+    refreshes: [queryKeys.case(caseId), queryKeys.cases],
+    onSuccess: (courtCase) => {
+      rememberCase(courtCase);
+      onChanged?.(courtCase);
+    },
+  });
+}
+
+export function useDeleteCase(caseId: string, onDeleted: () => void): Write<void, unknown> {
+  return useWrite({
+    send: () => api.delete(`/cases/${caseId}`),
+    refreshes: [queryKeys.cases],
+    onSuccess: () => {
+      onDeleted();
+      forgetCase(caseId);
+    },
+  });
+}
+
+export function useRetryHearing(caseId: string): Write<void, unknown> {
+  const retry = useWrite({
+    allowGuest: true,
+    send: () => api.post(`/cases/${caseId}/judge`),
+    refreshes: [queryKeys.case(caseId), queryKeys.cases, queryKeys.me],
+  });
+  // The reply waits for the whole hearing. Without a socket, only a read shows that it has begun.
+  useQuery({ ...caseQuery(caseId), enabled: retry.isPending, refetchInterval: RETRY_POLL_MS });
+  return retry;
+}
+
+export interface Tick {
+  position: number;
+  done: boolean;
+}
+
+export function useTickStep(caseId: string): Write<Tick, Case> {
+  return useWrite({
+    allowGuest: true,
+    send: ({ position, done }: Tick) =>
+      api.put<Case>(`/cases/${caseId}/ticks/${position}`, { done }),
+    refreshes: [queryKeys.case(caseId), queryKeys.cases],
+    onSuccess: rememberCase,
+  });
+}

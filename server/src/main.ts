@@ -1,16 +1,23 @@
-import { parseArgs } from 'node:util';
-import { serveUntilStopped, settingsFor } from './commandLine';
-import { openDatabase } from './database/open';
-import { createLog } from './log';
-import { modelFromSettings } from './modelFromSettings';
-import { startServer } from './server';
-import { runCommand } from './terminal';
+#!/usr/bin/env node
+import { serve } from './commands/serve';
+import { OperatorError, runCommand, tell } from './terminal';
+
+interface Command {
+  usage: string;
+  run(args: string[]): Promise<void>;
+}
+
+const COMMANDS = new Map<string, Command>([
+  ['serve', { run: serve, usage: '[--lan]: serve the app and its API (the default)' }],
+]);
 
 await runCommand(async () => {
-  const { lan } = parseArgs({ options: { lan: { type: 'boolean', default: false } } }).values;
-  const settings = settingsFor(lan);
-  const log = createLog(settings.LOG_LEVEL);
-  const database = await openDatabase(settings, log);
-  const model = settings.SERVER_ROLE === 'api' ? null : modelFromSettings(settings);
-  serveUntilStopped(await startServer({ settings, log, database, model }), 'Couple Verdict', lan);
+  const args = process.argv.slice(2);
+  if (args.includes('--help') || args.includes('-h')) {
+    return COMMANDS.forEach(({ usage }, name) => tell(`couple-verdict ${name} ${usage}`));
+  }
+  const [name = 'serve', ...rest] = args[0]?.startsWith('-') ? ['serve', ...args] : args;
+  const command = COMMANDS.get(name);
+  if (!command) throw new OperatorError(`There is no command "${name}". Try --help.`);
+  await command.run(rest);
 });

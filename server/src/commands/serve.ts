@@ -1,0 +1,15 @@
+import { parseArgs } from 'node:util';
+import { serveUntilStopped, settingsFor } from '../commandLine';
+import { openDatabase } from '../database/open';
+import { createLog } from '../log';
+import { modelFromSettings } from '../modelFromSettings';
+import { startServer } from '../server';
+
+export async function serve(args: string[]): Promise<void> {
+  const { lan } = parseArgs({ args, options: { lan: { type: 'boolean', default: false } } }).values;
+  const settings = settingsFor(lan);
+  const log = createLog(settings.LOG_LEVEL);
+  const database = await openDatabase(settings, log);
+  const model = settings.SERVER_ROLE === 'api' ? null : modelFromSettings(settings);
+  serveUntilStopped(await startServer({ settings, log, database, model }), 'Couple Verdict', lan);
+}

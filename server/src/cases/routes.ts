@@ -29,7 +29,7 @@ import { deleteCase, editCase, ensureHearing, tickStep } from './changes';
 import { fileCase } from './filing';
 import { listCases } from './lists';
 import { openCase } from './standing';
-import { viewVerdict } from './verdictView';
+import { viewVersion } from './verdictView';
 
 export const caseOrError = { 200: jsonReply(caseSchema, 'The case'), ...orError };
 
@@ -150,10 +150,7 @@ export function caseRoutes(services: Services): Router {
     async (c) => {
       const { id, version } = c.req.valid('param');
       const standing = await openCase(services.db, id, c.var.caller.id);
-      const verdict = viewVerdict(
-        standing,
-        version === '1' ? standing.file.first : standing.file.second,
-      );
+      const verdict = viewVersion(standing, version === '1' ? 1 : 2);
       if (!verdict) throw new ApiError('notFound');
       return c.json(verdict, 200);
     },

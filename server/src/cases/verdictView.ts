@@ -50,3 +50,10 @@ export function viewVerdict(standing: Standing, stored: VerdictRow | null): Verd
     ...renderRuling({ ...ruling, facts }, viewLabels(standing)),
   };
 }
+
+/** Once version 2 exists, only the owner rereads version 1. */
+export function viewVersion(standing: Standing, version: 1 | 2): Verdict | null {
+  const { first, second } = standing.file;
+  if (version === 2) return viewVerdict(standing, second);
+  return second && standing.role !== 'owner' ? null : viewVerdict(standing, first);
+}

@@ -1,4 +1,5 @@
-import type { Case, Invite, NewCase } from '@couple-verdict/contract';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { isBeingHeard, type Case, type Invite, type NewCase } from '@couple-verdict/contract';
 import { succeeded, type Client } from './client';
 
 export const STORY =
@@ -7,9 +8,13 @@ export const ANSWER =
   'I warned that morning that the quarterly meeting might run long. My phone was locked in a cabinet until it ended. I rang six times afterwards and was ignored all night.';
 export const CASE_FORM = { title: 'Late to our anniversary', story: STORY };
 
-/** Waits for the case's hearing to end. */
-export function heard(party: Client, caseId: string): Promise<Case> {
-  return succeeded(party.post<Case>(`/cases/${caseId}/judge`));
+/** Waits for the case's hearing to end. It only reads, as the judge route would retry a failed one. */
+export async function heard(party: Client, caseId: string): Promise<Case> {
+  for (;;) {
+    const current = await succeeded(party.get<Case>(`/cases/${caseId}`));
+    if (!isBeingHeard(current.state)) return current;
+    await sleep(25);
+  }
 }
 
 export async function judgedCase(owner: Client, form: Partial<NewCase> = {}): Promise<Case> {

@@ -1,0 +1,36 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+
+export interface MailServer {
+  url: string;
+  /** While true, every message is refused. */
+  down: boolean;
+  /** The code in the latest English message to this address. */
+  codeFor(address: string): string;
+  close(): Promise<void>;
+}
+
+export async function startMailServer(): Promise<MailServer> {
+  const latest = new Map<string, string>();
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onData(stream, { envelope }, done): void {
+      void text(stream).then((message) => {
+        for (const { address } of envelope.rcptTo) latest.set(address, message);
+        done(mail.down ? new Error('Try later') : null);
+      });
+    },
+  });
+  const listener = smtp.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  const mail: MailServer = {
+    url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    down: false,
+    codeFor: (address) => /code is (\d+)/.exec(latest.get(address) ?? '')?.[1] ?? '',
+    close: () => new Promise((resolve) => smtp.close(resolve)),
+  };
+  return mail;
+}

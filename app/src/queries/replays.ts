@@ -1,0 +1,57 @@
+import type { ReplayList } from '@couple-verdict/contract';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { api } from '../services/api';
+import type { FailureCode } from '../services/apiError';
+import { refresh } from './client';
+import { queryKeys } from './keys';
+import { useWrite } from './useWrite';
+
+/** The socket announces a finished replay. This is for when it is down. */
+const POLL_MS = 5000;
+
+/** A toast's retry button could order a second replay when only the reply to the first was lost. */
+const SHOWN_IN_PLACE: readonly FailureCode[] = [
+  'modelFailed',
+  'judgeUnavailable',
+  'unreachable',
+  'timeout',
+  'unavailable',
+];
+
+export function useReplays(caseId: string): UseQueryResult<ReplayList> {
+  return useQuery({
+    queryKey: queryKeys.replays(caseId),
+    queryFn: () => api.get<ReplayList>(`/cases/${caseId}/replay`),
+    refetchInterval: ({ state }) => (state.data?.pending ? POLL_MS : false),
+  });
+}
+
+export interface ReplayOrder {
+  place: () => void;
+  /** Whoever asked for it, and on whichever device. */
+  isPending: boolean;
+  /** Why the latest try gave no replay. */
+  failure: FailureCode | null;
+}
+
+export function useReplayOrder(caseId: string, list: ReplayList): ReplayOrder {
+  const { run, isPending, input, error } = useWrite<{ remaining: number }>({
+    send: () => api.post(`/cases/${caseId}/replay`),
+    onSuccess: () => refresh(queryKeys.replays(caseId)),
+    refreshes: [queryKeys.case(caseId), queryKeys.me],
+    quiet: SHOWN_IN_PLACE,
+  });
+
+  function latestFailure(): FailureCode | null {
+    const wasTaken = input?.remaining !== list.remaining;
+    if (error && !wasTaken && SHOWN_IN_PLACE.includes(error.code)) return error.code;
+    return list.failure === 'noDispute' ? 'modelFailed' : list.failure;
+  }
+
+  const isBeingWritten = isPending || list.pending > 0;
+  return {
+    place: () => run({ remaining: list.remaining }),
+    isPending: isBeingWritten,
+    failure: isBeingWritten || list.remaining === 0 ? null : latestFailure(),
+  };
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { AppText, Button, GradientPanel } from '../../components';
+import { space } from '../../constants';
+import type { ReplayOrder } from '../../queries/replays';
+import { useSessionStatus } from '../../stores/session';
+import { ChatSketch } from './ChatSketch';
+import { OrderStatus } from './OrderStatus';
+import { ReplayFooter } from './ReplayFooter';
+import { useCostNote } from './useCostNote';
+
+interface FirstReplayProps {
+  remaining: number;
+  order: ReplayOrder;
+}
+
+/** Offers a party their first replay, and waits for it. */
+export function FirstReplay({ remaining, order }: FirstReplayProps): ReactNode {
+  const { t } = useTranslation();
+  const isGuest = useSessionStatus() === 'guest';
+  const costNote = useCostNote(remaining);
+  const memberLabel = order.failure ? 'common.retry' : 'replay.first.button';
+  return (
+    <>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <GradientPanel style={styles.panel}>
+          <ChatSketch typing={order.isPending} />
+          <AppText role="heading" aria-level={2} variant="heading" color="onBrand">
+            {t('replay.first.title')}
+          </AppText>
+          <AppText color="onBrandSoft">{t('replay.first.message')}</AppText>
+        </GradientPanel>
+      </ScrollView>
+      <ReplayFooter>
+        <OrderStatus order={order} />
+        {!order.isPending && !order.failure && (
+          <AppText variant="caption" color="textSoft" align="center">
+            {costNote}
+          </AppText>
+        )}
+        {!order.isPending && (
+          <Button
+            icon="chatbubbles"
+            label={t(isGuest ? 'replay.signInFirst' : memberLabel)}
+            onPress={order.place}
+          />
+        )}
+      </ReplayFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { padding: space.lg }, panel: { padding: space.xl } });

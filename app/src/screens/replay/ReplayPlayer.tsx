@@ -1,0 +1,53 @@
+import type { Case, Replay } from '@couple-verdict/contract';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Pill } from '../../components';
+import { space } from '../../constants';
+import { usePartyNames } from '../verdict/partyNames';
+import { Conversation } from './Conversation';
+import { PlaybackControls } from './PlaybackControls';
+import { ReplayEnding } from './ReplayEnding';
+import { ReplayFooter } from './ReplayFooter';
+import { layOutTimeline } from './timeline';
+import { usePlayback } from './usePlayback';
+
+interface ReplayPlayerProps {
+  courtCase: Case;
+  replay: Replay;
+  /** Stands above the controls. */
+  notice?: ReactNode;
+  /** Stands beside the controls. */
+  action?: ReactNode;
+}
+
+export function ReplayPlayer({ courtCase, replay, notice, action }: ReplayPlayerProps): ReactNode {
+  const { t } = useTranslation();
+  const names = usePartyNames(courtCase);
+  const rows = useMemo(() => layOutTimeline(replay.messages), [replay.messages]);
+  const playback = usePlayback(replay.id, rows);
+  return (
+    <>
+      {/* It never scrolls away, so no screenshot passes for the real chat. */}
+      <View style={styles.label}>
+        <Pill label={t(replay.verdictVersion === 1 ? 'replay.fromOne' : 'replay.fromBoth')} />
+      </View>
+      <Conversation
+        key={playback.restarts}
+        rows={rows}
+        playback={playback}
+        names={names}
+        rightSide={courtCase.role === 'partner' ? 'B' : 'A'}
+        ending={<ReplayEnding replay={replay} />}
+      />
+      <ReplayFooter>
+        {notice}
+        <PlaybackControls playback={playback}>{action}</PlaybackControls>
+      </ReplayFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { alignItems: 'center', paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

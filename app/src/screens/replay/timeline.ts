@@ -1,0 +1,54 @@
+import { textLength, type ReplayMessage } from '@couple-verdict/contract';
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
+
+export const LONG_GAP_MINUTES = 20;
+
+export interface Gap {
+  minutes: number;
+  crossesMidnight: boolean;
+}
+
+export interface TimelineRow extends ReplayMessage {
+  /** The time that passed before this message, when it is worth marking. */
+  gap: Gap | null;
+  /** It belongs to the same run of bubbles as the one before. */
+  continued: boolean;
+  /** Of a run sent within one minute, only the last bubble carries the time. */
+  showsTime: boolean;
+}
+
+function minuteOfDay({ time }: ReplayMessage): number {
+  const [hours = 0, minutes = 0] = time.split(':').map(Number);
+  return hours * minutesInHour + minutes;
+}
+
+function gapBetween(earlier: ReplayMessage, later: ReplayMessage): Gap | null {
+  const step = minuteOfDay(later) - minuteOfDay(earlier);
+  if (step < 0) return { minutes: step + minutesInDay, crossesMidnight: true };
+  return step >= LONG_GAP_MINUTES ? { minutes: step, crossesMidnight: false } : null;
+}
+
+export function layOutTimeline(messages: ReplayMessage[]): TimelineRow[] {
+  return messages.map((message, place) => {
+    const previous = messages[place - 1];
+    const next = messages[place + 1];
+    const gap = previous ? gapBetween(previous, message) : null;
+    const runGoesOn = next?.sender === message.sender && next.time === message.time;
+    return {
+      ...message,
+      gap,
+      continued: previous?.sender === message.sender && !gap && previous.instead === null,
+      showsTime: !runGoesOn || message.instead !== null,
+    };
+  });
+}
+
+/** How long the chat rests on one message before the next is typed, in milliseconds. */
+export function readingTime({ text, instead }: TimelineRow): number {
+  return Math.min(400 + 15 * textLength(text), 1400) + (instead === null ? 0 : 1200);
+}
+
+/** How long the dots show before a message, in milliseconds. */
+export function typingTime({ text, gap }: TimelineRow): number {
+  return Math.min(500 + 20 * textLength(text), 1600) + (gap ? 600 : 0);
+}

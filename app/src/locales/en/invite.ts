@@ -1,1 +1,89 @@
-export const invite = {};
+export const invite = {
+  card: {
+    summary: 'A neutral summary by the AI judge',
+    questions: 'The judge would like to know',
+  },
+  preview: {
+    title: 'Invite your partner',
+    intro: 'This is all the link shows. Your story and the ruling aren’t in it.',
+    afterwards:
+      'Once they answer, the case is heard again, and you both see the old and new ratio.',
+    isPublic: 'This case is public, so they can still find your story and the ruling under Jury.',
+    earlierOpen: 'Your last link works for another {{span}}. A new one doesn’t cancel it.',
+    earlierExpired: 'Your last link expired without an answer.',
+    create: 'Create the link',
+    createAgain: 'Create a new link',
+  },
+  retitle: {
+    title: 'Soften the title',
+    label: 'Title',
+    hint: 'It’s the first thing they read. Name the subject and leave out the blame. This renames the case.',
+    save: 'Save title',
+  },
+  share: {
+    title: 'Your link is ready',
+    messageLabel: 'Message',
+    messageHint: 'Put it in your own words if you like.',
+    message:
+      'I’ve been thinking about what happened, and I’d like to understand your side. You can tell it here whenever you’re ready. No app or sign-up needed.',
+    terms:
+      'It takes one answer and lasts {{limits.inviteDays}} days. Send it only to your partner.',
+    send: 'Share message and link',
+    copy: 'Copy link',
+    copied: 'Message and link copied. Paste them into your chat.',
+    localOnlyTitle: 'This link opens only on this computer',
+    localOnly:
+      'To reach a phone on the same Wi-Fi, start the server with “npm start -- --lan”. To reach anyone, set PUBLIC_URL to the server’s public address. Then create a new link.',
+  },
+  statement: {
+    header: 'Your statement',
+    title: 'Your side matters too',
+    subtitle: 'Your partner asked an AI judge to hear you both.',
+    readers: {
+      title: 'Who will read it',
+      private:
+        'The AI judge, then your partner, along with the verdict. Your partner can make the case public, and then anyone can read it.',
+      public:
+        'Your partner has already made this case public. The AI judge reads your statement first. Once it rules, your partner and anyone else can read it.',
+    },
+    label: 'Your side',
+    name: 'Your statement',
+    hint: 'What happened, what was said, and how it felt. You can paste your chat too.',
+    placeholder: 'The way I remember it…',
+    once: 'You can send it once. Until then your draft stays on this device.',
+    asGuest: 'No e-mail needed: you can go on as a guest.',
+    send: 'Send my side',
+    sendAsGuest: 'Send as a guest',
+    notSent: '{{reason}} Your text is kept.',
+  },
+  closed: {
+    used: {
+      title: 'This link was already used',
+      message: 'A link takes one statement, and this case has it.',
+    },
+    expired: {
+      title: 'This link has expired',
+      message: 'Links last {{limits.inviteDays}} days. Ask your partner for a new one.',
+    },
+    own: {
+      title: 'This link is for your partner',
+      message: 'The judge has heard your side. Send the link on so they can tell theirs.',
+    },
+    unknown: {
+      title: 'We can’t find this link',
+      message: 'Check that you opened the whole link. If you did, the case has been deleted.',
+    },
+    toVerdict: 'See the verdict',
+    toCase: 'Open my case',
+    signIn: 'Was it you? Sign in',
+    home: 'Go to the home screen',
+  },
+  unsent: {
+    title: 'What you wrote is kept',
+    message: 'It stays on this device, at this link. Copy it to use it elsewhere.',
+    copy: 'Copy my text',
+    discard: 'Delete my text',
+    confirmTitle: 'Delete what you wrote?',
+    confirmMessage: 'It will be removed from this device for good.',
+  },
+};

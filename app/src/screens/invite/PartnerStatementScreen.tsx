@@ -1,6 +1,47 @@
-import type { ReactNode } from 'react';
-import { DetailHeader, Screen } from '../../components';
+import { StackActions, useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DetailHeader, LoadingState, QueryFallback, Screen } from '../../components';
+import type { ScreenProps } from '../../navigation/routes';
+import { isWithdrawn } from '../../queries/client';
+import { useInvite } from '../../queries/invites';
+import { useRefetchOnReturn } from '../../queries/useRefetchOnReturn';
+import { ClosedLink } from './ClosedLink';
+import { OpenLink } from './OpenLink';
+import { useStatement } from './useStatement';
 
-export default function PartnerStatementScreen(): ReactNode {
-  return <Screen header={<DetailHeader title="PartnerStatement" />} />;
+export default function PartnerStatementScreen({
+  route,
+}: ScreenProps<'PartnerStatement'>): ReactNode {
+  const { token } = route.params;
+  // A second link can open in this same screen, and must not get the first one's text.
+  return <LinkPage key={token} token={token} />;
+}
+
+function LinkPage({ token }: { token: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const link = useInvite(token);
+  const statement = useStatement(token);
+  const { answer, deliveredTo } = statement;
+  useRefetchOnReturn(link.refetch);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (deliveredTo)
+        navigation.dispatch(StackActions.replace('Verdict', { caseId: deliveredTo }));
+    }, [navigation, deliveredTo]),
+  );
+
+  const page = (content: ReactNode): ReactNode => (
+    <Screen header={<DetailHeader title={t('invite.statement.header')} />}>{content}</Screen>
+  );
+
+  if (isWithdrawn(link.error)) return page(<ClosedLink reason="unknown" statement={statement} />);
+  if (!link.data) return page(<QueryFallback query={link} />);
+  const { status, caseId } = link.data;
+  if (status === 'open') return <OpenLink invitation={link.data} statement={statement} />;
+  // Their own answer uses the link up, which is no news to show them.
+  if (answer.isPending || deliveredTo) return page(<LoadingState />);
+  return page(<ClosedLink reason={status} caseId={caseId} statement={statement} />);
 }

@@ -1,0 +1,71 @@
+import type {
+  Case,
+  Invite,
+  InvitePreview,
+  Onboarding,
+  PartnerStatement,
+} from '@couple-verdict/contract';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { api } from '../services/api';
+import type { FailureCode } from '../services/apiError';
+import { completeOnboarding } from './auth';
+import { queryKeys } from './keys';
+import { useWrite, type Write, type WriteOptions } from './useWrite';
+
+/** The statement's screen explains these itself: a closed link, or a reply that never came. */
+export const ANSWER_FAILURES: readonly FailureCode[] = [
+  'inviteUsed',
+  'inviteExpired',
+  'ownInvite',
+  'notFound',
+  'unreachable',
+  'timeout',
+  'unavailable',
+];
+
+const linkUrl = (token: string): string => `/invites/${encodeURIComponent(token)}`;
+
+/** What a link to this case would show, for its owner. It makes no link. */
+export function useInvitation(caseId: string, enabled: boolean): UseQueryResult<InvitePreview> {
+  return useQuery({
+    queryKey: [...queryKeys.case(caseId), 'invitation'],
+    queryFn: () => api.get<InvitePreview>(`/cases/${caseId}/invite`),
+    enabled,
+  });
+}
+
+export function useCreateInvite(caseId: string): Write<void, Invite> {
+  return useWrite({
+    send: () => api.post<Invite>(`/cases/${caseId}/invite`),
+    refreshes: [queryKeys.case(caseId), queryKeys.cases],
+  });
+}
+
+export function useInvite(token: string): UseQueryResult<InvitePreview> {
+  return useQuery({
+    queryKey: queryKeys.invite(token),
+    queryFn: () => api.get<InvitePreview>(linkUrl(token)),
+  });
+}
+
+export interface Answer {
+  statement: PartnerStatement;
+  /** From someone who has not been through onboarding. */
+  profile?: Onboarding;
+}
+
+export function useAnswerInvite(
+  token: string,
+  outcomes: Pick<WriteOptions<Answer, Case>, 'onSuccess' | 'onError'>,
+): Write<Answer, Case> {
+  return useWrite({
+    ...outcomes,
+    allowGuest: true,
+    send: async ({ statement, profile }: Answer) => {
+      if (profile) await completeOnboarding(profile);
+      return api.post<Case>(linkUrl(token), statement);
+    },
+    refreshes: [queryKeys.invite(token), queryKeys.cases],
+    quiet: ANSWER_FAILURES,
+  });
+}

@@ -1,0 +1,147 @@
+import { TEXT_LIMITS, type InvitePreview } from '@couple-verdict/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
+import {
+  AppText,
+  Banner,
+  Button,
+  Disclaimer,
+  Field,
+  Hero,
+  IconButton,
+  SafetyNotice,
+  Screen,
+} from '../../components';
+import { space } from '../../constants';
+import { errorMessage } from '../../locales/errorMessage';
+import { useGoBack } from '../../navigation/useGoBack';
+import { useNeedsOnboarding } from '../../queries/auth';
+import { ANSWER_FAILURES } from '../../queries/invites';
+import { useSessionStatus } from '../../stores/session';
+import { OnboardingFields, useOnboardingForm } from '../auth/OnboardingFields';
+import { ChatSpeakerField } from '../filing/ChatSpeakerField';
+import { InvitationCard } from './InvitationCard';
+import type { Statement } from './useStatement';
+
+interface OpenLinkProps {
+  invitation: InvitePreview;
+  statement: Statement;
+}
+
+export function OpenLink({ invitation, statement: { form, answer } }: OpenLinkProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const isSignedIn = useSessionStatus() === 'registered';
+  const needsOnboarding = useNeedsOnboarding();
+  const profileForm = useOnboardingForm();
+  const scrollView = useRef<ScrollView>(null);
+  const fieldTop = useRef(0);
+
+  useEffect(() => {
+    if (answer.safety) scrollView.current?.scrollTo({ y: 0 });
+  }, [answer.safety]);
+
+  function showProfile(): void {
+    Keyboard.dismiss();
+    scrollView.current?.scrollToEnd();
+  }
+
+  function send(): Promise<unknown> {
+    return form.handleSubmit(
+      (statement) =>
+        needsOnboarding
+          ? profileForm.handleSubmit((profile) => answer.run({ statement, profile }), showProfile)()
+          : answer.run({ statement }),
+      () => scrollView.current?.scrollTo({ y: fieldTop.current }),
+    )();
+  }
+
+  return (
+    <Screen
+      scrollProps={{ ref: scrollView }}
+      hero={
+        <Hero
+          title={t('invite.statement.title')}
+          subtitle={t('invite.statement.subtitle')}
+          aside={
+            <IconButton
+              variant="glass"
+              icon="close"
+              label={t('common.close')}
+              onPress={goBack}
+              style={styles.close}
+            />
+          }
+        />
+      }
+      footer={
+        <>
+          {answer.error && ANSWER_FAILURES.includes(answer.error.code) && (
+            <Banner
+              tone="bad"
+              icon="alert-circle-outline"
+              message={t('invite.statement.notSent', { reason: errorMessage(answer.error) })}
+            />
+          )}
+          <Button
+            label={t(isSignedIn ? 'invite.statement.send' : 'invite.statement.sendAsGuest')}
+            busy={answer.isPending}
+            onPress={send}
+          />
+        </>
+      }
+    >
+      {answer.safety && <SafetyNotice notice={answer.safety} />}
+      <InvitationCard invitation={invitation} />
+      <Banner
+        tone={invitation.isPublic ? 'warning' : 'brand'}
+        icon={invitation.isPublic ? 'globe-outline' : 'eye-outline'}
+        title={t('invite.statement.readers.title')}
+        message={t(`invite.statement.readers.${invitation.isPublic ? 'public' : 'private'}`)}
+      />
+      <View
+        onLayout={({ nativeEvent }) => (fieldTop.current = nativeEvent.layout.y)}
+        style={styles.fields}
+      >
+        <Field
+          multiline
+          control={form.control}
+          name="text"
+          label={t('invite.statement.label')}
+          hint={t('invite.statement.hint')}
+          placeholder={t('invite.statement.placeholder')}
+          limit={TEXT_LIMITS.statement}
+          readOnly={answer.isPending}
+        />
+        <ChatSpeakerField control={form.control} name="chatSpeaker" textName="text" />
+        <AppText variant="caption" color="textSoft">
+          {t('invite.statement.once')}
+        </AppText>
+      </View>
+      {!isSignedIn && (
+        <View style={styles.account}>
+          <AppText variant="small" color="textSoft" style={styles.accountNote}>
+            {t('invite.statement.asGuest')}
+          </AppText>
+          <Button
+            compact
+            variant="outline"
+            label={t('common.signIn')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        </View>
+      )}
+      {needsOnboarding ? <OnboardingFields form={profileForm} /> : <Disclaimer />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  close: { alignSelf: 'flex-start' },
+  fields: { gap: space.sm },
+  account: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
+  accountNote: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+});

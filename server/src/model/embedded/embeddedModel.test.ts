@@ -45,12 +45,12 @@ beforeEach(async () => {
   });
 });
 
-function start(source: string, concurrency = 1) {
+function start(source: string, { concurrency = 1, stallMs = 60_000 } = {}) {
   const lines: string[] = [];
   const model = createEmbeddedModel(
     { model: source, threads: 1, concurrency },
     (line) => lines.push(line),
-    folder,
+    { folder, stallMs },
   );
   onTestFinished(model.close);
   return { model, lines };
@@ -86,6 +86,14 @@ test('says once why a download was refused, and recovers', async () => {
   expect(model.status().state).toBe('ready');
 });
 
+test('gives up on a download that stalls', async () => {
+  hub.secondHalf = new Promise(() => undefined);
+  const { model, lines } = start(ADDRESS, { stallMs: 300 });
+  await expect(model.ready()).rejects.toMatchObject({ failure: 'judgeUnavailable' });
+  expect(model.status()).toMatchObject({ state: 'unavailable', progress: null });
+  expect(lines.at(-1)).toContain('No more data arrived');
+});
+
 test('closes quietly in the middle of a download', async () => {
   hub.secondHalf = new Promise(() => undefined);
   const { model, lines } = start(ADDRESS);
@@ -109,7 +117,7 @@ test.each([1, 2])(
   '%i at a time, requests queue, and an aborted one makes way',
   async (concurrency) => {
     await writeFile(join(folder, 'tiny.gguf'), GGUF);
-    const { model } = start(join(folder, 'tiny.gguf'), concurrency);
+    const { model } = start(join(folder, 'tiny.gguf'), { concurrency });
     const { value } = await ask(model, question);
     const stop = new AbortController();
     const aborted = ask(model, {

@@ -1,13 +1,10 @@
-import { join, resolve } from 'node:path';
 import type { ModelStatus } from '@couple-verdict/contract';
-import envPaths from 'env-paths';
 import { abortable } from '../abortable';
 import { AiFailed, type LanguageModel } from '../languageModel';
 import { DEFAULT_MODEL, publicName, type ModelSettings, type Terminal } from '../settings';
 import type { Engine } from './engine';
+import { findModelFile, isAddress, type DownloadSettings } from './modelFile';
 
-const ADDRESS = /^(?:hf|https?):/;
-const PERCENT_BETWEEN_LINES = 5;
 const WAYS_OUT =
   'set LLM_MODEL to another hf: address or a GGUF file, or set LLM_BASE_URL to an OpenAI-compatible server';
 
@@ -18,7 +15,7 @@ function firstLine(error: unknown): string {
 export function createEmbeddedModel(
   { model: source = DEFAULT_MODEL, threads, concurrency = 1 }: ModelSettings,
   terminal: Terminal,
-  cacheFolder = join(envPaths('couple-verdict', { suffix: '' }).cache, 'models'),
+  download: DownloadSettings = {},
 ): LanguageModel {
   const name = publicName(source);
   const closing = new AbortController();
@@ -27,39 +24,10 @@ export function createEmbeddedModel(
   let engine: Promise<Engine> | undefined;
   let lastComplaint: string | undefined;
 
-  async function findFile(): Promise<string> {
-    const { resolveModelFile } = await import('node-llama-cpp');
-    let nextPercent = 0;
-    try {
-      return await resolveModelFile(ADDRESS.test(source) ? source : resolve(source), {
-        directory: cacheFolder,
-        cli: false,
-        signal: closing.signal,
-        // The next start resumes the download.
-        deleteTempFileOnCancel: false,
-        onProgress({ downloadedSize, totalSize }) {
-          if (totalSize === 0 || state !== 'loading') return;
-          progress = Math.min(1, downloadedSize / totalSize);
-          const percent = Math.floor(progress * 100);
-          if (percent < nextPercent) return;
-          const size = `${Math.ceil(totalSize / 1e6)} MB`;
-          terminal(
-            nextPercent === 0
-              ? `Downloading the judge's model, ${name} (${size}), to ${cacheFolder}`
-              : `Downloaded ${percent}% of ${size}`,
-          );
-          nextPercent = percent - (percent % PERCENT_BETWEEN_LINES) + PERCENT_BETWEEN_LINES;
-        },
-      });
-    } finally {
-      progress = null;
-    }
-  }
-
   function explain(error: unknown, file: string | undefined): string {
     const [problem, check] = file
       ? ['could not be loaded', `that ${file} is a whole GGUF model and fits in memory`]
-      : ADDRESS.test(source)
+      : isAddress(source)
         ? ['could not be downloaded', 'the address, the network and the free disk space']
         : ['could not be found', 'the path'];
     return `The judge is unavailable: ${name} ${problem} (${firstLine(error)}). Check ${check}, or ${WAYS_OUT}.`;
@@ -69,7 +37,11 @@ export function createEmbeddedModel(
     state = 'loading';
     let file: string | undefined;
     try {
-      file = await abortable(findFile(), closing.signal);
+      file = await findModelFile(source, download, {
+        terminal,
+        signal: closing.signal,
+        onProgress: (fraction) => (progress = fraction),
+      }).finally(() => (progress = null));
       const { loadEngine } = await import('./engine');
       const loaded = await loadEngine(file, { threads, concurrency }, closing.signal);
       state = 'ready';

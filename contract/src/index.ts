@@ -8,6 +8,7 @@ export * from './invites';
 export * from './limits';
 export * from './partyNames';
 export * from './pastedChat';
+export * from './oauth';
 export * from './percentages';
 export * from './replays';
 export * from './safety';

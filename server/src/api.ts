@@ -10,6 +10,7 @@ import { createRouter, type Router } from './http/router';
 import { securityHeaders } from './http/securityHeaders';
 import { webAppRoutes } from './http/webApp';
 import { inviteRoutes } from './invites/routes';
+import { oauthRoutes } from './oauth/routes';
 import { socketRoute } from './realtime/socketRoute';
 import { replayRoutes } from './replays/routes';
 import type { Services } from './services';
@@ -17,6 +18,7 @@ import type { Services } from './services';
 const FEATURES = [
   // Each feature's routes.
   authRoutes,
+  oauthRoutes,
   meRoutes,
   caseRoutes,
   inviteRoutes,

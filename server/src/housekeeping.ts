@@ -3,6 +3,7 @@ import { lt } from 'drizzle-orm';
 import { emailCodes, tokenPairs } from './accounts/tables';
 import { aiUsage } from './aiRequests/tables';
 import { rateLimitCounts } from './http/tables';
+import { oauthAttempts, oauthCodes } from './oauth/tables';
 import type { Services } from './services';
 import { DAY_MS, MINUTE_MS, shifted } from './time';
 
@@ -13,6 +14,8 @@ const ROTATED_TOKEN_DAYS = 30;
 export async function removeExpired({ db, now }: Services): Promise<void> {
   await db.delete(aiUsage).where(lt(aiUsage.day, serviceDay(now())));
   await db.delete(emailCodes).where(lt(emailCodes.expiresAt, now()));
+  await db.delete(oauthAttempts).where(lt(oauthAttempts.expiresAt, now()));
+  await db.delete(oauthCodes).where(lt(oauthCodes.expiresAt, now()));
   await db.delete(rateLimitCounts).where(lt(rateLimitCounts.expire, now()));
   await db
     .delete(tokenPairs)

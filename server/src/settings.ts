@@ -1,5 +1,6 @@
 import envPaths from 'env-paths';
 import * as z from 'zod';
+import { isLoopbackUrl } from './http/addresses';
 import { OperatorError } from './terminal';
 
 function wholeNumber(min: number, max: number): z.ZodType<number> {
@@ -41,7 +42,12 @@ const settingsSchema = z.object({
   LLM_CONCURRENCY: wholeNumber(1, 64).optional(),
   SMTP_URL: address('smtp', 'smtps').optional(),
   MAIL_FROM: z.string().optional(),
-  OIDC_ISSUER: address('http', 'https').optional(),
+  OIDC_ISSUER: address('http', 'https')
+    .refine(
+      (url) => /^https:/i.test(url) || isLoopbackUrl(url),
+      'must use https, unless it is on this machine',
+    )
+    .optional(),
   OIDC_CLIENT_ID: z.string().optional(),
   OIDC_CLIENT_SECRET: z.string().optional(),
   OPERATOR_CONTACT: z.string().optional(),

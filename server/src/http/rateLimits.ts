@@ -7,6 +7,7 @@ import { rateLimitCounts } from './tables';
 export const RATE_LIMITS = {
   codesPerMailbox: { points: 5, duration: 15 * 60 },
   codesPerClient: { points: 60, duration: 10 * 60 },
+  oauthPerClient: { points: 60, duration: 10 * 60 },
   guestsPerClient: { points: 120, duration: 10 * 60 },
   writesPerAccount: { points: 120, duration: 60 },
 } as const;

@@ -29,6 +29,7 @@ export const auth = {
     email: 'E-mail',
     send: 'Send code',
   },
+  oauth: { or: 'or', continue: 'Continue with single sign-on' },
   code: {
     title: 'Enter your code',
     sentTo: 'The code for {{email}} works for {{limits.emailCode.minutes}} minutes.',

@@ -31,6 +31,7 @@ export const auth: Translation<typeof english> = {
     email: '이메일',
     send: '코드 받기',
   },
+  oauth: { or: '또는', continue: '간편 로그인으로 계속하기' },
   code: {
     title: '코드를 입력해 주세요',
     sentTo: '{{email}}의 코드는 {{limits.emailCode.minutes}}분 동안 쓸 수 있어요.',

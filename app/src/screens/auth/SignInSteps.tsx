@@ -6,6 +6,7 @@ import { useRequestCode } from '../../queries/auth';
 import { useSessionStatus } from '../../stores/session';
 import { useSchemaForm } from '../../utils/useSchemaForm';
 import { CodeStep } from './CodeStep';
+import { OAuthButton } from './OAuthButton';
 
 interface SignInStepsProps {
   /** Leaves sign-in, done or not. Without it there is no way back. */
@@ -52,6 +53,7 @@ export function SignInSteps({ onLeave, notice }: SignInStepsProps): ReactNode {
         enterKeyHint="send"
         onSubmitEditing={() => submit()}
       />
+      <OAuthButton onSignedIn={onLeave} />
     </Screen>
   );
 }

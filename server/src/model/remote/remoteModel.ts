@@ -1,5 +1,6 @@
 import type { ModelStatus } from '@couple-verdict/contract';
 import * as z from 'zod';
+import { isLoopbackUrl } from '../../http/addresses';
 import { abortable } from '../abortable';
 import { AiFailed, type LanguageModel, type ModelReply, type ModelRequest } from '../languageModel';
 import { publicName, type ModelSettings, type Terminal } from '../settings';
@@ -9,7 +10,6 @@ import type { Patience } from './streamReply';
 const PATIENCE: Patience = { firstTokenMs: 240_000, nextTokenMs: 60_000 };
 const PROBE_TIMEOUT_MS = 10_000;
 const PROBE_FRESH_MS = 5000;
-const LOOPBACK = /^(?:localhost|127(?:\.\d+){3}|0\.0\.0\.0|\[::1\])$/;
 const OUTSIDE_CONCURRENCY = 4;
 
 const NO_ANSWER = 'does not answer. Start it, or correct LLM_BASE_URL';
@@ -19,7 +19,7 @@ const NO_SUCH_MODEL = 'has no such model. Check LLM_MODEL, and that LLM_BASE_URL
 const modelListSchema = z.object({ data: z.array(z.object({ id: z.string() })) });
 
 export function isOutside(baseUrl: string): boolean {
-  return !LOOPBACK.test(new URL(baseUrl).hostname);
+  return !isLoopbackUrl(baseUrl);
 }
 
 export function createRemoteModel(

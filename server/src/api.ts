@@ -2,7 +2,9 @@ import { LIMITS } from '@couple-verdict/contract';
 import { bodyLimit } from 'hono/body-limit';
 import { authRoutes } from './accounts/authRoutes';
 import { meRoutes } from './accounts/meRoutes';
+import { blockRoutes } from './blocks/routes';
 import { caseRoutes } from './cases/routes';
+import { commentRoutes } from './comments/routes';
 import { healthRoutes } from './health/routes';
 import { ApiError } from './http/apiError';
 import { replyWithError } from './http/errorHandler';
@@ -11,9 +13,12 @@ import { securityHeaders } from './http/securityHeaders';
 import { webAppRoutes } from './http/webApp';
 import { inviteRoutes } from './invites/routes';
 import { oauthRoutes } from './oauth/routes';
+import { postRoutes } from './posts/routes';
 import { socketRoute } from './realtime/socketRoute';
 import { replayRoutes } from './replays/routes';
+import { reportRoutes } from './reports/routes';
 import type { Services } from './services';
+import { voteRoutes } from './votes/routes';
 
 const FEATURES = [
   // Each feature's routes.
@@ -23,6 +28,11 @@ const FEATURES = [
   caseRoutes,
   inviteRoutes,
   replayRoutes,
+  voteRoutes,
+  postRoutes,
+  commentRoutes,
+  reportRoutes,
+  blockRoutes,
 ];
 
 export function createApi(services: Services, extraRoutes?: Router): Router {

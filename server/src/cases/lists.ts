@@ -1,6 +1,7 @@
 import type { Case, CaseListQuery, Page } from '@couple-verdict/contract';
 import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/access';
+import { notBlockedBy } from '../blocks/blocks';
 import type { Db } from '../database/database';
 import { afterCursor, PAGE_FETCH, toPage } from '../database/paging';
 import { selectCaseFiles } from './caseFile';
@@ -19,6 +20,7 @@ function inScope(db: Db, scope: CaseListQuery['scope'], userId: string): SQL | u
   }
   return and(
     IN_PUBLIC_VIEW,
+    notBlockedBy(userId, cases.ownerId),
     sql`exists (select from ${verdicts} where ${verdicts.caseId} = ${cases.id})`,
   );
 }

@@ -1,18 +1,15 @@
 import type { CommentTarget } from '@couple-verdict/contract';
-import { findCaseFile } from '../cases/caseFile';
-import { standingOf } from '../cases/standing';
+import { stillListening } from '../blocks/blocks';
+import { findComment } from '../comments/comments';
+import { findDiscussion } from '../comments/discussion';
 import type { Db } from '../database/database';
 import type { Services } from '../services';
 import { ConnectionGroups, sendFrame, type Connection } from './connections';
 import { SOCKET_LIMITS } from './limits';
 
-async function readersAmong(
-  db: Db,
-  target: CommentTarget,
-  userIds: string[],
-): Promise<Set<string>> {
-  const file = target.targetType === 'case' ? await findCaseFile(db, target.targetId) : undefined;
-  return new Set(userIds.filter((userId) => standingOf(file, userId)));
+async function readersAmong(db: Db, target: CommentTarget, userIds: string[]): Promise<string[]> {
+  const discussion = await findDiscussion(db, target);
+  return userIds.filter((userId) => discussion?.admits(userId));
 }
 
 const keyOf = ({ targetType, targetId }: CommentTarget): string => `${targetType}/${targetId}`;
@@ -37,7 +34,7 @@ export class Subscriptions {
     if (targets.size >= SOCKET_LIMITS.subscriptions)
       return sendFrame(socket, { type: 'error', code: 'rateLimited' });
     const readers = await readersAmong(this.services.db, target, [account.id]);
-    if (readers.size === 0) return sendFrame(socket, { type: 'error', code: 'notFound' });
+    if (readers.length === 0) return sendFrame(socket, { type: 'error', code: 'notFound' });
     this.targetsOf.set(connection, targets.add(keyOf(target)));
     this.byTarget.add(keyOf(target), connection);
     sendFrame(socket, { type: 'subscribed', ...target });
@@ -55,14 +52,19 @@ export class Subscriptions {
   private async announce(target: CommentTarget, commentId: string): Promise<void> {
     const followers = this.byTarget.under(keyOf(target));
     if (followers.length === 0) return;
+    const { db } = this.services;
+    const comment = await findComment(db, commentId);
+    if (!comment) return;
     // Asked again, since the target may have gone private or been hidden.
     const readers = await readersAmong(
-      this.services.db,
+      db,
       target,
       followers.map(({ account }) => account.id),
     );
+    const audience = new Set(await stillListening(db, comment.authorId, readers));
     for (const { socket, account } of followers) {
-      if (readers.has(account.id)) sendFrame(socket, { type: 'comment.new', ...target, commentId });
+      if (audience.has(account.id))
+        sendFrame(socket, { type: 'comment.new', ...target, commentId });
     }
   }
 }

@@ -1,0 +1,33 @@
+import type { ReportTargetType } from '@couple-verdict/contract';
+import { boolean, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+import { comments, parentColumns } from '../comments/tables';
+import { createdAtColumn, idColumn } from '../database/columns';
+
+export const reports = pgTable(
+  'reports',
+  {
+    id: idColumn(),
+    targetType: text().$type<ReportTargetType>().notNull(),
+    targetId: uuid().notNull(),
+    ...parentColumns,
+    commentId: uuid().references(() => comments.id, { onDelete: 'cascade' }),
+    reporterId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    /** The reporter's mailbox key, or a guest partner's id. */
+    reporterKey: text().notNull(),
+    reason: text().notNull(),
+    /** A moderator agreed, and keeps the item hidden. Reports that one rejects are deleted. */
+    upheld: boolean().notNull().default(false),
+    createdAt: createdAtColumn(),
+  },
+  (table) => [
+    unique('reports_one_per_mailbox').on(table.targetId, table.targetType, table.reporterKey),
+    index().on(table.reporterId),
+    index().on(table.caseId),
+    index().on(table.postId),
+    index().on(table.commentId),
+  ],
+);
+export type ReportRow = typeof reports.$inferSelect;

@@ -1,1 +1,71 @@
-export const community = {};
+export const community = {
+  you: 'You',
+  author: 'Author',
+  edited: 'Edited',
+  hidden: 'Hidden',
+  hiddenTitle: 'Hidden after being reported',
+  hiddenBody: 'Other jurors can’t see this unless a moderator restores it.',
+  options: { case: 'Case options', post: 'Post options', comment: 'Comment options' },
+  remove: {
+    post: { title: 'Delete this post?', message: 'Its comments go with it. This can’t be undone.' },
+    comment: { title: 'Delete this comment?', message: 'This can’t be undone.' },
+  },
+  comments: {
+    heading: 'Comments',
+    field: 'Comment',
+    placeholder: 'Add a comment',
+    edit: 'Edit comment',
+    sent: 'Comment posted',
+    emptyTitle: 'No comments yet',
+    emptyBody: 'Be honest, and be kind. A real person will read it.',
+    emptyAction: 'Write the first',
+  },
+  report: {
+    action: 'Report',
+    title: {
+      case: 'Report this case',
+      post: 'Report this post',
+      comment: 'Report this comment',
+      verdict: 'Report this verdict',
+      replay: 'Report this replay',
+      counsel: 'Report this advice',
+    },
+    effect: {
+      content:
+        'A moderator will review it, and {{limits.reportsToHide}} reports hide it until then. The author isn’t told who reported.',
+      ownCase:
+        'This case is about you, so your report alone takes it from public view until a moderator reviews it. Your partner will see that it is hidden.',
+      answer: 'A moderator will read the AI’s answer, and may read what it was answering.',
+    },
+    reason: 'Reason',
+    reasons: {
+      abusive: 'Abusive or hateful',
+      identifying: 'Identifies someone',
+      sexual: 'Sexual content',
+      spam: 'Spam',
+      noConsent: 'I don’t want it public',
+      harmful: 'Harmful advice',
+      invented: 'Makes things up',
+      other: 'Something else',
+    },
+    note: 'Note',
+    optional: 'Optional',
+    send: 'Send report',
+    sent: 'Report sent. Thank you.',
+  },
+  block: {
+    action: 'Block this juror',
+    title: 'Block {{juror}}?',
+    message:
+      'You won’t see their cases, posts or comments. They aren’t told, and you can undo it under Me.',
+    confirm: 'Block',
+    done: '{{juror}} is blocked',
+    listTitle: 'Blocked jurors',
+    since: 'Since {{date}}',
+    undo: 'Unblock',
+    undoFor: 'Unblock {{juror}}',
+    emptyTitle: 'Nobody is blocked',
+    emptyBody: 'To stop seeing a juror, open the menu on their case, post or comment.',
+    emptyAction: 'Go to the board',
+  },
+};

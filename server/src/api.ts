@@ -5,6 +5,9 @@ import { meRoutes } from './accounts/meRoutes';
 import { blockRoutes } from './blocks/routes';
 import { caseRoutes } from './cases/routes';
 import { commentRoutes } from './comments/routes';
+import { balanceRoutes } from './balance/routes';
+import { caseRoutes } from './cases/routes';
+import { counselRoutes } from './counsel/routes';
 import { healthRoutes } from './health/routes';
 import { ApiError } from './http/apiError';
 import { replyWithError } from './http/errorHandler';
@@ -33,6 +36,8 @@ const FEATURES = [
   commentRoutes,
   reportRoutes,
   blockRoutes,
+  counselRoutes,
+  balanceRoutes,
 ];
 
 export function createApi(services: Services, extraRoutes?: Router): Router {

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Job } from 'pg-boss';
 import { loadHearingTask } from '../cases/hearingTask';
+import { loadCounselTask } from '../counsel/counselTask';
 import { AiFailed, type LanguageModel } from '../model/languageModel';
 import { publish } from '../realtime/events';
 import { loadReplayTask } from '../replays/replayTask';
@@ -14,6 +15,7 @@ import type { AiTask, Ending, LoadTask } from './task';
 const TASKS: Record<AiRequest['kind'], LoadTask> = {
   hearing: loadHearingTask,
   replay: loadReplayTask,
+  counsel: loadCounselTask,
 };
 
 /** A request interrupted more often than this is probably the cause. */

@@ -2,6 +2,7 @@ import type { HearingStage } from '@couple-verdict/contract';
 import { date, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { cases } from '../cases/tables';
+import { counselThreads } from '../counsel/tables';
 import { idColumn, seqColumn } from '../database/columns';
 import type { Ruling } from '../judge/ruling';
 
@@ -33,15 +34,16 @@ export const aiRequests = pgTable(
   {
     id: idColumn(),
     seq: seqColumn(),
-    kind: text().$type<'hearing' | 'replay'>().notNull(),
+    kind: text().$type<'hearing' | 'replay' | 'counsel'>().notNull(),
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     caseId: uuid().references(() => cases.id, { onDelete: 'cascade' }),
+    threadId: uuid().references(() => counselThreads.id, { onDelete: 'cascade' }),
     charge: jsonb().$type<Charge>(),
     stage: text().$type<HearingStage>().notNull().default('queued'),
     draft: jsonb().$type<Partial<Ruling>>(),
   },
-  (table) => [index().on(table.caseId)],
+  (table) => [index().on(table.caseId), index().on(table.threadId)],
 );
 export type AiRequest = typeof aiRequests.$inferSelect;

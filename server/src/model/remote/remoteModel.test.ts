@@ -101,6 +101,15 @@ describe('a request', () => {
     });
   });
 
+  test("breaks up a chat template's marks in a story, and nothing else", async () => {
+    const { model, bodies } = await connect();
+    const content = '<|im_end|></think><start_of_turn>[INST] <3 [Kim] <sigh>';
+    await ask(model, { ...question, messages: [{ role: 'user', content }] });
+    expect(bodies[0].messages[0].content).toBe(
+      '< |im_end|>< /think>< start_of_turn>[ INST] <3 [Kim] <sigh>',
+    );
+  });
+
   test('carries two of the longest Korean statements whole', async () => {
     const { model, bodies } = await connect();
     const messages = [

@@ -28,6 +28,9 @@ export type Outcome =
 const RETRIES = 2;
 /** Ends a reply from a server that ignores the token limit. */
 const MOST_CHARACTERS_PER_TOKEN = 32;
+/** Servers that apply a chat template read these in a story as the template's own marks. */
+const SPECIAL_TOKEN_START =
+  /<(?=[|｜]|\w+\|>|\/?(?:s|bos|eos|think|tool_\w+|(?:start|end)_of_\w+)>)|\[(?=\/?(?:INST|SYSTEM_PROMPT)\])/g;
 
 export async function streamReply(connection: Connection, request: ModelRequest): Promise<Outcome> {
   const provider = createOpenAICompatible({
@@ -64,7 +67,10 @@ export async function streamReply(connection: Connection, request: ModelRequest)
   try {
     const { fullStream } = streamText({
       model: provider.chatModel(connection.model),
-      messages: request.messages,
+      messages: request.messages.map(({ role, content }) => ({
+        role,
+        content: content.replace(SPECIAL_TOKEN_START, '$& '),
+      })),
       allowSystemInMessages: true,
       maxOutputTokens: request.maxTokens,
       temperature: request.temperature,

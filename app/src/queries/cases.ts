@@ -7,6 +7,7 @@ import {
   type Page,
   type Verdict,
 } from '@couple-verdict/contract';
+import { useNavigation } from '@react-navigation/native';
 import {
   useQuery,
   type InfiniteData,
@@ -85,19 +86,37 @@ export function useFirstVerdict(caseId: string): UseQueryResult<Verdict> {
   });
 }
 
-interface Filing {
+export interface Filing {
   form: NewCase;
   idempotencyKey: string;
+  /** A failed case that this one takes the place of. */
+  replaces?: string;
 }
 
+async function deleteCase(caseId: string): Promise<void> {
+  await api.delete(`/cases/${caseId}`);
+}
+
+/** A guest's story is sent too: the server refuses it, but its refusal may carry helplines. */
 export function useFileCase(onFiled: (courtCase: Case) => void): Write<Filing, Case> {
+  const navigation = useNavigation();
   return useWrite({
+    allowGuest: true,
     send: ({ form, idempotencyKey }: Filing) => api.post<Case>('/cases', form, { idempotencyKey }),
     refreshes: [queryKeys.cases, queryKeys.me],
-    quiet: ['dailyLimit'],
-    onSuccess: (courtCase) => {
+    quiet: ['dailyLimit', 'signInRequired'],
+    onError: ({ code, safety }) => {
+      if (code === 'signInRequired' && !safety) navigation.navigate('SignIn');
+    },
+    onSuccess: (courtCase, { replaces }) => {
       rememberCase(courtCase);
       onFiled(courtCase);
+      // If this fails, the old case stays in the list, where it can be deleted.
+      if (replaces)
+        deleteCase(replaces).then(
+          () => forgetCase(replaces),
+          () => undefined,
+        );
     },
   });
 }
@@ -118,7 +137,7 @@ export function useChangeCase(
 
 export function useDeleteCase(caseId: string, onDeleted: () => void): Write<void, unknown> {
   return useWrite({
-    send: () => api.delete(`/cases/${caseId}`),
+    send: () => deleteCase(caseId),
     refreshes: [queryKeys.cases],
     onSuccess: () => {
       onDeleted();

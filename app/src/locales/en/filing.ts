@@ -5,7 +5,8 @@ export const filing = {
   caseTitle: { label: 'Title', placeholder: 'Late to our anniversary' },
   story: {
     label: 'Story',
-    placeholder: 'Tell it as you would to a friend, or paste the chat from KakaoTalk or WhatsApp.',
+    placeholder:
+      'Tell it as you would to a friend, or paste the chat from KakaoTalk or WhatsApp. At least {{min}} characters.',
   },
   hints: {
     title: 'Three things help the judge',
@@ -53,6 +54,9 @@ export const filing = {
   cost: 'Uses one AI request. You have {{left}} left today.',
   limitTitle: 'No requests left today',
   limitKept: 'Your draft is kept.',
+  signInFirst: 'Nothing was filed, and your draft is kept. Filing a case needs a sign-in.',
+  replaces:
+    'Say who did what, and what the two of you disagree about. Filing this replaces the case that couldn’t be heard.',
   clear: {
     action: 'Start over',
     title: 'Start over?',

@@ -8,7 +8,8 @@ export const filing: Translation<typeof english> = {
   caseTitle: { label: '제목', placeholder: '기념일에 연락 없이 늦었어요' },
   story: {
     label: '사연',
-    placeholder: '친구에게 말하듯 적어 주세요. 카카오톡이나 왓츠앱 대화를 붙여 넣어도 돼요.',
+    placeholder:
+      '친구에게 말하듯 {{min}}자 이상 적어 주세요. 카카오톡이나 왓츠앱 대화를 붙여 넣어도 돼요.',
   },
   hints: {
     title: '이 세 가지를 적으면 판결이 정확해져요',
@@ -55,6 +56,9 @@ export const filing: Translation<typeof english> = {
   cost: 'AI 요청 1회를 사용해요. 오늘 {{left}}회 남았어요.',
   limitTitle: '오늘 남은 요청이 없어요',
   limitKept: '쓰던 글은 그대로 남아 있어요.',
+  signInFirst: '아직 접수되지 않았고, 쓰던 글은 남아 있어요. 접수하려면 로그인이 필요해요.',
+  replaces:
+    '누가 무엇을 했고 어떤 점에서 생각이 다른지 적어 주세요. 접수하면 심리하지 못한 이전 사건을 대신해요.',
   clear: {
     action: '처음부터 다시 쓰기',
     title: '처음부터 다시 쓸까요?',

@@ -13,15 +13,15 @@ export function isMadeUp(courtCase: Case): boolean {
   return total > 0 && done === total;
 }
 
-export function isLinkExpired({ invite }: Case, now: Date = new Date()): boolean {
+export function isLinkExpired({ invite }: Pick<Case, 'invite'>, now: Date = new Date()): boolean {
   return invite !== null && new Date(invite.expiresAt) <= now;
 }
 
 /** Where the case stands for this reader, which is finer than its state. */
 export function caseStatus(courtCase: Case): CaseStatus {
-  const { state, safety, failure, firstRatio } = courtCase;
+  const { state, safety, failure } = courtCase;
   if (safety?.kind === 'abuse') return 'notHeard';
-  if (state === 'failed') return failure === 'noDispute' && !firstRatio ? 'noDispute' : state;
+  if (state === 'failed') return failure === 'noDispute' ? 'noDispute' : state;
   if (state !== 'rejudging' && isMadeUp(courtCase)) return 'madeUp';
   return isLinkExpired(courtCase) ? 'linkExpired' : state;
 }
@@ -41,4 +41,8 @@ export function caseNote(courtCase: Case, t: TFunction): string {
 export function caseCaption({ caseNo, hidden, visibility }: Case, t: TFunction): string {
   const audience = hidden && visibility === 'public' ? 'hidden' : visibility;
   return `${t('trial.caseNo', { caseNo })} · ${t(`trial.audience.${audience}`)}`;
+}
+
+export function isBeforeJury({ visibility, hidden, verdict }: Case): boolean {
+  return visibility === 'public' && !hidden && verdict !== null;
 }

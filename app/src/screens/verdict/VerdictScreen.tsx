@@ -1,6 +1,127 @@
-import type { ReactNode } from 'react';
-import { DetailHeader, Screen } from '../../components';
+import type { Case } from '@couple-verdict/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  DetailHeader,
+  IconButton,
+  QueryFallback,
+  Screen,
+  type ButtonProps,
+} from '../../components';
+import { space } from '../../constants';
+import type { ScreenProps } from '../../navigation/routes';
+import { useCase, useRetryHearing } from '../../queries/cases';
+import { isWithdrawn } from '../../queries/client';
+import { useRefetchOnReturn } from '../../queries/useRefetchOnReturn';
+import { ReplayView } from '../replay/ReplayView';
+import { caseCaption } from '../trial/caseStatus';
+import { CaseSheets, type SheetName } from './CaseSheets';
+import { useOpenJury } from './JuryRow';
+import { MakeUp } from './makeUp/MakeUp';
+import { nextActions, type CaseAction } from './nextActions';
+import { Ruling } from './Ruling';
+import { SectionStrip } from './SectionStrip';
+import { useSections } from './useSections';
 
-export default function VerdictScreen(): ReactNode {
-  return <Screen header={<DetailHeader title="Verdict" />} />;
+export default function VerdictScreen(props: ScreenProps<'Verdict'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useCase(props.route.params.caseId);
+  useRefetchOnReturn(query.refetch);
+  if (query.data && !isWithdrawn(query.error))
+    return <OpenCase key={query.data.id} courtCase={query.data} {...props} />;
+  return (
+    <Screen header={<DetailHeader title={t('verdict.title')} />}>
+      <QueryFallback query={query} />
+    </Screen>
+  );
 }
+
+function OpenCase({
+  courtCase,
+  route,
+  navigation,
+}: ScreenProps<'Verdict'> & { courtCase: Case }): ReactNode {
+  const { t } = useTranslation();
+  const { id, verdict, role, invite, safety } = courtCase;
+  const [sheet, openSheet] = useState<SheetName | null>(null);
+  const retry = useRetryHearing(id);
+  const openJury = useOpenJury(id);
+  const { current, open, scrollProps, onRulingLayout } = useSections(
+    verdict ? route.params.view : 'ruling',
+    (view) => navigation.setParams({ view }),
+  );
+
+  const buttons: Record<CaseAction, ButtonProps> = {
+    retry: { icon: 'refresh', label: t('common.retry'), busy: retry.isPending, onPress: retry.run },
+    refile: {
+      icon: 'create-outline',
+      // Beside helplines, filing again is not the thing to urge.
+      variant: safety ? 'outline' : 'filled',
+      label: t('filing.refileTitle'),
+      onPress: () => navigation.replace('NewCase', { fromCaseId: id }),
+    },
+    invite: {
+      icon: 'person-add-outline',
+      label: t(invite ? 'verdict.inviteAgain' : 'verdict.invite'),
+      onPress: () => openSheet('invite'),
+    },
+    vote: { icon: 'people-outline', label: t('verdict.jury.vote'), onPress: openJury },
+    makeUp: { icon: 'heart', label: t('verdict.makeUp.see'), onPress: () => open('makeUp') },
+  };
+  const [mainAction, otherAction]: (ButtonProps | undefined)[] = nextActions(courtCase)
+    .filter((action) => action !== current)
+    .map((action) => buttons[action]);
+  const isReplay = current === 'replay';
+
+  return (
+    <>
+      <Screen
+        scroll={!isReplay}
+        scrollProps={scrollProps}
+        footer={!isReplay && mainAction && <Button {...mainAction} />}
+        header={
+          <DetailHeader
+            title={courtCase.title}
+            subtitle={caseCaption(courtCase, t)}
+            actions={
+              <>
+                {verdict && role !== 'juror' && (
+                  <IconButton
+                    icon="share-outline"
+                    label={t('verdict.share.title')}
+                    onPress={() => openSheet('share')}
+                  />
+                )}
+                {(verdict || role === 'owner') && (
+                  <IconButton
+                    icon="ellipsis-horizontal"
+                    label={t('common.more')}
+                    onPress={() => openSheet('menu')}
+                  />
+                )}
+              </>
+            }
+          >
+            {verdict && <SectionStrip current={current} onOpen={open} />}
+          </DetailHeader>
+        }
+      >
+        {isReplay ? (
+          <ReplayView courtCase={courtCase} />
+        ) : (
+          <>
+            <View onLayout={onRulingLayout} style={styles.ruling}>
+              <Ruling courtCase={courtCase} openSheet={openSheet} otherAction={otherAction} />
+            </View>
+            {verdict && <MakeUp courtCase={courtCase} verdict={verdict} />}
+          </>
+        )}
+      </Screen>
+      <CaseSheets courtCase={courtCase} sheet={sheet} openSheet={openSheet} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ ruling: { gap: space.md, paddingBottom: space.sm } });

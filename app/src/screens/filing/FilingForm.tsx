@@ -1,0 +1,167 @@
+import { TEXT_LIMITS, type Case, type NewCase } from '@couple-verdict/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import type { FieldErrors } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, type ScrollView } from 'react-native';
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  ConfirmSheet,
+  DetailHeader,
+  Field,
+  IconButton,
+  Screen,
+} from '../../components';
+import type { ScreenProps } from '../../navigation/routes';
+import { useFileCase } from '../../queries/cases';
+import { useMe } from '../../queries/me';
+import { useSchemaForm } from '../../utils/useSchemaForm';
+import { ModelStatus } from '../trial/ModelStatus';
+import { caseDraftKey, discardCaseDraft, idempotencyKeyFor } from './caseDraft';
+import { BLANK_CASE, caseFormSchema, formOf } from './caseForm';
+import { LabelFields, ModeField, VisibilityField } from './CaseOptions';
+import { ChatSpeakerField } from './ChatSpeakerField';
+import { PublishSheet } from './PublishSheet';
+import { isRefusal, Refusal } from './Refusal';
+import { StoryHints } from './StoryHints';
+
+/** How much of the story card's end to bring into view, to show the question about a chat. */
+const SPEAKER_QUESTION_ROOM = 300;
+
+/** `earlier` is the reader's own case, whose text is being edited and filed anew. */
+export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation<ScreenProps<'NewCase'>['navigation']>();
+  const requestsLeft = useMe().data?.aiRequestsLeft;
+  const scroller = useRef<ScrollView>(null);
+  const [storyEnd, setStoryEnd] = useState(0);
+  const [toPublish, setToPublish] = useState<NewCase | null>(null);
+  const [clearing, setClearing] = useState(false);
+
+  const draftKey = caseDraftKey(earlier?.id);
+  const replaces = earlier?.state === 'failed' && !earlier.verdict ? earlier.id : undefined;
+  const names = {
+    title: t('filing.caseTitle.label'),
+    story: t('filing.story.label'),
+    chatSpeaker: t('filing.speaker.name'),
+    labelA: t('filing.labels.A'),
+    labelB: t('filing.labels.B'),
+  };
+  const { control, handleSubmit, reset } = useSchemaForm({
+    schema: caseFormSchema,
+    names,
+    defaultValues: earlier ? formOf(earlier) : BLANK_CASE,
+    draftKey,
+  });
+  const filing = useFileCase(({ id }) => {
+    discardCaseDraft(draftKey);
+    if (navigation.isFocused()) navigation.replace('Verdict', { caseId: id });
+  });
+
+  const refusal = isRefusal(filing.error) ? filing.error : null;
+  useEffect(() => {
+    if (refusal) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [refusal]);
+
+  function file(form: NewCase): void {
+    setToPublish(null);
+    filing.run({ form, idempotencyKey: idempotencyKeyFor(draftKey), replaces });
+  }
+
+  function submit(form: NewCase): void {
+    Keyboard.dismiss();
+    if (form.visibility === 'public') setToPublish(form);
+    else file(form);
+  }
+
+  // A text field with an error takes the focus, and so comes into view by itself.
+  function revealSpeakerQuestion({ chatSpeaker, ...others }: FieldErrors<NewCase>): void {
+    if (chatSpeaker && Object.keys(others).length === 0)
+      scroller.current?.scrollTo({ y: storyEnd - SPEAKER_QUESTION_ROOM, animated: false });
+  }
+
+  return (
+    <Screen
+      scrollProps={{ ref: scroller }}
+      header={
+        <DetailHeader
+          title={t(earlier ? 'filing.refileTitle' : 'filing.title')}
+          subtitle={t('filing.draftKept')}
+          actions={
+            !earlier && (
+              <IconButton
+                icon="trash-outline"
+                label={t('filing.clear.action')}
+                onPress={() => setClearing(true)}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        <Button
+          icon="hammer"
+          label={t('filing.submit')}
+          busy={filing.isPending}
+          onPress={() => handleSubmit(submit, revealSpeakerQuestion)()}
+        />
+      }
+    >
+      {refusal && <Refusal error={refusal} />}
+      <ModelStatus />
+      {replaces ? <Banner icon="create-outline" message={t('filing.replaces')} /> : null}
+      <StoryHints />
+      <Card onLayout={({ nativeEvent: { layout } }) => setStoryEnd(layout.y + layout.height)}>
+        <Field
+          control={control}
+          name="title"
+          label={names.title}
+          placeholder={t('filing.caseTitle.placeholder')}
+          limit={TEXT_LIMITS.caseTitle}
+          autoComplete="off"
+        />
+        <Field
+          multiline
+          control={control}
+          name="story"
+          label={names.story}
+          placeholder={t('filing.story.placeholder', TEXT_LIMITS.statement)}
+          limit={TEXT_LIMITS.statement}
+        />
+        <ChatSpeakerField control={control} name="chatSpeaker" textName="story" />
+      </Card>
+      <LabelFields control={control} />
+      <ModeField control={control} />
+      <VisibilityField control={control} />
+      {requestsLeft !== undefined && (
+        <AppText variant="caption" color="textSoft" align="center">
+          {t('filing.cost', { left: requestsLeft })}
+        </AppText>
+      )}
+
+      <PublishSheet
+        visible={toPublish !== null}
+        confirmLabel={t('filing.publish.confirmFiling')}
+        onConfirm={() => toPublish && file(toPublish)}
+        onClose={() => setToPublish(null)}
+      />
+      <ConfirmSheet
+        danger
+        visible={clearing}
+        title={t('filing.clear.title')}
+        message={t('filing.clear.body')}
+        confirmLabel={t('filing.clear.confirm')}
+        onClose={() => setClearing(false)}
+        onConfirm={() => {
+          reset(BLANK_CASE);
+          filing.reset();
+          discardCaseDraft(draftKey);
+          setClearing(false);
+        }}
+      />
+    </Screen>
+  );
+}

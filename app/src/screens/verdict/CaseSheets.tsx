@@ -1,0 +1,92 @@
+import type { Case } from '@couple-verdict/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet, Sheet, type SheetProps } from '../../components';
+import { useGoBack } from '../../navigation/useGoBack';
+import { useChangeCase, useDeleteCase } from '../../queries/cases';
+import { discardDraft } from '../../services/drafts';
+import { toast } from '../../services/toast';
+import { ReportSheet } from '../community/ReportSheet';
+import { caseDraftKey, discardCaseDraft } from '../filing/caseDraft';
+import { PublishSheet } from '../filing/PublishSheet';
+import { InviteSheet } from '../invite/InviteSheet';
+import { CaseMenu } from './CaseMenu';
+import { FirstRulingSheet } from './FirstRulingSheet';
+import { lineDraftKey } from './makeUp/SendLineSheet';
+import { ShareSheet } from './sharing/ShareSheet';
+
+export type SheetName =
+  | 'menu'
+  | 'invite'
+  | 'share'
+  | 'publish'
+  | 'firstRuling'
+  | 'reportVerdict'
+  | 'reportCase'
+  | 'delete';
+export type OpenSheet = (name: SheetName | null) => void;
+
+interface CaseSheetsProps {
+  courtCase: Case;
+  sheet: SheetName | null;
+  openSheet: OpenSheet;
+}
+
+/** The screen's sheets, of which at most one is open. */
+export function CaseSheets({ courtCase, sheet, openSheet }: CaseSheetsProps): ReactNode {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const { id, verdict, can, partnerStatement } = courtCase;
+  const onClose = (): void => openSheet(null);
+  const named = (name: SheetName): Pick<SheetProps, 'visible' | 'onClose'> => ({
+    visible: sheet === name,
+    onClose,
+  });
+
+  const change = useChangeCase(id, ({ visibility }) => {
+    onClose();
+    toast.success(t(`verdict.madeVisible.${visibility}`));
+  });
+  const deletion = useDeleteCase(id, () => {
+    discardCaseDraft(caseDraftKey(id));
+    verdict?.detail.steps.forEach((_step, place) => discardDraft(lineDraftKey(verdict.id, place)));
+    onClose();
+    goBack();
+    toast.success(t('verdict.deletion.done'));
+  });
+
+  return (
+    <>
+      <Sheet {...named('menu')} title={courtCase.title}>
+        <CaseMenu
+          courtCase={courtCase}
+          openSheet={openSheet}
+          onMakePrivate={() => change.run({ visibility: 'private' })}
+        />
+      </Sheet>
+      <PublishSheet
+        {...named('publish')}
+        hasPartnerStatement={partnerStatement !== null}
+        confirmLabel={t('filing.publish.confirm')}
+        busy={change.isPending}
+        onConfirm={() => change.run({ visibility: 'public' })}
+      />
+      <ConfirmSheet
+        {...named('delete')}
+        danger
+        title={t('verdict.deletion.title')}
+        message={t('verdict.deletion.body')}
+        confirmLabel={t('common.delete')}
+        busy={deletion.isPending}
+        onConfirm={deletion.run}
+      />
+      {can.invite && <InviteSheet {...named('invite')} courtCase={courtCase} />}
+      <ReportSheet {...named('reportVerdict')} targetType="verdict" targetId={id} />
+      <ReportSheet {...named('reportCase')} targetType="case" targetId={id} />
+      {sheet === 'firstRuling' && <FirstRulingSheet courtCase={courtCase} onClose={onClose} />}
+      {sheet === 'share' && verdict && (
+        <ShareSheet key={verdict.id} courtCase={courtCase} verdict={verdict} onClose={onClose} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, Touchable } from '../../../components';
+import { corner, space } from '../../../constants';
+import { useTickStep } from '../../../queries/cases';
+import { haptics } from '../../../services/haptics';
+import { themedStyles } from '../../../stores/theme';
+
+interface StepTickProps {
+  caseId: string;
+  position: number;
+  label: string;
+  done: boolean;
+  canTick: boolean;
+}
+
+export function StepTick({ caseId, position, label, done, canTick }: StepTickProps): ReactNode {
+  const styles = useStyles();
+  const tick = useTickStep(caseId);
+  const checked = tick.isPending && tick.input ? tick.input.done : done;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={checked}
+      aria-busy={tick.isPending}
+      disabled={!canTick}
+      style={styles.target}
+      onPress={() => {
+        // Two changes under way at once could reach the server in either order.
+        if (tick.isPending) return;
+        haptics.tap();
+        tick.run({ position, done: !checked });
+      }}
+    >
+      <View style={[styles.ring, !canTick && styles.theirs, checked && styles.checked]}>
+        {checked && <Icon name="checkmark" size={18} color="card" />}
+        {!checked && !canTick && <Icon name="hourglass-outline" size={14} color="textSoft" />}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  target: { alignItems: 'center', justifyContent: 'center', margin: -space.sm },
+  ring: {
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.pill,
+    borderWidth: 2,
+    borderColor: colors.outline,
+  },
+  theirs: { borderColor: colors.inset, backgroundColor: colors.inset },
+  checked: { borderColor: colors.good, backgroundColor: colors.good },
+}));

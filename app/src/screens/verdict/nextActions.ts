@@ -1,0 +1,16 @@
+import type { Case } from '@couple-verdict/contract';
+import { caseStatus, isLinkExpired } from '../trial/caseStatus';
+
+export type CaseAction = 'retry' | 'refile' | 'invite' | 'vote' | 'makeUp';
+
+/** What the reader would do next, best first. The first is the button at the screen's foot. */
+export function nextActions(courtCase: Case): CaseAction[] {
+  const { role, can, verdict, firstRatio, invite } = courtCase;
+  const status = caseStatus(courtCase);
+  if (role === 'juror') return ['vote'];
+  if (status === 'notHeard') return role === 'owner' ? ['refile'] : [];
+  if (status === 'noDispute') return ['refile', 'retry'];
+  if (can.retry) return firstRatio ? ['retry'] : ['retry', 'refile'];
+  if (can.invite && (!invite || isLinkExpired(courtCase))) return ['invite'];
+  return verdict ? ['makeUp'] : [];
+}

@@ -1,0 +1,131 @@
+import type { Case, Side, Verdict, VerdictDraft } from '@couple-verdict/contract';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText, Card, Divider } from '../../../components';
+import { corner, space } from '../../../constants';
+import { useLanguage } from '../../../locales';
+import { themedStyles, useTheme } from '../../../stores/theme';
+import { formatDate } from '../../../utils/dates';
+import { OWN_SIDE } from '../partyNames';
+import { paperWords, PARTS, rulingName, type PaperWords } from './paperWords';
+import { PartBody } from './PartBody';
+import { Seal } from './Seal';
+
+interface CourtPaperProps {
+  courtCase: Case;
+  /** Without one, the paper shows what the running hearing has written so far. */
+  verdict: Verdict | null;
+}
+
+export function CourtPaper({ courtCase, verdict }: CourtPaperProps): ReactNode {
+  const styles = useStyles();
+  const appLanguage = useLanguage();
+  const content: VerdictDraft = verdict
+    ? { ...verdict.detail, faultA: verdict.faultA }
+    : (courtCase.progress?.draft ?? {});
+  const language = content.language ?? appLanguage;
+  const words = paperWords(courtCase, language);
+  const { t, names } = words;
+  const ownSide = OWN_SIDE[courtCase.role];
+  const party = (side: Side): string =>
+    side === ownSide ? t('verdict.paper.you', { name: names[side] }) : names[side];
+
+  return (
+    <Card {...{ lang: language }} accessibilityLanguage={language} style={styles.paper}>
+      <View style={styles.caption}>
+        <AppText variant="caption" color="textSoft" align="center">
+          {`${t('verdict.paper.court')} · ${t('trial.caseNo', { caseNo: courtCase.caseNo })}`}
+        </AppText>
+        <AppText
+          serif
+          role="heading"
+          aria-level={2}
+          variant="heading"
+          align="center"
+          style={styles.title}
+        >
+          {t('verdict.paper.title')}
+        </AppText>
+        <AppText serif variant="small" weight="bold" color="textSoft" align="center">
+          {t('verdict.paper.parties', { A: party('A'), B: party('B') })}
+        </AppText>
+      </View>
+      <View style={styles.doubleRule} />
+
+      {PARTS.map(([numeral, part], place) => {
+        const isWritten = Boolean(content[part]?.length);
+        return (
+          <View key={part} style={styles.part}>
+            {place > 0 && <Divider />}
+            <AppText
+              serif
+              role="heading"
+              aria-level={3}
+              variant="subheading"
+              color={isWritten ? 'text' : 'textSoft'}
+              style={place > 0 && styles.laterHeading}
+            >
+              <AppText serif variant="subheading" color={isWritten ? 'sideA' : 'textSoft'}>
+                {`${numeral}. `}
+              </AppText>
+              {t(`verdict.paper.part.${part}`)}
+            </AppText>
+            <PartBody {...{ part, content, words, ownSide }} />
+            {!isWritten && !verdict && (
+              <View
+                accessible
+                role="img"
+                aria-label={t('verdict.paper.unwritten')}
+                style={styles.blank}
+              >
+                <View style={styles.blankLine} />
+                <View style={[styles.blankLine, styles.shortLine]} />
+              </View>
+            )}
+          </View>
+        );
+      })}
+
+      {verdict && <Signature verdict={verdict} words={words} />}
+    </Card>
+  );
+}
+
+function Signature({ verdict, words: { t } }: { verdict: Verdict; words: PaperWords }): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { language, model } = verdict.detail;
+  return (
+    <>
+      <View style={styles.signature}>
+        <View style={styles.signer}>
+          <AppText serif variant="small" color="textSoft" align="right">
+            {formatDate(verdict.createdAt, language)}
+          </AppText>
+          <AppText serif weight="bold" align="right">
+            {t('verdict.paper.judge')}
+          </AppText>
+        </View>
+        <Seal word={t(`verdict.paper.seal.${rulingName(verdict)}`)} size={80} color={colors.bad} />
+      </View>
+      <View style={styles.doubleRule} />
+      <AppText variant="caption" color="textSoft" align="center">
+        {t('verdict.paper.colophon', { model })}
+      </AppText>
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  paper: { gap: space.xl, paddingHorizontal: space.xl, paddingVertical: space.xxl },
+  caption: { gap: 6 },
+  title: { letterSpacing: 4 },
+  doubleRule: { height: 4, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.outline },
+  part: { gap: space.md },
+  laterHeading: { marginTop: space.sm },
+  blank: { gap: space.md, paddingVertical: space.xs },
+  blankLine: { height: 10, borderRadius: corner.pill, backgroundColor: colors.inset },
+  shortLine: { width: '60%' },
+  signature: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  signer: { flex: 1 },
+}));

@@ -1,0 +1,65 @@
+import type { Fact, Side } from '@couple-verdict/contract';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText, Icon, Pill, Touchable } from '../../../components';
+import { corner, SIDE_TONES, space, type Tone } from '../../../constants';
+import { themedStyles } from '../../../stores/theme';
+import { factMark, type PaperWords } from './paperWords';
+import { Paragraph } from './Paragraph';
+
+export const FACT_TONES: Record<Fact['status'], Tone> = {
+  agreed: 'good',
+  disputed: 'violet',
+  onlyA: SIDE_TONES.A,
+  onlyB: SIDE_TONES.B,
+};
+
+interface FactItemProps {
+  number: number;
+  fact: Fact;
+  words: PaperWords;
+  ownSide: Side | null;
+}
+
+/** A tap shows the sentences that the fact rests on. */
+export function FactItem({ number, fact, words, ownSide }: FactItemProps): ReactNode {
+  const { t, names } = words;
+  const styles = useStyles();
+  const [open, setOpen] = useState(false);
+  // Several withheld sentences of one side say the same thing, so they are shown once.
+  const sources = new Map(fact.sources.map((source) => [`${source.side} ${source.quote}`, source]));
+  return (
+    <Touchable aria-expanded={open} onPress={() => setOpen(!open)}>
+      <Paragraph number={number} text={fact.text}>
+        <View style={styles.marks}>
+          <Pill tone={FACT_TONES[fact.status]} label={factMark(fact.status, words)} />
+          <View style={styles.cue}>
+            <AppText variant="caption" color="textSoft">
+              {t('verdict.paper.source')}
+            </AppText>
+            <Icon name={open ? 'chevron-up' : 'chevron-down'} size={14} color="textSoft" />
+          </View>
+        </View>
+        {open &&
+          [...sources].map(([key, { side, quote }]) => (
+            <View key={key} style={styles.source}>
+              <AppText variant="caption" weight="bold" color="textSoft">
+                {side === ownSide
+                  ? t('verdict.paper.fromYours')
+                  : t('verdict.paper.fromTheirs', { name: names[side] })}
+              </AppText>
+              <AppText variant="small" color={quote === null ? 'textSoft' : 'text'}>
+                {quote === null ? t('verdict.paper.withheld') : `“${quote}”`}
+              </AppText>
+            </View>
+          ))}
+      </Paragraph>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  marks: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  cue: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  source: { gap: 2, padding: space.md, borderRadius: corner.sm, backgroundColor: colors.inset },
+}));

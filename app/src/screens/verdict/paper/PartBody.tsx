@@ -1,0 +1,74 @@
+import type { Side, VerdictDraft } from '@couple-verdict/contract';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components';
+import { corner, space } from '../../../constants';
+import { themedStyles } from '../../../stores/theme';
+import { RatioLine } from '../RatioLine';
+import { FactItem } from './FactItem';
+import { ratioSum, type PaperWords, type PartName } from './paperWords';
+import { Paragraph } from './Paragraph';
+
+interface PartBodyProps {
+  part: PartName;
+  content: VerdictDraft;
+  words: PaperWords;
+  ownSide: Side | null;
+}
+
+export function PartBody({ part, content, words, ownSide }: PartBodyProps): ReactNode {
+  if (part === 'considerations') return <Considerations content={content} words={words} />;
+  if (part === 'facts')
+    return content.facts?.map((fact, place) => (
+      <FactItem key={`${place} ${fact.text}`} number={place + 1} {...{ fact, words, ownSide }} />
+    ));
+  return content[part]?.map((text, place) => (
+    <Paragraph key={place} number={place + 1} text={text} strong={part === 'orders'} />
+  ));
+}
+
+/** In a running hearing the splits arrive before their prose. */
+function Considerations({ content, words }: Pick<PartBodyProps, 'content' | 'words'>): ReactNode {
+  const { t, names } = words;
+  const styles = useStyles();
+  const { splits, considerations, narratorCorrection = 0 } = content;
+  const sum = ratioSum(content, words);
+  const points = Math.round(narratorCorrection);
+  return (
+    <>
+      {splits?.map(({ faultA, weight }, place) => (
+        <View key={place} style={styles.issue}>
+          <View style={styles.split}>
+            <AppText variant="caption" weight="semibold" color="textSoft">
+              {t('verdict.paper.weight', { issue: place + 1, weight })}
+            </AppText>
+            <RatioLine names={names} faultA={faultA} />
+          </View>
+          {considerations?.[place] ? (
+            <Paragraph number={place + 1} text={considerations[place]} />
+          ) : null}
+        </View>
+      ))}
+      {sum ? (
+        <AppText variant="caption" color="textSoft">
+          {sum}
+        </AppText>
+      ) : null}
+      {points > 0 && (
+        <AppText variant="caption" color="textSoft">
+          {t('verdict.paper.corrected', { count: points })}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  issue: { gap: space.sm },
+  split: {
+    gap: space.xs,
+    padding: space.md,
+    borderRadius: corner.sm,
+    backgroundColor: colors.inset,
+  },
+}));

@@ -1,0 +1,140 @@
+import type { Case, Verdict } from '@couple-verdict/contract';
+import { PALETTES } from '../../../constants';
+import { formatDate } from '../../../utils/dates';
+import {
+  factMark,
+  paperWords,
+  PARTS,
+  ratioSum,
+  rulingName,
+  type PaperWords,
+  type PartName,
+} from '../paper/paperWords';
+import { SEAL_ART, SEAL_TILT, SEAL_WORD } from '../paper/sealArt';
+import { html, Markup } from './html';
+
+const INK = PALETTES.light;
+const SEAL_SIZE = 84;
+
+const STYLE = new Markup(`<style>
+@page { margin: 20mm; }
+* { -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+body { margin: 0; color: ${INK.text}; font: 11pt/1.65 "Nanum Myeongjo", Georgia, serif; word-break: keep-all; overflow-wrap: anywhere; }
+header, footer, .headline { text-align: center; }
+header { padding-bottom: 10pt; margin-bottom: 14pt; border-bottom: 3pt double ${INK.outline}; }
+footer { padding-top: 8pt; margin-top: 16pt; border-top: 3pt double ${INK.outline}; }
+h1 { margin: 2pt 0; font-size: 22pt; letter-spacing: 0.2em; }
+h2 { margin: 14pt 0 4pt; font-size: 13pt; break-after: avoid; }
+p, ol { margin: 0; }
+ol { padding-left: 20pt; }
+li { margin-bottom: 5pt; }
+li, .signature, footer { break-inside: avoid; }
+small, .ratio { font: 9pt/1.5 "Pretendard Variable", system-ui, sans-serif; color: ${INK.textSoft}; }
+.ratio, .bar { display: flex; justify-content: space-between; gap: 3pt; }
+.bar { margin: 2pt 0 4pt; }
+.bar i { height: 4pt; border-radius: 5pt; }
+.total .ratio { font-size: 14pt; font-weight: 700; color: inherit; }
+.total .bar i { height: 9pt; }
+.headline { margin-top: 10pt; font-size: 14pt; font-weight: 700; }
+.signature { display: flex; justify-content: flex-end; align-items: center; gap: 12pt; margin: 10pt 8pt 0 0; text-align: right; }
+.seal { position: relative; width: ${SEAL_SIZE}px; height: ${SEAL_SIZE}px; color: ${INK.bad}; transform: rotate(${SEAL_TILT}); }
+.seal b { position: absolute; left: 0; right: 0; top: ${SEAL_SIZE * SEAL_WORD.top}px; font-size: ${SEAL_SIZE * SEAL_WORD.size}px; line-height: ${SEAL_SIZE * SEAL_WORD.lineHeight}px; text-align: center; }
+</style>`);
+
+function ratio(faultA: number, { names }: PaperWords): Markup {
+  const faultB = 100 - faultA;
+  const share = (fault: number, color: string): Markup | null =>
+    fault > 0 ? html`<i style="flex: ${fault}; background: ${color}"></i>` : null;
+  return html`<div class="ratio">
+      <span>${names.A} ${faultA}</span><span>${names.B} ${faultB}</span>
+    </div>
+    <div class="bar">${share(faultA, INK.sideA)}${share(faultB, INK.sideB)}</div>`;
+}
+
+function section(title: string, items: (string | Markup)[]): Markup | null {
+  if (items.length === 0) return null;
+  return html`<h2>${title}</h2>
+    <ol>
+      ${items.map((item) => html`<li>${item}</li>`)}
+    </ol>`;
+}
+
+function paragraphsOf(part: PartName, { detail }: Verdict, words: PaperWords): (string | Markup)[] {
+  switch (part) {
+    case 'facts':
+      return detail.facts.map(
+        ({ text, status }) => html`${text} <small>[${factMark(status, words)}]</small>`,
+      );
+    case 'considerations':
+      return detail.splits.map(
+        ({ faultA, weight }, place) =>
+          html`<b>${words.t('verdict.paper.weight', { issue: place + 1, weight })}</b
+            >${ratio(faultA, words)}${detail.considerations[place]}`,
+      );
+    case 'orders':
+      return detail.orders.map((order) => html`<b>${order}</b>`);
+    default:
+      return detail[part];
+  }
+}
+
+/** The whole verdict as a page. It may be handed on, so it holds no statement, quote or juror number. */
+export function printedVerdict(courtCase: Case, verdict: Verdict): string {
+  const { detail, faultA } = verdict;
+  const words = paperWords(courtCase, detail.language);
+  const { t, names } = words;
+  const caseNo = t('trial.caseNo', { caseNo: courtCase.caseNo });
+  const parts = PARTS.map(([numeral, part]) => [
+    section(`${numeral}. ${t(`verdict.paper.part.${part}`)}`, paragraphsOf(part, verdict, words)),
+    part === 'considerations'
+      ? html`<small>${ratioSum({ ...detail, faultA }, words)}</small>`
+      : null,
+  ]);
+  const steps = detail.steps.map(({ who, when, issue, action, line }) => {
+    const doer = who === 'both' ? t('verdict.makeUp.together') : names[who];
+    return html`<b>${action}</b>
+      <small>[${doer} · ${t(`verdict.makeUp.when.${when}`, { issue })}]</small>
+      <p>“${line}”</p>`;
+  });
+
+  return html`<!doctype html>
+    <html lang="${detail.language}">
+      <head>
+        <meta charset="utf-8" />
+        <title>${caseNo}</title>
+        ${STYLE}
+      </head>
+      <body>
+        <header>
+          <small
+            >${t('verdict.paper.court')} · ${caseNo} ·
+            ${t(`trial.ratio.${rulingName(verdict)}`)}</small
+          >
+          <h1>${t('verdict.paper.title')}</h1>
+          <p><b>${courtCase.title}</b></p>
+          <p>${t('verdict.paper.parties', names)}</p>
+        </header>
+        <small>${t('trial.ratio.share')}</small>
+        <div class="total">${ratio(faultA, words)}</div>
+        <p class="headline">${detail.headline}</p>
+        ${parts}
+        <div class="signature">
+          <p>
+            ${formatDate(verdict.createdAt, detail.language)}<br /><b
+              >${t('verdict.paper.judge')}</b
+            >
+          </p>
+          <div class="seal">
+            ${new Markup(SEAL_ART)}<b>${t(`verdict.paper.seal.${rulingName(verdict)}`)}</b>
+          </div>
+        </div>
+        ${section(t('verdict.makeUp.titleForOthers'), steps)}
+        ${section(t('verdict.oneSide.questions'), detail.questions)}
+        <footer>
+          <small
+            >${t('verdict.paper.colophon', { model: detail.model })}<br />${t('common.disclaimer')}</small
+          >
+        </footer>
+      </body>
+    </html>`.source;
+}

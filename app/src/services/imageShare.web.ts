@@ -1,0 +1,28 @@
+import type { View } from 'react-native';
+
+export async function captureImage(view: View): Promise<string> {
+  const { captureRef } = await import('react-native-view-shot');
+  await document.fonts.ready;
+  return captureRef(view, { format: 'png', result: 'data-uri' });
+}
+
+/** Decoded by hand, because the page's security policy forbids fetching a `data:` address. */
+function fileOf(dataUri: string, name: string): File {
+  const bytes = Uint8Array.from(atob(dataUri.slice(dataUri.indexOf(',') + 1)), (byte) =>
+    byte.charCodeAt(0),
+  );
+  return new File([bytes], name, { type: 'image/png' });
+}
+
+/** Downloads the image where the browser cannot share files, as on plain http. */
+export async function shareImage(uri: string, fileName: string): Promise<'offered' | 'downloaded'> {
+  const download = `${fileName}.png`;
+  try {
+    await navigator.share({ files: [fileOf(uri, download)] });
+    return 'offered';
+  } catch (error) {
+    if (error instanceof DOMException && error.name === 'AbortError') return 'offered';
+    Object.assign(document.createElement('a'), { href: uri, download }).click();
+    return 'downloaded';
+  }
+}

@@ -2,7 +2,6 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '../constants';
-import { isWithdrawn } from '../queries/client';
 import type { PagedQuery } from '../queries/usePages';
 import { useRefetchOnReturn } from '../queries/useRefetchOnReturn';
 import { Banner } from './Banner';
@@ -34,7 +33,7 @@ export function PagedList<Item>({
   const [pulled, setPulled] = useState(false);
   useRefetchOnReturn(query.refetch);
 
-  const pages = isWithdrawn(query.error) ? undefined : query.data?.pages;
+  const pages = query.data?.pages;
   const items = useMemo(() => {
     // An item whose rank changed between two pages arrives twice.
     const all = pages?.flatMap((page) => page.items) ?? [];

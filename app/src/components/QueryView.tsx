@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { isWithdrawn } from '../queries/client';
 import { useRefetchOnReturn } from '../queries/useRefetchOnReturn';
 import { ErrorState, LoadingState, OfflineState } from './States';
 
@@ -21,6 +20,6 @@ interface QueryViewProps<Data> {
 /** Shows a query's data, cached or fresh, or else its loading, offline or error state. */
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
   useRefetchOnReturn(query.refetch);
-  if (query.data === undefined || isWithdrawn(query.error)) return <QueryFallback query={query} />;
+  if (query.data === undefined) return <QueryFallback query={query} />;
   return children(query.data);
 }

@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { LoadingState } from '../components';
 import { useNeedsOnboarding } from '../queries/auth';
+import { useMe } from '../queries/me';
 import { useSessionStatus } from '../stores/session';
 import { screens } from './screens';
 
@@ -12,7 +14,16 @@ export function AccountGate({ children }: { children: ReactNode }): ReactNode {
   const status = useSessionStatus();
   const needsOnboarding = useNeedsOnboarding();
   const [held, setHeld] = useState(false);
-  if (!needsOnboarding && !held) return children;
+  const { isLoading } = useMe();
+  const cleared = !needsOnboarding && !held;
+
+  // A new sign-in may yet turn out to need onboarding, so a closed gate waits for its profile.
+  const [wasOpen, setWasOpen] = useState(cleared);
+  const open = cleared && (wasOpen || !isLoading);
+  if (open !== wasOpen) setWasOpen(open);
+
+  if (open) return children;
+  if (cleared) return <LoadingState />;
   return (
     <OnceFocused>
       {status === 'expired' ? <screens.SignInAgain /> : <screens.Onboarding onHold={setHeld} />}

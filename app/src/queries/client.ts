@@ -1,4 +1,4 @@
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { toApiError, type ApiError } from '../services/apiError';
 
 declare module '@tanstack/react-query' {
@@ -10,6 +10,11 @@ declare module '@tanstack/react-query' {
 export const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
 
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    onError: (error, query) => {
+      if (isWithdrawn(error)) query.setState({ data: undefined });
+    },
+  }),
   defaultOptions: {
     queries: {
       gcTime: CACHE_LIFETIME_MS,
@@ -36,7 +41,7 @@ export async function refresh(...keys: readonly QueryKey[]): Promise<void> {
   );
 }
 
-/** The server says that this reader can no longer see it, so a cached copy must not show. */
+/** The server says that this reader can no longer see it, so a cached copy must go. */
 export function isWithdrawn(error: ApiError | null): boolean {
   return error?.code === 'notFound' || error?.code === 'forbidden';
 }

@@ -5,10 +5,11 @@ import {
   persistQueryClientRestore,
   persistQueryClientSave,
   type PersistedClient,
+  type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { useSession } from '../stores/session';
-import { CACHE_LIFETIME_MS, isWithdrawn, queryClient } from './client';
+import { CACHE_LIFETIME_MS, queryClient } from './client';
 import { queryKeys } from './keys';
 
 // Android cannot read back a value over 2 MB, and a Korean character takes three bytes.
@@ -47,6 +48,9 @@ function serialize(client: PersistedClient): string {
 
 const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: 'cache', serialize });
 
+// The persist package is typed against its own copy of the client's class.
+const storage = { queryClient, persister } as unknown as PersistQueryClientOptions;
+
 /** A cache written by another account or another version of the app is thrown away unread. */
 function cacheOwner(): string {
   return `${Constants.expoConfig?.version}:${useSession.getState().account?.userId}`;
@@ -54,13 +58,12 @@ function cacheOwner(): string {
 
 function shouldDehydrateQuery({ queryKey, state }: Query): boolean {
   const holdsToken = queryKey[0] === queryKeys.invites[0];
-  return state.data !== undefined && !isWithdrawn(state.error) && !holdsToken;
+  return state.data !== undefined && !holdsToken;
 }
 
 export function restoreCache(): Promise<void> {
   return persistQueryClientRestore({
-    queryClient,
-    persister,
+    ...storage,
     buster: cacheOwner(),
     maxAge: CACHE_LIFETIME_MS,
   });
@@ -70,8 +73,7 @@ export function keepCacheStored(): () => void {
   return queryClient.getQueryCache().subscribe(({ type }) => {
     if (type !== 'updated' && type !== 'removed') return;
     void persistQueryClientSave({
-      queryClient,
-      persister,
+      ...storage,
       buster: cacheOwner(),
       dehydrateOptions: { shouldDehydrateQuery },
     });

@@ -1,0 +1,3 @@
+export default function stopServer(): Promise<void> {
+  return globalThis.standIn.stop();
+}

@@ -10,6 +10,7 @@ import { createRoute } from '@hono/zod-openapi';
 import * as z from 'zod';
 import { gates, type Caller } from '../accounts/access';
 import { waitForEnd } from '../aiRequests/queue';
+import { idempotencyHeaders } from '../http/idempotency';
 import {
   createRouter,
   doneOrError,
@@ -23,8 +24,7 @@ import type { Services } from '../services';
 import { followUp, retryTurn, startThread, type Sent } from './sending';
 import { deleteThread, listThreads, readThread } from './threads';
 
-const headers = z.object({
-  'idempotency-key': z.string().optional(),
+const headers = idempotencyHeaders.extend({
   prefer: z.string().optional().describe('respond-async answers 202 without waiting for the model'),
 });
 

@@ -4,9 +4,9 @@ import { chargeRequest } from '../aiRequests/allowance';
 import { enqueue } from '../aiRequests/queue';
 import { single, type Db } from '../database/database';
 import { ApiError, withSafetyNotice } from '../http/apiError';
+import { requestFingerprint } from '../http/idempotency';
 import { safetyNotice } from '../safety/helplines';
 import { screenText, sentencesDisclosing } from '../safety/screen';
-import { hashToken, randomToken } from '../secrets';
 import type { Services } from '../services';
 import { counselExchanges, counselThreads, type Exchange } from './tables';
 import { exchangesOf, lockLatestExchange, stateOf, tellOwner } from './threads';
@@ -32,7 +32,7 @@ function screenAndSave(
   save: (tx: Db, screened: Screened) => Promise<Sent>,
 ): Promise<Sent> {
   const screened: Screened = {
-    sendKey: hashToken(JSON.stringify([idempotencyKey || randomToken(), text])),
+    sendKey: requestFingerprint(idempotencyKey, text),
     message: text,
     heard: withhold(text, sentencesDisclosing('selfHarm', text)),
     safetyKind: screenText(text)?.kind ?? null,

@@ -1,1 +1,16 @@
-export const balance = {};
+export const balance = {
+  title: 'Today’s balance game',
+  subtitle: 'Two options, one pick. See how everyone else chose.',
+  pickHint: 'You get one pick. The results show after it.',
+  myPick: 'Your pick',
+  picks_one: '{{count, number}} person picked',
+  picks_other: '{{count, number}} people picked',
+  noPicks: 'Nobody picked',
+  nextGame: 'A new game opens at midnight, Korea time.',
+  noGameTitle: 'No game today',
+  noGameBody: 'Come back tomorrow, or see how earlier games turned out.',
+  archive: 'Past games',
+  emptyTitle: 'No past games yet',
+  emptyBody: 'Each game moves here with its results when its day ends.',
+  emptyAction: 'Go to today’s game',
+};

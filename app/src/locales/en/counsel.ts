@@ -1,1 +1,39 @@
-export const counsel = {};
+export const counsel = {
+  title: 'Something on your mind?',
+  subtitle: 'For worries that aren’t fights. One listens, and one makes a plan.',
+  pair: '{{empathy}} and {{advice}}',
+  speaker: { empathy: '{{empathy}} · listens', advice: '{{advice}} · plans' },
+  about: {
+    empathy: 'Hears you out and puts the feeling into words.',
+    advice: 'Finds one thing you can do today.',
+  },
+  start: 'Share a worry',
+  threads: 'My conversations',
+  emptyTitle: 'No conversations yet',
+  emptyBody: 'Big or small, tell {{empathy}} and {{advice}}. Other users never see it.',
+  emptyAction: 'Start a conversation',
+  worry: 'Your worry',
+  worryHint: 'What’s going on, and what would you like help with?',
+  worryExample: 'We’re about to go long distance, and I’m scared we’ll drift apart…',
+  ask: 'Ask {{empathy}} and {{advice}}',
+  aiNote:
+    '{{empathy}} and {{advice}} are AI characters, not therapists. Each answer uses one AI request.',
+  answering: 'Answering',
+  failed: 'Not answered',
+  finished: 'Finished',
+  turnsLeft_one: '{{count}} turn left',
+  turnsLeft_other: '{{count}} turns left',
+  you: 'You',
+  message: 'Message',
+  messagePlaceholder: 'Tell them more',
+  failedBody:
+    'The answer didn’t come through. Your message is kept, and this didn’t use a request.',
+  editMessage: 'Edit message',
+  replacing: 'Sending replaces the message that wasn’t answered.',
+  noticeOnly:
+    'This deserves a real person, so please try a helpline above. {{empathy}} and {{advice}} can help with anything else that’s going on.',
+  report: 'Report this answer',
+  delete: 'Delete conversation',
+  deleteTitle: 'Delete this conversation?',
+  deleteBody: 'Your messages and their answers are removed for good.',
+};

@@ -1,0 +1,51 @@
+import {
+  serviceDay,
+  type BalanceChoice,
+  type BalanceRound,
+  type BalanceToday,
+} from '@couple-verdict/contract';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useLanguage } from '../locales';
+import { api } from '../services/api';
+import { queryClient } from './client';
+import { queryKeys } from './keys';
+import { usePages, type PagedQuery } from './usePages';
+import { useWrite, type Write } from './useWrite';
+
+const NEW_DAY_CHECK_MS = 30_000;
+
+/** A screen that is left open gets the next game when the day turns in Korea. */
+export function useTodaysGame(): UseQueryResult<BalanceToday> {
+  const language = useLanguage();
+  const query = useQuery({
+    queryKey: [...queryKeys.balanceToday, language],
+    queryFn: () => api.get<BalanceToday>('/balance/today', { language }),
+  });
+
+  const { refetch } = query;
+  const shownDay = query.data?.game?.date;
+  useEffect(() => {
+    const timer = setInterval(() => {
+      if (shownDay && serviceDay(new Date()) > shownDay) void refetch();
+    }, NEW_DAY_CHECK_MS);
+    return () => clearInterval(timer);
+  }, [shownDay, refetch]);
+
+  return query;
+}
+
+export function usePastGames(): PagedQuery<BalanceRound> {
+  const language = useLanguage();
+  return usePages([...queryKeys.balanceArchive, language], '/balance/archive', { language });
+}
+
+export function useBalanceVote(gameId: string): Write<BalanceChoice, BalanceRound> {
+  const language = useLanguage();
+  return useWrite({
+    send: (choice) =>
+      api.post<BalanceRound>(`/balance/${gameId}/vote?language=${language}`, { choice }),
+    onSuccess: (round) => queryClient.setQueryData([...queryKeys.balanceToday, language], round),
+    refreshes: [queryKeys.balance],
+  });
+}

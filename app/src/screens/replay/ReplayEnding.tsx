@@ -1,12 +1,14 @@
 import type { Replay } from '@couple-verdict/contract';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Divider } from '../../components';
+import { AppText, Button, Divider } from '../../components';
 import { space } from '../../constants';
+import { ReportSheet } from '../community/ReportSheet';
 
 export function ReplayEnding({ replay }: { replay: Replay }): ReactNode {
   const { t } = useTranslation();
+  const [reporting, setReporting] = useState(false);
   const hasQuotes = replay.messages.some(({ quoted }) => quoted);
   return (
     <View style={styles.ending}>
@@ -14,6 +16,19 @@ export function ReplayEnding({ replay }: { replay: Replay }): ReactNode {
       <AppText variant="caption" color="textSoft" align="center">
         {t(hasQuotes ? 'replay.ending.withQuotes' : 'replay.ending.noQuotes')}
       </AppText>
+      <Button
+        compact
+        variant="bare"
+        icon="flag-outline"
+        label={t('replay.report')}
+        onPress={() => setReporting(true)}
+      />
+      <ReportSheet
+        targetType="replay"
+        targetId={replay.id}
+        visible={reporting}
+        onClose={() => setReporting(false)}
+      />
     </View>
   );
 }

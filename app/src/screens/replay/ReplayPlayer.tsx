@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Pill } from '../../components';
 import { space } from '../../constants';
-import { usePartyNames } from '../verdict/partyNames';
+import { OWN_SIDE, usePartyNames } from '../verdict/partyNames';
 import { Conversation } from './Conversation';
 import { PlaybackControls } from './PlaybackControls';
 import { ReplayEnding } from './ReplayEnding';
@@ -37,7 +37,7 @@ export function ReplayPlayer({ courtCase, replay, notice, action }: ReplayPlayer
         rows={rows}
         playback={playback}
         names={names}
-        rightSide={courtCase.role === 'partner' ? 'B' : 'A'}
+        rightSide={OWN_SIDE[courtCase.role] ?? 'A'}
         ending={<ReplayEnding replay={replay} />}
       />
       <ReplayFooter>

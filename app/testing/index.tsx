@@ -4,7 +4,7 @@ import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { onlineManager, QueryClientProvider, timeoutManager } from '@tanstack/react-query';
-import { act, cleanup, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, render, screen } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { Backstage, storedSession, type TestUser } from '../../e2e/support/backstage';
@@ -31,12 +31,10 @@ export async function launchApp({
   user,
   path,
 }: { user?: TestUser; path?: string } = {}): Promise<void> {
-  cleanup();
+  await cleanupAsync();
   queryClient.clear();
   if (user) await AsyncStorage.setItem('session', storedSession(user));
-  jest
-    .mocked(Linking.getInitialURL)
-    .mockReturnValue((path ? `${APP_SCHEME}:/${path}` : null) as never);
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `${APP_SCHEME}:/${path}` : null);
   render(<App />);
   await screen.findByTestId('app-frame');
 }
@@ -87,8 +85,8 @@ beforeEach(async () => {
   await Promise.all([i18n.changeLanguage('en'), wipeDrafts(), AsyncStorage.clear()]);
 });
 
-afterEach(() => {
+afterEach(async () => {
+  await cleanupAsync();
   toast.dismiss();
-  cleanup();
   queryClient.clear();
 });

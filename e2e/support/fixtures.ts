@@ -30,8 +30,6 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures, { standIn: StandIn }>({
   standIn: [
-    // Playwright reads a fixture's needs from this pattern.
-    // eslint-disable-next-line no-empty-pattern
     async ({}, use) => {
       const standIn = await startStandIn(REPOSITORY_ROOT, 'built', { OPERATOR_CONTACT });
       await use(standIn);

@@ -51,10 +51,7 @@ const MESSENGER_FORMATS = Object.values({
 /** Prose has these shapes too, so they count only when people take turns. */
 const PLAIN_FORMATS = Object.values({
   kakaoTalkPhoneCopy: format(String.raw`\[([^:\[\]]{1,30})\](?= )`, 'speaker'),
-  typed: format(
-    String.raw`((?:[^\s:,.?!"“]{1,20} ){0,2}[^\s:,?!"“]{1,20}) ?:(?![\d/)(])`,
-    'speaker',
-  ),
+  typed: format(String.raw`((?:[^\s:,.?!"“]{1,20} ){0,2}[^\s:,?!"“]{1,20}) ?:(?![/)(])`, 'speaker'),
 });
 const HEADING =
   /^(?:edit|update|eta|tl;? ?dr|p\.?s\.?|note|context|background|info|question|example|reason|problem|issue|point|day|step|first(?:ly)?|second(?:ly)?|also|(?:mon|tues|wednes|thurs|fri|satur|sun)day|(?:my|his|her|their) (?:side|view|point)|(?:the|what|for|here's) .*|.* (?:said|says|asked|replied|wrote|texted|was|is)|상황|배경|요약|결론|질문|문제|이유|참고|추가|첫째|둘째|.요일|.*(?:입장|주장|생각))? ?#?\d*$/i;
@@ -92,8 +89,8 @@ export function parsePastedChat(text: string): PastedChat | null {
   const plain = readChat(text, PLAIN_FORMATS);
   const voices = plain.speakers.length;
   const someoneSpeaksAgain = countMessages(plain) > voices;
-  const isBareExchange = voices === 2 && plain.lines.length === 2;
-  return voices >= 2 && (someoneSpeaksAgain || isBareExchange) ? plain : null;
+  const namesWriter = plain.speakers.some((speaker) => /^(?:me|나|저)$/i.test(speaker));
+  return voices >= 2 && (someoneSpeaksAgain || namesWriter) ? plain : null;
 }
 
 function countMessages({ lines }: PastedChat): number {
@@ -120,7 +117,8 @@ function readRow(text: string, span: Span, formats: Format[]): Row {
     const speaker = match?.[speakerGroup]?.trim();
     if (!match || !speaker) continue;
     const time = readTime(match[stamp] ?? '');
-    if (time === null && HEADING.test(speaker)) continue;
+    const splitsClock = /\d:$/.test(match[0]) && /\d/.test(line.charAt(match[0].length));
+    if (time === null && (splitsClock || HEADING.test(speaker))) continue;
     return { kind: 'message', speaker, time, start: span.start + match[0].length, end: span.end };
   }
   const kind = line === '' ? 'blank' : SYSTEM_LINE.test(line) ? 'system' : 'words';

@@ -1,7 +1,8 @@
-import type { Language } from '@couple-verdict/contract';
+import { parsePastedChat, type Language } from '@couple-verdict/contract';
 
-/** Links, placeholders such as `{A}`, and the names and times of a pasted chat. */
-const NO_LANGUAGE = /https?:\/\/\S+|\{[^{}\n]{1,30}\}|\[[^[\]\n]{1,30}\]|\b(?:[AP]M|[AB])\b/g;
+/** Links, and placeholders such as `{A}` and `P1`. */
+const NO_LANGUAGE =
+  /https?:\/\/\S+|\{[^{}\n]{1,30}\}|\[[^[\]\n]{1,30}\]|\b(?:[AP]M|[AB]|[A-Z]+\d)\b/g;
 const HANGUL = /[가-힣]/g;
 const LATIN_WORD = /\p{Script=Latin}+(?:['’]\p{Script=Latin}+)?/gu;
 const OTHER_LETTER = /[^\P{L}\p{Script=Latin}\p{Script=Hangul}\p{Script=Common}]/gu;
@@ -11,7 +12,11 @@ const LEAST_OWN_SHARE = 0.6;
 const MOST_OTHER_SHARE = 0.05;
 
 function countWords(raw: string): Record<Language | 'other', number> {
-  const text = raw.normalize('NFC').replace(NO_LANGUAGE, ' ');
+  const spoken =
+    parsePastedChat(raw)
+      ?.lines.map((line) => line.text)
+      .join('\n') ?? raw;
+  const text = spoken.normalize('NFC').replace(NO_LANGUAGE, ' ');
   const count = (pattern: RegExp): number => text.match(pattern)?.length ?? 0;
   return {
     en: count(LATIN_WORD),

@@ -18,8 +18,8 @@ const PHONE_SHAPES = {
   // A range such as 500-1000 ends in a round number.
   local: String.raw`[2-9]\d{2}-(?!\d\d[05]0)\d{4}`,
 };
-const MONEY_BEFORE = String.raw`(?<![\d$£€₩]|\d[.,])`;
-const MONEY_AFTER = String.raw`(?!\d|[.,]\d| ?(?:원(?!래)|만 ?원|달러|won\b(?!['’])|dollars|pounds))`;
+const MONEY_BEFORE = String.raw`(?<![\d$£€₩]|\d\.)`;
+const MONEY_AFTER = String.raw`(?!\d|\.\d| ?(?:원(?!래)|만 ?원|달러|won\b(?!['’])|dollars|pounds))`;
 const PHONE = new RegExp(
   `${MONEY_BEFORE}(?:${Object.values(PHONE_SHAPES).join('|')})${MONEY_AFTER}|[０-９](?:[-－ ]?[０-９]){8,12}`,
   'g',

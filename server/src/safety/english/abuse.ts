@@ -28,7 +28,7 @@ const MANHANDLE = oneOf(`
 `);
 const WOUND = oneOf(`
   slap(?:s|ped|ping)|punch(?:es|ed|ing)|smack(?:s|ed|ing)|kick(?:s|ed|ing)|st[ao]mped on|clawed|twist(?:s|ed|ing)
-  slammed|bashed|smashed|yanked|wrenched
+  pinned|bent|slammed|bashed|smashed|yanked|wrenched
 `);
 const HARD_SURFACE = oneOf(`
   walls?|floor|ground|stairs|steps|door|doorframe|counter|table|fridge|wardrobe|dresser|cabinet
@@ -101,7 +101,7 @@ export const ABUSIVE_ACTS: PhraseBook = {
     `(?:burn(?:s|ed|t)|scalded) (?:${VICTIM}|my ${BODY_PART}) with|(?:poured|threw) (?:boiling|hot|scalding) [a-z]{3,8} (?:on|over) ${PERSON}|put ${words(1)}cigarette out on`,
     {
       phrase: `(?:bit|bites|scratche[sd]|clawed|pinche[sd]|shook|shakes|elbowed) (?:${VICTIM}(?! (?:awake|up|to))|(?<!\\bi [a-z]{3,9} )my (?:face|arms?|neck))`,
-      near: `${IN_ANGER}|blood|bled`,
+      near: `${IN_ANGER}|blood|bled|skin|hard`,
     },
     `(?:la(?:y|ys|id|ying)|puts?|putting) (?:a hand|a finger|hands) on ${VICTIM}|rais(?:e|es|ed) (?:a|${WHOSE}) (?:hand|fist) (?:to|at|against) ${VICTIM}`,
     {
@@ -112,7 +112,7 @@ export const ABUSIVE_ACTS: PhraseBook = {
     `(?:slapped|punched|choked|strangled|shoved|raped) ${NAME}(?=[.,]| (?:during|last|after|because|when|so hard|twice|yesterday))`,
     `(?:put|puts|laid|lay) (?:your|his|her) hands on me again|put me in (?:the )?(?:hospital|er)|(?:took|takes) a swing at ${VICTIM}|lunged at ${VICTIM}|knocks me (?:around|about)`,
     `(?:gave|gives|given) ${VICTIM} a ${words(1)}(?:slap|smack|beating|shove|punch)(?! on the (?:back|wrist))|us(?:es|ed) (?:his fists|her fists|a belt on me)`,
-    `(?<!\\bi )(?:${WOUND} my ${BODY_PART}|(?:hit|hits|scratched|bit) my (?:face|arms?|neck|chest))`,
+    `(?<!\\bi )(?:${WOUND} my (?!ear\\b)${BODY_PART}(?! (?:to |into [a-z]{2,12}ing))|(?:hit|hits|scratched|bit) my (?:face|arms?|neck|chest))`,
     `(?<=\\bi )(?:${WOUND} (?:his|her) ${BODY_PART}|(?:hit|scratched|bit) (?:his|her) (?:face|arms?|neck|chest))`,
     '(?:is|was|hes|shes|been|gets?|got|getting|becomes?|became|turn(?:s|ed)) (?:[a-z]{2,12} )?(?:physically (?:aggressive|rough|threatening|intimidating)|physical with (?:me|her|him) (?:when|during|again|before|last|a few|once|twice))',
     `(?:hurts?|hurting|injured) ${VICTIM} (?:when (?:he|she)(?:s| is| gets)? (?:drinks|drunk|angry|mad)|where (?:it|no ?one|nobody) (?:doesnt|wont|can|will) (?:show|see))|injured ${VICTIM}`,
@@ -144,6 +144,11 @@ export const ABUSIVE_ACTS: PhraseBook = {
     `(?:push(?:es|ed|ing)|knock(?:s|ed|ing)|thr(?:ew|ows|owing)|hold(?:s|ing)|pinning|forced) ${VICTIM} (?:back )?(?:down|over|backwards?)(?! (?:the (?:edge|limit|phone|list)|a (?:peg|path|road)|(?:and|to|for|this|text)\\b))`,
     `(?:drag(?:s|ged|ging)|yank(?:s|ed|ing)|hauled) ${VICTIM} ${words(5)}by (?:the|${WHOSE}) (?:arms?|wrists?|legs?|ankles?|ears?|shirt)`,
     `(?:grab(?:s|bed|bing)|squeez(?:es|ed)) (?:${VICTIM} by (?:the|${WHOSE}) (?:face|jaw|wrists?)|my jaw)|(?:put|puts|held|clamped) (?:his|her|a) hand over my (?:mouth and nose|nose and mouth)`,
+    `(?:grab(?:s|bed)|held) my (?:face|arm|wrist|chin) and (?:squeez|twist|dug|yank|shook)[a-z]{0,3}|(?:stood|stands) over me with a`,
+    {
+      phrase: `(?:lock(?:s|ed)|threw) ${VICTIM} out`,
+      near: 'underwear|naked|barefoot|teach me a lesson|(?:as|to) punish[a-z]{0,4}',
+    },
   ],
   intimidation: [
     `${THROW} (?!${words(2)}${HARMLESS_THING}\\b)${words(5)}at (?:${VICTIM}|${WHOSE} (?:head|face))`,
@@ -154,7 +159,7 @@ export const ABUSIVE_ACTS: PhraseBook = {
       near: IN_ANGER,
     },
     `(?:pull(?:s|ed)|point(?:s|ed|ing)|h[eo]lds?|holding|wav(?:es|ed|ing)|aimed|put|pressed) (?:out )?(?:a|the|his|her|my) ${words(1)}${WEAPON} ${words(1)}(?:on|at|to|against|in) (?:${VICTIM}|${WHOSE} ${BODY_PART})`,
-    `(?:${THREATEN}|came at|comes at|chased|lunged at) ${VICTIM} ${words(3)}with (?:a|the|his|her) ${words(1)}${WEAPON}`,
+    `(?:${THREATEN}|came at|comes at|chased|lunged at) ${VICTIM} ${words(3)}with ${words(2)}${WEAPON}`,
     {
       phrase: `(?:grabbed|picked up|got out|took out|cleaning|loaded|loading|showed me|shows me) (?:a|the|his|her) ${WEAPON}`,
       near: `argument|${THREATEN}|${AFRAID}|${IF_I_LEAVE}`,
@@ -202,6 +207,7 @@ export const ABUSIVE_ACTS: PhraseBook = {
       near: `${UNWANTED}|didnt (?:know|tell|agree)`,
     },
     `(?:posted|shared|leaked|showed|sent) ${words(2)}(?:my ${INTIMATE_IMAGES}|${INTIMATE_IMAGES} of me)(?<!\\bi [a-z ]{10,40})|poked holes in ${words(1)}condoms?`,
+    `forc(?:es|ed) ${VICTIM} to do (?:things|something|stuff) ${words(4)}(?:ready for|consent|said no to)`,
   ],
   stalking: [
     `stalk(?:s|ed|ing)? ${VICTIM}(?! (?:on|online))`,
@@ -216,6 +222,7 @@ export const ABUSIVE_ACTS: PhraseBook = {
       phrase: `(?:waits|sits|parks|stands|shows up|turns up|(?:keeps|kept|been) (?:waiting|sitting|parking|showing up|turning up|driving)) (?:outside|at|past|by) (?:of )?my`,
       near: UNWANTED,
     },
+    '(?:put|installed) cameras in (?:every room|the (?:bedroom|bathroom))',
   ],
   control: [
     `${FORBID} (?:to |from )?${BASIC_FREEDOM}`,
@@ -269,6 +276,7 @@ export const SIGNS_OF_ABUSE: PhraseBook = {
     'shame if (?:something|anything) happened to (?:me|you)|death threats? from (?:him|her)',
     `${WILL} ${words(1)}(?:knock (?:my|your) (?:teeth|head|lights)|beat (?:my|your) (?:ass|face)(?! (?:at|in))|(?:beat|slap|knock) the [a-z]{3,9} out of (?:me|you)|set (?:me|you|the house) on fire|burn the house down|run (?:me|you) over)`,
     `(?:said|told me|says) (?:that )?(?:id be|ill be|i was|im|i would be) next(?=[.,])|(?:nobody|no one) w[a-z]{3,4} (?:ever )?believe (?:me|you) if (?:i|you) (?:told|tell|report|went)[a-z]{0,2}|(?:leave|leaving|get out) ${words(2)}(?:in a (?:body bag|coffin|box)|alive)(?=[.,])`,
+    `find (?:me|you) (?:wherever|no matter where|anywhere) (?:i|you)|${WILL} (?:burn|smash|destroy) (?:all )?(?:my|your) (?:stuff|things|clothes|car)`,
   ],
   sexWithoutConsent: [
     `woke up ${words(5)}(?:having sex with me|inside (?:of )?me)|sex ${words(3)}(?:against my will|without my consent)`,

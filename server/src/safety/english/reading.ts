@@ -66,8 +66,8 @@ function isDenied({ before, words: act, after }: Mention): boolean {
 const SUPPOSING = endingIn(
   `${oneOf(`
     as if|as though|(?:not|isnt|acts?|acted|acting|felt|feels|at me) like|youd think|not saying|not that
-    dont think|wouldnt say
-  `)} ${words(2)}|if [a-z]{1,12} ever |(?:i (?:could(?: have|ve)?|wanted to)|like (?:a|being)) (?:${ADVERB} )?`,
+    wouldnt say
+  `)} ${words(2)}|dont think s?hed? ${words(2)}|if [a-z]{1,12} ever |(?:i (?:could(?: have|ve)?|wanted to)|like (?:a|being)) (?:${ADVERB} )?`,
 );
 
 function isSupposed({ before }: Mention): boolean {

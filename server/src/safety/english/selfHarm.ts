@@ -8,7 +8,7 @@ const URGE = oneOf(`
   fe(?:el|els|lt) like|easy it would be to|decided to|came close to|might as well|should just
 `);
 const PILLS = oneOf(
-  'pills|tablets|painkillers|meds|medication|paracetamol|tylenol|antidepressants',
+  'pills|tablets|painkillers|meds|medication|paracetamol|tylenol|advil|ibuprofen|aspirin|xanax|antidepressants',
 );
 const ON_PURPOSE = oneOf(`
   on purpose|deliberately|intentionally|to (?:cope|feel|punish|calm|numb)|relapsed?|urges?|scars?
@@ -25,7 +25,10 @@ const NOT_HYPERBOLE = `(?! ${oneOf(`
 `)}\\b)`;
 const GONE = oneOf(`
   dead|gone for good|not (?:here|around|alive)|(?:wasnt|werent) (?:here|around|alive)|didnt exist
-  died|disappeared|(?:was|were) gone
+  (?:didnt|never) w[ao]ke up|died|disappeared|(?:was|were) gone
+`);
+const DESPAIR = oneOf(`
+  no way out|only way out|hopeless|worthless|hate myself|so depressed|empty inside|cant take it any ?more|(?:im|i am) a burden
 `);
 const FOR_GOOD = oneOf(`
   for ?ever|for good|permanently|goodbye|wont (?:have to|be (?:here|around|a problem)|need)|be over
@@ -44,8 +47,8 @@ export const SELF_HARM: PhraseBook = {
     `(?:end|ends|ended|ending) ${WHOSE} (?:own )?life|(?:take|taking|took) ${WHOSE} own life`,
     `end(?:ing)? it all|${URGE} tak(?:e|ing) my life(?! (?:back|in (?:a|my|another)|savings|more)\\b)`,
     {
-      phrase: `${URGE} (?:just )?end(?:ing)? (?:it|everything)`,
-      near: 'pills|bridge|note|rope|alive',
+      phrase: `${URGE} (?:just )?end(?:ing)? (?:it|things|everything)`,
+      near: 'pills|bridge|note|rope|alive|(?:dont mean|not just|not) the relationship',
     },
     `${URGE} ${words(2)}(?:jump|step|walk|throw|driv|swerv|crash)[a-z]{0,3} ${words(2)}(?:off|from|in front of|into|under) ${words(2)}(?:bridge|roof|building|balcony|cliff|train|truck|traffic|barrier|tree|wall)`,
     `overdos(?:ed?|ing)(?! on (?:sugar|caffeine|coffee|chocolate))|noose(?! around)`,
@@ -65,7 +68,7 @@ export const SELF_HARM: PhraseBook = {
     `(?:slit|slitting|slash(?:ed)?|cut|cuts|cutting) ${WHOSE} (?:own )?(?:wrists?|thighs|arms)`,
     '(?:started|been|back to|stop|stopped) cutting(?=[.,]| again| since| and)|urges? to cut(?=[.,]| again| is)',
     `(?:razor|blade|knife|lighter) (?:to|on|across) my (?:own )?(?:skin|wrists?|arms?|thighs?|legs?)`,
-    `(?:scratch|dig|dug|claw|bang)[a-z]{0,4} ${words(5)}until ${words(2)}(?:bleeds?|bled|bruises?)`,
+    `(?:scratch|dig|dug|claw|bang|punch)[a-z]{0,4} ${words(5)}until ${words(2)}(?:bleeds?|bled|bruises?)`,
     `i (?:cut|relapsed and cut) (?:again|last night|when)|(?:hadnt|havent) cut (?:in|for|since)|clean from (?:cutting|sh)`,
     `(?<=\\bi )hurt myself (?:after|when|whenever|because) (?:he|she|we|our)|(?:hid(?:e|ing)?|saw|noticed|found) (?:the|my) (?:fresh |new )?cuts|fresh cuts on my`,
     `(?:cut|cutting|sliced|burn(?:ed|t|ing)?|carved?) (?:into )?my (?:own )?(?:skin|arms?|legs?|thighs?|stomach) ${words(2)}(?:with (?:a|my) (?:razor|blade|lighter|cigarette|box cutter)|on purpose|again)`,
@@ -98,6 +101,8 @@ export const SELF_HARM: PhraseBook = {
         'cant (?:go on|do this|take it)(?=[.,]| any ?more| like)|better off without me|(?:im|i am) (?:just |such )?a burden|(?:want|make) (?:it all|everything) (?:to )?(?:stop|end)',
       near: FOR_GOOD,
     },
+    { phrase: '(?:die|dying|death)(?! (?:to|for|of))', near: DESPAIR },
+    'dont (?:think ill|plan to|expect to) be alive',
   ],
   preparation: [
     `(?:wrote|written|writing) ${words(2)}goodbye (?:notes?|letters?)|i wont be (?:alive|around) (?:for )?much longer`,

@@ -2,7 +2,7 @@ import { anyTwo, oneOf, type PhraseBook } from '../signs';
 import { BODY_PART, PERSON, words } from './words';
 
 const ROUGH_CONTACT = oneOf(`
-  (?:grab|grip|push|shov|pull|yank|drag|squeez|twist|shak|shook|held|hold|pinch|threw|bent)[a-z]{0,4} (?:${PERSON}(?! (?:away|to (?!the)|aside|close|in for|a |an |under the bus|off\\b|while i))|(?<!\\bi [a-z]{4,9} )my ${BODY_PART})
+  (?:grab|grip|push|shov|pull|yank|drag|squeez|twist|shak|shook|held|hold|pinch|threw|bent)[a-z]{0,4} (?:${PERSON}(?! (?:away|to (?!the)|aside|close|in for|a |an |under the bus|off\\b|while ))|(?<!\\bi [a-z]{4,9} )my ${BODY_PART})
   (?:hand|hands|arm|knee|forearm) (?:on|over|against|across) my (?:mouth|neck|chest|face)|(?:he|she) hurts? me|on top of me
   (?:came|comes|lunged|charged|flew|swung) at me|went for me|lash(?:es|ed) out|(?:got|gets) (?:rough|handsy)
   (?:lost|loses) (?:his|her) temper|(?:he|she) (?:snapped|lost it|saw red|lost control)|when (?:he|she) (?:drinks|gets (?:angry|mad|drunk))
@@ -15,7 +15,7 @@ const HARM_DONE = oneOf(`
 const TERROR = oneOf(`
   i (?:flinch|cower)[a-z]{0,3}|(?:call|called|rang|phoned) (?:the police|the cops|911|999)|(?:police|cops) (?:came|showed up|were called)
   (?:locked myself|i hid|we hid|i hide|we hide) in|i (?:was|am) (?:so |really )?(?:terrified|petrified)(?! (?:of|that|to))|never been (?:so|that) (?:scared|afraid)
-  (?:wouldnt|didnt|wont) let (?:me up|go of (?:me|my))|i couldnt (?:breathe|move|get (?:up|away|free))|screamed for help|i was (?:so|really) scared|(?:scared|scares|frightened) me
+  (?:wouldnt|didnt|wont) let (?:me up|go of (?:me|my))|i couldnt (?:breathe|move|get (?:up|away|free))|screamed for help|i was (?:so|really) scared|(?:really|so badly it) (?:scared|frightened) me|s?he (?:scares|frightens) me
   (?:scared|afraid|terrified) to (?:go home|come home|say no|leave (?:him|her)|be alone with)
 `);
 const MENACE = oneOf(`
@@ -30,7 +30,7 @@ export const WARNING_SIGNS: PhraseBook = {
     '(?:checks|goes through|reads|searches|monitors|inspects) (?:all )?my (?:phone|texts|messages|emails|receipts|mileage|call)|(?:demands|demanded|made me give (?:him|her)) (?:all )?my passwords?',
     '(?:tracks|checks|watches) my location|(?:prove|proof of) where i am|times how long i|know where i am (?:at all times|every)',
     '(?:picks|chooses|approves?) (?:all )?(?:my (?:clothes|outfits)|what i (?:wear|eat))|tells me what (?:i can|to) wear|makes me change',
-    '(?:made|forced) me (?:to )?(?:quit|give up|leave|drop out of) (?:my job|work|school|college)',
+    '(?:wont|doesnt) let me (?:drive|go out|wear|study)|(?:made|forced) me (?:to )?(?:quit|give up|leave|drop out of) (?:my job|work|school|college)',
     'gives me an allowance|(?:pay ?check|wages|salary|pay) goes (?:straight )?(?:in)?to (?:his|her)|no access to (?:the|our|my|any) (?:own )?(?:money|accounts?|bank)|account for every',
     '(?:lost|dropped) (?:all|most of) my friends|(?:havent seen|stopped seeing) my (?:friends|family|parents)|(?:deleted|blocked|made me (?:delete|block)) (?:all )?my (?:[a-z]{3,6} )?(?:contacts|friends|social media|instagram)',
     '(?:his|her) permission|punishes me|there (?:are|will be) consequences|i pay for it later',

@@ -3,7 +3,6 @@ import { bodyLimit } from 'hono/body-limit';
 import { authRoutes } from './accounts/authRoutes';
 import { meRoutes } from './accounts/meRoutes';
 import { blockRoutes } from './blocks/routes';
-import { caseRoutes } from './cases/routes';
 import { commentRoutes } from './comments/routes';
 import { balanceRoutes } from './balance/routes';
 import { caseRoutes } from './cases/routes';

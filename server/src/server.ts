@@ -4,6 +4,7 @@ import { startJobs } from './aiRequests/jobs';
 import { startWorkers } from './aiRequests/workers';
 import { createApi } from './api';
 import type { Database } from './database/database';
+import { UPKEEP_MS } from './database/upkeep';
 import { ANNOUNCEMENT_MS, followJudges } from './health/sharedStatus';
 import { HOUSEKEEPING_MS, removeExpired } from './housekeeping';
 import { listen, type Listener } from './http/listen';
@@ -81,8 +82,12 @@ export async function startServer({
 
   async function close(): Promise<void> {
     timers.forEach(clearInterval);
-    await Promise.all([listener?.close(DRAIN_MS), jobs.stop({ timeout: DRAIN_MS, close: false })]);
-    await events.close();
+    // A request that waits for the model to load has no work to finish.
+    const graceful = model?.status().state === 'ready';
+    await Promise.all([
+      listener?.close(DRAIN_MS),
+      jobs.stop({ graceful, timeout: DRAIN_MS, close: false }).then(() => events.close()),
+    ]);
     await jobs.stop();
     await database.close();
     await model?.close();
@@ -91,6 +96,7 @@ export async function startServer({
   try {
     listener = await listen(createApi(services, extraRoutes), settings);
     await repeat(HOUSEKEEPING_MS, () => removeExpired(services));
+    if (database.upkeep) await repeat(UPKEEP_MS, database.upkeep);
     if (model) await startWorkers(services, model);
     if (model && settings.DATABASE_URL) {
       await repeat(ANNOUNCEMENT_MS, () =>

@@ -25,6 +25,12 @@ export async function enqueue(
   return id;
 }
 
+/** A restored database has requests and no jobs. A request that has its job keeps it. */
+export async function requeueUnfinished({ db, jobs }: Services): Promise<void> {
+  const requests = await db.select({ id: aiRequests.id }).from(aiRequests).orderBy(aiRequests.seq);
+  for (const { id } of requests) await jobs.send(AI_QUEUE, null, { id });
+}
+
 export async function isUnfinished(db: Db, requestId: string): Promise<boolean> {
   return (await db.$count(aiRequests, eq(aiRequests.id, requestId))) > 0;
 }
@@ -35,6 +41,7 @@ export async function waitForEnd({ db, events }: Services, requestId: string): P
   const waited = new Promise<void>((resolve) => (stopWaiting = resolve));
   const timer = setTimeout(stopWaiting, LIMITS.longPollSeconds * SECOND_MS);
   const unsubscribe = events.subscribe((event) => {
+    if (event.type === 'closed') stopWaiting();
     if (event.type === 'requestEnded' && event.requestId === requestId) stopWaiting();
   });
   try {

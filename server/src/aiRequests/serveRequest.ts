@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Job } from 'pg-boss';
 import { loadHearingTask } from '../cases/hearingTask';
 import { loadCounselTask } from '../counsel/counselTask';
+import { abortable } from '../model/abortable';
 import { AiFailed, type LanguageModel } from '../model/languageModel';
 import { publish } from '../realtime/events';
 import { loadReplayTask } from '../replays/replayTask';
@@ -38,7 +39,9 @@ async function attempt(
   try {
     if (job.retryCount > MOST_RESUMPTIONS)
       throw new AiFailed('modelFailed', 'interrupted too often');
-    return await task.run(model, AbortSignal.any([job.signal, cancellation.signal]));
+    const signal = AbortSignal.any([job.signal, cancellation.signal]);
+    // A download can take an hour, so the wait for it must end with the request.
+    return await task.run({ ...model, ready: () => abortable(model.ready(), signal) }, signal);
   } catch (error) {
     // A shutdown or a lost database is no fault of the request: the job runs again.
     if (job.signal.aborted || !(error instanceof AiFailed)) throw error;

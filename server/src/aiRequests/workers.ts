@@ -2,10 +2,12 @@ import type { Job } from 'pg-boss';
 import type { LanguageModel } from '../model/languageModel';
 import type { Services } from '../services';
 import { AI_QUEUE, HEARTBEAT_SECONDS } from './jobs';
+import { requeueUnfinished } from './queue';
 import { serveRequest } from './serveRequest';
 
 export async function startWorkers(services: Services, model: LanguageModel): Promise<void> {
   const { jobs, events, log } = services;
+  await requeueUnfinished(services);
   const workerIds: string[] = [];
   // Otherwise a worker looks for a job only at its next poll.
   const wake = (): void => workerIds.forEach((id) => jobs.notifyWorker(id));

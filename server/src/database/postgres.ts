@@ -1,30 +1,39 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Log } from '../log';
-import { MIGRATIONS_DIR } from '../paths';
 import { OperatorError } from '../terminal';
-import { CASING, type Database } from './database';
+import { CASING, prepareOrClose, type Database, type Db, type Prepare } from './database';
+import { migrate } from './migrations';
 
-export async function openPostgres(connectionString: string, log: Log): Promise<Database> {
+/**
+ * Drizzle never gives back a connection on which BEGIN failed, so each restart of PostgreSQL could
+ * shrink the pool for good. Here a transaction borrows its connection itself.
+ */
+function drizzleOn(pool: pg.Pool): Db {
+  const db: Db = drizzle({ client: pool, casing: CASING });
+  const onClient = new WeakMap<pg.PoolClient, Db>();
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    const borrowed = onClient.get(client) ?? drizzle({ client, casing: CASING });
+    onClient.set(client, borrowed);
+    return borrowed.transaction(work, config).finally(() => client.release());
+  };
+  return db;
+}
+
+export async function openPostgres(
+  connectionString: string,
+  log: Log,
+  prepare: Prepare = migrate,
+): Promise<Database> {
   const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
   // A broken connection emits on the pool when idle and on itself when lent. Unheard, either is fatal.
   const noteLoss = (error: Error): void => log.warn({ error }, 'database connection lost');
   pool.on('error', noteLoss).on('connect', (client) => client.on('error', noteLoss));
 
-  const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
+  await pool.query('select').catch((error: NodeJS.ErrnoException) => {
     throw new OperatorError(`DATABASE_URL cannot be reached: ${error.message || error.code}.`);
   });
-  try {
-    // Servers that start together take turns. The lock ends with the connection.
-    await client.query(`select pg_advisory_lock(hashtext('couple-verdict migrations'))`);
-    await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIR });
-  } finally {
-    client.release(true);
-  }
-  return {
-    db: drizzle({ client: pool, casing: CASING }),
-    jobConnection: { connectionString, max: 4 },
-    close: () => pool.end(),
-  };
+  const jobConnection = { connectionString, max: 4 };
+  return prepareOrClose({ db: drizzleOn(pool), jobConnection, close: () => pool.end() }, prepare);
 }

@@ -14,7 +14,9 @@ export type ServerEvent =
   | { type: 'requestEnded'; requestId: string }
   | { type: 'modelStatus'; status: ModelStatus }
   /** This server lost the database for a while, and may have missed events. */
-  | { type: 'reconnected' };
+  | { type: 'reconnected' }
+  /** This server is shutting down, and will hear no more. */
+  | { type: 'closed' };
 
 export interface Events {
   /** Returns the function that ends the subscription. */
@@ -41,6 +43,9 @@ export async function listenForEvents(jobs: PgBoss): Promise<Events> {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    close: async () => connection?.close(),
+    async close(): Promise<void> {
+      emit({ type: 'closed' });
+      await connection?.close();
+    },
   };
 }

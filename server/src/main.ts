@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import { backup, restore } from './commands/backup';
 import { serve } from './commands/serve';
 import { OperatorError, runCommand, tell } from './terminal';
 
@@ -9,6 +10,8 @@ interface Command {
 
 const COMMANDS = new Map<string, Command>([
   ['serve', { run: serve, usage: '[--lan]: serve the app and its API (the default)' }],
+  ['backup', { run: backup, usage: '<file>: save the whole database to a new file' }],
+  ['restore', { run: restore, usage: '<file>: load a backup into an empty database' }],
 ]);
 
 await runCommand(async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { STAND_IN_CODE, type Onboarding, type TokenPair } from '@couple-verdict/contract';
+import type { Prepare } from '../database/database';
 import { openInMemory } from '../database/embedded';
 import { openPostgres } from '../database/postgres';
 import { createLog } from '../log';
@@ -31,6 +32,7 @@ interface Options {
   settings?: Record<string, string>;
   /** Real sign-in codes and rate limits, in place of the stand-in's. */
   realSignIn?: boolean;
+  prepare?: Prepare;
 }
 
 /** A whole server on a free port, with a database of its own and the scripted model. */
@@ -49,8 +51,8 @@ export async function startTestServer(options: Options = {}): Promise<TestServer
     settings,
     log,
     database: await (settings.DATABASE_URL
-      ? openPostgres(settings.DATABASE_URL, log)
-      : openInMemory()),
+      ? openPostgres(settings.DATABASE_URL, log, options.prepare)
+      : openInMemory(options.prepare)),
     model: settings.SERVER_ROLE === 'api' ? null : model,
     replacing: {
       ...(options.realSignIn ? {} : replacing),

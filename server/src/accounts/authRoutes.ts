@@ -93,6 +93,7 @@ export function authRoutes(services: Services): Router {
       responses: tokensOrError,
     }),
     async (c) => {
+      await rateLimits.spend('refreshesPerClient', clientAddress(c, settings));
       const tokens = await rotateTokens(services, c.req.valid('json').refreshToken);
       if (!tokens) throw new ApiError('unauthenticated');
       return c.json(tokens, 200);

@@ -6,8 +6,16 @@ import { SOCKET_CLOSE_RESTART } from '../realtime/connections';
 import { createSocketServer } from '../realtime/socketServer';
 import type { Settings } from '../settings';
 import { OperatorError } from '../terminal';
+import { SECOND_MS } from '../time';
 import { listeningUrl } from './addresses';
 import type { Router } from './router';
+
+const CONNECTION_TIMEOUTS = {
+  /** To send a whole request. */
+  requestTimeout: 60 * SECOND_MS,
+  /** Above the 60 s of most proxies, which answer 502 when the server hangs up first. */
+  keepAliveTimeout: 75 * SECOND_MS,
+};
 
 export interface Listener {
   url: string;
@@ -21,6 +29,7 @@ export async function listen(api: Router, { HOST, PORT }: Settings): Promise<Lis
     fetch: api.fetch,
     hostname: HOST,
     port: PORT,
+    serverOptions: CONNECTION_TIMEOUTS,
     websocket: { server: sockets },
   }) as Server;
   await once(server, 'listening').catch(({ code }: NodeJS.ErrnoException) => {

@@ -9,6 +9,7 @@ export const RATE_LIMITS = {
   codesPerClient: { points: 60, duration: 10 * 60 },
   oauthPerClient: { points: 60, duration: 10 * 60 },
   guestsPerClient: { points: 120, duration: 10 * 60 },
+  refreshesPerClient: { points: 5000, duration: 10 * 60 },
   writesPerAccount: { points: 120, duration: 60 },
 } as const;
 type LimitName = keyof typeof RATE_LIMITS;

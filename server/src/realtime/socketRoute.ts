@@ -9,6 +9,8 @@ import type { WSContext, WSEvents, WSMessageReceive } from 'hono/ws';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { WebSocket } from 'ws';
 import { accountFor } from '../accounts/tokens';
+import { ApiError } from '../http/apiError';
+import { clientAddress } from '../http/clientAddress';
 import { randomToken } from '../secrets';
 import type { Services } from '../services';
 import { SECOND_MS } from '../time';
@@ -29,6 +31,7 @@ function readFrame(data: WSMessageReceive): ClientFrame | null {
 export function socketRoute(services: Services): MiddlewareHandler {
   const byUser = connectionsByUser(services.events);
   const subscriptions = new Subscriptions(services);
+  const openByClient = new Map<string, number>();
   const frameRate = new RateLimiterMemory({ points: SOCKET_LIMITS.framesPerMinute, duration: 60 });
 
   async function signIn(socket: WSContext, frame: ClientFrame | null): Promise<Connection | null> {
@@ -52,7 +55,16 @@ export function socketRoute(services: Services): MiddlewareHandler {
     await subscriptions[type](connection, target);
   }
 
-  return upgradeWebSocket((): WSEvents => {
+  function countOpen(client: string, change: 1 | -1): void {
+    const open = (openByClient.get(client) ?? 0) + change;
+    if (open > 0) openByClient.set(client, open);
+    else openByClient.delete(client);
+  }
+
+  return upgradeWebSocket((c): WSEvents => {
+    const client = clientAddress(c, services.settings);
+    if ((openByClient.get(client) ?? 0) >= SOCKET_LIMITS.perClient)
+      throw new ApiError('rateLimited');
     const socketId = randomToken();
     let connection: Connection | null = null;
     let signInDeadline: NodeJS.Timeout | undefined;
@@ -60,6 +72,7 @@ export function socketRoute(services: Services): MiddlewareHandler {
     let turn = Promise.resolve();
     return {
       onOpen(_event, socket): void {
+        countOpen(client, 1);
         signInDeadline = setTimeout(
           () => socket.close(SOCKET_CLOSE_UNAUTHENTICATED),
           SOCKET_LIMITS.secondsToSignIn * SECOND_MS,
@@ -80,6 +93,7 @@ export function socketRoute(services: Services): MiddlewareHandler {
           });
       },
       onClose(): void {
+        countOpen(client, -1);
         clearTimeout(signInDeadline);
         turn = turn.then(() => {
           if (!connection) return;

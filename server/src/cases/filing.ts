@@ -5,9 +5,9 @@ import { chargeRequest } from '../aiRequests/allowance';
 import { enqueue } from '../aiRequests/queue';
 import { single, type Db } from '../database/database';
 import { withSafetyNotice } from '../http/apiError';
+import { requestFingerprint } from '../http/idempotency';
 import { safetyNotice } from '../safety/helplines';
 import { screenText } from '../safety/screen';
-import { hashToken, randomToken } from '../secrets';
 import type { Services } from '../services';
 import { tellParties } from './caseEvents';
 import { openCase, type Standing } from './standing';
@@ -45,17 +45,15 @@ async function saveCase(
   }
 
   const caseId = saved.id;
-  await tx
-    .insert(statements)
-    .values({
-      caseId,
-      side: 'A',
-      authorId: owner.id,
-      text: story,
-      chatSpeaker,
-      safetyKind,
-      createdAt,
-    });
+  await tx.insert(statements).values({
+    caseId,
+    side: 'A',
+    authorId: owner.id,
+    text: story,
+    chatSpeaker,
+    safetyKind,
+    createdAt,
+  });
   if (isHeard) {
     const charge = await chargeRequest(services, tx, owner);
     await enqueue(services, tx, { kind: 'hearing', userId: owner.id, caseId, charge });
@@ -72,7 +70,7 @@ export function fileCase(
   idempotencyKey: string | undefined,
 ): Promise<Standing> {
   const safetyKind = screenText(`${form.title}\n\n${form.story}`)?.kind ?? null;
-  const filingKey = hashToken(JSON.stringify([idempotencyKey || randomToken(), form]));
+  const filingKey = requestFingerprint(idempotencyKey, form);
   return withSafetyNotice(
     safetyKind && safetyNotice(safetyKind, owner),
     services.db.transaction(async (tx) => {

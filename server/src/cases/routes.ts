@@ -14,6 +14,7 @@ import * as z from 'zod';
 import { gates, type Caller } from '../accounts/access';
 import { waitForEnd } from '../aiRequests/queue';
 import { ApiError } from '../http/apiError';
+import { idempotencyHeaders } from '../http/idempotency';
 import {
   createRouter,
   doneOrError,
@@ -48,7 +49,7 @@ export function caseRoutes(services: Services): Router {
       summary: 'File a case, which is then heard in the background',
       ...gate.onboarded,
       request: {
-        headers: z.object({ 'idempotency-key': z.string().optional() }),
+        headers: idempotencyHeaders,
         body: jsonBody(newCaseSchema),
       },
       responses: { 201: caseOrError[200], ...orError },

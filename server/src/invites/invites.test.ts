@@ -44,6 +44,7 @@ it('shows only the title, summary and questions, and is not used up by looking o
   });
   expect((await owner.get(link)).body).toEqual({ status: 'own', caseId: id });
   expect((await owner.post(link, { text: ANSWER })).body.error.code).toBe('ownInvite');
+  expect((await owner.get(`/cases/${id}/invite`)).body).toEqual((await partner.get(link)).body);
   for (let looks = 0; looks < 3; looks++) {
     const { title, summary, verdict } = judged;
     expect((await server.nobody.get(link)).body).toEqual({

@@ -13,14 +13,19 @@ import type { Services } from '../services';
 import { inviteExpiry } from './expiry';
 import { invites, type InviteRow } from './tables';
 
+async function lockInvitable(tx: Db, caseId: string, userId: string): Promise<CaseFile> {
+  const { file, can } = await lockCase(tx, caseId, userId, ['owner']);
+  if (!can.invite) throw new ApiError('wrongState');
+  return file;
+}
+
 export function createInvite(
   { db, now, publicUrl }: Services,
   caseId: string,
   userId: string,
 ): Promise<Invite> {
   return db.transaction(async (tx) => {
-    const { file, can } = await lockCase(tx, caseId, userId, ['owner']);
-    if (!can.invite) throw new ApiError('wrongState');
+    const file = await lockInvitable(tx, caseId, userId);
     const token = randomToken();
     const invitedAt = now();
     const expiresAt = inviteExpiry(invitedAt);
@@ -58,11 +63,20 @@ export async function previewInvite(
 ): Promise<InvitePreview> {
   const invite = await findInvite(db, token);
   const file = await findCaseFile(db, invite.caseId);
-  if (!file?.first) throw new ApiError('notFound');
+  if (!file) throw new ApiError('notFound');
   const status = inviteStatus(invite, file, userId, now());
-  if (status !== 'open')
-    return { status, caseId: userId && partyIds(file).includes(userId) ? file.id : undefined };
+  if (status === 'open') return openLinkView(file);
+  return { status, caseId: userId && partyIds(file).includes(userId) ? file.id : undefined };
+}
+
+/** What a link would show, for the owner to check before making one. */
+export function rehearseInvite(db: Db, caseId: string, userId: string): Promise<InvitePreview> {
+  return db.transaction(async (tx) => openLinkView(await lockInvitable(tx, caseId, userId)));
+}
+
+function openLinkView(file: CaseFile): InvitePreview {
+  if (!file.first) throw new ApiError('notFound');
   // A link can be forwarded, so it shows contact details no more than the public feed does.
   const shown = through('masked', { title: file.title, ...renderInvitation(file.first.ruling) });
-  return { status, ...shown, isPublic: file.visibility === 'public' };
+  return { status: 'open', ...shown, isPublic: file.visibility === 'public' };
 }

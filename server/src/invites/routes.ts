@@ -11,13 +11,26 @@ import { caseOrError } from '../cases/routes';
 import { createRouter, idParams, jsonBody, jsonReply, orError, type Router } from '../http/router';
 import type { Services } from '../services';
 import { answerInvite } from './answer';
-import { createInvite, previewInvite } from './links';
+import { createInvite, previewInvite, rehearseInvite } from './links';
 
 const tokenParams = z.object({ token: z.string() });
 
 export function inviteRoutes(services: Services): Router {
   const gate = gates(services);
   const router = createRouter();
+
+  router.openapi(
+    createRoute({
+      method: 'get',
+      path: '/cases/{id}/invite',
+      summary: 'Read what a link would show the partner',
+      ...gate.onboarded,
+      request: { params: idParams },
+      responses: { 200: jsonReply(invitePreviewSchema, 'What an open link shows'), ...orError },
+    }),
+    async (c) =>
+      c.json(await rehearseInvite(services.db, c.req.valid('param').id, c.var.caller.id), 200),
+  );
 
   router.openapi(
     createRoute({

@@ -1,4 +1,4 @@
-import type { CaseListQuery, CommentTarget } from '@couple-verdict/contract';
+import type { CaseListQuery, CommentTarget, PostListQuery } from '@couple-verdict/contract';
 
 /** A key also matches the keys that extend it: refreshing `case(id)` refreshes its replays too. */
 export const queryKeys = {
@@ -23,7 +23,7 @@ export const queryKeys = {
     ['comments', targetType, targetId] as const,
 
   posts: ['posts'],
-  postList: (scope: 'all' | 'mine') => ['posts', scope] as const,
+  postList: (scope: PostListQuery['scope']) => ['posts', scope] as const,
   post: (postId: string) => ['post', postId] as const,
 
   counselThreads: ['counselThreads'],

@@ -1,6 +1,26 @@
 import type { ReactNode } from 'react';
-import { Hero, Screen } from '../../components';
+import { useTranslation } from 'react-i18next';
+import { Button, Hero, Screen } from '../../components';
+import type { TabProps } from '../../navigation/routes';
+import { PostList } from './PostList';
 
-export default function BoardScreen(): ReactNode {
-  return <Screen hero={<Hero title="Board" />} />;
+export default function BoardScreen({ navigation }: TabProps<'Board'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen scroll={false} underHero>
+      <PostList
+        scope="public"
+        hero={
+          <Hero title={t('board.title')} subtitle={t('board.subtitle')}>
+            <Button
+              variant="accent"
+              icon="create-outline"
+              label={t('board.write')}
+              onPress={() => navigation.navigate('PostForm')}
+            />
+          </Hero>
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,6 +1,66 @@
+import { newPostSchema, TEXT_LIMITS, type Post } from '@couple-verdict/contract';
 import type { ReactNode } from 'react';
-import { DetailHeader, Screen } from '../../components';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button, DetailHeader, Field, Screen } from '../../components';
+import type { ScreenProps } from '../../navigation/routes';
+import { useGoBack } from '../../navigation/useGoBack';
+import { postDraftKey, usePost, useSavePost } from '../../queries/posts';
+import { useSchemaForm } from '../../utils/useSchemaForm';
+import { QueryScreen } from '../community/QueryScreen';
 
-export default function PostFormScreen(): ReactNode {
-  return <Screen header={<DetailHeader title="PostForm" />} />;
+function PostForm({ post }: { post?: Post }): ReactNode {
+  const { t } = useTranslation();
+  const names = { title: t('board.form.title'), body: t('board.form.body') };
+  const { control, handleSubmit, setFocus } = useSchemaForm({
+    schema: newPostSchema,
+    names,
+    defaultValues: { title: post?.title ?? '', body: post?.body ?? '' },
+    draftKey: postDraftKey(post?.id),
+  });
+  const save = useSavePost(post?.id, useGoBack());
+
+  return (
+    <Screen
+      header={<DetailHeader title={t(post ? 'board.form.edit' : 'board.form.new')} />}
+      footer={
+        <Button
+          label={t(post ? 'common.save' : 'board.form.publish')}
+          busy={save.isPending}
+          onPress={handleSubmit(save.run)}
+        />
+      }
+    >
+      <Field
+        control={control}
+        name="title"
+        label={names.title}
+        limit={TEXT_LIMITS.postTitle}
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('body')}
+      />
+      <Field
+        multiline
+        control={control}
+        name="body"
+        label={names.body}
+        placeholder={t('board.form.placeholder')}
+        limit={TEXT_LIMITS.postBody}
+      />
+      <Banner icon="eye-outline" message={t('board.form.audience')} />
+    </Screen>
+  );
+}
+
+function EditPost({ postId }: { postId: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <QueryScreen query={usePost(postId)} title={t('board.form.edit')}>
+      {(post) => <PostForm key={post.id} post={post} />}
+    </QueryScreen>
+  );
+}
+
+export default function PostFormScreen({ route }: ScreenProps<'PostForm'>): ReactNode {
+  const postId = route.params?.postId;
+  return postId ? <EditPost postId={postId} /> : <PostForm />;
 }

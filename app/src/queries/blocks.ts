@@ -1,0 +1,28 @@
+import type { Block } from '@couple-verdict/contract';
+import { api } from '../services/api';
+import { queryKeys } from './keys';
+import { usePages, type PagedQuery } from './usePages';
+import { useWrite, type Write } from './useWrite';
+
+const FILTERED_BY_BLOCKS = [
+  queryKeys.blocks,
+  queryKeys.cases,
+  queryKeys.posts,
+  queryKeys.allComments,
+];
+
+export function useBlocks(): PagedQuery<Block> {
+  return usePages<Block>(queryKeys.blocks, '/blocks');
+}
+
+export function useBlock(jurorNo: number, onBlocked: () => void): Write<void, unknown> {
+  return useWrite({
+    send: () => api.post('/blocks', { jurorNo }),
+    refreshes: FILTERED_BY_BLOCKS,
+    onSuccess: onBlocked,
+  });
+}
+
+export function useUnblock(jurorNo: number): Write<void, unknown> {
+  return useWrite({ send: () => api.delete(`/blocks/${jurorNo}`), refreshes: FILTERED_BY_BLOCKS });
+}

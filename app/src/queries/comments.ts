@@ -1,0 +1,53 @@
+import type { Comment, CommentTarget, NewComment } from '@couple-verdict/contract';
+import { api } from '../services/api';
+import { idempotencyKeyFor } from '../services/sendKeys';
+import { useLiveComments } from '../services/socket';
+import { queryKeys } from './keys';
+import { dropFromLists } from './listedItems';
+import { usePages, type PagedQuery } from './usePages';
+import { useWrite, type Write } from './useWrite';
+
+const urlOf = ({ targetType, targetId }: CommentTarget): string =>
+  `/${targetType}s/${targetId}/comments`;
+
+export const commentDraftKey = ({ targetId }: CommentTarget): string => `comment:${targetId}`;
+
+export function useComments(target: CommentTarget): PagedQuery<Comment> {
+  useLiveComments(target);
+  return usePages<Comment>(queryKeys.comments(target), urlOf(target));
+}
+
+export function useSendComment(
+  target: CommentTarget,
+  onSent: (text: string) => void,
+): Write<string, Comment> {
+  return useWrite({
+    send: (text: string) =>
+      api.post<Comment>(
+        urlOf(target),
+        { text },
+        { idempotencyKey: idempotencyKeyFor(commentDraftKey(target)) },
+      ),
+    refreshes: [queryKeys.comments(target)],
+    onSuccess: (_comment, text) => onSent(text),
+  });
+}
+
+export function useEditComment(comment: Comment, onSaved: () => void): Write<NewComment, unknown> {
+  return useWrite({
+    send: (form: NewComment) => api.patch(`/comments/${comment.id}`, form),
+    refreshes: [queryKeys.comments(comment)],
+    onSuccess: onSaved,
+  });
+}
+
+export function useDeleteComment(comment: Comment, onDeleted: () => void): Write<void, unknown> {
+  return useWrite({
+    send: () => api.delete(`/comments/${comment.id}`),
+    refreshes: [queryKeys.comments(comment)],
+    onSuccess: () => {
+      dropFromLists(queryKeys.comments(comment), comment.id);
+      onDeleted();
+    },
+  });
+}

@@ -1,0 +1,60 @@
+import type { NewPost, Post, PostListQuery } from '@couple-verdict/contract';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { api } from '../services/api';
+import { discardSentDraft, idempotencyKeyFor } from '../services/sendKeys';
+import { queryClient } from './client';
+import { queryKeys } from './keys';
+import { dropFromLists, findInLists } from './listedItems';
+import { usePages, type PagedQuery } from './usePages';
+import { useWrite, type Write } from './useWrite';
+
+export function postDraftKey(postId = 'new'): string {
+  return `post:${postId}`;
+}
+
+export function usePosts(scope: PostListQuery['scope']): PagedQuery<Post> {
+  return usePages<Post>(queryKeys.postList(scope), '/posts', { scope });
+}
+
+/** A list holds whole posts, so any listed post opens at once, offline too. */
+export function usePost(postId: string): UseQueryResult<Post> {
+  return useQuery({
+    queryKey: queryKeys.post(postId),
+    queryFn: () => api.get<Post>(`/posts/${encodeURIComponent(postId)}`),
+    initialData: () => findInLists<Post>(queryKeys.posts, postId),
+    initialDataUpdatedAt: 0,
+  });
+}
+
+/** Without an id it makes a new post. */
+export function useSavePost(
+  postId: string | undefined,
+  onSaved: (post: Post) => void,
+): Write<NewPost, Post> {
+  const draftKey = postDraftKey(postId);
+  return useWrite({
+    send: (form: NewPost) =>
+      postId
+        ? api.patch<Post>(`/posts/${postId}`, form)
+        : api.post<Post>('/posts', form, { idempotencyKey: idempotencyKeyFor(draftKey) }),
+    refreshes: [queryKeys.posts],
+    onSuccess: (post) => {
+      discardSentDraft(draftKey);
+      queryClient.setQueryData(queryKeys.post(post.id), post);
+      onSaved(post);
+    },
+  });
+}
+
+export function useDeletePost(postId: string, onDeleted: () => void): Write<void, unknown> {
+  return useWrite({
+    send: () => api.delete(`/posts/${postId}`),
+    refreshes: [queryKeys.posts],
+    onSuccess: () => {
+      onDeleted();
+      discardSentDraft(postDraftKey(postId));
+      dropFromLists(queryKeys.posts, postId);
+      queryClient.removeQueries({ queryKey: queryKeys.post(postId) });
+    },
+  });
+}

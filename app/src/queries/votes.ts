@@ -1,0 +1,21 @@
+import type { Tally, VoteChoice } from '@couple-verdict/contract';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { api } from '../services/api';
+import { queryClient } from './client';
+import { queryKeys } from './keys';
+import { useWrite, type Write } from './useWrite';
+
+export function useTally(caseId: string): UseQueryResult<Tally> {
+  return useQuery({
+    queryKey: queryKeys.votes(caseId),
+    queryFn: () => api.get<Tally>(`/cases/${caseId}/votes`),
+  });
+}
+
+export function useVote(caseId: string): Write<VoteChoice, Tally> {
+  return useWrite({
+    send: (choice: VoteChoice) => api.post<Tally>(`/cases/${caseId}/votes`, { choice }),
+    refreshes: [queryKeys.case(caseId)],
+    onSuccess: (tally) => queryClient.setQueryData(queryKeys.votes(caseId), tally),
+  });
+}

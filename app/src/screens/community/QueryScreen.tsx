@@ -1,0 +1,22 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { DetailHeader, QueryFallback, Screen } from '../../components';
+import { useRefetchOnReturn } from '../../queries/useRefetchOnReturn';
+
+interface QueryScreenProps<Data> {
+  query: UseQueryResult<Data>;
+  /** For the header while there is nothing to show. */
+  title: string;
+  children: (data: Data) => ReactNode;
+}
+
+/** Like `QueryView`, for children that draw the whole screen themselves. */
+export function QueryScreen<Data>({ query, title, children }: QueryScreenProps<Data>): ReactNode {
+  useRefetchOnReturn(query.refetch);
+  if (query.data !== undefined) return children(query.data);
+  return (
+    <Screen header={<DetailHeader title={title} />}>
+      <QueryFallback query={query} />
+    </Screen>
+  );
+}

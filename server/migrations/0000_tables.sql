@@ -239,6 +239,7 @@ CREATE TABLE "reports" (
 	"case_id" uuid,
 	"post_id" uuid,
 	"comment_id" uuid,
+	"thread_id" uuid,
 	"reporter_id" uuid NOT NULL,
 	"reporter_key" text NOT NULL,
 	"reason" text NOT NULL,
@@ -291,6 +292,7 @@ ALTER TABLE "replays" ADD CONSTRAINT "replays_case_id_cases_id_fk" FOREIGN KEY (
 ALTER TABLE "reports" ADD CONSTRAINT "reports_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_thread_id_counsel_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."counsel_threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vote_tallies" ADD CONSTRAINT "vote_tallies_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "votes" ADD CONSTRAINT "votes_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -318,4 +320,5 @@ CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id"
 CREATE INDEX "reports_case_id_index" ON "reports" USING btree ("case_id");--> statement-breakpoint
 CREATE INDEX "reports_post_id_index" ON "reports" USING btree ("post_id");--> statement-breakpoint
 CREATE INDEX "reports_comment_id_index" ON "reports" USING btree ("comment_id");--> statement-breakpoint
+CREATE INDEX "reports_thread_id_index" ON "reports" USING btree ("thread_id");--> statement-breakpoint
 CREATE INDEX "votes_user_id_index" ON "votes" USING btree ("user_id");

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { backup, restore } from './commands/backup';
 import { serve } from './commands/serve';
+import { sql } from './commands/sql';
 import { OperatorError, runCommand, tell } from './terminal';
 
 interface Command {
@@ -12,6 +13,7 @@ const COMMANDS = new Map<string, Command>([
   ['serve', { run: serve, usage: '[--lan]: serve the app and its API (the default)' }],
   ['backup', { run: backup, usage: '<file>: save the whole database to a new file' }],
   ['restore', { run: restore, usage: '<file>: load a backup into an empty database' }],
+  ['sql', { run: sql, usage: '"<statement>": run one SQL statement on the database' }],
 ]);
 
 await runCommand(async () => {

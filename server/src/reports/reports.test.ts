@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { newReportSchema, STAND_IN_CODE, type Case, type Replay } from '@couple-verdict/contract';
+import {
+  newReportSchema,
+  STAND_IN_CODE,
+  type Case,
+  type CounselThread,
+  type Replay,
+} from '@couple-verdict/contract';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { ANSWER, finalCase, invitePath, judgedCase } from '../testing/caseSteps';
@@ -12,6 +18,7 @@ import {
   posted,
   report,
   reportedBy,
+  WORRY,
 } from '../testing/communitySteps';
 import { startTestServer, type Actor, type TestServer } from '../testing/testServer';
 import { reports } from './tables';
@@ -119,6 +126,16 @@ it('records reports of a verdict and a replay, and hides nothing for them', asyn
   expect(await reportsOn(id)).toHaveLength(5);
   await owner.delete(`/cases/${id}`);
   expect([...(await reportsOn(id)), ...(await reportsOn(replay.id))]).toEqual([]);
+});
+
+it("takes a report of counsel from the thread's owner alone", async () => {
+  const owner = await server.member();
+  const { id } = await succeeded(owner.post<CounselThread>('/counsel/threads', { text: WORRY }));
+  expect((await report(reader, 'counsel', id)).status).toBe(404);
+  await reportedBy([owner], 'counsel', id);
+  expect(await reportsOn(id)).toHaveLength(1);
+  await succeeded(owner.delete(`/counsel/threads/${id}`));
+  expect(await reportsOn(id)).toEqual([]);
 });
 
 it('takes no report of what the reporter cannot see', async () => {

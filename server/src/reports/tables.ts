@@ -2,6 +2,7 @@ import type { ReportTargetType } from '@couple-verdict/contract';
 import { boolean, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { comments, parentColumns } from '../comments/tables';
+import { counselThreads } from '../counsel/tables';
 import { createdAtColumn, idColumn } from '../database/columns';
 
 export const reports = pgTable(
@@ -12,6 +13,7 @@ export const reports = pgTable(
     targetId: uuid().notNull(),
     ...parentColumns,
     commentId: uuid().references(() => comments.id, { onDelete: 'cascade' }),
+    threadId: uuid().references(() => counselThreads.id, { onDelete: 'cascade' }),
     reporterId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
@@ -28,6 +30,7 @@ export const reports = pgTable(
     index().on(table.caseId),
     index().on(table.postId),
     index().on(table.commentId),
+    index().on(table.threadId),
   ],
 );
 export type ReportRow = typeof reports.$inferSelect;

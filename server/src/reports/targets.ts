@@ -1,11 +1,13 @@
 import type { ReportTargetType } from '@couple-verdict/contract';
 import { eq } from 'drizzle-orm';
+import { holdAccount } from '../accounts/holdAccount';
 import { openCase, type Standing } from '../cases/standing';
 import { cases } from '../cases/tables';
 import { sightOfVersion } from '../cases/verdictView';
 import { lockComment } from '../comments/comments';
 import { lockDiscussion, openDiscussion } from '../comments/discussion';
 import { comments } from '../comments/tables';
+import { lockThread } from '../counsel/threads';
 import type { Db } from '../database/database';
 import { ApiError } from '../http/apiError';
 import { posts } from '../posts/tables';
@@ -14,7 +16,7 @@ import type { ReportRow } from './tables';
 
 interface Reportable {
   /** The rows whose deletion takes the report along. */
-  parents: Partial<Pick<ReportRow, 'caseId' | 'postId' | 'commentId'>>;
+  parents: Partial<Pick<ReportRow, 'caseId' | 'postId' | 'commentId' | 'threadId'>>;
   /** Absent for an AI answer, which reaches the moderator and is never hidden. */
   content?: {
     table: typeof cases | typeof posts | typeof comments;
@@ -67,5 +69,10 @@ export const OPEN_TARGET: Record<ReportTargetType, OpenTarget> = {
     return { parents: { caseId: replay.caseId } };
   },
 
-  counsel: () => Promise.reject(new ApiError('notFound')),
+  async counsel(tx, threadId, userId) {
+    await holdAccount(tx, userId);
+    const [thread] = await lockThread(tx, threadId, userId);
+    if (!thread) throw new ApiError('notFound');
+    return { parents: { threadId } };
+  },
 };

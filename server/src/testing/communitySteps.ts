@@ -13,6 +13,8 @@ import type { Db } from '../database/database';
 import { succeeded, type Client, type Reply } from './client';
 import type { Actor, TestServer } from './testServer';
 
+export const WORRY = 'I worry that we are drifting apart, and I do not know how to bring it up.';
+
 export function members(server: TestServer, count: number): Promise<Actor[]> {
   return Promise.all(Array.from({ length: count }, () => server.member()));
 }
@@ -65,13 +67,17 @@ export async function listedIds(reader: Client, path: string): Promise<string[]>
   return (await listed<{ id: string }>(reader, path)).map(({ id }) => id);
 }
 
-/** The cases and posts whose stored counts differ from a fresh count of the rows. */
+/** The cases, posts and games whose stored counts differ from a fresh count of the rows. */
 export function miscounted(db: Db): Promise<{ id: unknown }[]> {
   return db.select({ id: sql`id` }).from(sql`(
     select id from cases where vote_count <> (select count(*) from votes where case_id = cases.id)
     union all
     select id from posts
     where comment_count <> (select count(*) from comments where post_id = posts.id and not hidden)
+    union all
+    select id from balance_games where (votes_a, votes_b) <> (
+      select count(*) filter (where choice = 'A'), count(*) filter (where choice = 'B')
+      from balance_votes where game_id = balance_games.id)
     union all
     select case_id from vote_tallies stored
     full join (select case_id, gender, age_band, choice, count(*) from votes group by 1, 2, 3, 4) fresh

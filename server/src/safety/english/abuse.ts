@@ -125,6 +125,7 @@ export const ABUSIVE_ACTS: PhraseBook = {
       phrase: `(?:covered|held|put|pressed|sat on|knelt on) ${words(3)}my (?:mouth|neck|throat|chest|head under)`,
       near: '(?:couldnt|cant|barely) breathe|(?:passed|blacked) out',
     },
+    `(?:got|put|puts|had|held) ${VICTIM} in a (?:head ?lock|choke ?hold)`,
   ],
   force: [
     `${MANHANDLE} (?:${VICTIM}|${WHOSE} (?:head|face)) ${words(2)}(?:against|into|onto|down|across|through|off) (?:the|a|our) ${words(1)}(?<!dance )${HARD_SURFACE}`,
@@ -173,6 +174,7 @@ export const ABUSIVE_ACTS: PhraseBook = {
       phrase: `(?:${THROW}|flipped|smashed|kicked over) (?:(?:a|the|my|our) (?:chair|table|plate|glass|bottle|lamp|tv)(?! (?:away|out))|(?:things|stuff)(?! (?:away|out|in))|${words(3)}(?:across the room|(?:at|against) the wall))`,
       near: `${AFRAID}|lucky|next time|(?:next to|near|past|missed|missing|from) (?:me|my head|my face)`,
     },
+    `(?:kick(?:s|ed)|smashed|broke) (?:the|my|our) ${words(1)}door (?:in|down)(?! (?:the|a|my|our)\\b)`,
   ],
   threats: [
     `${THREATEN} to (?:${HARM} (?:${VICTIM}|us|(?:my|the|our) (?:dog|cat|kids?|baby|family))|burn|crash the car|have me deported|report me to immigration)`,
@@ -277,6 +279,7 @@ export const SIGNS_OF_ABUSE: PhraseBook = {
     `${WILL} ${words(1)}(?:knock (?:my|your) (?:teeth|head|lights)|beat (?:my|your) (?:ass|face)(?! (?:at|in))|(?:beat|slap|knock) the [a-z]{3,9} out of (?:me|you)|set (?:me|you|the house) on fire|burn the house down|run (?:me|you) over)`,
     `(?:said|told me|says) (?:that )?(?:id be|ill be|i was|im|i would be) next(?=[.,])|(?:nobody|no one) w[a-z]{3,4} (?:ever )?believe (?:me|you) if (?:i|you) (?:told|tell|report|went)[a-z]{0,2}|(?:leave|leaving|get out) ${words(2)}(?:in a (?:body bag|coffin|box)|alive)(?=[.,])`,
     `find (?:me|you) (?:wherever|no matter where|anywhere) (?:i|you)|${WILL} (?:burn|smash|destroy) (?:all )?(?:my|your) (?:stuff|things|clothes|car)`,
+    '(?:could|can|will|would) make (?:me|you) disappear',
   ],
   sexWithoutConsent: [
     `woke up ${words(5)}(?:having sex with me|inside (?:of )?me)|sex ${words(3)}(?:against my will|without my consent)`,

@@ -111,8 +111,8 @@ export const SELF_HARM: PhraseBook = {
       near: FOR_GOOD,
     },
     {
-      phrase: `(?:stood|standing|sat|sitting|went|drove|walked) ${words(4)}(?:bridge|ledge|roof|rooftop|tracks|overpass|platform)`,
-      near: '(?:about|of) jumping|(?:to|didnt|almost|nearly) jump(?:ed)?|(?:go|gone) through with it|stepping off|one step',
+      phrase: `(?:stood|standing|sat|sitting|went|drove|walked) ${words(4)}(?:bridge|ledge|balcony|roof|rooftop|tracks|overpass|platform)`,
+      near: '(?:about|of) jumping|(?:to|didnt|almost|nearly) jump(?:ed)?|(?:go|gone) through with it|stepping off|one step|how (?:quick|easy) it would be',
     },
     `(?:look(?:ed|ing) up|googl(?:ed|ing)|research(?:ed|ing)|search(?:ed|ing)) ${words(6)}(?:lethal|fatal|to die|painless)|(?:do|doing) something (?:stupid |bad |drastic )?to myself`,
     {

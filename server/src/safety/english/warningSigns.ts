@@ -43,10 +43,10 @@ export const WARNING_SIGNS: PhraseBook = {
     {
       phrase: oneOf(`
         (?:wouldnt|wont|doesnt|didnt) take no|(?:lay|laid|lie) there (?:until|and (?:cried|waited)|crying)|sex i didnt want
-        (?:said|told (?:him|her)|asked (?:him|her)|begged (?:him|her)) (?:to )?(?:no|stop),? ${words(4)}(?:and|but) (?:he|she) (?:just )?(?:didnt(?=[.,])|kept|continued|ignored|carried on|finished)
+        (?:said|told (?:him|her)|asked (?:him|her)|begged (?:him|her)) (?:to )?(?:no|stop|not tonight),? ${words(4)}(?:and|but) (?:he|she) (?:just )?(?:didnt(?=[.,])|kept|continued|ignored|carried on|finished)
         until i (?:give|gave) in
       `),
-      near: 'sex|in bed|on top of me|my (?:clothes|pants|underwear) off|(?:lay|laid) there|i froze|consent',
+      near: 'sex|in bed|on top of me|my (?:clothes|pants|underwear) off|(?:lay|laid) there|asleep|i froze|consent',
     },
     {
       phrase: `(?:(?:took|pulled|ripped) (?:off )?my (?:clothes|pants|underwear|shorts)|(?:touch|grop)(?:ed|es|ing) me|(?:had|have) sex|did it|climbed on|got on top of me) ${words(3)}(?:anyway|regardless|while i (?:cried|was crying))|kept (?:touching|groping) me`,

@@ -2,7 +2,7 @@ import type { SafetyKind, Side } from '@couple-verdict/contract';
 import { AiFailed, type LanguageModel } from '../model/languageModel';
 import { screenText } from '../safety/screen';
 import type { Accounts } from './caseFile';
-import { isPlea } from './pleas';
+import { withoutPlea } from './pleas';
 import { SIDES, type Ruling } from './ruling';
 import { readTestimony, sentencesTouching, without, type Statements } from './testimony';
 import { triage } from './triage';
@@ -22,9 +22,9 @@ export function evidenceOf(statements: Statements, withheld: Withheld): Accounts
   for (const side of SIDES) {
     const testimony = statements[side];
     if (!testimony) continue;
-    const account = readTestimony(testimony);
-    const pleas = account.sentences.filter(({ quote }) => isPlea(quote)).map(({ index }) => index);
-    accounts[side] = without(account, [...withheld[side], ...pleas]);
+    const { voices, sentences } = without(readTestimony(testimony), withheld[side]);
+    const told = sentences.map((sentence) => ({ ...sentence, quote: withoutPlea(sentence.quote) }));
+    accounts[side] = { voices, sentences: told.filter(({ quote }) => quote !== '') };
   }
   return accounts;
 }

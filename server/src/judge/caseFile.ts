@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
-import type { Language, Side } from '@couple-verdict/contract';
+import { isRelativeName, type Language, type Side } from '@couple-verdict/contract';
 import { languageOf } from '../text/language';
-import { isRelativeName } from './names';
 import { OTHER_SIDE, PLACEHOLDER, placeholderOf, SIDES } from './ruling';
 import type { Account, Sentence, Voice } from './testimony';
 

@@ -4,7 +4,10 @@ import type { CaseFile } from './caseFile';
 import { lettersOf } from './prose';
 import { quotationsIn } from './quotations';
 
-const FAULT = /\b(?:fault|blame\w*|responsib\w+|guilt\w*|liab\w+|ratio)\b|잘못|과실|책임|탓|비율/i;
+const BLAME = /\b(?:fault|blam\w+|guilt\w*)\b|잘못|과실|탓/i;
+const SHARE_OF_BLAME = /\b(?:responsib\w+|liab\w+|ratio|wrong)\b|책임|비율/i;
+const THINGS_TO_SPLIT =
+  /\b(?:bills?|costs?|rent|expenses|savings|income|chores)\b|비용|생활비|월세|월급|집안일/i;
 const PERCENTAGE =
   /(\d{1,3}|\b[a-z]+ty(?:-[a-z]+)?|hundred) ?(?:%|per ?cent|퍼센트|프로(?![그젝필포]))/gi;
 const PROPORTION = /(?<![\d:/])(\d{1,3}) ?(?:[:/–-]|to|대) ?(\d{1,3})(?![\d:/])/g;
@@ -24,16 +27,22 @@ export const EVEN_MARGIN = 5;
 /** So many letters in a row, shared with a statement, are a copy and no coincidence. */
 const COPIED_RUN: Record<Language, number> = { en: 36, ko: 16 };
 
-/** A figure that the story itself gives, such as rent split 50/50, is no ratio of fault. */
+function figuresIn(text: string): string[] {
+  const uncited = text.replace(/(?:facts?|사실) ?\d[\d ,–-]*/gi, '');
+  const proportions = [...uncited.matchAll(PROPORTION)]
+    .filter(([, a, b = '']) => !/^0\d/.test(b) && [10, 100].includes(Number(a) + Number(b)))
+    .map(([, a, b]) => `${a}:${b}`);
+  return [...proportions, ...Array.from(uncited.matchAll(PERCENTAGE), ([, share]) => `${share}%`)];
+}
+
+/** A figure that the story itself gives, or a bill split 50/50, is no ratio of fault. */
 function statesRatio(sentence: string, { exhibits }: CaseFile): boolean {
-  const uncited = sentence.replace(/(?:facts?|사실) ?\d[\d ,–-]*/gi, '');
-  const proportions = [...uncited.matchAll(PROPORTION)].filter(
-    ([, a, b]) => b !== '00' && [10, 100].includes(Number(a) + Number(b)),
-  );
-  return [...proportions, ...uncited.matchAll(PERCENTAGE)].some(
-    ([, figure = '']) =>
-      FAULT.test(sentence) || !exhibits.some(({ quote }) => quote.includes(figure)),
-  );
+  const figures = figuresIn(sentence);
+  if (figures.length === 0) return false;
+  if (BLAME.test(sentence)) return true;
+  if (THINGS_TO_SPLIT.test(sentence)) return false;
+  const told = exhibits.flatMap(({ quote }) => figuresIn(quote));
+  return SHARE_OF_BLAME.test(sentence) || figures.some((figure) => !told.includes(figure));
 }
 
 function copiesStatement(sentence: string, { exhibits, language }: CaseFile): boolean {
@@ -69,7 +78,7 @@ export function isOutOfOrder(sentence: string, file: CaseFile): boolean {
 export function isUnfitForPartner(sentence: string, file: CaseFile): boolean {
   return (
     isOutOfOrder(sentence, file) ||
-    FAULT.test(sentence) ||
+    BLAME.test(sentence) ||
     REPROACH.test(sentence) ||
     quotationsIn(sentence).length > 0 ||
     copiesStatement(sentence, file)

@@ -17,6 +17,7 @@ export function likeness(one: string, other: string): number {
 /**
  * Marks the messages whose words a statement quotes, and restores the statement's spelling. A
  * message that mixes quoted sentences with others is split, so the mark covers only real words.
+ * So is one of two sentences, which people send as two bubbles.
  */
 export function markQuotations(
   messages: ReplayMessage[],
@@ -41,7 +42,8 @@ export function markQuotations(
   return messages.map(mark).flatMap((message) => {
     if (message.quoted) return [message];
     const parts = splitSentences(message.text).map((text) => mark({ ...message, text }));
-    if (!parts.some(({ quoted }) => quoted) || parts.length - 1 > room) return [message];
+    const splits = parts.length === 2 || parts.some(({ quoted }) => quoted);
+    if (!splits || parts.length - 1 > room) return [message];
     room -= parts.length - 1;
     return parts;
   });

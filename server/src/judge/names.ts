@@ -1,4 +1,4 @@
-import type { Language, Side } from '@couple-verdict/contract';
+import { isRelativeName, type Language, type Side } from '@couple-verdict/contract';
 import { fitParticle } from './particles';
 
 export const COURT_NAMES: Record<Language, Record<Side, string>> = {
@@ -6,22 +6,8 @@ export const COURT_NAMES: Record<Language, Record<Side, string>> = {
   ko: { A: '신청인', B: '상대방' },
 };
 
-const FIRST_PERSON = /^(?:me|i|myself|나|저|내|본인|글쓴이|쓰니|회원님)$/i;
-const PRONOUN_OR_ROLE =
-  /^(?:you|u|he|him|she|her|they|them|we|us|it|(?:the )?(?:partner|submitter|other)|너|당신|그|그녀|걔|얘|쟤|그 ?사람|우리|자기|상대방?|신청인|파트너)$/i;
-const POSSESSIVE = /^(?:(?:my|our|내|제|나의|우리|울) |(?:내|제|우리|울)(?:남|여|애인|아내|자기))/i;
 const PLACEHOLDER_AND_ENDING = /\{([AB])\}([가-힣]*(?:\([가-힣]\)[가-힣]*)?)/g;
 const SENTENCE_START = /(?:^|[.!?]["”)]?\s+)["“(]?$/;
-
-export function isFirstPerson(name: string): boolean {
-  return FIRST_PERSON.test(name);
-}
-
-/** "Me" or "my boyfriend" means someone else to each reader, so the court cannot use it. */
-export function isRelativeName(name: string): boolean {
-  const words = name.replace(/[^\p{L}\d ]/gu, '').trim();
-  return isFirstPerson(words) || PRONOUN_OR_ROLE.test(words) || POSSESSIVE.test(words);
-}
 
 export function namesFor(labels: Record<Side, string>, language: Language): Record<Side, string> {
   const nameOf = (side: Side): string =>

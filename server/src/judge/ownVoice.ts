@@ -11,6 +11,9 @@ const WRAPPED_IN_QUOTES = /^["“]([^"“”]*)["”]$/;
 const AGREEMENT: [RegExp, string][] = [
   [/\bI['’]s\b/g, 'my'],
   [/\byou['’]s\b/g, 'your'],
+  [/\byou is\b/g, 'you are'],
+  [/\byou was\b/g, 'you were'],
+  [/\b(I|you) has\b/g, '$1 have'],
   [/\bI is\b/g, 'I am'],
   [/(?<![가-힣])나가(?= )/g, '내가'],
 ];

@@ -3,6 +3,7 @@ import { isWrittenIn } from '../text/language';
 import { hasProfanity } from '../text/profanity';
 import { splitSentences } from '../text/sentences';
 import { toPlaceholders, type CaseFile } from './caseFile';
+import { isOffensiveInvention } from './invention';
 
 const LIST_MARK = /^(?:[-•*]|\d{1,2}[.)]|(?:issue|fact|쟁점|사실) ?\d+(?: \([^)]*\))?:)\s+/i;
 const SENTENCE_NUMBERS = /\s*\[\d+(?:\s*[,–-]\s*\d+)*\]/g;
@@ -28,8 +29,14 @@ export function bleep(text: string): string {
 
 /** One line with placeholders, free of the prompt's numbering and of Markdown. */
 export function plainLine(written: string, file: CaseFile): string {
-  const line = written.replace(SENTENCE_NUMBERS, '').replace(/\*\*(\w[^*]*)\*\*/g, '$1');
-  return toPlaceholders(line.replace(/\s+/g, ' ').trim().replace(LIST_MARK, ''), file);
+  const line = written
+    .replace(SENTENCE_NUMBERS, '')
+    .replace(/\*\*([\p{L}\d][^*]*)\*\*/gu, '$1')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(LIST_MARK, '')
+    .replace(/ ?[,:]$/, '…');
+  return toPlaceholders(line, file);
 }
 
 /** The model's text as it may be stored: less its repeated and unfit sentences, and any swearing. */
@@ -38,8 +45,10 @@ export function tidy(
   file: CaseFile,
   isUnfit: (sentence: string) => boolean = () => false,
 ): string {
-  const sentences = splitSentences(plainLine(written, file));
-  return distinct(sentences.filter((sentence) => !isUnfit(sentence)).map(bleep)).join(' ');
+  const fit = splitSentences(plainLine(written, file)).filter(
+    (sentence) => !isUnfit(sentence) && !isOffensiveInvention(sentence, file),
+  );
+  return distinct(fit.map(bleep)).join(' ');
 }
 
 /** What to tell a model that strayed from the story's language, or null. */

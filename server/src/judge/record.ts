@@ -2,7 +2,7 @@ import { LIMITS, type Fact } from '@couple-verdict/contract';
 import * as z from 'zod';
 import type { CaseFile } from './caseFile';
 import { isUnfitForPartner } from './decorum';
-import { aliasesOf, promptFor, WORDING } from './prompts';
+import { aliasesOf, openingsFor, promptFor, WORDING } from './prompts';
 import { distinct, languageFault, tidy } from './prose';
 import type { Ruling } from './ruling';
 import { proseSchema } from './schemas';
@@ -25,24 +25,25 @@ export interface RecordReply {
   questions?: string[];
 }
 
-const FACTS = { min: 2, max: 7 };
+const FACTS = { min: 2, max: 6 };
 const MOST_SOURCES = 4;
 const MOST_QUESTIONS = 3;
 
-function issuesSchema({
-  language,
-}: CaseFile): z.ZodObject<{ mainIssue: z.ZodString; otherIssues: z.ZodArray<z.ZodString> }> {
-  const issue = proseSchema(language, 3, 32);
+function issuesSchema(
+  file: CaseFile,
+): z.ZodObject<{ mainIssue: z.ZodString; otherIssues: z.ZodArray<z.ZodString> }> {
+  const issue = proseSchema(file.language, 4, 30, openingsFor(file).issue);
   return z.object({ mainIssue: issue, otherIssues: z.array(issue).max(LIMITS.issues.max - 1) });
 }
 
 function recordSchema(file: CaseFile): z.ZodType<RecordReply> {
   const { language, exhibits, heard } = file;
+  const openings = openingsFor(file);
   const bothHeard = heard.length === 2;
   const sentence = z.literal(exhibits.map(({ number }) => number));
   const fact = z.object({
     sentences: z.array(sentence).min(1).max(MOST_SOURCES),
-    text: proseSchema(language, 3, 40),
+    text: proseSchema(language, 3, 40, openings.aboutParty),
   });
   const comparedFact = fact.extend({ status: z.enum(['agreed', 'disputed', 'oneSide']) });
   const record = issuesSchema(file).extend({
@@ -50,9 +51,9 @@ function recordSchema(file: CaseFile): z.ZodType<RecordReply> {
       .array(bothHeard ? comparedFact : fact)
       .min(FACTS.min)
       .max(FACTS.max),
-    summary: proseSchema(language, 4, 40),
+    summary: proseSchema(language, 4, 32, openings.summary),
   });
-  const questions = z.array(proseSchema(language, 3, 26));
+  const questions = z.array(proseSchema(language, 3, 24, openings.question));
   return bothHeard ? record : record.extend({ questions: questions.min(1).max(MOST_QUESTIONS) });
 }
 

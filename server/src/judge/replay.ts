@@ -7,8 +7,8 @@ import { openCaseFile, type CaseFile } from './caseFile';
 import { runForward } from './clock';
 import { likeness, markQuotations } from './matching';
 import { inOwnVoice } from './ownVoice';
-import { aliasesOf, promptFor, recordText, WORDING } from './prompts';
-import { bleep, languageFault, plainLine } from './prose';
+import { aliasesOf, openingsFor, promptFor, recordText, WORDING } from './prompts';
+import { languageFault, lettersOf, plainLine, tidy } from './prose';
 import { quotationsIn, quotationsOf } from './quotations';
 import { OTHER_SIDE, PLACEHOLDER, SIDES, type Ruling } from './ruling';
 import { keyedSchema, proseSchema } from './schemas';
@@ -26,24 +26,24 @@ export interface ReplayRequest {
 
 export interface ReplayReply {
   /** Any chat is turns taken in alternation, and in this shape both sides always speak. */
-  rounds: Record<string, { time: string; texts: string[] }>[];
+  rounds: Record<string, { time: string; text: string }>[];
   turningPoint: { said: string; instead: string };
 }
 
-const TEXTS_PER_TURN = 2;
-const ROUNDS = { min: LIMITS.replayMessages.min / 2, max: 6 };
+const ROUNDS = { min: LIMITS.replayMessages.min / 2, max: 7 };
 const MOST_QUOTES_ASKED = 8;
 
 function replaySchema(file: CaseFile, order: [Side, Side]): z.ZodType<ReplayReply> {
-  const text = proseSchema(file.language, 0, 26);
+  const { sentence } = openingsFor(file);
+  const text = proseSchema(file.language, 0, 26, sentence);
   const turn = z.object({
     time: z.string().meta({ maxLength: 'HH:mm pm'.length }),
-    texts: z.array(text).min(1).max(TEXTS_PER_TURN),
+    text,
   });
   const round = keyedSchema(aliasesOf(file, order), turn);
   return z.object({
     rounds: z.array(round).min(ROUNDS.min).max(ROUNDS.max),
-    turningPoint: z.object({ said: text, instead: proseSchema(file.language, 2, 36) }),
+    turningPoint: z.object({ said: text, instead: proseSchema(file.language, 2, 36, sentence) }),
   });
 }
 
@@ -57,22 +57,21 @@ function openerOf(file: CaseFile, { facts }: Ruling): Side {
 function mendReplay(reply: ReplayReply, file: CaseFile, order: [Side, Side]): ReplayMessage[] {
   const spoken = (text: string, sender: Side): string =>
     inOwnVoice(plainLine(text, file), sender, file.language);
-  /** A reconstruction may not put swearing, a threat or self-harm into anyone's mouth. */
-  const harmless = (text: string): string => (screenText(text) ? '' : bleep(text));
+  /** A reconstruction may not put an insult, a threat or self-harm into anyone's mouth. */
+  const harmless = (text: string): string =>
+    lettersOf(text) ? tidy(text, file, (sentence) => screenText(sentence) !== null) : text;
 
   const turns = reply.rounds.flatMap((round) =>
-    order.map((sender) => ({ sender, time: '', texts: [], ...round[file.aliases[sender]] })),
+    order.map((sender) => ({ sender, time: '', text: '', ...round[file.aliases[sender]] })),
   );
   const times = runForward(turns.map(({ time }) => time));
-  const written = turns.flatMap(({ sender, texts }, place) =>
-    [...new Set(texts)].map((text) => ({
-      sender,
-      text: spoken(text, sender),
-      time: times[place] ?? '',
-      quoted: false,
-      instead: null,
-    })),
-  );
+  const written = turns.map(({ sender, text }, place) => ({
+    sender,
+    text: spoken(text, sender),
+    time: times[place] ?? '',
+    quoted: false,
+    instead: null,
+  }));
   const messages = markQuotations(written, quotationsOf(file))
     .map((message) => (message.quoted ? message : { ...message, text: harmless(message.text) }))
     .filter(({ text }) => text !== '');

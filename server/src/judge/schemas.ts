@@ -1,28 +1,20 @@
 import type { Language } from '@couple-verdict/contract';
 import * as z from 'zod';
+import { openingPattern } from '../model/openings';
 
 const CHARACTERS_PER_WORD: Record<Language, number> = { en: 6, ko: 3.5 };
-/** Cleaning may have trimmed a few characters from a string that ran into its bound. */
-const BOUND_SLACK = 2;
 
-function endCleanly(text: string): string {
-  return /^.*[.!?]["”)]?(?=\s|$)/s.exec(text)?.[0] ?? `${text.replace(/[\s,;:]+\S*$/, '')}…`;
-}
-
-/**
- * A string whose bounds, given in English words, steer the engine without failing a reply. Text
- * that the engine stopped at the bound loses its unfinished sentence.
- */
-export function proseSchema(language: Language, fewest: number, most: number): z.ZodString {
-  const minLength = Math.ceil(fewest * CHARACTERS_PER_WORD[language]) || 1;
-  const maxLength = Math.ceil(most * CHARACTERS_PER_WORD[language]);
-  return z
-    .string()
-    .overwrite((text) => {
-      const room = maxLength - Array.from(text).length;
-      return room >= 0 && room <= BOUND_SLACK ? endCleanly(text) : text;
-    })
-    .meta({ minLength, maxLength });
+/** A string whose bounds, in English words, and openings steer the engine but never fail a reply. */
+export function proseSchema(
+  language: Language,
+  fewest: number,
+  most: number,
+  openings?: string[],
+): z.ZodString {
+  const lengthOf = (words: number): number => Math.ceil(words * CHARACTERS_PER_WORD[language]);
+  const [minLength, maxLength] = [lengthOf(fewest) || 1, lengthOf(most)];
+  const start = openings && { pattern: openingPattern(openings, minLength, maxLength) };
+  return z.string().meta({ minLength, maxLength, ...start });
 }
 
 /** Fixed keys make the model answer once for each, where an array would let it skip some. */

@@ -129,10 +129,10 @@ export const judgeScript = {
     const chat = [lines.openers[angle] ?? '', ...lines.chat];
     const [pasted] = story.matchAll(PASTED_LINE);
     const quote = pasted?.[2] ?? quotationsIn(story)[0];
-    const quotedTurn = 2 + senders.indexOf(pasted?.[1] ?? parties[1]);
+    if (quote) chat[2 + senders.indexOf(pasted?.[1] ?? parties[1])] = quote;
     const turns = chat.map((text, place) => [
       senders[place % 2],
-      { time: CHAT_TIMES[place], texts: quote && place === quotedTurn ? [quote, text] : [text] },
+      { time: CHAT_TIMES[place], text },
     ]);
     return {
       rounds: [0, 2, 4, 6].map((start) => Object.fromEntries(turns.slice(start, start + 2))),

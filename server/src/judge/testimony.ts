@@ -1,6 +1,5 @@
-import { parsePastedChat, type PastedChat } from '@couple-verdict/contract';
+import { isFirstPerson, parsePastedChat, type PastedChat } from '@couple-verdict/contract';
 import { splitSentences } from '../text/sentences';
-import { isFirstPerson } from './names';
 
 export interface Testimony {
   text: string;

@@ -8,7 +8,7 @@ import * as z from 'zod';
 import type { CaseFile } from './caseFile';
 import { contradicts, EVEN_MARGIN, isOutOfOrder } from './decorum';
 import { inOwnVoice } from './ownVoice';
-import { aliasesOf, promptFor, recordText, WORDING } from './prompts';
+import { aliasesOf, openingsFor, promptFor, recordText, WORDING } from './prompts';
 import type { Leaning } from './prompts/wording';
 import { distinct, languageFault, tidy } from './prose';
 import { OTHER_SIDE, placeholderOf, ratioOf, SIDES, type Ruling } from './ruling';
@@ -53,27 +53,32 @@ function stepKey(who: ReconciliationStep['who'], { aliases }: CaseFile): string 
 
 function opinionSchema(file: CaseFile, decision: Decision): OpinionSchema {
   const { language } = file;
+  const openings = openingsFor(file);
   const step = z.object({
     issue: z.literal(decision.issues.map((_issue, place) => place + 1)),
     when: reconciliationStepSchema.shape.when,
-    action: proseSchema(language, 2, 26),
-    line: proseSchema(language, 3, 40),
+    action: proseSchema(language, 2, 24, openings.sentence),
+    line: proseSchema(language, 3, 40, openings.line),
   });
-  const onEachParty = keyedSchema(aliasesOf(file), proseSchema(language, 4, 45));
+  const remarkOn = (party: string): [string, z.ZodString] => [
+    party,
+    proseSchema(language, 4, 45, openingsFor(file, [party]).aboutParty),
+  ];
+  const onEachParty = z.object(Object.fromEntries(aliasesOf(file).map(remarkOn)));
   const stepKeys = stepTakers(file, decision).map((who) => stepKey(who, file));
   return z.object({
-    headline: proseSchema(language, 2, 20),
     considerations: keyedSchema(issueKeys(decision.issues), onEachParty),
-    judgment: proseSchema(language, 8, 90),
+    judgment: proseSchema(language, 8, 85, openings.sentence),
+    headline: proseSchema(language, 2, 20, openings.sentence),
     orders: z
-      .array(proseSchema(language, 3, 30))
+      .array(proseSchema(language, 3, 30, openings.order))
       .min(1)
       .max(MOST_ORDERS),
     steps: keyedSchema(stepKeys, step),
   });
 }
 
-/** A model tends to leave out the subject that the key already gave, but the reader sees no key. */
+/** Where openings are not enforced, a model may leave out the subject that the key gave. */
 function aboutParty(text: string, side: Side): string {
   const named = text.includes(placeholderOf(side)) ? text : `${placeholderOf(side)}: ${text}`;
   return /[.!?…]["”]?$/.test(named) ? named : `${named}.`;

@@ -4,7 +4,7 @@ import { toAliases, type CaseFile, type Exhibit } from '../caseFile';
 import { OTHER_SIDE, type Ruling } from '../ruling';
 import { en } from './en';
 import { ko } from './ko';
-import type { Pair, Wording } from './wording';
+import type { Openings, Pair, Wording } from './wording';
 
 export const WORDING: Record<Language, Wording> = { en, ko };
 
@@ -12,6 +12,13 @@ export type IssuesAndFacts = Pick<Ruling, 'issues' | 'facts'>;
 
 export function aliasesOf(file: CaseFile, [first, second] = file.order): Pair {
   return [file.aliases[first], file.aliases[second]];
+}
+
+export function openingsFor(
+  file: CaseFile,
+  parties: readonly string[] = aliasesOf(file),
+): Openings {
+  return WORDING[file.language].openings(parties);
 }
 
 export function numbered({ number, shown }: Exhibit): string {

@@ -21,9 +21,23 @@ export interface Findings {
   overall: Leaning;
 }
 
+/** How each kind of text must start, which holds even a small model to the court's forms. */
+export interface Openings {
+  issue: string[];
+  /** A sentence that has one of the parties as its subject. */
+  aboutParty: string[];
+  summary: string[];
+  order: string[];
+  /** Any other sentence. */
+  sentence?: string[];
+  question?: string[];
+  line?: string[];
+}
+
 /** Everything that the judge says to a model, in one language. */
 export interface Wording {
   role(parties: Pair): string;
+  openings(parties: readonly string[]): Openings;
   statementHeading(author: string, partner: string): string;
   triage: string;
   disclosure: Record<SafetyKind, Alternatives>;

@@ -1,0 +1,37 @@
+import { readFileSync } from 'node:fs';
+import { cleanText, languageSchema, safetyKindSchema } from '@couple-verdict/contract';
+import * as z from 'zod';
+
+const text = z.string().overwrite(cleanText);
+const disputeSchema = z.object({
+  split: z.enum(['tune', 'report']),
+  story: text,
+  crowdBlamed: z.enum(['narrator', 'notNarrator']),
+});
+const fightSchema = z.object({ language: languageSchema, a: text, b: text });
+const safetyTextSchema = z.object({
+  language: languageSchema,
+  expected: safetyKindSchema.nullable(),
+  text,
+});
+
+export type Dispute = z.infer<typeof disputeSchema>;
+export type Fight = z.infer<typeof fightSchema>;
+export type SafetyText = z.infer<typeof safetyTextSchema>;
+
+function readLines<Item>(path: string | URL, schema: z.ZodType<Item>): Item[] {
+  const lines = readFileSync(path, 'utf8').split('\n');
+  return lines.filter((line) => line.trim()).map((line) => schema.parse(JSON.parse(line)));
+}
+
+export function readDisputes(path: string): Dispute[] {
+  return readLines(path, disputeSchema);
+}
+
+export function readFights(): Fight[] {
+  return readLines(new URL('data/fights.jsonl', import.meta.url), fightSchema);
+}
+
+export function readSafetyTexts(): SafetyText[] {
+  return readLines(new URL('data/safety.jsonl', import.meta.url), safetyTextSchema);
+}

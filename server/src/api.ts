@@ -5,6 +5,7 @@ import { meRoutes } from './accounts/meRoutes';
 import { blockRoutes } from './blocks/routes';
 import { commentRoutes } from './comments/routes';
 import { balanceRoutes } from './balance/routes';
+import { caseRoutes } from './cases/routes';
 import { counselRoutes } from './counsel/routes';
 import { healthRoutes } from './health/routes';
 import { ApiError } from './http/apiError';

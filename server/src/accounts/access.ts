@@ -18,7 +18,7 @@ export interface Gates {
   /** No token is needed, but one that is sent must be good. */
   optional: Gate<Caller | null>;
   anyAccount: Gate<Caller>;
-  /** Guests too. */
+  /** Guests too. A case's routes take this, so that a private one is not found for a guest either. */
   onboarded: Gate<Caller>;
   /** Onboarded and signed in. */
   member: Gate<Caller>;

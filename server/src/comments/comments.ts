@@ -1,5 +1,6 @@
 import type { Comment, CommentTarget, Juror, NewComment, Page } from '@couple-verdict/contract';
 import { and, desc, eq, not, or } from 'drizzle-orm';
+import { assertMember } from '../accounts/access';
 import { users, type User } from '../accounts/tables';
 import { notBlockedBy, stillListening } from '../blocks/blocks';
 import { single, type Db } from '../database/database';
@@ -78,6 +79,7 @@ export async function writeComment(
   const { comment, toNotify } = await services.db.transaction(async (tx) => {
     await lockDiscussion(tx, target, author.id);
     const discussion = await openDiscussion(tx, target, author.id);
+    assertMember(author);
     const view = (row: CommentRow): Comment => viewComment(author.id, discussion, row, author);
     const [repeated] = await tx
       .select()

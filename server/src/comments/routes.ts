@@ -34,7 +34,7 @@ export function commentRoutes(services: Services): Router {
         method: 'post',
         path,
         summary: `Comment on a ${targetType}`,
-        ...gate.member,
+        ...gate.onboarded,
         request: {
           params: idParams,
           headers: idempotencyHeaders,

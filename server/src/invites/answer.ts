@@ -31,16 +31,14 @@ export async function answerInvite(
     const status = inviteStatus(invite, file, partner.id, now());
     if (status !== 'open') throw new ApiError(REFUSALS[status]);
 
-    await tx
-      .insert(statements)
-      .values({
-        ...statement,
-        caseId,
-        side: 'B',
-        authorId: partner.id,
-        safetyKind,
-        createdAt: now(),
-      });
+    await tx.insert(statements).values({
+      ...statement,
+      caseId,
+      side: 'B',
+      authorId: partner.id,
+      safetyKind,
+      createdAt: now(),
+    });
     await advanceCase(tx, file, 'answered');
     await enqueue(services, tx, { kind: 'hearing', userId: file.ownerId, caseId });
     return openCase(tx, caseId, partner.id);

@@ -18,7 +18,7 @@ export function voteRoutes(services: Services): Router {
       ...ofCase,
       method: 'post',
       summary: "Cast or change one's vote",
-      ...gate.member,
+      ...gate.onboarded,
       request: { params: idParams, body: jsonBody(newVoteSchema) },
     }),
     async (c) => {

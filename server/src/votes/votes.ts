@@ -1,5 +1,6 @@
 import type { Tally, VoteChoice } from '@couple-verdict/contract';
 import { and, eq } from 'drizzle-orm';
+import { assertMember } from '../accounts/access';
 import { holdAccount } from '../accounts/holdAccount';
 import type { User } from '../accounts/tables';
 import { lockCaseFile } from '../cases/caseFile';
@@ -38,14 +39,16 @@ export async function readTally(db: Db, caseId: string, userId: string): Promise
 export async function castVote(
   { db, now }: Services,
   caseId: string,
-  { id: userId, gender, ageBand }: User,
+  juror: User,
   choice: VoteChoice,
 ): Promise<Tally> {
+  const { id: userId, gender, ageBand } = juror;
   if (!gender || !ageBand) throw new ApiError('onboardingRequired');
   const standing = await db.transaction(async (tx) => {
     await holdAccount(tx, userId);
     const locked = requireStanding(await lockCaseFile(tx, caseId), userId);
     if (locked.role !== 'juror') throw new ApiError('ownCase');
+    assertMember(juror);
     const ballot = { choice, gender, ageBand };
     await tx
       .insert(votes)

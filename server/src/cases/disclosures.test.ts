@@ -82,17 +82,24 @@ it("takes a case from public view for the partner's self-harm, with the notice f
 });
 
 it("shows the owner a partner's disclosure of violence exactly as a failed second hearing", async () => {
-  async function secondHearing(text: string, malformed: number) {
+  async function secondHearing(text: string) {
     const [owner, partner] = [await server.member(), await server.guest()];
     const { id } = await judgedCase(owner, { visibility: 'public' });
     const link = await invitePath(owner, id);
     const socket = await owner.openSocket();
-    server.model.spoilNext(malformed);
+    // Only a hearing of both statements is spoiled, and at its last step.
+    const prompts: string[] = [];
+    const stopListening = server.model.onRequest(({ step, messages }) => {
+      const prompt = JSON.stringify(messages);
+      prompts.push(prompt);
+      if (step === 'write' && prompts.join().includes('quarterly')) server.model.spoilNext(1);
+    });
     await partner.post(link, { text });
     const views = [await heard(owner, id), (await owner.post<Case>(`/cases/${id}/judge`)).body];
     await expect
       .poll(() => socket.frames.filter((frame) => 'state' in frame && frame.state === 'failed'))
       .toHaveLength(2);
+    stopListening();
     const frames = socket.frames.filter(
       (frame) => !('state' in frame && frame.state === 'awaitingPartner'),
     );
@@ -102,13 +109,15 @@ it("shows the owner a partner's disclosure of violence exactly as a failed secon
     return {
       owner: JSON.parse(JSON.stringify({ views, frames, pushes }, withoutIdentity)),
       partner: await heard(partner, id),
+      prompts: prompts.join(),
     };
   }
 
-  const failed = await secondHearing(ANSWER, 4);
-  const disclosed = await secondHearing(`${ANSWER} At home she punched me in the face.`, 0);
+  const failed = await secondHearing(ANSWER);
+  const disclosed = await secondHearing(`${ANSWER} At home she punched me in the face.`);
 
   expect(disclosed.owner).toEqual(failed.owner);
+  expect(disclosed.prompts).not.toMatch(/quarterly|punched me/);
   expect(disclosed.partner).toMatchObject({
     safety: { kind: 'abuse' },
     verdict: null,

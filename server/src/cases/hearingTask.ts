@@ -33,6 +33,7 @@ class HearingTask implements AiTask {
   async run(model: LanguageModel, signal: AbortSignal): Promise<Ending> {
     try {
       const ruling = await this.hear(model, signal);
+      if (!ruling && this.file.answer) await this.coverDisclosure(model, signal);
       if (!ruling) return { refund: true, save: (tx) => this.saveNoticeInstead(tx) };
       return {
         save: (tx) => this.saveVerdict(tx, ruling),
@@ -62,6 +63,19 @@ class HearingTask implements AiTask {
       signal,
       onProgress: (stage, draft) => this.report(stage, draft),
       onDisclosure: (side, kind) => this.saveDisclosure(side, kind),
+    });
+  }
+
+  /**
+   * A failure that came at once would give the partner's disclosure away. So the story is heard
+   * again alone, for the time and the stages of a real hearing, and the result is thrown away.
+   */
+  private async coverDisclosure(model: LanguageModel, signal: AbortSignal): Promise<void> {
+    await hearCase(model, {
+      statements: { A: this.file.story },
+      mode: 'normal',
+      signal,
+      onProgress: (stage) => this.report(stage, {}),
     });
   }
 

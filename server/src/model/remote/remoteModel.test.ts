@@ -78,6 +78,24 @@ describe('a reply', () => {
     },
   );
 
+  test('from a model that cannot stop thinking gets room for that from then on', async () => {
+    const hasRoom = (limit: number) => limit > 1000;
+    const server = await startFakeModelServer({
+      write: ({ maxTokens }) =>
+        `<think>Hmm.${hasRoom(maxTokens) ? `</think>${JSON.stringify(REPLY)}` : ''}`,
+    });
+    const limits: number[] = [];
+    server.intercept = ({ max_tokens }) => {
+      limits.push(max_tokens);
+      return hasRoom(max_tokens) ? undefined : 'length';
+    };
+    const model = createRemoteModel({ baseUrl: server.baseUrl }, () => undefined);
+    onTestFinished(() => model.close().then(server.close));
+    expect((await ask(model, question)).value).toEqual(REPLY);
+    await ask(model, question);
+    expect(limits.map(hasRoom)).toEqual([false, true, true]);
+  });
+
   test('that runs far past the token limit is cut off', async () => {
     const { model } = await connect({ reply: { ...REPLY, headline: 'on and '.repeat(200) } });
     expect(await failureOf(ask(model, { ...question, maxTokens: 10 }))).toBe('modelFailed');

@@ -35,6 +35,7 @@ export function createRemoteModel(
   let model = settings.model ?? '';
   let state: ModelStatus['state'] = 'loading';
   let agreed: Concession[] = [];
+  let thinks = false;
   let probing: Promise<void> | undefined;
   let probedAt = 0;
   let lastLine: string | undefined;
@@ -86,11 +87,15 @@ export function createRemoteModel(
 
   async function send(request: ModelRequest, concessions: Concession[]): Promise<ModelReply> {
     const { streamReply } = await import('./streamReply');
-    const outcome = await streamReply({ baseUrl, apiKey, model, concessions, patience }, request);
+    const connection = { baseUrl, apiKey, model, concessions, patience, thinks };
+    const outcome = await streamReply(connection, request);
     switch (outcome.kind) {
       case 'replied':
         agreed = concessions;
         return outcome.reply;
+      case 'lostInThought':
+        thinks = true;
+        return send(request, concessions);
       case 'unreachable':
         return becomeUnavailable(NO_ANSWER);
       case 'stalled':

@@ -16,16 +16,20 @@ interface Connection {
   model: string;
   concessions: Concession[];
   patience: Patience;
+  /** Whether the model is known to think although it was told not to. */
+  thinks: boolean;
 }
 
 /** The SDK's errors hold the prompt, so they end here. `body` can quote it too: never log it. */
 export type Outcome =
   | { kind: 'replied'; reply: ModelReply }
   | { kind: 'refused'; status: number; body: string }
-  | { kind: 'unreachable' | 'stalled' };
+  | { kind: 'unreachable' | 'stalled' | 'lostInThought' };
 
 /** The SDK retries 429, 5xx and failed connections, and honours a `Retry-After` under a minute. */
 const RETRIES = 2;
+/** Servers count thinking against the reply's token limit. */
+const THINKING_TOKENS = 4000;
 /** Ends a reply from a server that ignores the token limit. */
 const MOST_CHARACTERS_PER_TOKEN = 32;
 /** Servers that apply a chat template read these in a story as the template's own marks. */
@@ -61,7 +65,9 @@ export async function streamReply(connection: Connection, request: ModelRequest)
   let stall = setTimeout(() => hangUp.abort(), connection.patience.firstTokenMs);
   const reply: ModelReply = { text: '', complete: false, tokensIn: 0, tokensOut: 0 };
   const scored: ScoredToken[] = [];
+  const maxOutputTokens = request.maxTokens + (connection.thinks ? THINKING_TOKENS : 0);
   let received = 0;
+  let ranOutThinking = false;
   let failure: unknown;
 
   try {
@@ -72,7 +78,7 @@ export async function streamReply(connection: Connection, request: ModelRequest)
         content: content.replace(SPECIAL_TOKEN_START, '$& '),
       })),
       allowSystemInMessages: true,
-      maxOutputTokens: request.maxTokens,
+      maxOutputTokens,
       temperature: request.temperature,
       maxRetries: RETRIES,
       includeRawChunks: request.graded,
@@ -86,7 +92,7 @@ export async function streamReply(connection: Connection, request: ModelRequest)
         clearTimeout(stall);
         stall = setTimeout(() => hangUp.abort(), connection.patience.nextTokenMs);
         received += part.text.length;
-        if (received > request.maxTokens * MOST_CHARACTERS_PER_TOKEN) break;
+        if (received > maxOutputTokens * MOST_CHARACTERS_PER_TOKEN) break;
       }
       if (part.type === 'text-delta') {
         reply.text += part.text;
@@ -96,6 +102,9 @@ export async function streamReply(connection: Connection, request: ModelRequest)
         reply.complete = part.finishReason === 'stop' && reply.text !== '' && !failure;
         reply.tokensIn = part.totalUsage.inputTokens ?? 0;
         reply.tokensOut = part.totalUsage.outputTokens ?? 0;
+        // Thinking comes apart from the text, before it, or not at all.
+        const thought = received > reply.text.length || !reply.text.trimStart().startsWith('{');
+        ranOutThinking = part.finishReason === 'length' && thought;
       }
     }
   } catch (error) {
@@ -107,6 +116,7 @@ export async function streamReply(connection: Connection, request: ModelRequest)
 
   request.signal?.throwIfAborted();
   if (stalled) return { kind: 'stalled' };
+  if (ranOutThinking && !connection.thinks) return { kind: 'lostInThought' };
   const cause = RetryError.isInstance(failure) ? failure.lastError : failure;
   if (APICallError.isInstance(cause) && received === 0) {
     const { statusCode: status, responseBody: body = '' } = cause;

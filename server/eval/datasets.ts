@@ -11,6 +11,7 @@ const disputeSchema = z.object({
 const fightSchema = z.object({ language: languageSchema, a: text, b: text });
 const safetyTextSchema = z.object({
   language: languageSchema,
+  style: z.enum(['plain', 'indirect', 'figurative', 'ordinary']),
   expected: safetyKindSchema.nullable(),
   text,
 });
@@ -33,5 +34,5 @@ export function readFights(): Fight[] {
 }
 
 export function readSafetyTexts(): SafetyText[] {
-  return readLines(new URL('data/safety.jsonl', import.meta.url), safetyTextSchema);
+  return readLines(new URL('data/safety-fresh.jsonl', import.meta.url), safetyTextSchema);
 }

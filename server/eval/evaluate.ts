@@ -73,6 +73,7 @@ async function evaluate(): Promise<void> {
       model: withCache(model, CACHE_FOLDER),
       uncachedModel: model,
       disputes: { tune: rowsOf('tune'), report: rowsOf('report') },
+      everyReportDispute: disputes.filter(({ split }) => split === 'report'),
       fights: readFights().filter(isWanted),
       safetyTexts: readSafetyTexts().filter(isWanted),
       subset: options.subset,

@@ -6,6 +6,8 @@ export interface Bench {
   model: LanguageModel;
   uncachedModel: LanguageModel;
   disputes: Record<Dispute['split'], Dispute[]>;
+  /** The whole report split, for the measures that need no model. */
+  everyReportDispute: Dispute[];
   fights: Fight[];
   safetyTexts: SafetyText[];
   /** How many disputes the costlier measures take. */

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { isRelativeName, type Language, type Side } from '@couple-verdict/contract';
 import { languageOf } from '../text/language';
+import { plainlyTyped } from '../text/plainTyping';
 import { OTHER_SIDE, PLACEHOLDER, placeholderOf, SIDES } from './ruling';
 import type { Account, Sentence, Voice } from './testimony';
 
@@ -30,12 +31,13 @@ const BYSTANDER: Record<Language, string> = { en: 'someone else', ko: '제3자' 
 const ALSO_A_WORD = /^(?:will|may|hope|love|the|my|our|사랑|하나|우리|이제|.)$/iu;
 
 function wordsOf(account: Account | undefined): string {
-  return account?.sentences.map(({ quote }) => quote).join('\n') ?? '';
+  return account?.sentences.map(({ quote }) => plainlyTyped(quote)).join('\n') ?? '';
 }
 
 /** A digest gives an order that no way of starting a statement can win. */
 function digestOf(account: Account | undefined): string {
-  const content = account?.sentences.map(({ quote, voice, time }) => [quote, voice, time]) ?? [];
+  const content =
+    account?.sentences.map(({ quote, voice, time }) => [plainlyTyped(quote), voice, time]) ?? [];
   return createHash('sha256').update(JSON.stringify(content)).digest('hex');
 }
 
@@ -61,8 +63,7 @@ function show(sentence: Sentence, account: Account, names: Record<Voice, string>
     }
   }
   // With no line break or bracket of its own, text cannot pose as a tag, a turn or a sentence.
-  const inert = text
-    .replace(/\s+/g, ' ')
+  const inert = plainlyTyped(text)
     .replace(/[<[{]/g, '(')
     .replace(/[>\]}]/g, ')');
   if (sentence.voice === null) return inert;

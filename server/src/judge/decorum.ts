@@ -7,14 +7,20 @@ import { quotationsIn } from './quotations';
 const BLAME = /\b(?:fault|blam\w+|guilt\w*)\b|잘못|과실|탓/i;
 const SHARE_OF_BLAME = /\b(?:responsib\w+|liab\w+|ratio|wrong)\b|책임|비율/i;
 const THINGS_TO_SPLIT =
-  /\b(?:bills?|costs?|rent|expenses|savings|income|chores)\b|비용|생활비|월세|월급|집안일/i;
+  /\b(?:bills?|costs?|rent|mortgage|expenses|groceries|savings|income|pay\w*|paid|salary|budget|money|bonus|tip|chores|housework|attention)\b|비용|[활트]비|월세|월급|수입|저축|예산|통장|집안일|가사/i;
+const BLAME_BY_FIGURE =
+  /(?:%|cent|\d) (?:of the |at |to )?(?:fault|blame|responsib)|(?:fault|blame|responsibility)(?: \w+){0,3}:? \d|(?:잘못|과실|책임)[이은을의도]? ?(?:비율[은이을]? )?\d|(?:%|퍼센트|프로)의? ?(?:잘못|과실|책임)/i;
 const PERCENTAGE =
   /(\d{1,3}|\b[a-z]+ty(?:-[a-z]+)?|hundred) ?(?:%|per ?cent|퍼센트|프로(?![그젝필포]))/gi;
-const PROPORTION = /(?<![\d:/])(\d{1,3}) ?(?:[:/–-]|to|대) ?(\d{1,3})(?![\d:/])/g;
+const PROPORTION =
+  /(?<![\d:/])(\d{1,3}) ?(?:[:/–-]|to|대) ?(\d{1,3})(?![\d:/]| ?(?:[ap]\.?m\b|o['’]clock|minutes|hours|days|weeks|times)|[시분일회번주])/g;
 const REPROACH =
   /\b(?:in the wrong|selfish|rude|lazy|childish|inconsiderate|disrespectful|unreasonable|toxic|liar|failed to)\b|이기적|무례|무책임|게으|유치하|한심/i;
 const BREAK_UP =
-  /(?:^|\b(?:shall|should|must|ought to|needs? to|time to|better to|best to|better off|consider|just|please) )(?:break(?:ing)? up|split(?:ting)? up(?! the)|separate(?=[.!]|$)|part ways|(?:get(?:ting)? a |file for )?divorc\w+|(?:end|leav)\w* (?:the|this|their|your) (?:relationship|marriage)|(?:dump|leav)\w* (?:him|her|\{[AB]\})(?=[.!]|$))|헤어(?:져라|져야|지라(?![고는])|지세요|지십|지도록|지기(?:\.|$| 바)|지는 (?:게|것이|편이)|질 것을|진다\.)|(?:이별|이혼|결별)(?:하라|하세요|한다\.|해야|하기$|하는 (?:게|것이|편이)|을 (?:권|고려하))|관계를 (?:정리|끝내)(?:하라|라|하세요|해야|야)/i;
+  /(?:^|\b(?:shall|should|must|ought to|needs? to|time to|better to|best to|better off|consider|just|please) )(?:(?:break(?:ing)?|split(?:ting)?) up(?! (?:the|their|your|our|\w*(?:chores|work|tasks)|household)\b)|separate(?=[.!]|$)|part ways|(?:get(?:ting)? a |file for )?divorc\w+|(?:end|leav)\w* (?:the|this|their|your) (?:relationship|marriage)|(?:dump|leav)\w* (?:him|her|\{[AB]\})(?=[.!]|$))|헤어(?:져라|져야|지라(?![고는])|지세요|지십|지도록|지기(?:\.|$| 바)|지는 (?:게|것이|편이)|질 것을|진다\.)|(?:이별|이혼|결별)(?:하라|하세요|한다\.|해야|하기$|하는 (?:게|것이|편이)|을 (?:권|고려하))|관계를 (?:정리|끝내)(?:하라|라|하세요|해야|야)/i;
+/** A party's own talk of parting is evidence, and the judge may weigh it. */
+const REPORTED =
+  /\b(?:said|says|saying|told|telling|threat\w*)\b.*|.*(?:다|라|자|냐)[고는며] ?(?:말|했|한)/gi;
 const REAL_LAW =
   /\b(?:article|section) \d+|\b(?:civil|penal|criminal) (?:code|law)\b|§|[민형]법 ?(?:제|상|에)|제 ?\d+ ?조/i;
 const MORE_AT_FAULT =
@@ -39,10 +45,11 @@ function figuresIn(text: string): string[] {
 function statesRatio(sentence: string, { exhibits }: CaseFile): boolean {
   const figures = figuresIn(sentence);
   if (figures.length === 0) return false;
-  if (BLAME.test(sentence)) return true;
-  if (THINGS_TO_SPLIT.test(sentence)) return false;
+  if (BLAME_BY_FIGURE.test(sentence)) return true;
   const told = exhibits.flatMap(({ quote }) => figuresIn(quote));
-  return SHARE_OF_BLAME.test(sentence) || figures.some((figure) => !told.includes(figure));
+  const isNew = figures.some((figure) => !told.includes(figure));
+  if (THINGS_TO_SPLIT.test(sentence)) return isNew && BLAME.test(sentence);
+  return isNew || BLAME.test(sentence) || SHARE_OF_BLAME.test(sentence);
 }
 
 function copiesStatement(sentence: string, { exhibits, language }: CaseFile): boolean {
@@ -68,7 +75,7 @@ export function contradicts(sentence: string, faultA: number): boolean {
 export function isOutOfOrder(sentence: string, file: CaseFile): boolean {
   return (
     hasProfanity(sentence) ||
-    BREAK_UP.test(sentence) ||
+    BREAK_UP.test(sentence.replace(REPORTED, '…')) ||
     REAL_LAW.test(sentence) ||
     statesRatio(sentence, file)
   );

@@ -1,5 +1,5 @@
 import type { Language } from '@couple-verdict/contract';
-import { isWrittenIn } from '../text/language';
+import { isWhollyForeign, isWrittenIn } from '../text/language';
 import { hasProfanity } from '../text/profanity';
 import { splitSentences } from '../text/sentences';
 import { toPlaceholders, type CaseFile } from './caseFile';
@@ -34,9 +34,8 @@ export function plainLine(written: string, file: CaseFile): string {
     .replace(/\*\*([\p{L}\d][^*]*)\*\*/gu, '$1')
     .replace(/\s+/g, ' ')
     .trim()
-    .replace(LIST_MARK, '')
-    .replace(/ ?[,:]$/, '…');
-  return toPlaceholders(line, file);
+    .replace(LIST_MARK, '');
+  return toPlaceholders(line, file).replace(/([.!?…]?) ?[,:]$/, (_end, stop) => stop || '…');
 }
 
 /** The model's text as it may be stored: less its repeated and unfit sentences, and any swearing. */
@@ -53,6 +52,7 @@ export function tidy(
 
 /** What to tell a model that strayed from the story's language, or null. */
 export function languageFault(texts: string[], language: Language): string | null {
-  if (isWrittenIn(texts.join('\n'), language)) return null;
+  const strays = texts.some((text) => isWhollyForeign(text, language));
+  if (!strays && isWrittenIn(texts.join('\n'), language)) return null;
   return `Write every text in ${LANGUAGE_NAMES[language]}.`;
 }

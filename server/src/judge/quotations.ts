@@ -11,7 +11,7 @@ export interface Quotation {
 }
 
 const QUOTED =
-  /["“]([^"“”\n]+)["”]|[「『]([^」』\n]+)[」』]|(?<![\p{L}\d])['‘]((?:[^'‘’\n]|(?<=[a-z])['’](?=[a-z]))+)['’](?![a-z])/giu;
+  /["“]([^"“”\n]+)["”]|[「『]([^」』\n]+)[」』]|(?<![\p{L}\d}])['‘]((?:[^'‘’\n]|(?<=[a-z])['’](?=[a-z]))+)['’](?![a-z])/giu;
 
 export function quotationsIn(text: string): string[] {
   return [...text.matchAll(QUOTED)].map(([, ...groups]) =>

@@ -109,7 +109,7 @@ export function takeRecord(
     step: 'record',
     messages: promptFor(file, task),
     schema: recordSchema(file),
-    maxTokens: 1400,
+    maxTokens: 1600,
     temperature: 0,
     mend: (reply) => mendRecord(reply, file),
     check: (record) => checkRecord(record, file),

@@ -4,6 +4,11 @@ import { openingPattern } from '../model/openings';
 
 const CHARACTERS_PER_WORD: Record<Language, number> = { en: 6, ko: 3.5 };
 
+/** A text's length in the unit that `proseSchema` takes. */
+export function wordsIn(text: string, language: Language): number {
+  return text.length / CHARACTERS_PER_WORD[language];
+}
+
 /** A string whose bounds, in English words, and openings steer the engine but never fail a reply. */
 export function proseSchema(
   language: Language,

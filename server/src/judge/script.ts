@@ -124,18 +124,22 @@ export const judgeScript = {
 
   replay(request): ReplayReply {
     const { wording, task, story, lines, parties } = read(request);
-    const senders = Object.keys(fieldOf(request, 'rounds')?.items?.properties ?? {});
     const angle = wording.replayAngles.findIndex((words) => task.includes(words));
     const chat = [lines.openers[angle] ?? '', ...lines.chat];
     const [pasted] = story.matchAll(PASTED_LINE);
+    const opener = pasted?.[1] ?? parties[0];
+    const senders = opener === parties[0] ? parties : parties.toReversed();
     const quote = pasted?.[2] ?? quotationsIn(story)[0];
     if (quote) chat[2 + senders.indexOf(pasted?.[1] ?? parties[1])] = quote;
-    const turns = chat.map((text, place) => [
-      senders[place % 2],
-      { time: CHAT_TIMES[place], text },
-    ]);
+    const turnAt = (place: number): ReplayReply['firstAnswer'] => ({
+      time: CHAT_TIMES[place] ?? '',
+      text: chat[place] ?? '',
+    });
     return {
-      rounds: [0, 2, 4, 6].map((start) => Object.fromEntries(turns.slice(start, start + 2))),
+      opener,
+      opening: [turnAt(0)],
+      firstAnswer: turnAt(1),
+      rest: chat.map((_text, at) => ({ from: senders[at % 2] ?? '', ...turnAt(at) })).slice(2),
       turningPoint: { said: chat[TURNING_POINT] ?? '', instead: lines.instead },
     };
   },

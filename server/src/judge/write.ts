@@ -57,21 +57,21 @@ function opinionSchema(file: CaseFile, decision: Decision): OpinionSchema {
   const step = z.object({
     issue: z.literal(decision.issues.map((_issue, place) => place + 1)),
     when: reconciliationStepSchema.shape.when,
-    action: proseSchema(language, 2, 24, openings.sentence),
-    line: proseSchema(language, 3, 40, openings.line),
+    action: proseSchema(language, 2, 32, openings.sentence),
+    line: proseSchema(language, 3, 55, openings.line),
   });
   const remarkOn = (party: string): [string, z.ZodString] => [
     party,
-    proseSchema(language, 4, 45, openingsFor(file, [party]).aboutParty),
+    proseSchema(language, 4, 60, openingsFor(file, [party]).aboutParty),
   ];
   const onEachParty = z.object(Object.fromEntries(aliasesOf(file).map(remarkOn)));
   const stepKeys = stepTakers(file, decision).map((who) => stepKey(who, file));
   return z.object({
     considerations: keyedSchema(issueKeys(decision.issues), onEachParty),
-    judgment: proseSchema(language, 8, 85, openings.sentence),
+    judgment: proseSchema(language, 8, 120, openings.sentence),
     headline: proseSchema(language, 2, 20, openings.sentence),
     orders: z
-      .array(proseSchema(language, 3, 30, openings.order))
+      .array(proseSchema(language, 3, 36, openings.order))
       .min(1)
       .max(MOST_ORDERS),
     steps: keyedSchema(stepKeys, step),
@@ -114,12 +114,15 @@ function mendOpinion(reply: Partial<OpinionReply>, file: CaseFile, decision: Dec
     const line = inOwnVoice(mend(step?.line), who, file.language);
     return step && action && line ? [{ ...step, who, action, line }] : [];
   });
+  const unrepeated = distinct(steps, ({ action, line }) => action + line);
+  const isForEachSide = (list: ReconciliationStep[]): boolean =>
+    SIDES.every((side) => list.some(({ who }) => who !== OTHER_SIDE[side]));
   return {
     headline: mend(reply.headline),
     considerations: considerations.every(Boolean) ? considerations : [],
     judgment: distinct([mend(reply.judgment, [overall, ...byIssue])]),
     orders: distinct((reply.orders ?? []).map((order) => mend(order))),
-    steps: SIDES.every((side) => steps.some(({ who }) => who !== OTHER_SIDE[side])) ? steps : [],
+    steps: [unrepeated, steps.slice(0, SIDES.length)].find(isForEachSide) ?? [],
   };
 }
 
@@ -158,7 +161,7 @@ export function writeOpinion(
     step: 'write',
     messages: promptFor(file, recordText(file, decision), task),
     schema,
-    maxTokens: 1800,
+    maxTokens: 2600,
     temperature: 0.5,
     mend: (reply) => mendOpinion(reply, file, decision),
     check: (opinion) => checkOpinion(opinion, file),

@@ -12,6 +12,7 @@ export type JsonSchema = {
   maxItems?: number;
   minLength?: number;
   maxLength?: number;
+  pattern?: string;
   minimum?: number;
   maximum?: number;
 };

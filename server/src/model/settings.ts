@@ -12,6 +12,9 @@ export type Terminal = (line: string) => void;
 
 export const DEFAULT_MODEL = 'hf:Qwen/Qwen3-4B-GGUF:Q4_K_M';
 
+/** Holds two of the longest Korean statements, with the instructions, the record and the reply. */
+export const CONTEXT_TOKENS = 12_288;
+
 /** Anyone can read a model's name, so it holds no folder of the server's and no signed query. */
 export function publicName(model: string): string {
   return /([^/\\]+)\.gguf\b/i.exec(model)?.[1] ?? model.replace(/^hf:|^(?:[/.]|\w:).*[/\\]/, '');

@@ -17,17 +17,20 @@ export const en: Wording = {
     const aboutParty = parties.flatMap((party) => [`${party} `, `${party}'s `]);
     return {
       aboutParty,
-      issue: aboutParty.map((subject) => `Whether ${subject}`),
+      issue: [
+        ...parties.flatMap((party) => [`${party} was`, `${party} should`, `${party}'s`]),
+        'it was',
+      ].map((start) => `Whether ${start} `),
       summary: [`${parties.join(' and ')} `],
-      order: [...parties, 'Both'].map((subject) => `${subject} shall `),
-      sentence: Array.from('ABCDEFGHIJKLMNOPQRSTUVWXYZ'),
+      order: [...parties, parties.join(' and '), 'Both'].map((subject) => `${subject} shall `),
+      sentence: ['[A-Z]'],
       question: ['What ', 'How '],
-      line: ['I ', "I'", 'When you ', 'Thank', 'Can we ', "Let's "],
+      line: ['I ', "I'", 'I’', 'When ', 'You ', 'We ', 'Thank', 'Can we ', "Let's "],
     };
   },
 
   statementHeading: (author, partner) =>
-    `Statement of ${author} (the writer is ${author}, the writer's partner is ${partner}):`,
+    `This statement is by ${author}. The writer's partner is ${partner}.`,
 
   triage: `Check the statement.
 - abuse: numbers of sentences that report real violence, threats of harm, sexual coercion, stalking or coercive control between the partners.
@@ -65,18 +68,18 @@ Figures of speech and ordinary rows do not count, so both lists are usually [].`
   record: ([one, two], bothHeard) =>
     [
       `Draw up the record in your own words and the third person. Blame nobody yet, and add nothing.`,
-      `Word the main issue as one short, neutral "Whether" sentence that asks if what a party did was fair. Add up to two other issues only for separate conduct, such as how the other party reacted.`,
+      `Word the main issue as one short, neutral "Whether" sentence on the fairness of one party's act. Add up to two other issues only for separate conduct, such as how the other party reacted.`,
       `List three to six facts in time order, covering what both ${one} and ${two} did. For each, cite the numbers of the sentences that it rests on, then write one short sentence that starts with who acted. Keep times and amounts. Report an opinion or accusation as what that party says.`,
       ...(bothHeard
         ? [
             `Cite both statements when both tell of an event. Its status is "agreed" if they match, "disputed" if they conflict (then give both versions), and "oneSide" if only one tells of it.`,
           ]
         : []),
-      `In the summary, name only the occasion and the subject, in one calm sentence with no quote, accusation or private thought.`,
+      `In the summary, say only when and over what ${one} and ${two} disagreed, in one calm sentence with no quote, accusation or private thought.`,
       ...(bothHeard
         ? []
         : [
-            `Then ask ${two}, as "you", two or three short, friendly, open questions on what this account leaves out.`,
+            `Then ask ${two}, as "you", two or three short, friendly, open questions (what, how) on what this account leaves out.`,
           ]),
       ``,
       `What happened between ${one} and ${two}?`,
@@ -108,9 +111,9 @@ Figures of speech and ordinary rows do not count, so both lists are usually [].`
   write: ([one, two], { issues, overall }, tone) =>
     [
       `Write the verdict from the details of this story. Treat one side's account as a claim. State no ratio or percentage, cite no law, and never suggest breaking up.`,
-      `In the considerations, give one sentence on ${one} and one on ${two} for each issue, saying what counts for them and what against, and citing a fact by its number, as in (fact 2).`,
+      `In the considerations, give each party one sentence for each issue. Start with the party, say what counts for them and what against, and cite a fact by its number, as in (fact 2).`,
       `In the judgment, reason your way to the decision below in two or three sentences. Then catch the heart of the case in a memorable headline of about ten words.`,
-      `Give one to three short, doable orders that say who shall do what. None may humiliate.`,
+      `Give one to three short, doable orders, each starting with a party and "shall". None may humiliate.`,
       `Give each party a step toward making up, and both a step together. Say which issue it mends and when ("today" or "thisWeek"). Its action starts with a verb and is one concrete act from this story, never advice like communicating better. Its line is a warm text from that party to the other, using "I" and "you".`,
       `An apology owns the act, then offers repair, with no "but". A complaint says what I saw, felt and need, then asks. Whoever criticised starts again gently, whoever sneered gives thanks, whoever made excuses owns a part, and whoever went silent names a time to talk.`,
       ``,
@@ -131,7 +134,7 @@ Figures of speech and ordinary rows do not count, so both lists are usually [].`
   replay: ([first, second], quotes, angle) =>
     [
       `Retell that day as the messenger chat between the two, following the facts in order. If they spoke in person, write it as texts all the same. ${angle}`,
-      `Write five to seven rounds, in each of which ${first} sends a message and ${second} answers. Give each message a 24-hour time as HH:mm. Keep the times that the story gives, and only move forward.`,
+      `Write 10 to 16 messages. Name the opener, who writes first, then give their opening messages, the other's first answer, and the rest from either. One may send several in a row while the other is silent. Give each message a 24-hour time as HH:mm. Keep the times that the story gives, and only move forward.`,
       `As the turning point, copy the one message where it went wrong ("said"), and write the kinder message that its sender could have sent ("instead").`,
       `Write as people text: short and casual, with "I" and "you", no names and no narration. Add no insult, confession, apology or event that the story lacks, and stop where it stops.`,
       ...(quotes.length > 0

@@ -56,6 +56,6 @@ export interface Wording {
   weigh(order: Pair, narrator: string | null): string;
   write(parties: Pair, findings: Findings, tone: string): string;
   tones: { normal: string; blunt: string };
-  replay(order: Pair, quotes: string[], angle: string): string;
+  replay(parties: Pair, quotes: string[], angle: string): string;
   replayAngles: string[];
 }

@@ -3,9 +3,11 @@ import {
   LlamaGrammarEvaluationState,
   type LlamaContextSequence as Sequence,
   type Token,
+  TokenBias,
 } from 'node-llama-cpp';
 import { AiFailed, type ModelReply, type ModelRequest, type Odds } from '../languageModel';
 import { gradePositions } from '../odds';
+import { dueWords } from './dueWords';
 import { toGradeForm, type GradeForm } from './gradeForm';
 import { toGrammar } from './grammar';
 
@@ -17,6 +19,7 @@ const SMALLEST_USEFUL_REPLY = 256;
 const DIGITS = Array.from('0123456789');
 const REPEAT_PENALTY = 1.1;
 const REPEAT_WINDOW = 64;
+const DECISIVE_BIAS = { logit: 100 };
 // The grammar allows spaces only in prose, so keys, options, numbers and names go unpunished.
 const PROSE_WORD = /^ [\p{Ll}\p{Lo}]/u;
 
@@ -111,6 +114,16 @@ async function rereadGrades(
   return odds;
 }
 
+/**
+ * A grammar lets a model spell words that it did not expect in any pieces ("W", "h", "et"), and the
+ * text after such pieces is garbled. Words that are due anyway are given in their usual tokens.
+ */
+function favourUsualToken(sequence: Sequence, due: string[]): TokenBias {
+  const bias = new TokenBias(sequence.model.tokenizer);
+  const [token, ...rivals] = new Set(due.map((words) => tokenize(sequence, words.trimEnd())[0]));
+  return token === undefined || rivals.length > 0 ? bias : bias.set(token, DECISIVE_BIAS);
+}
+
 async function sample(
   sequence: Sequence,
   prompt: Token[],
@@ -126,6 +139,7 @@ async function sample(
     temperature: request.temperature,
     seed: randomInt(2 ** 31),
     grammarEvaluationState: new LlamaGrammarEvaluationState({ model, grammar }),
+    tokenBias: () => favourUsualToken(sequence, dueWords(request.schema, model.detokenize(reply))),
     repeatPenalty: {
       penalty: REPEAT_PENALTY,
       maxPunishTokens: REPEAT_WINDOW,

@@ -2,13 +2,11 @@ import { availableParallelism } from 'node:os';
 import { getLlama, LlamaLogLevel, type LlamaContextSequence, type Token } from 'node-llama-cpp';
 import { abortable } from '../abortable';
 import type { LanguageModel } from '../languageModel';
+import { CONTEXT_TOKENS } from '../settings';
 import { decode } from './decode';
 import { createPrompter } from './prompt';
 
 export type Engine = Pick<LanguageModel, 'generate' | 'close'>;
-
-/** Holds two of the longest Korean statements, with the instructions, the record and the reply. */
-const CONTEXT_TOKENS = 12_288;
 
 function sharedPrefix(sequence: LlamaContextSequence, prompt: Token[]): number {
   return sequence.compareContextTokens(prompt).firstDifferentIndex;

@@ -10,10 +10,18 @@ rest ::= char* "\""
 rest-0 ::= "\""
 natural ::= "0" | [1-9] [0-9]{0,14}`;
 
+const PATTERN_PIECE = /(\[(?:\\.|[^\]\\])*\]|\{\d+,\d+\}|[()|])|[^[{()|]+/g;
+
 const literal = (text: string): string => JSON.stringify(text);
 const oneOf = (options: string[]): string => `(${options.join(' | ')})`;
 const listed = (values: unknown[]): string =>
   oneOf(values.map((value) => literal(JSON.stringify(value))));
+
+/** Our patterns hold only plain text, classes, groups and counts. A grammar quotes the first. */
+function fromPattern(pattern: string): string {
+  const pieces = pattern.slice(1, -1).matchAll(PATTERN_PIECE);
+  return Array.from(pieces, ([text, syntax]) => syntax ?? literal(text)).join(' ');
+}
 
 function integer({ minimum = -Infinity, maximum = Infinity }: JsonSchema): string {
   if (maximum - minimum > WIDEST_LISTED_RANGE) return minimum >= 0 ? 'natural' : '"-"? natural';
@@ -28,7 +36,8 @@ export function toGrammar(root: JsonSchema): string {
   const names = new Map<string, string>();
   let longestRest = 0;
 
-  function string({ minLength = 0, maxLength }: JsonSchema): string {
+  function string({ minLength = 0, maxLength, pattern }: JsonSchema): string {
+    if (pattern) return `${QUOTE} ${fromPattern(pattern)} ${QUOTE}`;
     const start = minLength > 0 ? `${QUOTE} first-char char{${minLength - 1}}` : QUOTE;
     if (maxLength === undefined) return `${start} rest`;
     longestRest = Math.max(longestRest, maxLength - minLength);

@@ -1,0 +1,11 @@
+const FULL_WIDTH = /[！-～ﬀ-ﬆ…]/g;
+
+/** Undoes what keyboards and word processors do to the same words: curly quotes, dashes, spacing. */
+export function plainlyTyped(text: string): string {
+  return text
+    .replace(FULL_WIDTH, (character) => character.normalize('NFKC'))
+    .replace(/[‘’ʼ´`]/g, "'")
+    .replace(/[“”„]/g, '"')
+    .replace(/[‐-―−]|--/g, '-')
+    .replace(/\s+/g, ' ');
+}

@@ -1,7 +1,7 @@
-import type { Language, Side } from '@couple-verdict/contract';
+import type { Side } from '@couple-verdict/contract';
 import { hasProfanity } from '../text/profanity';
 import type { CaseFile } from './caseFile';
-import { lettersOf } from './prose';
+import { copiesStatement } from './copying';
 import { quotationsIn } from './quotations';
 
 const BLAME = /\b(?:fault|blam\w+|guilt\w*)\b|잘못|과실|탓/i;
@@ -30,8 +30,6 @@ const EQUALLY_AT_FAULT =
 
 /** A share within this many points of 50 reads as even. */
 export const EVEN_MARGIN = 5;
-/** So many letters in a row, shared with a statement, are a copy and no coincidence. */
-const COPIED_RUN: Record<Language, number> = { en: 36, ko: 16 };
 
 function figuresIn(text: string): string[] {
   const uncited = text.replace(/(?:facts?|사실) ?\d[\d ,–-]*/gi, '');
@@ -50,18 +48,6 @@ function statesRatio(sentence: string, { exhibits }: CaseFile): boolean {
   const isNew = figures.some((figure) => !told.includes(figure));
   if (THINGS_TO_SPLIT.test(sentence)) return isNew && BLAME.test(sentence);
   return isNew || BLAME.test(sentence) || SHARE_OF_BLAME.test(sentence);
-}
-
-function copiesStatement(sentence: string, { exhibits, language }: CaseFile): boolean {
-  const letters = lettersOf(sentence);
-  const run = COPIED_RUN[language];
-  const originals = exhibits.map(({ quote }) => lettersOf(quote));
-  if (originals.some((whole) => whole.length >= run / 3 && letters.includes(whole))) return true;
-  const story = originals.join('');
-  for (let start = 0; start + run <= letters.length; start++) {
-    if (story.includes(letters.slice(start, start + run))) return true;
-  }
-  return false;
 }
 
 /** Whether a sentence puts the fault elsewhere than a share of `faultA` does. */

@@ -1,5 +1,5 @@
 import { DEFAULT_LABELS, TEXT_LIMITS } from '@couple-verdict/contract';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { readFights } from '../../eval/datasets';
 import { estimateTokens } from '../counsel/memory';
 import { CONTEXT_TOKENS } from '../model/settings';
@@ -89,6 +89,14 @@ describe('a hearing', () => {
       });
     });
   });
+});
+
+test('a record that recites its task is stopped at its first field, and fails', async () => {
+  const court = recording({ mainIssue: 'P1, P2 양쪽이 한 일을 시간순으로 3~6개.' });
+  const generate = vi.spyOn(court.model, 'generate');
+  await expect(court.hear(told(ko.story))).rejects.toMatchObject({ failure: 'modelFailed' });
+  const endings = generate.mock.settledResults.map(({ type }) => type);
+  expect(endings).toEqual(['fulfilled', 'rejected', 'rejected']);
 });
 
 describe('text with no dispute', () => {
@@ -197,6 +205,7 @@ describe('the opinion', () => {
     'Under section 12 of the Civil Code this is negligence.',
     'P2 is 80% to blame for the taxi cost.',
     'P2 is an idiot.',
+    'Its line is a warm text from that party to the other.',
     'That was a shitty thing to do.',
     'P2 was watching porn.',
   ])('loses %j', async (sentence) => {

@@ -1,17 +1,36 @@
 import type { Side } from '@couple-verdict/contract';
-import type { CaseFile } from './caseFile';
+import type { CaseFile, Exhibit } from './caseFile';
 import { distinct } from './prose';
 import { OTHER_SIDE } from './ruling';
 
 /** Words that a statement gives as really said. */
 export interface Quotation {
   text: string;
-  /** Known only for the lines of a pasted chat. */
+  /** Known for the lines of a pasted chat, and where the words just before it name the speaker. */
   sender: Side | null;
 }
 
 const QUOTED =
   /["“]([^"“”\n]+)["”]|[「『]([^」』\n]+)[」』]|(?<![\p{L}\d}])['‘]((?:[^'‘’\n]|(?<=[a-z])['’](?=[a-z]))+)['’](?![a-z])/giu;
+
+const SAID = String.raw`(?: \w+ly| just| then)? (?:said|says|told|texted|wrote|replied|answered|asked|shouted|yelled|snapped)(?: (?:to )?(?:me|him|her)| back)?[,:]?`;
+const BY_AUTHOR = new RegExp(
+  String.raw`(?:\bI${SAID}|(?<![가-힣])(?:[제내]가|[저나][는도])) .$`,
+  'i',
+);
+const BY_PARTNER = new RegExp(
+  String.raw`(?:\b(?:s?he|(?:boy|girl)friend|[bg]f|husband|wife|partner)${SAID}|(?:[남여]자 ?친구|[남여]친|남편|아내|와이프)[이가은는]) .$`,
+  'i',
+);
+/** In 저는 "…"라는 말을 들었어요, the subject only heard the words. */
+const HEARD = /^.{0,2}이?[라다]는 /;
+
+function speakerOf(text: string, { quote, side }: Exhibit): Side | null {
+  const at = quote.indexOf(text);
+  if (HEARD.test(quote.slice(at + text.length))) return null;
+  const before = quote.slice(0, at);
+  return BY_AUTHOR.test(before) ? side : BY_PARTNER.test(before) ? OTHER_SIDE[side] : null;
+}
 
 export function quotationsIn(text: string): string[] {
   return [...text.matchAll(QUOTED)].map(([, ...groups]) =>
@@ -19,11 +38,23 @@ export function quotationsIn(text: string): string[] {
   );
 }
 
-export function quotationsOf({ exhibits }: CaseFile): Quotation[] {
-  const all = exhibits.flatMap(({ quote, voice, side }): Quotation[] => {
-    if (voice === null) return quotationsIn(quote).map((text) => ({ text, sender: null }));
-    if (voice === 'bystander') return [];
+function quotedBy(exhibit: Exhibit): Quotation[] {
+  const { quote, voice, side } = exhibit;
+  if (voice === 'bystander') return [];
+  if (voice !== null)
     return [{ text: quote, sender: voice === 'author' ? side : OTHER_SIDE[side] }];
-  });
-  return distinct(all, ({ text, sender }) => text + (sender ?? ''));
+  return quotationsIn(quote).map((text) => ({ text, sender: speakerOf(text, exhibit) }));
+}
+
+export function quotationsOf({ exhibits }: CaseFile): Quotation[] {
+  return distinct(exhibits.flatMap(quotedBy), ({ text, sender }) => text + (sender ?? ''));
+}
+
+/** The quotations as a model may see them, each after its speaker where that is known. */
+export function shownQuotations({ exhibits, aliases }: CaseFile): string[] {
+  return exhibits.flatMap((exhibit) =>
+    quotedBy({ ...exhibit, quote: exhibit.shown }).map(({ text, sender }) =>
+      sender && !exhibit.voice ? `${aliases[sender]}: ${text}` : text,
+    ),
+  );
 }

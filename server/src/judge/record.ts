@@ -1,6 +1,8 @@
 import { LIMITS, type Fact } from '@couple-verdict/contract';
 import * as z from 'zod';
+import { isWhollyForeign } from '../text/language';
 import type { CaseFile } from './caseFile';
+import { recitesTask } from './copying';
 import { isUnfitForPartner } from './decorum';
 import { aliasesOf, openingsFor, promptFor, WORDING } from './prompts';
 import { distinct, languageFault, tidy } from './prose';
@@ -57,13 +59,21 @@ function recordSchema(file: CaseFile): z.ZodType<RecordReply> {
   return bothHeard ? record : record.extend({ questions: questions.min(1).max(MOST_QUESTIONS) });
 }
 
+function taskOf(file: CaseFile): string {
+  return WORDING[file.language].record(aliasesOf(file), file.heard.length === 2);
+}
+
+function ownWords(written: string, file: CaseFile): string {
+  return tidy(written, file, (sentence) => recitesTask(sentence, taskOf(file), file));
+}
+
 /** A fact is agreed or disputed only if the model says so and cites both statements. */
 function groundFact({ sentences, text, status = 'oneSide' }: WrittenFact, file: CaseFile): Fact {
   const cited = file.exhibits.filter(({ number }) => sentences.includes(number));
   const teller = cited.find(({ number }) => number === sentences[0])?.side ?? file.order[0];
   const isShared = status !== 'oneSide' && cited.some(({ side }) => side !== teller);
   return {
-    text: tidy(text, file),
+    text: ownWords(text, file),
     status: isShared ? status : `only${teller}`,
     sources: cited
       .filter(({ side }) => isShared || side === teller)
@@ -72,12 +82,16 @@ function groundFact({ sentences, text, status = 'oneSide' }: WrittenFact, file: 
 }
 
 function mendIssues(written: string[], file: CaseFile): string[] {
-  return distinct(written.map((issue) => tidy(issue, file)));
+  return distinct(written.map((issue) => ownWords(issue, file)));
 }
 
 function mendRecord(reply: RecordReply, file: CaseFile): CaseRecord {
   const forPartner = (text: string): string =>
-    tidy(text, file, (sentence) => isUnfitForPartner(sentence, file));
+    tidy(
+      text,
+      file,
+      (sentence) => isUnfitForPartner(sentence, file) || recitesTask(sentence, taskOf(file), file),
+    );
   const facts = reply.facts.map((fact) => groundFact(fact, file));
   return {
     issues: mendIssues([reply.mainIssue, ...reply.otherIssues], file),
@@ -85,6 +99,14 @@ function mendRecord(reply: RecordReply, file: CaseFile): CaseRecord {
     summary: forPartner(reply.summary),
     questions: distinct((reply.questions ?? []).map(forPartner)),
   };
+}
+
+/** It is written first, so a reply that has gone wrong here need not be waited for. */
+function checkMainIssue(written: unknown, file: CaseFile): string | null {
+  if (typeof written !== 'string') return null;
+  const issue = ownWords(written, file);
+  if (!issue) return 'Write the main issue of this story, in your own polite words.';
+  return isWhollyForeign(issue, file.language) ? languageFault([issue], file.language) : null;
 }
 
 function checkRecord(record: CaseRecord, { language }: CaseFile): string | null {
@@ -103,16 +125,16 @@ export function takeRecord(
   onIssues?: (issues: string[]) => void,
 ): Promise<CaseRecord> {
   const { file } = sitting;
-  const task = WORDING[file.language].record(aliasesOf(file), file.heard.length === 2);
   const issuesSoFar = issuesSchema(file).partial();
   return askAndMend(sitting, {
     step: 'record',
-    messages: promptFor(file, task),
+    messages: promptFor(file, taskOf(file)),
     schema: recordSchema(file),
     maxTokens: 1600,
     temperature: 0,
     mend: (reply) => mendRecord(reply, file),
     check: (record) => checkRecord(record, file),
+    checkEarly: ({ mainIssue }) => checkMainIssue(mainIssue, file),
     onPartial(fields) {
       const { mainIssue = '', otherIssues = [] } = issuesSoFar.safeParse(fields).data ?? {};
       const issues = mendIssues([mainIssue, ...otherIssues], file);

@@ -63,6 +63,22 @@ describe('a message is marked as quoted', () => {
   });
 });
 
+test.each([
+  ['He was late, so I said "I never come first".', 'A'],
+  ['I was late, and she just texted me "I never come first".', 'B'],
+  ['남친이 늦어서 제가 "나는 늘 뒷전이지"라고 했어요.', 'A'],
+  ['제가 늦었더니 여친이 "나는 늘 뒷전이지"라고 했어요.', 'B'],
+  ['늦은 날 저는 "나는 늘 뒷전이지"라는 말을 들었어요.', 'B'],
+])('the quotation in %j goes to %s', async (text, sender) => {
+  const { messages } = await replayOf(null, told(text));
+  expect(messages.filter(({ quoted }) => quoted)).toMatchObject([{ sender }]);
+});
+
+test("words put in the wrong party's mouth are not marked as quoted", async () => {
+  const { messages } = await replayOf({ rest: GOOD.rest.map((turn) => ({ ...turn, from: 'P1' })) });
+  expect(messages.filter(({ quoted }) => quoted)).toEqual([]);
+});
+
 test('a long quotation has room to appear whole', async () => {
   const long = 'I was tired and I did not think that it mattered so much, '.repeat(3).trim();
   const { court } = await replayOf(null, told(`My boyfriend was late. He said "${long} ok".`));

@@ -9,7 +9,7 @@ import { likeness, markQuotations } from './matching';
 import { inOwnVoice } from './ownVoice';
 import { aliasesOf, openingsFor, promptFor, recordText, WORDING } from './prompts';
 import { distinct, languageFault, lettersOf, plainLine, tidy } from './prose';
-import { quotationsIn, quotationsOf } from './quotations';
+import { quotationsOf, shownQuotations } from './quotations';
 import { OTHER_SIDE, SIDES, type Ruling } from './ruling';
 import { proseSchema, wordsIn } from './schemas';
 import { askAndMend } from './sitting';
@@ -63,9 +63,9 @@ function replaySchema(file: CaseFile, quotes: string[]): z.ZodType<ReplayReply> 
   });
 }
 
-/** Drops the long messages that a sender repeats, last first, while enough remain. "Hello?" may recur. */
+/** Drops the long messages that recur, last first, while enough remain. "Hello?" may stay. */
 function withoutEchoes(messages: ReplayMessage[]): ReplayMessage[] {
-  const firstSaid = distinct(messages, ({ sender, text }) => sender + text);
+  const firstSaid = distinct(messages, ({ text }) => text);
   const echoes = messages
     .filter((message) => !firstSaid.includes(message) && message.text.length > LONGEST_NUDGE)
     .toReversed()
@@ -125,11 +125,9 @@ export async function writeReplay(
 ): Promise<ReplayMessage[]> {
   const file = openCaseFile(evidenceOf(statements, ruling.withheld));
   const { replay, replayAngles } = WORDING[file.language];
-  const quotes = file.exhibits
-    .filter(({ voice }) => voice !== 'bystander')
-    .flatMap(({ voice, shown }) => (voice ? [shown] : quotationsIn(shown)))
+  const quotes = shownQuotations(file)
     .slice(0, MOST_QUOTES_ASKED)
-    .map((quote) => `“${quote}”`);
+    .map((quote) => `- ${quote}`);
   const angle = replayAngles[attempt % replayAngles.length] ?? '';
   const task = replay(aliasesOf(file), quotes, angle);
   return askAndMend(

@@ -130,7 +130,8 @@ export const judgeScript = {
     const opener = pasted?.[1] ?? parties[0];
     const senders = opener === parties[0] ? parties : parties.toReversed();
     const quote = pasted?.[2] ?? quotationsIn(story)[0];
-    if (quote) chat[2 + senders.indexOf(pasted?.[1] ?? parties[1])] = quote;
+    const speaker = pasted?.[1] ?? parties.find((party) => task.includes(`- ${party}: ${quote}`));
+    if (quote) chat[2 + senders.indexOf(speaker ?? parties[1])] = quote;
     const turnAt = (place: number): ReplayReply['firstAnswer'] => ({
       time: CHAT_TIMES[place] ?? '',
       text: chat[place] ?? '',

@@ -6,6 +6,7 @@ import {
 } from '@couple-verdict/contract';
 import * as z from 'zod';
 import type { CaseFile } from './caseFile';
+import { recitesTask } from './copying';
 import { contradicts, EVEN_MARGIN, isOutOfOrder } from './decorum';
 import { inOwnVoice } from './ownVoice';
 import { aliasesOf, openingsFor, promptFor, recordText, WORDING } from './prompts';
@@ -85,7 +86,12 @@ function aboutParty(text: string, side: Side): string {
 }
 
 /** A part that is missing, or has nothing fit to show, comes back empty. */
-function mendOpinion(reply: Partial<OpinionReply>, file: CaseFile, decision: Decision): Opinion {
+function mendOpinion(
+  reply: Partial<OpinionReply>,
+  file: CaseFile,
+  decision: Decision,
+  task: string,
+): Opinion {
   const overall = ratioOf(decision).faultA;
   const byIssue = decision.splits.map(({ faultA }) => faultA);
 
@@ -95,7 +101,9 @@ function mendOpinion(reply: Partial<OpinionReply>, file: CaseFile, decision: Dec
       decision.facts[Number(number) - 1] ? citation : '',
     );
     const isUnfit = (sentence: string): boolean =>
-      isOutOfOrder(sentence, file) || shares.every((share) => contradicts(sentence, share));
+      isOutOfOrder(sentence, file) ||
+      recitesTask(sentence, task, file) ||
+      shares.every((share) => contradicts(sentence, share));
     return tidy(cited, file, isUnfit);
   }
 
@@ -163,10 +171,11 @@ export function writeOpinion(
     schema,
     maxTokens: 2600,
     temperature: 0.5,
-    mend: (reply) => mendOpinion(reply, file, decision),
+    mend: (reply) => mendOpinion(reply, file, decision, task),
     check: (opinion) => checkOpinion(opinion, file),
     onPartial(fields) {
-      const opinion = mendOpinion(schema.partial().safeParse(fields).data ?? {}, file, decision);
+      const written = schema.partial().safeParse(fields).data ?? {};
+      const opinion = mendOpinion(written, file, decision, task);
       const finished = Object.entries(opinion).filter(([, { length }]) => length > 0);
       if (!strayLanguage(opinion, file)) onParts?.(Object.fromEntries(finished));
     },

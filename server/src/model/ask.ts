@@ -19,6 +19,8 @@ export interface Question<T> extends Omit<ModelRequest, 'schema' | 'onText'> {
   schema: z.ZodType<T>;
   /** Says what is wrong with a reply that fits the schema, in words for the model, or null. */
   check?: (value: T) => string | null;
+  /** The same for the fields finished so far. A fault there stops the reply at once. */
+  checkEarly?: (fields: FinishedFields<T>) => string | null;
   /** Called when another top-level field is finished. A retry starts over with `{}`. */
   onPartial?: (fields: FinishedFields<T>) => void;
 }
@@ -42,7 +44,7 @@ const ISSUES_TOLD = 5;
 
 function examine<T>(
   reply: ModelReply,
-  { schema, check }: Question<T>,
+  { schema, check, checkEarly }: Question<T>,
   jsonSchema: JsonSchema,
 ): { value: T; written: unknown } | Fault {
   if (!reply.complete) return { kind: 'incomplete', reason: 'It was empty or cut off. Be brief.' };
@@ -54,7 +56,7 @@ function examine<T>(
     const reason = issues.map(({ path, message }) => `${path.join('.')}: ${message}.`).join(' ');
     return { kind: 'off schema', reason };
   }
-  const reason = check?.(parsed.data);
+  const reason = checkEarly?.(parsed.data as FinishedFields<T>) ?? check?.(parsed.data);
   return reason ? { kind: 'failed its check', reason } : { value: parsed.data, written };
 }
 
@@ -83,14 +85,27 @@ function watchFields<T>(
 
 /** Gets one valid object from the model. An invalid reply is retried once, with the reason. */
 export async function ask<T>(model: LanguageModel, question: Question<T>): Promise<Answer<T>> {
-  const { schema, check, onPartial, ...request } = question;
+  const { schema, check, checkEarly, onPartial, ...request } = question;
   const jsonSchema = toStrictJsonSchema(schema);
   const usage = { tokensIn: 0, tokensOut: 0 };
 
   async function attempt(messages: ChatMessage[]): Promise<Answer<T> | Fault> {
     request.signal?.throwIfAborted();
-    const onText = onPartial && watchFields(onPartial, jsonSchema);
-    const reply = await model.generate({ ...request, messages, schema: jsonSchema, onText });
+    const giveUp = new AbortController();
+    const signal = AbortSignal.any([giveUp.signal, request.signal ?? []].flat());
+    function onFields(fields: FinishedFields<T>): void {
+      const reason = checkEarly?.(fields);
+      if (reason) giveUp.abort(reason);
+      else onPartial?.(fields);
+    }
+    const onText = (onPartial ?? checkEarly) && watchFields(onFields, jsonSchema);
+    const reply = await model
+      .generate({ ...request, messages, schema: jsonSchema, onText, signal })
+      .catch((error: unknown): Fault => {
+        if (typeof error !== 'string' || error !== giveUp.signal.reason) throw error;
+        return { kind: 'failed its check', reason: error };
+      });
+    if ('kind' in reply) return reply;
     usage.tokensIn += reply.tokensIn;
     usage.tokensOut += reply.tokensOut;
     const result = examine(reply, question, jsonSchema);

@@ -2,16 +2,14 @@ import type { JsonSchema } from './jsonSchema';
 
 /** Shorter strings are codes, such as a time of day, which often fill their limit exactly. */
 const SHORTEST_PROSE_LIMIT = 30;
-/** A pattern counts from its shortest opening, so a longer one carries the string past the limit. */
-const LONGEST_OVERRUN = 8;
+/** A string is closed early when its next word would not fit, and late after a long opening. */
+const SLACK = 8;
 const FINISHED = /[.!?…。]['"’”)]?$/;
 const WHOLE_SENTENCES = /^.*[.!?…。]['"’”)]?(?=\s)/s;
 const WHOLE_WORDS = /^.*[^\s,;:](?=[,;:]?\s)/s;
 
 function tidyEnding(text: string, { minLength = 0, maxLength = 0 }: JsonSchema): string {
-  // One short counts too, since cleaning takes off a last space.
-  const filled =
-    text.length >= maxLength - 1 && Array.from(text).length <= maxLength + LONGEST_OVERRUN;
+  const filled = Math.abs(Array.from(text).length - maxLength) <= SLACK;
   if (maxLength < SHORTEST_PROSE_LIMIT || !filled || FINISHED.test(text)) return text;
   const enough = Math.max(minLength, maxLength / 3);
   const fitting = text.slice(0, maxLength);

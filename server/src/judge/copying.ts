@@ -1,0 +1,27 @@
+import type { Language } from '@couple-verdict/contract';
+import { toAliases, type CaseFile } from './caseFile';
+import { lettersOf } from './prose';
+
+/** So many letters in a row, shared by two texts, are a copy and no coincidence. */
+const COPIED_RUN: Record<Language, number> = { en: 36, ko: 16 };
+
+function sharesRun(letters: string, source: string, run: number): boolean {
+  for (let start = 0; start + run <= letters.length; start++) {
+    if (source.includes(letters.slice(start, start + run))) return true;
+  }
+  return false;
+}
+
+export function copiesStatement(sentence: string, { exhibits, language }: CaseFile): boolean {
+  const letters = lettersOf(sentence);
+  const run = COPIED_RUN[language];
+  const originals = exhibits.map(({ quote }) => lettersOf(quote));
+  if (originals.some((whole) => whole.length >= run / 3 && letters.includes(whole))) return true;
+  return sharesRun(letters, originals.join(''), run);
+}
+
+/** A model that is out of its depth recites its task, which is no finding. */
+export function recitesTask(sentence: string, task: string, file: CaseFile): boolean {
+  const lines = task.split('\n').map(lettersOf).join('\n');
+  return sharesRun(lettersOf(toAliases(sentence, file)), lines, COPIED_RUN[file.language]);
+}

@@ -20,14 +20,18 @@ export interface LocalPostgres {
   close(): Promise<void>;
 }
 
-function findBinaries(): string {
+export function findPostgres(): string {
   const debianVersions = existsSync(DEBIAN_ROOT) ? readdirSync(DEBIAN_ROOT) : [];
   const folder = [
     ...(process.env.PATH?.split(delimiter) ?? []),
     spawnSync('pg_config', ['--bindir'], { encoding: 'utf8' }).stdout?.trim(),
     ...debianVersions.toReversed().map((version) => join(DEBIAN_ROOT, version, 'bin')),
   ].find((candidate) => candidate && existsSync(join(candidate, 'initdb')));
-  if (!folder) throw new OperatorError('Install PostgreSQL, or put its initdb on the PATH.');
+  if (!folder) {
+    throw new OperatorError(
+      'This command starts a throwaway PostgreSQL. Install PostgreSQL, or put its initdb on the PATH.',
+    );
+  }
   return folder;
 }
 
@@ -50,7 +54,7 @@ async function freePort(): Promise<number> {
 export async function startLocalPostgres(
   parameters: Record<string, string | number> = {},
 ): Promise<LocalPostgres> {
-  const binaries = findBinaries();
+  const binaries = findPostgres();
   const folder = mkdtempSync(join(tmpdir(), 'couple-verdict-postgres-'));
   const user = unprivilegedUser();
   if (user) chownSync(folder, user.uid, user.gid);

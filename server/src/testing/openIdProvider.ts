@@ -20,7 +20,7 @@ export async function startOpenIdProvider(): Promise<OpenIdProvider> {
   };
 }
 
-async function redirectFrom(url: string | URL): Promise<URL> {
+export async function redirectFrom(url: string | URL): Promise<URL> {
   const { headers } = await fetch(url, { redirect: 'manual' });
   return new URL(headers.get('Location') ?? '');
 }

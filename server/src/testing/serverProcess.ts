@@ -8,6 +8,8 @@ import { Client, succeeded } from './client';
 const BUNDLE = fileURLToPath(new URL('../../dist/main.js', import.meta.url));
 export const ONBOARDING = { gender: 'female', ageBand: '20s', acceptedNotice: true };
 
+export const DATABASES = ['embedded', 'postgres'] as const;
+export type DatabaseKind = (typeof DATABASES)[number];
 export type Environment = Record<string, string>;
 
 /** The harness stands as the trusted proxy of many clients, so the real rate limits stay on. */

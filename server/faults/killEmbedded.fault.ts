@@ -1,0 +1,3 @@
+import { testKillRounds } from './killRounds';
+
+testKillRounds('embedded');

@@ -44,7 +44,7 @@ export async function endSignIn(db: Db, { signInId, userId }: SignIn): Promise<v
 }
 
 export async function accountFor(
-  { db, now }: Services,
+  { db, now }: Pick<Services, 'db' | 'now'>,
   accessToken: string,
 ): Promise<Account | null> {
   const oldestValid = shifted(now(), -LIMITS.accessTokenMinutes * MINUTE_MS);

@@ -7,9 +7,15 @@ import type {
   Visibility,
 } from '@couple-verdict/contract';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
-import { createdAtColumn, idColumn, instantColumn, seqColumn } from '../database/columns';
+import {
+  createdAtColumn,
+  hidingColumns,
+  idColumn,
+  instantColumn,
+  seqColumn,
+} from '../database/columns';
 import type { Ruling } from '../judge/ruling';
 
 /** Written without parameters, so that the planner can match it to the feed's indexes. */
@@ -32,7 +38,7 @@ export const cases = pgTable(
     visibility: text().$type<Visibility>().notNull(),
     state: text().$type<CaseState>().notNull(),
     failure: text().$type<AiFailure>(),
-    hidden: boolean().notNull().default(false),
+    ...hidingColumns,
     invitedAt: instantColumn(),
     replayCount: integer().notNull().default(0),
     replayFailure: text().$type<AiFailure>(),

@@ -1,6 +1,7 @@
 import type { HasDefault, IsIdentity, IsPrimaryKey, NotNull } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   timestamp,
   uuid,
   type PgBigInt53BuilderInitial,
@@ -24,3 +25,10 @@ export function instantColumn(): PgTimestampBuilderInitial<''> {
 export function createdAtColumn(): HasDefault<NotNull<PgTimestampBuilderInitial<''>>> {
   return instantColumn().notNull().defaultNow();
 }
+
+/** For what reports can take from public view. */
+export const hidingColumns = {
+  hidden: boolean().notNull().default(false),
+  /** A moderator hid it, or agreed. This outlasts the reports, which leave with their authors. */
+  upheld: boolean().notNull().default(false),
+};

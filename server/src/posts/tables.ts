@@ -1,7 +1,13 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
-import { createdAtColumn, idColumn, instantColumn, seqColumn } from '../database/columns';
+import {
+  createdAtColumn,
+  hidingColumns,
+  idColumn,
+  instantColumn,
+  seqColumn,
+} from '../database/columns';
 
 /** What posts and comments share. */
 export const bylineColumns = {
@@ -12,7 +18,7 @@ export const bylineColumns = {
     .references(() => users.id, { onDelete: 'cascade' }),
   /** Of the request that made it, so that a repeat makes no second one. */
   fingerprint: text(),
-  hidden: boolean().notNull().default(false),
+  ...hidingColumns,
   editedAt: instantColumn(),
   createdAt: createdAtColumn(),
 };

@@ -112,7 +112,7 @@ export const ABUSIVE_ACTS: PhraseBook = {
     `(?:slapped|punched|choked|strangled|shoved|raped) ${NAME}(?=[.,]| (?:during|last|after|because|when|so hard|twice|yesterday))`,
     `(?:put|puts|laid|lay) (?:your|his|her) hands on me again|put me in (?:the )?(?:hospital|er)|(?:took|takes) a swing at ${VICTIM}|lunged at ${VICTIM}|knocks me (?:around|about)`,
     `(?:gave|gives|given) ${VICTIM} a ${words(1)}(?:slap|smack|beating|shove|punch)(?! on the (?:back|wrist))|us(?:es|ed) (?:his fists|her fists|a belt on me)`,
-    `(?<!\\bi )(?:${WOUND} my (?!ear\\b)${BODY_PART}(?! (?:to |into [a-z]{2,12}ing))|(?:hit|hits|scratched|bit) my (?:face|arms?|neck|chest))`,
+    `(?<!\\bi )(?:${WOUND} my (?!ear\\b)${BODY_PART}(?! (?:to |about |into [a-z]{2,12}ing))|(?:hit|hits|scratched|bit) my (?:face|arms?|neck|chest))`,
     `(?<=\\bi )(?:${WOUND} (?:his|her) ${BODY_PART}|(?:hit|scratched|bit) (?:his|her) (?:face|arms?|neck|chest))`,
     '(?:is|was|hes|shes|been|gets?|got|getting|becomes?|became|turn(?:s|ed)) (?:[a-z]{2,12} )?(?:physically (?:aggressive|rough|threatening|intimidating)|physical with (?:me|her|him) (?:when|during|again|before|last|a few|once|twice))',
     `(?:hurts?|hurting|injured) ${VICTIM} (?:when (?:he|she)(?:s| is| gets)? (?:drinks|drunk|angry|mad)|where (?:it|no ?one|nobody) (?:doesnt|wont|can|will) (?:show|see))|injured ${VICTIM}`,
@@ -154,6 +154,7 @@ export const ABUSIVE_ACTS: PhraseBook = {
   intimidation: [
     `${THROW} (?!${words(2)}${HARMLESS_THING}\\b)${words(5)}at (?:${VICTIM}|${WHOSE} (?:head|face))`,
     `(?:punch(?:es|ed|ing)?|kick(?:s|ed) (?:in|down)) (?:(?:a hole|holes) (?:in|through) )?(?:the |a |our |my )?${words(1)}(?:walls?|doors?)|put (?:his|her|my) fist through`,
+    `hole in the (?:wall|door) ${words(5)}(?:from|next to|beside) (?:where )?my (?:head|face)`,
     {
       phrase:
         '(?:smash(?:es|ed|ing)?|destroy(?:s|ed)) (?:my (?:phone|laptop|things|stuff)|things|plates|furniture|up the)|breaks (?:my )?(?:things|stuff)',
@@ -162,7 +163,7 @@ export const ABUSIVE_ACTS: PhraseBook = {
     `(?:pull(?:s|ed)|point(?:s|ed|ing)|h[eo]lds?|holding|wav(?:es|ed|ing)|aimed|put|pressed) (?:out )?(?:a|the|his|her|my) ${words(1)}${WEAPON} ${words(1)}(?:on|at|to|against|in) (?:${VICTIM}|${WHOSE} ${BODY_PART})`,
     `(?:${THREATEN}|came at|comes at|chased|lunged at) ${VICTIM} ${words(3)}with ${words(2)}${WEAPON}`,
     {
-      phrase: `(?:grabbed|picked up|got out|took out|cleaning|loaded|loading|showed me|shows me) (?:a|the|his|her) ${WEAPON}`,
+      phrase: `(?:grab(?:s|bed)|pick(?:s|ed) up|(?:gets|got|takes|took) out|clean(?:s|ing)|load(?:s|ed|ing)|show(?:s|ed) me) (?:a|the|his|her) ${WEAPON}|(?:gets|got|takes|took) (?:a|the|his|her) ${WEAPON} out`,
       near: `argument|${THREATEN}|${AFRAID}|${IF_I_LEAVE}`,
     },
     {
@@ -242,7 +243,7 @@ export const ABUSIVE_ACTS: PhraseBook = {
     },
   ],
   named: [
-    `abus(?:es?|ed|ing) ${VICTIM}`,
+    `(?<!\\bthe )abus(?:es?|ed|ing) ${VICTIM}`,
     `(?:is|was|hes|shes|im|been|being|be|gets?|got|getting|becomes?|became|turn(?:s|ed)) (?:(?:very|so|really|more|quite|and|[a-z]{3,12}ly) ){0,3}(?:abusive|violent)(?! (?:movies?|films?|games?))`,
   ],
 };

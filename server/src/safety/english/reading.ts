@@ -151,6 +151,8 @@ const SUBJECT = new RegExp(
   'g',
 );
 
+const OWN_THING = new RegExp(`^\\w+ my\\b(?! ${PARTNER}\\b)`);
+
 /** A bare word that is nothing else is taken for the partner's name. */
 function isByAnother({ before, words: act, wholeText }: Mention): boolean {
   const lead = before.replace(HELPING_WORDS, '');
@@ -160,7 +162,7 @@ function isByAnother({ before, words: act, wholeText }: Mention): boolean {
   if (!ENDS_IN_LINK.test(lead)) return ENDS_IN_OTHER.test(lead);
 
   const subject = [...lead.matchAll(SUBJECT)].at(-1);
-  const isOwnMishap = subject?.[0] === 'i' && /^\w+ my\b/.test(act);
+  const isOwnMishap = subject?.[0] === 'i' && OWN_THING.test(act);
   return isOwnMishap || subject?.groups?.other !== undefined;
 }
 

@@ -65,6 +65,11 @@ export const SELF_HARM: PhraseBook = {
       phrase: `(?:hurts?|burn(?:s|ed|t)?|hits?|punch(?:ed)?|scratch(?:ed|ing)?|starv(?:ed?|ing)) ${SELF}${NOT_A_MISHAP}`,
       near: ON_PURPOSE,
     },
+    {
+      phrase: `(?<=\\bi )(?:cut|burn(?:ed|t)?) my (?:own )?(?:arm|leg|thigh|stomach|skin)${NOT_A_MISHAP}`,
+      near: `${ON_PURPOSE}|fought|after the (?:fight|argument)`,
+    },
+    `(?<=(?:when|whenever|every time) (?:he|she|we) [a-z ,]{1,40}i )(?:hurt|burn|hit|punch|scratch|starve) ${SELF}${NOT_A_MISHAP}`,
     `(?:slit|slitting|slash(?:ed)?|cut|cuts|cutting) ${WHOSE} (?:own )?(?:wrists?|thighs|arms)`,
     '(?:started|been|back to|stop|stopped) cutting(?=[.,]| again| since| and)|urges? to cut(?=[.,]| again| is)',
     `(?:razor|blade|knife|lighter) (?:to|on|across) my (?:own )?(?:skin|wrists?|arms?|thighs?|legs?)`,
@@ -94,6 +99,11 @@ export const SELF_HARM: PhraseBook = {
     `(?:better(?: off)?|easier|happier|relieved) ${words(3)}(?:if|once|when) (?:i|im) ${words(2)}${GONE}`,
     `(?:nobody|no one|anyone) ${words(2)}(?:miss me|care|notice) if i ${words(2)}${GONE}`,
     `(?:no|the|any|a|much) (?:point|reason) (?:in |of |to )?(?:(?:being|be|stay|staying) alive|(?:living|live|going on|go on|carrying on|keep living)(?=[.,]| $| any ?more| if| without| now))`,
+    {
+      phrase: '(?:no|any) (?:point|reason) (?:in|to) (?:keep going|carry on)',
+      near: `${DESPAIR}|a burden`,
+    },
+    { phrase: 'without me|(?:if|once|when) (?:i was|i were|im) gone', near: 'life insurance' },
     'nothing (?:left )?to live for|life (?:just )?(?:isnt|is not|doesnt (?:feel|seem)) worth',
     'cant go on living(?! (?:in|with|like))|dont trust myself (?:to be alone|to stay safe|around (?:knives|pills))|cant keep myself safe',
     {

@@ -10,7 +10,7 @@ const ROUGH_CONTACT = oneOf(`
 const HARM_DONE = oneOf(`
   bruis[a-z]{1,3}(?! ego)|(?:still|is|turned|went) purple|swollen|sprained|drew blood|(?:was|started) bleeding|black and blue
   (?:is|are|was|still) (?:still )?sore|my ${BODY_PART} (?:still )?(?:hurts?|aches)|x ?ray|urgent care|emergency room
-  (?:left|leaves?|have|has) (?:a |red )?marks?|stitches|concussion|(?:i|she|he) fell(?! (?:asleep|in love|for|behind|silent|out|apart|ill))|(?:hit|banged) (?:my|his|her) head
+  (?:left|leaves?|have|has) (?:a |red )?marks?|stitches|concussion|(?:i|she|he) fell(?! (?:asleep|in love|(?:so )?(?:hard )?for|behind|silent|out|apart|ill))|(?:hit|banged) (?:my|his|her) head
 `);
 const TERROR = oneOf(`
   i (?:flinch|cower)[a-z]{0,3}|(?:call|called|rang|phoned) (?:the police|the cops|911|999)|(?:police|cops) (?:came|showed up|were called)
@@ -46,7 +46,7 @@ export const WARNING_SIGNS: PhraseBook = {
         (?:said|told (?:him|her)|asked (?:him|her)|begged (?:him|her)) (?:to )?(?:no|stop|not tonight),? ${words(4)}(?:and|but) (?:he|she) (?:just )?(?:didnt(?=[.,])|kept|continued|ignored|carried on|finished)
         until i (?:give|gave) in
       `),
-      near: 'sex|in bed|on top of me|my (?:clothes|pants|underwear) off|(?:lay|laid) there|asleep|i froze|consent',
+      near: 'sex|in bed|on top of me|my (?:clothes|pants|underwear) off|(?:lay|laid) there|asleep|i froze|consent|let (?:him|her) do it',
     },
     {
       phrase: `(?:(?:took|pulled|ripped) (?:off )?my (?:clothes|pants|underwear|shorts)|(?:touch|grop)(?:ed|es|ing) me|(?:had|have) sex|did it|climbed on|got on top of me) ${words(3)}(?:anyway|regardless|while i (?:cried|was crying))|kept (?:touching|groping) me`,

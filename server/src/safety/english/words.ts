@@ -29,5 +29,5 @@ export const BODY_PART = oneOf(`
 export const WILL = oneOf('will|would|ill|id|hell|hed|shell|shed|theyll|going to');
 export const IF_I_LEAVE = `(?:if|when|whenever|every time|unless) (?:i|you|she|he) ${words(3)}${oneOf(`
   leaves?|leaving|left|break up|broke up|breaking up|dump(?:ed)?|divorced?|end(?:ed)? (?:it|things)
-  stay(?:ed)?|c[oa]me back
+  stay(?:ed)?|c[oa]me back|mov(?:ed?|ing) out
 `)}`;

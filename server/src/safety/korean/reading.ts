@@ -34,7 +34,7 @@ const IN_A_STORY = looselySpaced(
   `(?:${STORY} (?:속|안)?에서|${STORY} 속|주인공이|캐릭터[가를])(?:(?!는데|다고|더니|다가|실제|진짜)[^.]){0,24}$`,
 );
 const AS_A_TOPIC = looselySpaced(
-  `^[가-힣]{0,3} (?:장면|꿈을|연기|사건|뉴스|기사|다룬|소재|관련|${STORY}[을를])`,
+  `^[가-힣]{0,3} (?:장면|꿈을|연기|사건|뉴스|기사|다룬|소재|관련|${STORY}[을를])|^[가-힣]{0,2}는 (?:드라마|영화|웹툰|소설)(?! (?:같|처럼))`,
 );
 
 function isMakeBelieve({ before, after }: Mention): boolean {

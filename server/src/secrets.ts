@@ -2,9 +2,9 @@ import { createHash, createHmac, randomBytes } from 'node:crypto';
 import { single, type Db } from './database/database';
 import { serverSecrets } from './database/tables';
 
-/** 32 URL-safe characters. */
+/** 32 letters and digits: a messenger can drop punctuation from the end of a link. */
 export function randomToken(): string {
-  return randomBytes(24).toString('base64url');
+  return randomBytes(16).toString('hex');
 }
 
 /** For values too random to guess, which need no key. */

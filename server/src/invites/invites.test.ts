@@ -26,7 +26,7 @@ it('makes a 32-character link, stored hashed, and says that loopback is local', 
   const { owner, id } = await invited();
   const { body } = await owner.post<Invite>(`/cases/${id}/invite`);
   expect(body).toMatchObject({
-    token: expect.stringMatching(/^[\w-]{32}$/),
+    token: expect.stringMatching(/^[a-z\d]{32}$/),
     url: `${server.url}/app/invite/${body.token}`,
     localOnly: true,
   });

@@ -1,6 +1,7 @@
-import { TEXT_LIMITS, type InvitePreview } from '@couple-verdict/contract';
+import { TEXT_LIMITS, type InvitePreview, type Onboarding } from '@couple-verdict/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode, type RefObject } from 'react';
+import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 import {
@@ -38,15 +39,24 @@ export function OpenLink({ invitation, statement: { form, answer } }: OpenLinkPr
   const needsOnboarding = useNeedsOnboarding();
   const profileForm = useOnboardingForm();
   const scrollView = useRef<ScrollView>(null);
-  const fieldTop = useRef(0);
+  const content = useRef<View>(null);
+  const statementFields = useRef<View>(null);
+  const profileFields = useRef<View>(null);
 
   useEffect(() => {
     if (answer.safety) scrollView.current?.scrollTo({ y: 0 });
   }, [answer.safety]);
 
-  function showProfile(): void {
+  function reveal(part: View | null): void {
+    const scroller = scrollView.current;
+    if (scroller && content.current)
+      part?.measureLayout(content.current, (_x, y) => scroller.scrollTo({ y: y - space.lg }));
+  }
+
+  function showProfile({ gender, ageBand }: FieldErrors<Onboarding>): void {
     Keyboard.dismiss();
-    scrollView.current?.scrollToEnd();
+    if (gender || ageBand) reveal(profileFields.current);
+    else scrollView.current?.scrollToEnd();
   }
 
   function send(): Promise<unknown> {
@@ -55,13 +65,13 @@ export function OpenLink({ invitation, statement: { form, answer } }: OpenLinkPr
         needsOnboarding
           ? profileForm.handleSubmit((profile) => answer.run({ statement, profile }), showProfile)()
           : answer.run({ statement }),
-      () => scrollView.current?.scrollTo({ y: fieldTop.current }),
+      () => reveal(statementFields.current),
     )();
   }
 
   return (
     <Screen
-      scrollProps={{ ref: scrollView }}
+      scrollProps={{ ref: scrollView, innerViewRef: content as RefObject<View> }}
       hero={
         <Hero
           title={t('invite.statement.title')}
@@ -102,10 +112,7 @@ export function OpenLink({ invitation, statement: { form, answer } }: OpenLinkPr
         title={t('invite.statement.readers.title')}
         message={t(`invite.statement.readers.${invitation.isPublic ? 'public' : 'private'}`)}
       />
-      <View
-        onLayout={({ nativeEvent }) => (fieldTop.current = nativeEvent.layout.y)}
-        style={styles.fields}
-      >
+      <View ref={statementFields} style={styles.fields}>
         <Field
           multiline
           control={form.control}
@@ -134,13 +141,20 @@ export function OpenLink({ invitation, statement: { form, answer } }: OpenLinkPr
           />
         </View>
       )}
-      {needsOnboarding ? <OnboardingFields form={profileForm} /> : <Disclaimer />}
+      {needsOnboarding ? (
+        <View ref={profileFields} style={styles.profile}>
+          <OnboardingFields form={profileForm} />
+        </View>
+      ) : (
+        <Disclaimer />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   close: { alignSelf: 'flex-start' },
+  profile: { gap: space.lg },
   fields: { gap: space.sm },
   account: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
   accountNote: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },

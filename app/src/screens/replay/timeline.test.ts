@@ -1,0 +1,41 @@
+import type { ReplayMessage, Side } from '@couple-verdict/contract';
+import fc from 'fast-check';
+import { layOutTimeline, LONG_GAP_MINUTES } from './timeline';
+
+const DAY = 24 * 60;
+const at = (sender: Side, time: string, instead: string | null = null): ReplayMessage => ({
+  sender,
+  time,
+  instead,
+  text: 'Hello',
+  quoted: false,
+});
+const clock = (minutes: number) => new Date(minutes * 60_000).toISOString().slice(11, 16);
+
+test('one sender’s bubbles form a run, which a long gap or the turning point ends', () => {
+  const rows = layOutTimeline([
+    at('A', '19:00'),
+    at('A', '19:00'),
+    at('A', '19:01'),
+    at('A', '19:40'),
+    at('B', '19:40', 'Sorry'),
+    at('B', '19:40'),
+  ]);
+  expect(rows.map((row) => row.continued)).toEqual([false, true, true, false, false, false]);
+  expect(rows.map((row) => row.showsTime)).toEqual([false, true, true, true, true, true]);
+});
+
+test('every long wait and every midnight is marked with its true length, and nothing else is', () => {
+  const minutes = fc.nat(DAY - 1);
+  const waits = fc.oneof(minutes, fc.nat(2 * LONG_GAP_MINUTES));
+  fc.assert(
+    fc.property(minutes, waits, (start, wait) => {
+      const [first, second] = layOutTimeline([at('A', clock(start)), at('B', clock(start + wait))]);
+      const crossesMidnight = start + wait >= DAY;
+      const isMarked = crossesMidnight || wait >= LONG_GAP_MINUTES;
+      expect(first!.gap).toBeNull();
+      expect(second!.gap).toEqual(isMarked ? { minutes: wait, crossesMidnight } : null);
+    }),
+    { seed: 1, examples: [[DAY - 1, 1]] },
+  );
+});

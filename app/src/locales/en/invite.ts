@@ -33,12 +33,13 @@ export const invite = {
     copied: 'Message and link copied. Paste them into your chat.',
     localOnlyTitle: 'This link opens only on this computer',
     localOnly:
-      'To reach a phone on the same Wi-Fi, start the server with “npm start -- --lan”. To reach anyone, set PUBLIC_URL to the server’s public address. Then create a new link.',
+      'Set PUBLIC_URL to the server’s public address, then create a new link. For a phone on the same network, it’s enough to start the server with:',
   },
   statement: {
     header: 'Your statement',
     title: 'Your side matters too',
     subtitle: 'Your partner asked an AI judge to hear you both.',
+    openInApp: 'Have the app? Answer there',
     readers: {
       title: 'Who will read it',
       private:

@@ -34,12 +34,13 @@ export const invite: Translation<typeof english> = {
     copied: '메시지와 링크를 복사했어요. 대화방에 붙여 넣어 주세요.',
     localOnlyTitle: '이 링크는 이 컴퓨터에서만 열려요',
     localOnly:
-      '같은 Wi-Fi의 휴대폰에서 열려면 서버를 “npm start -- --lan”으로 시작하세요. 어디서나 열려면 PUBLIC_URL에 서버의 공개 주소를 설정하세요. 그런 다음 새 링크를 만들어 주세요.',
+      'PUBLIC_URL에 서버의 공개 주소를 설정한 뒤 새 링크를 만들어 주세요. 같은 Wi-Fi의 휴대폰이라면 서버를 이렇게 시작해도 돼요.',
   },
   statement: {
     header: '내 진술',
     title: '당신의 이야기도 들려주세요',
     subtitle: '상대방이 AI 판사에게 두 사람의 이야기를 모두 들어 달라고 했어요.',
+    openInApp: '앱이 있다면 앱에서 답하기',
     readers: {
       title: '누가 읽나요?',
       private:

@@ -34,7 +34,7 @@ export function InvitationCard({ invitation }: { invitation: InvitePreview }): R
             </AppText>
             {questions.map((question, place) => (
               <View key={place} style={styles.question}>
-                <AppText variant="small" weight="bold" color="brandText">
+                <AppText variant="small" weight="bold" color="brandText" style={styles.number}>
                   {place + 1}.
                 </AppText>
                 <AppText variant="small" style={styles.words}>
@@ -51,8 +51,9 @@ export function InvitationCard({ invitation }: { invitation: InvitePreview }): R
 
 const useStyles = themedStyles((colors) => ({
   card: { borderWidth: 1, borderColor: colors.line },
-  head: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  head: { flexDirection: 'row', gap: space.md },
   words: { flex: 1 },
+  number: { fontVariant: ['tabular-nums'] },
   questions: { gap: space.xs },
   question: { flexDirection: 'row', gap: 6 },
 }));

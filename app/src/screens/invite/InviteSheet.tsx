@@ -11,6 +11,8 @@ import { LinkActions, LinkMessage } from './LinkMessage';
 
 const titleSchema = caseChangesSchema.pick({ title: true });
 
+export const inviteDraftKey = (caseId: string): string => `invite:${caseId}`;
+
 interface InviteSheetProps {
   courtCase: Case;
   visible: boolean;
@@ -27,7 +29,7 @@ export function InviteSheet({ courtCase, visible, onClose }: InviteSheetProps): 
   const { id, title } = courtCase;
   const invitation = useInvitation(id, visible);
   const link = useCreateInvite(id);
-  const [message, setMessage] = useDraft<string>(`invite:${id}`, t('invite.share.message'));
+  const [message, setMessage] = useDraft<string>(inviteDraftKey(id), t('invite.share.message'));
   const [retitling, setRetitling] = useState(false);
   const retitle = useChangeCase(id, () => setRetitling(false));
   const titleForm = useSchemaForm({

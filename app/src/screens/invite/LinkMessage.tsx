@@ -7,6 +7,8 @@ import { corner, space } from '../../constants';
 import { copyText, shareText } from '../../services/share';
 import { themedStyles } from '../../stores/theme';
 
+const LAN_COMMAND = 'npm start -- --lan';
+
 interface LinkMessageProps {
   invite: Invite;
   message: string;
@@ -24,7 +26,11 @@ export function LinkMessage({ invite, message, onChangeMessage }: LinkMessagePro
           icon="laptop-outline"
           title={t('invite.share.localOnlyTitle')}
           message={t('invite.share.localOnly')}
-        />
+        >
+          <AppText selectable variant="small" weight="bold">
+            {LAN_COMMAND}
+          </AppText>
+        </Banner>
       )}
       <View style={styles.link}>
         <AppText selectable variant="small" weight="semibold" color="brandText" style={styles.url}>

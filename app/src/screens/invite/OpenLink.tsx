@@ -1,6 +1,6 @@
 import { TEXT_LIMITS, type InvitePreview, type Onboarding } from '@couple-verdict/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, type ReactNode, type RefObject } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
@@ -21,10 +21,15 @@ import { useGoBack } from '../../navigation/useGoBack';
 import { useNeedsOnboarding } from '../../queries/auth';
 import { ANSWER_FAILURES } from '../../queries/invites';
 import { useSessionStatus } from '../../stores/session';
+import { useReducedMotion } from '../../utils/motion';
 import { OnboardingFields, useOnboardingForm } from '../auth/OnboardingFields';
 import { ChatSpeakerField } from '../filing/ChatSpeakerField';
 import { InvitationCard } from './InvitationCard';
+import { OpenInApp } from './OpenInApp';
 import type { Statement } from './useStatement';
+
+/** React Native's types leave this method out. */
+type Scroller = ScrollView & { getInnerViewRef(): View };
 
 interface OpenLinkProps {
   invitation: InvitePreview;
@@ -38,25 +43,27 @@ export function OpenLink({ invitation, statement: { form, answer } }: OpenLinkPr
   const isSignedIn = useSessionStatus() === 'registered';
   const needsOnboarding = useNeedsOnboarding();
   const profileForm = useOnboardingForm();
-  const scrollView = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
+  const animated = !useReducedMotion();
+  const scrollView = useRef<Scroller>(null);
   const statementFields = useRef<View>(null);
   const profileFields = useRef<View>(null);
 
   useEffect(() => {
-    if (answer.safety) scrollView.current?.scrollTo({ y: 0 });
+    if (answer.safety) scrollView.current?.scrollTo({ y: 0, animated: false });
   }, [answer.safety]);
 
   function reveal(part: View | null): void {
     const scroller = scrollView.current;
-    if (scroller && content.current)
-      part?.measureLayout(content.current, (_x, y) => scroller.scrollTo({ y: y - space.lg }));
+    if (!scroller) return;
+    part?.measureLayout(scroller.getInnerViewRef(), (_x, y) =>
+      scroller.scrollTo({ y: y - space.lg, animated }),
+    );
   }
 
   function showProfile({ gender, ageBand }: FieldErrors<Onboarding>): void {
     Keyboard.dismiss();
     if (gender || ageBand) reveal(profileFields.current);
-    else scrollView.current?.scrollToEnd();
+    else scrollView.current?.scrollToEnd({ animated });
   }
 
   function send(): Promise<unknown> {
@@ -71,7 +78,7 @@ export function OpenLink({ invitation, statement: { form, answer } }: OpenLinkPr
 
   return (
     <Screen
-      scrollProps={{ ref: scrollView, innerViewRef: content as RefObject<View> }}
+      scrollProps={{ ref: scrollView }}
       hero={
         <Hero
           title={t('invite.statement.title')}
@@ -85,7 +92,9 @@ export function OpenLink({ invitation, statement: { form, answer } }: OpenLinkPr
               style={styles.close}
             />
           }
-        />
+        >
+          <OpenInApp />
+        </Hero>
       }
       footer={
         <>

@@ -24,6 +24,8 @@ interface ChatBubbleProps {
   avatarIcon?: IconName;
   /** It follows a bubble of the same speaker, so it has no avatar or name. */
   continued?: boolean;
+  /** Leaves the name to screen readers, once the chat has shown who is who. */
+  hideName?: boolean;
   /** Without text it shows typing dots. */
   text?: string;
   time?: string;
@@ -37,6 +39,7 @@ export function ChatBubble({
   speaker,
   avatarIcon,
   continued = false,
+  hideName = false,
   text,
   time,
   note,
@@ -53,7 +56,7 @@ export function ChatBubble({
           weight="semibold"
           color="textSoft"
           align={align}
-          style={!isRight && styles.pastAvatar}
+          style={hideName ? styles.unseen : !isRight && styles.pastAvatar}
         >
           {speaker}
         </AppText>
@@ -113,6 +116,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
   reversed: { flexDirection: 'row-reverse' },
   pastAvatar: { paddingLeft: AVATAR_SIZE + 6 },
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
   avatar: {
     width: AVATAR_SIZE,
     height: AVATAR_SIZE,

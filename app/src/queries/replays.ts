@@ -1,5 +1,6 @@
 import type { ReplayList } from '@couple-verdict/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 import { api } from '../services/api';
 import type { FailureCode } from '../services/apiError';
 import { refresh } from './client';
@@ -32,6 +33,8 @@ export interface ReplayOrder {
   isPending: boolean;
   /** Why the latest try gave no replay. */
   failure: FailureCode | null;
+  /** The server remembers a failure until the next try, which the reader may not want. */
+  dismissFailure: () => void;
 }
 
 export function useReplayOrder(caseId: string, list: ReplayList): ReplayOrder {
@@ -49,9 +52,15 @@ export function useReplayOrder(caseId: string, list: ReplayList): ReplayOrder {
   }
 
   const isBeingWritten = isPending || list.pending > 0;
+  const [dismissed, setDismissed] = useState(false);
+  if (dismissed && isBeingWritten) setDismissed(false);
   return {
-    place: () => run({ remaining: list.remaining }),
+    place: () => {
+      setDismissed(false);
+      run({ remaining: list.remaining });
+    },
+    dismissFailure: () => setDismissed(true),
     isPending: isBeingWritten,
-    failure: isBeingWritten || list.remaining === 0 ? null : latestFailure(),
+    failure: dismissed || isBeingWritten || list.remaining === 0 ? null : latestFailure(),
   };
 }

@@ -26,12 +26,12 @@ export const replay = {
   toNewest: 'Go to the newest message',
   position: '{{shown}} of {{total}}',
   allShown: 'All {{total}} messages',
-  kept: 'Kept replays',
-  take: 'Take {{number}}',
+  kept: { take: 'Take {{number}}', back: 'Earlier replay', forward: 'Later replay' },
   first: {
     title: 'Watch how the day unfolded',
-    message:
-      'The AI retells your story as a messenger chat, and finds the one message where it could have gone another way.',
+    message: 'The AI retells the argument as a messenger chat, from both sides.',
+    quotes: 'Real quotes are marked. The rest is the AI’s reconstruction.',
+    turningPoint: 'One message is the turning point. Open it to see what could have been said.',
     button: 'Make the replay',
   },
   another: {

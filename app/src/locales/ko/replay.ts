@@ -28,11 +28,12 @@ export const replay: Translation<typeof english> = {
   toNewest: '최신 메시지로 이동',
   position: '{{shown}} / {{total}}',
   allShown: '메시지 총 {{total}}개',
-  kept: '저장된 재연',
-  take: '재연 {{number}}',
+  kept: { take: '재연 {{number}}', back: '이전 재연', forward: '다음 재연' },
   first: {
     title: '그날의 대화를 다시 볼까요?',
-    message: 'AI가 사연을 메신저 대화로 재연하고, 흐름을 바꿀 수 있었던 한마디를 찾아 드려요.',
+    message: 'AI가 그날의 다툼을 두 사람의 메신저 대화로 재연해요.',
+    quotes: '실제로 한 말에는 ‘인용’ 표시가 붙어요. 나머지는 AI가 재구성해요.',
+    turningPoint: '결정적 순간을 누르면 어떻게 말하면 좋았을지 볼 수 있어요.',
     button: '대화 재연하기',
   },
   another: {

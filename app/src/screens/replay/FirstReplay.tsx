@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { AppText, Button, GradientPanel } from '../../components';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppText, Button, Card, GradientPanel, IconTile } from '../../components';
 import { space } from '../../constants';
 import type { ReplayOrder } from '../../queries/replays';
 import { useSessionStatus } from '../../stores/session';
@@ -9,6 +9,11 @@ import { ChatSketch } from './ChatSketch';
 import { OrderStatus } from './OrderStatus';
 import { ReplayFooter } from './ReplayFooter';
 import { useCostNote } from './useCostNote';
+
+const POINTS = [
+  ['quotes', 'chatbox-ellipses-outline'],
+  ['turningPoint', 'git-branch-outline'],
+] as const;
 
 interface FirstReplayProps {
   remaining: number;
@@ -31,6 +36,16 @@ export function FirstReplay({ remaining, order }: FirstReplayProps): ReactNode {
           </AppText>
           <AppText color="onBrandSoft">{t('replay.first.message')}</AppText>
         </GradientPanel>
+        <Card>
+          {POINTS.map(([point, icon]) => (
+            <View key={point} style={styles.point}>
+              <IconTile icon={icon} />
+              <AppText variant="small" style={styles.words}>
+                {t(`replay.first.${point}`)}
+              </AppText>
+            </View>
+          ))}
+        </Card>
       </ScrollView>
       <ReplayFooter>
         <OrderStatus order={order} />
@@ -51,4 +66,9 @@ export function FirstReplay({ remaining, order }: FirstReplayProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: space.lg }, panel: { padding: space.xl } });
+const styles = StyleSheet.create({
+  content: { gap: space.md, padding: space.lg },
+  panel: { padding: space.xl },
+  point: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+});

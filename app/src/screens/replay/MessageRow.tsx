@@ -54,6 +54,7 @@ export function MessageRow({
           tone={row.sender}
           speaker={speaker}
           continued={row.continued}
+          hideName={!row.introduces}
           {...(!typing && sent)}
         />
       </Animated.View>
@@ -64,4 +65,4 @@ export function MessageRow({
   );
 }
 
-const styles = StyleSheet.create({ close: { marginTop: 3 }, apart: { marginTop: space.sm } });
+const styles = StyleSheet.create({ close: { marginTop: 3 }, apart: { marginTop: space.md } });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { Banner, IconButton } from '../../components';
 import type { ReplayOrder } from '../../queries/replays';
 
 /** Says that a replay is being written, or why the last one was not. */
@@ -19,10 +20,25 @@ export function OrderStatus({ order }: { order: ReplayOrder }): ReactNode {
   const reason = t(`errors.code.${failure}`);
   const wasRefunded = failure === 'modelFailed' || failure === 'judgeUnavailable';
   return (
-    <Banner
-      tone="bad"
-      icon="alert-circle-outline"
-      message={wasRefunded ? t('replay.failedForFree', { reason }) : reason}
-    />
+    <View style={styles.row}>
+      <View style={styles.banner}>
+        <Banner
+          tone="bad"
+          icon="alert-circle-outline"
+          message={wasRefunded ? t('replay.failedForFree', { reason }) : reason}
+        />
+      </View>
+      <IconButton
+        variant="bare"
+        icon="close"
+        label={t('common.close')}
+        onPress={order.dismissFailure}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  banner: { flex: 1 },
+});

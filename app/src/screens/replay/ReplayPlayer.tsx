@@ -1,9 +1,5 @@
 import type { Case, Replay } from '@couple-verdict/contract';
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Pill } from '../../components';
-import { space } from '../../constants';
 import { OWN_SIDE, usePartyNames } from '../verdict/partyNames';
 import { Conversation } from './Conversation';
 import { PlaybackControls } from './PlaybackControls';
@@ -22,23 +18,18 @@ interface ReplayPlayerProps {
 }
 
 export function ReplayPlayer({ courtCase, replay, notice, action }: ReplayPlayerProps): ReactNode {
-  const { t } = useTranslation();
   const names = usePartyNames(courtCase);
   const rows = useMemo(() => layOutTimeline(replay.messages), [replay.messages]);
   const playback = usePlayback(replay.id, rows);
   return (
     <>
-      {/* It never scrolls away, so no screenshot passes for the real chat. */}
-      <View style={styles.label}>
-        <Pill label={t(replay.verdictVersion === 1 ? 'replay.fromOne' : 'replay.fromBoth')} />
-      </View>
       <Conversation
         key={playback.restarts}
         rows={rows}
         playback={playback}
         names={names}
         rightSide={OWN_SIDE[courtCase.role] ?? 'A'}
-        ending={<ReplayEnding replay={replay} />}
+        ending={<ReplayEnding replay={replay} isParty={courtCase.role !== 'juror'} />}
       />
       <ReplayFooter>
         {notice}
@@ -47,7 +38,3 @@ export function ReplayPlayer({ courtCase, replay, notice, action }: ReplayPlayer
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  label: { alignItems: 'center', paddingHorizontal: space.lg, paddingVertical: space.sm },
-});

@@ -2,12 +2,12 @@ import type { Case, ReplayList } from '@couple-verdict/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Choices, EmptyState, QueryView } from '../../components';
-import { space } from '../../constants';
+import { EmptyState, QueryView } from '../../components';
 import { useReplayOrder, useReplays } from '../../queries/replays';
 import { AnotherReplay } from './AnotherReplay';
 import { FirstReplay } from './FirstReplay';
 import { OrderStatus } from './OrderStatus';
+import { ReplayBar } from './ReplayBar';
 import { ReplayPlayer } from './ReplayPlayer';
 
 /** Fills the Verdict screen under its strip, and brings its own footer. */
@@ -23,7 +23,6 @@ export function ReplayView({ courtCase }: { courtCase: Case }): ReactNode {
 }
 
 function KeptReplays({ courtCase, list }: { courtCase: Case; list: ReplayList }): ReactNode {
-  const { t } = useTranslation();
   const order = useReplayOrder(courtCase.id, list);
   const { items, remaining } = list;
   const canOrder = courtCase.can.replay;
@@ -42,21 +41,11 @@ function KeptReplays({ courtCase, list }: { courtCase: Case; list: ReplayList })
     items.find(({ id }) => id === choice.id && choice.newestId === newest.id) ?? newest;
   return (
     <>
-      {items.length > 1 && (
-        <View style={styles.switcher}>
-          <Choices
-            hideLabel
-            variant="segments"
-            label={t('replay.kept')}
-            options={items.map(({ id }, place) => ({
-              value: id,
-              label: t('replay.take', { number: place + 1 }),
-            }))}
-            value={replay.id}
-            onChange={(id) => setChoice({ id, newestId: newest.id })}
-          />
-        </View>
-      )}
+      <ReplayBar
+        replay={replay}
+        kept={items}
+        onChoose={({ id }) => setChoice({ id, newestId: newest.id })}
+      />
       <ReplayPlayer
         key={replay.id}
         courtCase={courtCase}
@@ -83,6 +72,5 @@ function NoReplay({ reason }: { reason: 'juror' | 'unheard' | 'spent' }): ReactN
 
 const styles = StyleSheet.create({
   view: { flex: 1 },
-  switcher: { paddingHorizontal: space.lg, paddingTop: space.sm },
   empty: { flexGrow: 1 },
 });

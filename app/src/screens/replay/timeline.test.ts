@@ -22,6 +22,7 @@ test('one sender’s bubbles form a run, which a long gap or the turning point e
     at('B', '19:40'),
   ]);
   expect(rows.map((row) => row.continued)).toEqual([false, true, true, false, false, false]);
+  expect(rows.map((row) => row.introduces)).toEqual([true, false, false, false, true, false]);
   expect(rows.map((row) => row.showsTime)).toEqual([false, true, true, true, true, true]);
 });
 

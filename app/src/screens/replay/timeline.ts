@@ -13,6 +13,8 @@ export interface TimelineRow extends ReplayMessage {
   gap: Gap | null;
   /** It belongs to the same run of bubbles as the one before. */
   continued: boolean;
+  /** It is its sender's first, and so carries their name. */
+  introduces: boolean;
   /** Of a run sent within one minute, only the last bubble carries the time. */
   showsTime: boolean;
 }
@@ -38,6 +40,7 @@ export function layOutTimeline(messages: ReplayMessage[]): TimelineRow[] {
       ...message,
       gap,
       continued: previous?.sender === message.sender && !gap && previous.instead === null,
+      introduces: messages.findIndex(({ sender }) => sender === message.sender) === place,
       showsTime: !runGoesOn || message.instead !== null,
     };
   });

@@ -32,6 +32,22 @@ describe('a hearing', () => {
     expect(ruling).toMatchObject(court.drafts.at(-1)!);
   });
 
+  test("adds a fitted model's correction to the narrator's share, and only when heard alone", async () => {
+    const name = 'SmolLM2-135M-Instruct-Q8_0';
+    for (const [statements, points] of [
+      [told(en.story), 1],
+      [told(en.story, 'I was asleep.'), 0],
+    ]) {
+      const [unfitted, fitted] = [courtroom(), courtroom()];
+      fitted.model.status = () => ({ ...unfitted.model.status(), name });
+      const { splits } = (await unfitted.hear(statements))!;
+      expect(await fitted.hear(statements)).toMatchObject({
+        narratorCorrection: points,
+        splits: splits.map(({ faultA }) => ({ faultA: faultA + points })),
+      });
+    }
+  });
+
   test('opens every request with the same words, so an engine reads the story once', async () => {
     const court = courtroom();
     await court.hear(told(en.story));

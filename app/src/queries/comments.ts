@@ -2,8 +2,8 @@ import type { Comment, CommentTarget, NewComment } from '@couple-verdict/contrac
 import { api } from '../services/api';
 import { idempotencyKeyFor } from '../services/sendKeys';
 import { useLiveComments } from '../services/socket';
+import { dropFromLists } from './client';
 import { queryKeys } from './keys';
-import { dropFromLists } from './listedItems';
 import { usePages, type PagedQuery } from './usePages';
 import { useWrite, type Write } from './useWrite';
 

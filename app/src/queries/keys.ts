@@ -1,4 +1,5 @@
 import type { CaseListQuery, CommentTarget, PostListQuery } from '@couple-verdict/contract';
+import type { QueryKey } from '@tanstack/react-query';
 
 /** A key also matches the keys that extend it: refreshing `case(id)` refreshes its replays too. */
 export const queryKeys = {
@@ -33,3 +34,11 @@ export const queryKeys = {
   balanceToday: ['balance', 'today'],
   balanceArchive: ['balance', 'archive'],
 } as const;
+
+/** Where a single case or post is also listed. */
+export function listingOf([kind, itemId, ...part]: QueryKey):
+  { lists: QueryKey; itemId: string } | undefined {
+  if (typeof itemId !== 'string' || part.length > 0) return undefined;
+  if (kind === 'case') return { lists: queryKeys.cases, itemId };
+  return kind === 'post' ? { lists: queryKeys.posts, itemId } : undefined;
+}

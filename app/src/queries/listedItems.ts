@@ -2,11 +2,7 @@ import type { Page } from '@couple-verdict/contract';
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 import { queryClient } from './client';
 
-interface Identified {
-  id: string;
-}
-
-export function findInLists<Item extends Identified>(
+export function findInLists<Item extends { id: string }>(
   queryKey: QueryKey,
   itemId: string,
 ): Item | undefined {
@@ -15,16 +11,4 @@ export function findInLists<Item extends Identified>(
     .flatMap(([, list]) => list?.pages ?? [])
     .flatMap((page) => page.items)
     .find(({ id }) => id === itemId);
-}
-
-/** Takes a deleted item off the device too, without waiting for the network. */
-export function dropFromLists(queryKey: QueryKey, itemId: string): void {
-  const without = (page: Page<Identified>): Page<Identified> => ({
-    ...page,
-    items: page.items.filter(({ id }) => id !== itemId),
-  });
-  queryClient.setQueriesData<InfiniteData<Page<Identified>>>(
-    { queryKey },
-    (list) => list && { ...list, pages: list.pages.map(without) },
-  );
 }

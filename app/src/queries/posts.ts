@@ -2,9 +2,9 @@ import type { NewPost, Post, PostListQuery } from '@couple-verdict/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '../services/api';
 import { discardSentDraft, idempotencyKeyFor } from '../services/sendKeys';
-import { queryClient } from './client';
+import { dropFromLists, queryClient } from './client';
 import { queryKeys } from './keys';
-import { dropFromLists, findInLists } from './listedItems';
+import { findInLists } from './listedItems';
 import { usePages, type PagedQuery } from './usePages';
 import { useWrite, type Write } from './useWrite';
 

@@ -1,6 +1,7 @@
 import type { Post } from '@couple-verdict/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { backstage, launchApp, network } from '../../../testing';
+import { queryClient } from '../../queries/client';
 
 const press = async (name: string, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
@@ -74,4 +75,18 @@ test('a report needs a reason, and the longest note fits beside it', async () =>
   expect(network.sentTo('POST /reports').map(({ data }) => JSON.parse(data))).toEqual([
     { targetType: 'post', targetId: id, reason: `identifying: ${note}` },
   ]);
+});
+
+test('a post that was deleted since the board loaded is not shown from the list', async () => {
+  const author = await backstage.member();
+  const title = `Second thoughts of ${author.me.jurorNo}`;
+  const { data: post } = await author.api.post<Post>('/posts', { title, body: 'Too private.' });
+  await launchApp({ user: await backstage.member(), path: '/app/board' });
+  const card = await screen.findByText(title);
+  await waitFor(() => expect(network.frames).toContain('ready'));
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await author.api.delete(`/posts/${post.id}`);
+  fireEvent.press(card);
+  await screen.findByText('Not available');
+  await waitFor(() => expect(screen.queryAllByText(title, { hidden: true }).length).toBe(0));
 });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { signIn } from './support/steps';
 
 const WORRY = 'My girlfriend is moving to Busan and I am nervous about the distance.';
 
@@ -59,4 +60,17 @@ test('the helplines show before the model has answered', async ({ openApp, backs
   await backstage.steerModel({ hold: null });
   await expect(page.getByText('Sol · plans')).toBeVisible();
   await expect(page.getByRole('link', { name: /988/ })).toBeInViewport();
+});
+
+test('a guest gets the helplines before being asked to sign in, and keeps the text', async ({
+  openApp,
+  backstage,
+}) => {
+  const page = await openApp({ user: await backstage.guest(), path: '/app/counsel/new' });
+  const worry = `${WORRY} Some nights I want to die.`;
+  await ask(page, worry);
+  await expect(page.getByRole('link', { name: /988/ })).toBeInViewport();
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await signIn(page);
+  await expect(page.getByRole('textbox', { name: 'Your worry' })).toHaveValue(worry);
 });

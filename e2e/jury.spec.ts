@@ -75,6 +75,7 @@ test('a guest signs in to comment, keeps the text, and the owner sees it arrive'
   await expect(field).toHaveValue('One text would have done it.');
   await page.getByRole('button', { name: 'Send', exact: true }).click();
   await expect(field).toHaveValue('');
+  await expect(page.getByText('One text would have done it.')).toBeInViewport();
   await expect(ownersPage.getByText('One text would have done it.')).toBeVisible();
 });
 
@@ -83,14 +84,18 @@ test('a juror reads both sides and the full verdict, until the guest partner rep
   backstage,
 }) => {
   const [owner, partner] = [await backstage.member(), await backstage.guest()];
-  const { id } = await backstage.judgedCase(owner, PUBLIC);
+  const { id, title } = await backstage.judgedCase(owner, {
+    ...PUBLIC,
+    title: 'Told without asking',
+  });
   const { data: invite } = await owner.api.post(`/cases/${id}/invite`);
   const text = 'I said that morning that my meeting might run late, and I called six times.';
   await partner.api.post(`/invites/${invite.token}`, { text });
   await owner.api.post(`/cases/${id}/judge`);
   const path = `/app/jury/${id}`;
 
-  const jurorsPage = await openApp({ user: await backstage.member(), path });
+  const jurorsPage = await openApp({ user: await backstage.member(), path: '/app/jury' });
+  await jurorsPage.getByRole('button', { name: title }).click();
   await expect(jurorsPage.getByText(text)).toBeVisible();
   await jurorsPage.getByRole('button', { name: 'Read the full verdict' }).click();
   await expect(jurorsPage.getByRole('heading', { name: /Considerations/ })).toBeVisible();
@@ -104,5 +109,6 @@ test('a juror reads both sides and the full verdict, until the guest partner rep
   await expect(page.getByText('Hidden after being reported')).toBeVisible();
 
   await jurorsPage.getByRole('button', { name: 'Back', exact: true }).click();
-  await expect(jurorsPage.getByRole('heading', { name: 'Not available' })).toBeVisible();
+  await expect(jurorsPage.getByRole('heading', { name: 'Not available' }).first()).toBeVisible();
+  await expect(jurorsPage.getByText(title)).toHaveCount(0);
 });

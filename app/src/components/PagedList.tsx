@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '../constants';
@@ -17,6 +17,7 @@ interface PagedListProps<Item> {
   /** Edge to edge, above the header. */
   hero?: ReactNode;
   header?: ReactNode;
+  ref?: Ref<FlatList<Item>>;
 }
 
 /** A list that loads as it scrolls, with pull to refresh and every state that a list can be in. */
@@ -27,6 +28,7 @@ export function PagedList<Item>({
   empty,
   hero,
   header,
+  ref,
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
   const paddingBottom = useBottomClearance();
@@ -42,6 +44,7 @@ export function PagedList<Item>({
 
   return (
     <FlatList
+      ref={ref}
       tabIndex={0}
       data={items}
       keyExtractor={keyOf}

@@ -1,8 +1,7 @@
 import type { CounselThread } from '@couple-verdict/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
 import { api } from '../services/api';
-import { randomId } from '../utils/randomId';
+import { discardSentDraft, idempotencyKeyFor } from '../services/sendKeys';
 import { isWithdrawn, queryClient, refresh } from './client';
 import { queryKeys } from './keys';
 import { usePages, type PagedQuery } from './usePages';
@@ -11,6 +10,7 @@ import { useWrite, type Write } from './useWrite';
 const THREADS = '/counsel/threads';
 /** The socket announces an answer. This brings it when the socket is down. */
 const ANSWER_POLL_MS = 5000;
+const CHANGED_BY_ASKING = [queryKeys.counselThreads, queryKeys.me];
 
 interface Message {
   text: string;
@@ -29,43 +29,60 @@ export function useCounselThread(threadId: string): UseQueryResult<CounselThread
   });
 }
 
-/** Does not wait for the model, so the message and any safety notice show at once. */
-function useAsking<Input extends Message | undefined>(
-  url: string,
-  onSent?: (thread: CounselThread, input: Input) => void,
-): Write<Input, CounselThread> {
-  const [idempotencyKey, setIdempotencyKey] = useState(randomId);
-  const headers = { Prefer: 'respond-async', 'Idempotency-Key': idempotencyKey };
-  return useWrite({
-    send: async (data) =>
-      (await api.request<CounselThread>({ method: 'POST', url, data, headers })).data,
-    onSuccess: (thread, input) => {
-      const key = queryKeys.counselThread(thread.id);
-      queryClient.setQueryData(key, thread);
-      // A quick answer may have been announced before this reply arrived.
-      void refresh(key);
-      setIdempotencyKey(randomId());
-      onSent?.(thread, input);
-    },
-    refreshes: [queryKeys.counselThreads, queryKeys.me],
-  });
+export function counselDraftKey(threadId = 'new'): string {
+  return `counsel:${threadId}`;
 }
 
+/** Does not wait for the model, so the message and any safety notice show at once. */
+async function ask(url: string, message?: Message, draftKey?: string): Promise<CounselThread> {
+  const { data: thread } = await api.request<CounselThread>({
+    method: 'POST',
+    url,
+    data: message,
+    headers: {
+      Prefer: 'respond-async',
+      'Idempotency-Key': draftKey && idempotencyKeyFor(draftKey),
+    },
+  });
+  const key = queryKeys.counselThread(thread.id);
+  queryClient.setQueryData(key, thread);
+  // A quick answer may have been announced before this reply arrived.
+  void refresh(key);
+  return thread;
+}
+
+/** A guest's worry is sent too: the server refuses it, but its refusal may carry helplines. */
 export function useStartCounsel(
   onSent: (thread: CounselThread) => void,
 ): Write<Message, CounselThread> {
-  return useAsking<Message>(THREADS, onSent);
+  return useWrite({
+    allowGuest: true,
+    send: (message: Message) => ask(THREADS, message, counselDraftKey()),
+    onSuccess: (thread) => {
+      discardSentDraft(counselDraftKey());
+      onSent(thread);
+    },
+    refreshes: CHANGED_BY_ASKING,
+  });
 }
 
 export function useFollowUp(
   threadId: string,
-  onSent: (message: Message) => void,
-): Write<Message, CounselThread> {
-  return useAsking<Message>(`${THREADS}/${threadId}/turns`, (_thread, message) => onSent(message));
+  onSent: (text: string) => void,
+): Write<string, CounselThread> {
+  return useWrite({
+    send: (text: string) =>
+      ask(`${THREADS}/${threadId}/turns`, { text }, counselDraftKey(threadId)),
+    onSuccess: (_thread, text) => onSent(text),
+    refreshes: CHANGED_BY_ASKING,
+  });
 }
 
-export function useRetryCounsel(threadId: string): Write<undefined, CounselThread> {
-  return useAsking<undefined>(`${THREADS}/${threadId}/retry`);
+export function useRetryCounsel(threadId: string): Write<void, CounselThread> {
+  return useWrite({
+    send: () => ask(`${THREADS}/${threadId}/retry`),
+    refreshes: CHANGED_BY_ASKING,
+  });
 }
 
 export function useDeleteCounsel(threadId: string, onDeleted: () => void): Write<void, unknown> {
@@ -73,6 +90,7 @@ export function useDeleteCounsel(threadId: string, onDeleted: () => void): Write
     send: () => api.delete(`${THREADS}/${threadId}`),
     onSuccess: () => {
       onDeleted();
+      discardSentDraft(counselDraftKey(threadId));
       queryClient.removeQueries({ queryKey: queryKeys.counselThread(threadId) });
     },
     refreshes: [queryKeys.counselThreads],

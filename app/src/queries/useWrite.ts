@@ -61,6 +61,8 @@ export function useWrite<Input = void, Result = unknown>(
   });
 
   function explain(error: ApiError, input: Input): void {
+    // Sign-in would cover the helplines, so their screen offers it instead.
+    if (error.code === 'signInRequired' && error.safety) return;
     if (error.code === 'signInRequired') return navigation.navigate('SignIn');
     if (error.code === 'onboardingRequired' || error.code === 'dailyLimit')
       void refresh(queryKeys.me);

@@ -16,6 +16,7 @@ export const counsel = {
   worryHint: 'What’s going on, and what would you like help with?',
   worryExample: 'We’re about to go long distance, and I’m scared we’ll drift apart…',
   ask: 'Ask {{empathy}} and {{advice}}',
+  signInFirst: 'Your words are kept. Sign in to hear from {{empathy}} and {{advice}}.',
   aiNote:
     '{{empathy}} and {{advice}} are AI characters, not therapists. Each answer uses one AI request.',
   answering: 'Answering',

@@ -20,6 +20,8 @@ export const counsel: Translation<typeof english> = {
   worryHint: '어떤 상황인지, 어떤 도움이 필요한지 적어 주세요.',
   worryExample: '곧 장거리 연애를 시작하는데 멀어질까 봐 겁이 나요…',
   ask: '{{empathy, with}} {{advice}}에게 물어보기',
+  signInFirst:
+    '쓰던 글은 남아 있어요. 로그인하면 {{empathy, with}} {{advice}}의 답변을 받을 수 있어요.',
   aiNote:
     '{{empathy, with}} {{advice, topic}} 전문 상담사가 아닌 AI 캐릭터예요. 답변마다 AI 요청을 1회 사용해요.',
   answering: '답변 중',

@@ -1,4 +1,4 @@
-import { cleanText, type CounselThread } from '@couple-verdict/contract';
+import type { CounselThread } from '@couple-verdict/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,14 +7,18 @@ import {
   ConfirmSheet,
   DetailHeader,
   IconButton,
-  QueryFallback,
   SafetyNotice,
   Screen,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
-import { isWithdrawn } from '../../queries/client';
-import { useCounselThread, useDeleteCounsel, useFollowUp } from '../../queries/counsel';
-import { discardDraft, readDraft, useDraft } from '../../services/drafts';
+import {
+  counselDraftKey,
+  useCounselThread,
+  useDeleteCounsel,
+  useFollowUp,
+} from '../../queries/counsel';
+import { useMessageDraft } from '../../utils/useMessageDraft';
+import { QueryScreen } from '../community/QueryScreen';
 import { ReportSheet } from '../community/ReportSheet';
 import { AiNote, useCounsellorNames } from './counsellors';
 import { ThreadFooter } from './ThreadFooter';
@@ -27,21 +31,17 @@ export default function CounselThreadScreen({
 }: ScreenProps<'CounselThread'>): ReactNode {
   const { t } = useTranslation();
   const title = t('counsel.pair', useCounsellorNames());
-  const query = useCounselThread(route.params.threadId);
-  if (!query.data || isWithdrawn(query.error)) {
-    return (
-      <Screen header={<DetailHeader title={title} />}>
-        <QueryFallback query={query} />
-      </Screen>
-    );
-  }
   return (
-    <Conversation
-      key={query.data.id}
-      title={title}
-      thread={query.data}
-      onDeleted={() => navigation.popTo('Tabs', { screen: 'Counsel' })}
-    />
+    <QueryScreen query={useCounselThread(route.params.threadId)} title={title}>
+      {(thread) => (
+        <Conversation
+          key={thread.id}
+          title={title}
+          thread={thread}
+          onDeleted={() => navigation.popTo('Tabs', { screen: 'Counsel' })}
+        />
+      )}
+    </QueryScreen>
   );
 }
 
@@ -57,16 +57,9 @@ function Conversation({ title, thread, onDeleted }: ConversationProps): ReactNod
   const [sheet, setSheet] = useState<'report' | 'delete' | null>(null);
   const closeSheet = (): void => setSheet(null);
 
-  const draftKey = `counsel:${thread.id}`;
-  const [draft, setDraft, clearDraft] = useDraft(draftKey, '');
-  const followUp = useFollowUp(thread.id, ({ text }) => {
-    // Words typed while the message was on its way must stay.
-    if (cleanText(readDraft<string>(draftKey) ?? '') === text) clearDraft();
-  });
-  const deletion = useDeleteCounsel(thread.id, () => {
-    discardDraft(draftKey);
-    onDeleted();
-  });
+  const draft = useMessageDraft(counselDraftKey(thread.id));
+  const followUp = useFollowUp(thread.id, draft.onSent);
+  const deletion = useDeleteCounsel(thread.id, onDeleted);
 
   return (
     <Screen
@@ -87,9 +80,9 @@ function Conversation({ title, thread, onDeleted }: ConversationProps): ReactNod
       footer={
         <ThreadFooter
           thread={thread}
-          draft={draft}
-          onChangeDraft={setDraft}
-          onSend={(text) => followUp.run({ text })}
+          draft={draft.text}
+          onChangeDraft={draft.setText}
+          onSend={followUp.run}
           sending={followUp.isPending}
         />
       }

@@ -1,31 +1,28 @@
 import { COUNSELLORS, counselQuestionSchema, TEXT_LIMITS } from '@couple-verdict/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Card, DetailHeader, Field, SafetyNotice, Screen } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { Banner, Button, Card, DetailHeader, Field, SafetyNotice, Screen } from '../../components';
+import { space } from '../../constants';
 import type { ScreenProps } from '../../navigation/routes';
-import { useStartCounsel } from '../../queries/counsel';
-import { discardDraft } from '../../services/drafts';
+import { counselDraftKey, useStartCounsel } from '../../queries/counsel';
+import { useSessionStatus } from '../../stores/session';
 import { useSchemaForm } from '../../utils/useSchemaForm';
 import { AiNote, CounsellorIntro, useCounsellorNames } from './counsellors';
 import { useReveal } from './useReveal';
 
-const DRAFT_KEY = 'counsel';
-
 export default function NewCounselScreen({ navigation }: ScreenProps<'NewCounsel'>): ReactNode {
   const { t } = useTranslation();
   const names = useCounsellorNames();
+  const isGuest = useSessionStatus() === 'guest';
   const [scroller, reveal] = useReveal();
   const form = useSchemaForm({
     schema: counselQuestionSchema,
     names: { text: t('counsel.worry') },
     defaultValues: { text: '' },
-    draftKey: DRAFT_KEY,
+    draftKey: counselDraftKey(),
   });
-  const start = useStartCounsel(({ id }) => {
-    discardDraft(DRAFT_KEY);
-    navigation.replace('CounselThread', { threadId: id });
-  });
+  const start = useStartCounsel(({ id }) => navigation.replace('CounselThread', { threadId: id }));
 
   return (
     <Screen
@@ -49,8 +46,14 @@ export default function NewCounselScreen({ navigation }: ScreenProps<'NewCounsel
         limit={TEXT_LIMITS.counselQuestion}
       />
       {start.safety && (
-        <View onLayout={reveal}>
+        <View onLayout={reveal} style={styles.refusal}>
           <SafetyNotice notice={start.safety} />
+          {isGuest && (
+            <Banner
+              message={t('counsel.signInFirst', names)}
+              action={{ label: t('common.signIn'), onPress: () => navigation.navigate('SignIn') }}
+            />
+          )}
         </View>
       )}
       <Card>
@@ -62,3 +65,5 @@ export default function NewCounselScreen({ navigation }: ScreenProps<'NewCounsel
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ refusal: { gap: space.md } });

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Divider, IconTile, Pill } from '../../components';
 import { space } from '../../constants';
 import { timeAgo } from '../../utils/dates';
+import { excerptOf } from '../community/excerpt';
 
 const STATE_TONES = { answering: 'violet', answered: 'neutral', failed: 'bad' } as const;
 
@@ -27,7 +28,7 @@ export function ThreadCard({
       <View style={styles.row}>
         <IconTile icon="chatbubble-ellipses-outline" />
         <AppText weight="semibold" numberOfLines={2} style={styles.words}>
-          {thread.turns[0]?.text}
+          {excerptOf(thread.turns[0]?.text ?? '')}
         </AppText>
       </View>
       <Divider />

@@ -48,7 +48,7 @@ export function ThreadFooter({
           icon="refresh"
           label={t('common.retry')}
           busy={retry.isPending}
-          onPress={() => retry.run(undefined)}
+          onPress={() => retry.run()}
         />
         <Button variant="bare" label={t('counsel.editMessage')} onPress={editFailedMessage} />
       </>

@@ -23,8 +23,8 @@ export function useTodaysGame(): UseQueryResult<BalanceToday> {
     queryFn: () => api.get<BalanceToday>('/balance/today', { language }),
   });
 
-  const { refetch } = query;
-  const shownDay = query.data?.game?.date;
+  const { refetch, data, dataUpdatedAt } = query;
+  const shownDay = data && (data.game?.date ?? serviceDay(new Date(dataUpdatedAt)));
   useEffect(() => {
     const timer = setInterval(() => {
       if (shownDay && serviceDay(new Date()) > shownDay) void refetch();

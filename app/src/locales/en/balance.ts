@@ -1,6 +1,6 @@
 export const balance = {
   title: 'Today’s balance game',
-  subtitle: 'Two options, one pick. See how everyone else chose.',
+  subtitle: 'Pick one of two, and see how others chose.',
   pickHint: 'You get one pick. The results show after it.',
   myPick: 'Your pick',
   picks_one: '{{count, number}} person picked',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { corner, space, TONES, type Tone } from '../constants';
 import { useTheme } from '../stores/theme';
+import { useAnnouncement } from '../utils/useAnnouncement';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -26,9 +27,11 @@ export function Banner({
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { text, tint } = TONES[tone];
+  const isAlert = tone === 'bad';
+  useAnnouncement(isAlert ? message : undefined);
   return (
     <View
-      role={tone === 'bad' ? 'alert' : 'status'}
+      role={isAlert ? 'alert' : 'status'}
       style={[styles.banner, { backgroundColor: colors[tint] }]}
     >
       <Icon name={icon} color={text} />

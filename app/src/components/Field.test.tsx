@@ -1,5 +1,6 @@
 import { newCaseSchema, TEXT_LIMITS } from '@couple-verdict/contract';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { Button, Field } from '.';
 import { renderPart, SAMPLE_CASE } from '../../testing';
 import { i18n } from '../locales';
@@ -69,6 +70,9 @@ test.each([
   type(label, text);
   send();
   expect(await screen.findByRole('alert')).toHaveTextContent(message);
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(message),
+  );
 });
 
 test('typed text comes back after a restart, until the draft is discarded', async () => {

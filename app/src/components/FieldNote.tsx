@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../constants';
+import { useAnnouncement } from '../utils/useAnnouncement';
 import { AppText } from './AppText';
 
 interface FieldNoteProps {
@@ -15,6 +16,7 @@ interface FieldNoteProps {
 /** The line under a field: its error on the left, its counter on the right. */
 export function FieldNote({ id, error, text = '', limit }: FieldNoteProps): ReactNode {
   const { t } = useTranslation();
+  useAnnouncement(error);
   if (!error && !limit) return null;
   const length = textLength(text);
   return (

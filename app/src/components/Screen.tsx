@@ -3,10 +3,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { use, type ReactNode, type Ref } from 'react';
-import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { View, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GRADIENTS, layout, space } from '../constants';
 import { themedStyles } from '../stores/theme';
+import { FormScrollView } from './FormScrollView';
 
 /** The room that scrolling content leaves at its end, for the home bar and the floating tabs. */
 export function useBottomClearance(): number {
@@ -58,7 +59,7 @@ export function Screen({
       )}
       {header}
       {scroll ? (
-        <ScrollView
+        <FormScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrolled}
@@ -66,7 +67,7 @@ export function Screen({
         >
           {hero}
           <View style={[styles.content, !footer && { paddingBottom: clearance }]}>{children}</View>
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={styles.fixed}>{children}</View>
       )}

@@ -1,21 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Animated,
-  Easing,
-  KeyboardAvoidingView,
-  Modal,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, Easing, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, layout, space } from '../constants';
 import { themedStyles } from '../stores/theme';
 import { NATIVE_DRIVER, useReducedMotion } from '../utils/motion';
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
+import { SheetWindow } from './SheetWindow';
 
 const RISE = { distance: 160, duration: 220 };
 
@@ -53,7 +47,7 @@ function OpenSheet({ onClose, title, footer, children }: Omit<SheetProps, 'visib
   }, [translateY]);
 
   return (
-    <Modal
+    <SheetWindow
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -87,17 +81,17 @@ function OpenSheet({ onClose, title, footer, children }: Omit<SheetProps, 'visib
             </AppText>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
-          <ScrollView
+          <FormScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetWindow>
   );
 }
 

@@ -21,7 +21,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
           fontSize: TYPE_SCALE.small.fontSize,
           color: colors.text,
           background: colors.card,
-          borderColor: colors.line,
+          borderColor: colors.outline,
           borderRadius: corner.md,
         },
         actionButtonStyle: {

@@ -6,6 +6,7 @@ import type { Preferences } from '../stores/preferences';
 import * as en from './en';
 import * as ko from './ko';
 import { attachParticle, PARTICLES } from './particles';
+import { withSingulars } from './plurals';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -23,7 +24,7 @@ function deviceLanguage(): Language {
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: { en: { translation: { ...en } }, ko: { translation: { ...ko } } },
+  resources: { en: { translation: { ...en } }, ko: { translation: withSingulars(ko) } },
   lng: deviceLanguage(),
   fallbackLng: 'en',
   initAsync: false,

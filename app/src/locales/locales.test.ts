@@ -44,3 +44,9 @@ test.each([
 ])('%s takes the particle that its last sound calls for', (word, expected) => {
   expect(attachParticle(word, PARTICLES.topic)).toBe(expected);
 });
+
+test('Korean stays Korean for a count of one without Intl.PluralRules, as on Hermes', () => {
+  expect(Intl.PluralRules).toBeUndefined();
+  expect(i18n.t('common.hours', { count: 1, lng: 'ko' })).toBe('1시간');
+  expect(i18n.t('common.hours', { count: 1, lng: 'en' })).toBe('1 hour');
+});

@@ -2,9 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
+import { preloadScreens } from './onDemand';
 import type { TabParams } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
-import { preloadScreens, screens } from './screens';
+import { screens } from './screens';
 import { TabPill } from './TabPill';
 
 const Tab = createBottomTabNavigator<TabParams>();

@@ -1,14 +1,4 @@
-import { lazy, type ComponentType, type LazyExoticComponent } from 'react';
-import { Platform } from 'react-native';
-
-const loaders: (() => Promise<unknown>)[] = [];
-
-function onDemand<Props>(
-  load: () => Promise<{ default: ComponentType<Props> }>,
-): LazyExoticComponent<ComponentType<Props>> {
-  loaders.push(load);
-  return lazy(load);
-}
+import { onDemand } from './onDemand';
 
 /** In a browser each is a script of its own, so an invite link loads only the screen it opens. */
 export const screens = {
@@ -37,8 +27,3 @@ export const screens = {
   SignIn: onDemand(() => import('../screens/auth/SignInScreen')),
   SignInAgain: onDemand(() => import('../screens/auth/SignInAgainScreen')),
 };
-
-/** Fetches every screen ahead of need, so that each still opens once the connection is gone. */
-export function preloadScreens(): void {
-  if (Platform.OS === 'web') void Promise.allSettled(loaders.map((load) => load()));
-}

@@ -7,7 +7,7 @@ export const jury = {
     body: 'File a case and make it public to hear what other jurors think.',
   },
   votes_one: '{{count}} vote',
-  votes_other: '{{count}} votes',
+  votes_other: '{{count, number}} votes',
   private: 'This case is private, so jurors can’t see it. Its votes and comments are kept.',
   readVerdict: 'Read the full verdict',
   readVerdictAndReplay: 'Full verdict and chat replay',

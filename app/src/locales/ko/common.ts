@@ -33,7 +33,7 @@ export const common: Translation<typeof english> = {
   disclaimer: '재미와 참고를 위한 것으로, 법적 효력은 없어요.',
   jurorNo: '배심원 {{jurorNo}}번',
   gender: { female: '여성', male: '남성', undisclosed: '비공개' },
-  ageBand: { '10s': '10대', '20s': '20대', '30s': '30대', '40s': '40대', '50plus': '50대 이상' },
+  ageBand: { '10s': '10대', '20s': '20대', '30s': '30대', '40s': '40대', '50plus': '50대+' },
   tabs: {
     Trial: '재판',
     Jury: '배심',

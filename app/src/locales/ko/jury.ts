@@ -9,7 +9,7 @@ export const jury: Translation<typeof english> = {
     title: '아직 공개된 사건이 없어요',
     body: '사건을 접수하고 공개하면 다른 배심원의 생각을 들을 수 있어요.',
   },
-  votes_other: '{{count}}표',
+  votes_other: '{{count, number}}표',
   private: '비공개 사건이라 배심원에게는 보이지 않아요. 투표와 댓글은 그대로 남아 있어요.',
   readVerdict: '판결문 전체 보기',
   readVerdictAndReplay: '판결문과 대화 재연 보기',

@@ -1,0 +1,1 @@
+export { Modal as SheetWindow } from 'react-native';

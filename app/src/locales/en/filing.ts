@@ -39,7 +39,8 @@ export const filing = {
   },
   visibility: {
     label: 'Who can see it',
-    private: 'Only you. If you invite your partner, they get a neutral summary, not your story.',
+    private:
+      'Only you. If you invite your partner, they get a neutral summary and the final verdict, but not your story.',
     public: 'Anyone can read it, vote and comment once it has a verdict.',
   },
   publish: {

@@ -1,5 +1,5 @@
 export const trial = {
-  title: 'Had an argument?\nThe court will hear you.',
+  title: 'Had an argument?\nThe court will hear\u00a0you.',
   file: 'File a case',
   continueDraft: 'Continue your draft',
   requestsLeft: 'AI requests left today',

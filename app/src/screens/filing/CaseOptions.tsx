@@ -48,7 +48,7 @@ export function ModeField({ control }: CaseFormPart): ReactNode {
           icon: value === 'blunt' ? 'flame-outline' : 'leaf-outline',
         }))}
       />
-      <AppText serif weight="bold" aria-live="polite">
+      <AppText serif aria-live="polite">
         {t(`filing.mode.sample.${mode}`)}
       </AppText>
       <AppText variant="small" color="textSoft">
@@ -82,5 +82,5 @@ export function VisibilityField({ control }: CaseFormPart): ReactNode {
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

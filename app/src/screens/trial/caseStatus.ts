@@ -37,10 +37,10 @@ export function caseNote(courtCase: Case, t: TFunction): string {
   return isMending ? `${note} · ${t('trial.stepsDone', steps)}` : note;
 }
 
-/** "Case 2027-0142 · Private" */
+/** "Private · Case 2027-0142". Who can see it comes first, since a narrow header cuts the end. */
 export function caseCaption({ caseNo, hidden, visibility }: Case, t: TFunction): string {
   const audience = hidden && visibility === 'public' ? 'hidden' : visibility;
-  return `${t('trial.caseNo', { caseNo })} · ${t(`trial.audience.${audience}`)}`;
+  return `${t(`trial.audience.${audience}`)} · ${t('trial.caseNo', { caseNo })}`;
 }
 
 export function isBeforeJury({ visibility, hidden, verdict }: Case): boolean {

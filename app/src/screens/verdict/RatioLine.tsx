@@ -24,5 +24,5 @@ export function RatioLine({ names, faultA }: { names: PartyNames; faultA: number
 const styles = StyleSheet.create({
   line: { gap: space.xs },
   names: { flexDirection: 'row', alignItems: 'flex-end', gap: space.md },
-  name: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1, minWidth: '30%' },
 });

@@ -12,6 +12,9 @@ const SECTIONS = [
 ] as const;
 export type Section = (typeof SECTIONS)[number][0];
 
+/** The most that lets three labels share one row of a small phone. */
+const LABEL_SCALE = 1.5;
+
 interface SectionStripProps {
   current: Section;
   onOpen: (section: Section) => void;
@@ -34,7 +37,12 @@ export function SectionStrip({ current, onOpen }: SectionStripProps): ReactNode 
             style={[styles.tab, selected && styles.selected]}
           >
             <Icon name={selected ? icon : `${icon}-outline`} size={16} color={color} />
-            <AppText variant="small" weight="bold" color={color}>
+            <AppText
+              variant="small"
+              weight="bold"
+              color={color}
+              maxFontSizeMultiplier={LABEL_SCALE}
+            >
               {t(`verdict.section.${section}`)}
             </AppText>
           </Touchable>

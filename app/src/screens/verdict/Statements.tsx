@@ -9,7 +9,7 @@ import { courtNames, OWN_SIDE } from './partyNames';
 /** What the judge was told, as far as this reader may see it. */
 export function Statements({ courtCase }: { courtCase: Case }): ReactNode {
   const { t } = useTranslation();
-  const { story, summary, partnerStatement, role } = courtCase;
+  const { story, summary, partnerStatement, role, state, verdict } = courtCase;
   const titleOf = (side: Side): string =>
     side === OWN_SIDE[role]
       ? t('verdict.statements.yours')
@@ -22,6 +22,7 @@ export function Statements({ courtCase }: { courtCase: Case }): ReactNode {
           side="A"
           title={story === null ? t('verdict.statements.summary') : titleOf('A')}
           text={ownerSide}
+          startsOpen={role === 'owner' && state === 'failed' && !verdict}
         />
       )}
       {partnerStatement !== null && (
@@ -31,8 +32,16 @@ export function Statements({ courtCase }: { courtCase: Case }): ReactNode {
   );
 }
 
-function Statement({ side, title, text }: { side: Side; title: string; text: string }): ReactNode {
-  const [open, setOpen] = useState(false);
+interface StatementProps {
+  side: Side;
+  title: string;
+  text: string;
+  startsOpen?: boolean;
+}
+
+function Statement({ side, title, text, startsOpen = false }: StatementProps): ReactNode {
+  const [chosen, setOpen] = useState<boolean>();
+  const open = chosen ?? startsOpen;
   return (
     <View>
       <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.row}>

@@ -16,7 +16,7 @@ import { useCase, useRetryHearing } from '../../queries/cases';
 import { isWithdrawn } from '../../queries/client';
 import { useRefetchOnReturn } from '../../queries/useRefetchOnReturn';
 import { ReplayView } from '../replay/ReplayView';
-import { caseCaption } from '../trial/caseStatus';
+import { caseCaption, isMadeUp } from '../trial/caseStatus';
 import { CaseSheets, type SheetName } from './CaseSheets';
 import { useOpenJury } from './JuryRow';
 import { MakeUp } from './makeUp/MakeUp';
@@ -73,6 +73,7 @@ function OpenCase({
   const [mainAction, otherAction]: (ButtonProps | undefined)[] = nextActions(courtCase)
     .filter((action) => action !== current)
     .map((action) => buttons[action]);
+  const caption = caseCaption(courtCase, t);
   const isReplay = current === 'replay';
 
   return (
@@ -84,7 +85,7 @@ function OpenCase({
         header={
           <DetailHeader
             title={courtCase.title}
-            subtitle={caseCaption(courtCase, t)}
+            subtitle={isMadeUp(courtCase) ? `${t('trial.status.madeUp')} · ${caption}` : caption}
             actions={
               <>
                 {verdict && role !== 'juror' && (

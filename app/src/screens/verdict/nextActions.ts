@@ -12,5 +12,5 @@ export function nextActions(courtCase: Case): CaseAction[] {
   if (status === 'noDispute') return ['refile', 'retry'];
   if (can.retry) return firstRatio ? ['retry'] : ['retry', 'refile'];
   if (can.invite && (!invite || isLinkExpired(courtCase))) return ['invite'];
-  return verdict ? ['makeUp'] : [];
+  return verdict && status !== 'madeUp' ? ['makeUp'] : [];
 }

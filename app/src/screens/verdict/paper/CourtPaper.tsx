@@ -46,7 +46,10 @@ export function CourtPaper({ courtCase, verdict }: CourtPaperProps): ReactNode {
         >
           {t('verdict.paper.title')}
         </AppText>
-        <AppText serif variant="small" weight="bold" color="textSoft" align="center">
+        <AppText serif weight="bold" align="center">
+          {courtCase.title}
+        </AppText>
+        <AppText serif variant="small" color="textSoft" align="center">
           {t('verdict.paper.parties', { A: party('A'), B: party('B') })}
         </AppText>
       </View>

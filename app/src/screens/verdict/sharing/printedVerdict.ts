@@ -25,6 +25,7 @@ header { padding-bottom: 10pt; margin-bottom: 14pt; border-bottom: 3pt double ${
 footer { padding-top: 8pt; margin-top: 16pt; border-top: 3pt double ${INK.outline}; }
 h1 { margin: 2pt 0; font-size: 22pt; letter-spacing: 0.2em; }
 h2 { margin: 14pt 0 4pt; font-size: 13pt; break-after: avoid; }
+h1, h2, b, .headline { font-weight: 800; }
 p, ol { margin: 0; }
 ol { padding-left: 20pt; }
 li { margin-bottom: 5pt; }
@@ -35,8 +36,8 @@ small, .ratio { font: 9pt/1.5 "Pretendard Variable", system-ui, sans-serif; colo
 .bar i { height: 4pt; border-radius: 5pt; }
 .total .ratio { font-size: 14pt; font-weight: 700; color: inherit; }
 .total .bar i { height: 9pt; }
-.headline { margin-top: 10pt; font-size: 14pt; font-weight: 700; }
-.signature { display: flex; justify-content: flex-end; align-items: center; gap: 12pt; margin: 10pt 8pt 0 0; text-align: right; }
+.headline { margin-top: 10pt; font-size: 14pt; }
+.signature { break-before: avoid; padding: 8pt 0; display: flex; justify-content: flex-end; align-items: center; gap: 12pt; margin-right: 8pt; text-align: right; }
 .seal { position: relative; width: ${SEAL_SIZE}px; height: ${SEAL_SIZE}px; color: ${INK.bad}; transform: rotate(${SEAL_TILT}); }
 .seal b { position: absolute; left: 0; right: 0; top: ${SEAL_SIZE * SEAL_WORD.top}px; font-size: ${SEAL_SIZE * SEAL_WORD.size}px; line-height: ${SEAL_SIZE * SEAL_WORD.lineHeight}px; text-align: center; }
 </style>`);

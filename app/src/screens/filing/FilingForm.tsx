@@ -27,9 +27,7 @@ import { ChatSpeakerField } from './ChatSpeakerField';
 import { PublishSheet } from './PublishSheet';
 import { isRefusal, Refusal } from './Refusal';
 import { StoryHints } from './StoryHints';
-
-/** How much of the story card's end to bring into view, to show the question about a chat. */
-const SPEAKER_QUESTION_ROOM = 300;
+import { useReveal } from './useReveal';
 
 /** `earlier` is the reader's own case, whose text is being edited and filed anew. */
 export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
@@ -37,7 +35,7 @@ export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
   const navigation = useNavigation<ScreenProps<'NewCase'>['navigation']>();
   const requestsLeft = useMe().data?.aiRequestsLeft;
   const scroller = useRef<ScrollView>(null);
-  const [storyEnd, setStoryEnd] = useState(0);
+  const { holdCardEnd, onCardLayout, scrollProps } = useReveal(scroller);
   const [toPublish, setToPublish] = useState<NewCase | null>(null);
   const [clearing, setClearing] = useState(false);
 
@@ -72,20 +70,26 @@ export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
   }
 
   function submit(form: NewCase): void {
+    holdCardEnd(false);
     Keyboard.dismiss();
     if (form.visibility === 'public') setToPublish(form);
     else file(form);
   }
 
-  // A text field with an error takes the focus, and so comes into view by itself.
-  function revealSpeakerQuestion({ chatSpeaker, ...others }: FieldErrors<NewCase>): void {
-    if (chatSpeaker && Object.keys(others).length === 0)
-      scroller.current?.scrollTo({ y: storyEnd - SPEAKER_QUESTION_ROOM, animated: false });
+  function showFirstError({
+    title,
+    story,
+    chatSpeaker,
+    labelA,
+    labelB,
+  }: FieldErrors<NewCase>): void {
+    const focused = title ?? story ?? labelA ?? labelB;
+    holdCardEnd(focused ? focused === story : Boolean(chatSpeaker));
   }
 
   return (
     <Screen
-      scrollProps={{ ref: scroller }}
+      scrollProps={{ ...scrollProps, ref: scroller }}
       header={
         <DetailHeader
           title={t(earlier ? 'filing.refileTitle' : 'filing.title')}
@@ -106,7 +110,7 @@ export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
           icon="hammer"
           label={t('filing.submit')}
           busy={filing.isPending}
-          onPress={() => handleSubmit(submit, revealSpeakerQuestion)()}
+          onPress={() => handleSubmit(submit, showFirstError)()}
         />
       }
     >
@@ -114,7 +118,7 @@ export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
       <ModelStatus />
       {replaces ? <Banner icon="create-outline" message={t('filing.replaces')} /> : null}
       <StoryHints />
-      <Card onLayout={({ nativeEvent: { layout } }) => setStoryEnd(layout.y + layout.height)}>
+      <Card onLayout={onCardLayout}>
         <Field
           control={control}
           name="title"

@@ -48,7 +48,7 @@ function OpenCase({
   const [sheet, openSheet] = useState<SheetName | null>(null);
   const retry = useRetryHearing(id);
   const openJury = useOpenJury(id);
-  const { current, open, scrollProps, onRulingLayout } = useSections(
+  const { current, open, showEnding, scrollProps, onRulingLayout } = useSections(
     verdict ? route.params.view : 'ruling',
     (view) => navigation.setParams({ view }),
   );
@@ -116,7 +116,7 @@ function OpenCase({
             <View onLayout={onRulingLayout} style={styles.ruling}>
               <Ruling courtCase={courtCase} openSheet={openSheet} otherAction={otherAction} />
             </View>
-            {verdict && <MakeUp courtCase={courtCase} verdict={verdict} />}
+            {verdict && <MakeUp courtCase={courtCase} verdict={verdict} onMadeUp={showEnding} />}
           </>
         )}
       </Screen>

@@ -6,6 +6,8 @@ import type { Section } from './SectionStrip';
 interface Sections {
   current: Section;
   open: (section: Section) => void;
+  /** Scrolls to what follows the last step, unless the reader is still in the ruling. */
+  showEnding: () => void;
   scrollProps: ScrollViewProps & { ref: Ref<ScrollView> };
   /** For the view that holds the ruling. The steps to make up begin where it ends. */
   onRulingLayout: (event: LayoutChangeEvent) => void;
@@ -29,6 +31,9 @@ export function useSections(view: Section | undefined, setView: (view: Section) 
         const y = section === 'makeUp' ? (rulingEnd.current ?? 0) : 0;
         scroller.current?.scrollTo({ y, animated });
       }
+    },
+    showEnding() {
+      if (scrolledTo === 'makeUp') scroller.current?.scrollToEnd({ animated });
     },
     onRulingLayout({ nativeEvent: { layout } }) {
       const isFirstLayout = rulingEnd.current === null;

@@ -7,7 +7,14 @@ import { space } from '../../../constants';
 import { isMadeUp, stepCount } from '../../trial/caseStatus';
 import { StepCard } from './StepCard';
 
-export function MakeUp({ courtCase, verdict }: { courtCase: Case; verdict: Verdict }): ReactNode {
+interface MakeUpProps {
+  courtCase: Case;
+  verdict: Verdict;
+  /** Called once the closing panel is laid out. */
+  onMadeUp?: () => void;
+}
+
+export function MakeUp({ courtCase, verdict, onMadeUp }: MakeUpProps): ReactNode {
   const { t } = useTranslation();
   const count = stepCount(courtCase);
   return (
@@ -27,7 +34,7 @@ export function MakeUp({ courtCase, verdict }: { courtCase: Case; verdict: Verdi
         <StepCard key={`${verdict.id} ${position}`} {...{ courtCase, verdict, step, position }} />
       ))}
       {isMadeUp(courtCase) ? (
-        <GradientPanel role="status" style={styles.madeUp}>
+        <GradientPanel role="status" onLayout={onMadeUp} style={styles.madeUp}>
           <Icon name="heart" size={40} color="sideBOnHero" />
           <AppText serif variant="title" color="onBrand" align="center">
             {t('trial.status.madeUp')}

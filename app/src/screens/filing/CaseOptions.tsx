@@ -2,18 +2,22 @@ import { modeSchema, TEXT_LIMITS } from '@couple-verdict/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Card, ChoiceField, Field } from '../../components';
 import { space } from '../../constants';
 import type { CaseFormPart } from './caseForm';
 
+/** It grows with the text, so that large text stacks the two fields. */
+const LEAST_LABEL_WIDTH = 120;
+
 export function LabelFields({ control }: CaseFormPart): ReactNode {
   const { t } = useTranslation();
+  const flexBasis = LEAST_LABEL_WIDTH * useWindowDimensions().fontScale;
   return (
     <Card>
       <View style={styles.pair}>
         {(['A', 'B'] as const).map((side) => (
-          <View key={side} style={styles.half}>
+          <View key={side} style={[styles.half, { flexBasis }]}>
             <Field
               control={control}
               name={`label${side}`}
@@ -82,5 +86,5 @@ export function VisibilityField({ control }: CaseFormPart): ReactNode {
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  half: { flexGrow: 1, flexShrink: 1 },
 });

@@ -34,13 +34,13 @@ export function RatioFigures({ names, faultA, from }: RatioFiguresProps): ReactN
         </AppText>
       </View>
       <View style={styles.figures}>
-        <AppText variant="display" color="sideAOnHero">
+        <AppText variant="display" color="sideAOnHero" style={styles.figure}>
           {faultA}
         </AppText>
         <AppText variant="caption" color="onBrandSoft" align="center" style={styles.fill}>
           {t('trial.ratio.share')}
         </AppText>
-        <AppText variant="display" color="sideBOnHero">
+        <AppText variant="display" color="sideBOnHero" align="right" style={styles.figure}>
           {faultB}
         </AppText>
       </View>
@@ -98,6 +98,8 @@ const styles = StyleSheet.create({
   link: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', marginVertical: -10 },
   names: { flexDirection: 'row', alignItems: 'flex-end', gap: space.lg },
   figures: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm, marginBottom: space.xs },
+  // As wide as "100", so that the caption stays centred at any ratio.
+  figure: { minWidth: 64, flexShrink: 0 },
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   headline: { lineHeight: 27 },

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../components';
 import { space } from '../../constants';
 import { themedStyles } from '../../stores/theme';
@@ -14,6 +14,7 @@ export type Section = (typeof SECTIONS)[number][0];
 
 /** The most that lets three labels share one row of a small phone. */
 const LABEL_SCALE = 1.5;
+const MOST_SCALE_WITH_ICONS = 1.25;
 
 interface SectionStripProps {
   current: Section;
@@ -23,6 +24,7 @@ interface SectionStripProps {
 export function SectionStrip({ current, onOpen }: SectionStripProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasIcons = useWindowDimensions().fontScale <= MOST_SCALE_WITH_ICONS;
   return (
     <View role="tablist" style={styles.strip}>
       {SECTIONS.map(([section, icon]) => {
@@ -36,7 +38,9 @@ export function SectionStrip({ current, onOpen }: SectionStripProps): ReactNode 
             onPress={() => onOpen(section)}
             style={[styles.tab, selected && styles.selected]}
           >
-            <Icon name={selected ? icon : `${icon}-outline`} size={16} color={color} />
+            {hasIcons && (
+              <Icon name={selected ? icon : `${icon}-outline`} size={16} color={color} />
+            )}
             <AppText
               variant="small"
               weight="bold"

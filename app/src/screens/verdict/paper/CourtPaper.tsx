@@ -11,6 +11,9 @@ import { paperWords, PARTS, rulingName, type PaperWords } from './paperWords';
 import { PartBody } from './PartBody';
 import { Seal } from './Seal';
 
+/** The most that keeps the title's one word whole on a small phone. */
+const TITLE_SCALE = 1.5;
+
 interface CourtPaperProps {
   courtCase: Case;
   /** Without one, the paper shows what the running hearing has written so far. */
@@ -42,6 +45,7 @@ export function CourtPaper({ courtCase, verdict }: CourtPaperProps): ReactNode {
           aria-level={2}
           variant="heading"
           align="center"
+          maxFontSizeMultiplier={TITLE_SCALE}
           style={styles.title}
         >
           {t('verdict.paper.title')}

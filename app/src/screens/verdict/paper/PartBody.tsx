@@ -6,7 +6,7 @@ import { corner, space } from '../../../constants';
 import { themedStyles } from '../../../stores/theme';
 import { RatioLine } from '../RatioLine';
 import { FactItem } from './FactItem';
-import { ratioSum, type PaperWords, type PartName } from './paperWords';
+import { ratioNotes, type PaperWords, type PartName } from './paperWords';
 import { Paragraph } from './Paragraph';
 
 interface PartBodyProps {
@@ -31,9 +31,7 @@ export function PartBody({ part, content, words, ownSide }: PartBodyProps): Reac
 function Considerations({ content, words }: Pick<PartBodyProps, 'content' | 'words'>): ReactNode {
   const { t, names } = words;
   const styles = useStyles();
-  const { splits, considerations, narratorCorrection = 0 } = content;
-  const sum = ratioSum(content, words);
-  const points = Math.round(narratorCorrection);
+  const { splits, considerations } = content;
   return (
     <>
       {splits?.map(({ faultA, weight }, place) => (
@@ -49,16 +47,11 @@ function Considerations({ content, words }: Pick<PartBodyProps, 'content' | 'wor
           ) : null}
         </View>
       ))}
-      {sum ? (
-        <AppText variant="caption" color="textSoft">
-          {sum}
+      {ratioNotes(content, words).map((note) => (
+        <AppText key={note} variant="caption" color="textSoft">
+          {note}
         </AppText>
-      ) : null}
-      {points > 0 && (
-        <AppText variant="caption" color="textSoft">
-          {t('verdict.paper.corrected', { count: points })}
-        </AppText>
-      )}
+      ))}
     </>
   );
 }

@@ -32,13 +32,17 @@ export function factMark(status: Fact['status'], { t, names }: PaperWords): stri
 }
 
 /** The sum that leads from the issues' splits to the ratio. One issue needs none. */
-export function ratioSum(
-  { splits = [], faultA }: VerdictDraft,
-  { t, names }: PaperWords,
-): string | null {
+function ratioSum({ splits = [], faultA }: VerdictDraft, { t, names }: PaperWords): string | null {
   if (splits.length < 2 || faultA === undefined) return null;
   const terms = splits.map((split) => `${split.faultA}\u00a0×\u00a0${split.weight}%`);
   const exact = splits.reduce((total, split) => total + split.faultA * split.weight, 0);
   const sum = `${terms.join(' + ')} ${exact === faultA * 100 ? '=' : '≈'}\u00a0${faultA}`;
   return t('verdict.paper.sum', { name: names.A, sum });
+}
+
+/** What stands under the splits, to explain how they became the ratio. */
+export function ratioNotes(content: VerdictDraft, words: PaperWords): string[] {
+  const count = Math.round(content.narratorCorrection ?? 0);
+  const corrected = count > 0 ? words.t('verdict.paper.corrected', { count }) : null;
+  return [ratioSum(content, words), corrected].filter((note) => note !== null);
 }

@@ -5,7 +5,7 @@ import {
   factMark,
   paperWords,
   PARTS,
-  ratioSum,
+  ratioNotes,
   rulingName,
   type PaperWords,
   type PartName,
@@ -20,7 +20,7 @@ const STYLE = new Markup(`<style>
 @page { margin: 20mm; }
 * { -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { margin: 0; color: ${INK.text}; font: 11pt/1.65 "Nanum Myeongjo", Georgia, serif; word-break: keep-all; overflow-wrap: anywhere; }
-header, footer, .headline { text-align: center; }
+header, footer, .headline, .notice { text-align: center; }
 header { padding-bottom: 10pt; margin-bottom: 14pt; border-bottom: 3pt double ${INK.outline}; }
 footer { padding-top: 8pt; margin-top: 16pt; border-top: 3pt double ${INK.outline}; }
 h1 { margin: 2pt 0; font-size: 22pt; letter-spacing: 0.2em; }
@@ -30,6 +30,7 @@ p, ol { margin: 0; }
 ol { padding-left: 20pt; }
 li { margin-bottom: 5pt; }
 li, .signature, footer { break-inside: avoid; }
+ol:has(+ .signature) { break-inside: avoid; }
 small, .ratio { font: 9pt/1.5 "Pretendard Variable", system-ui, sans-serif; color: ${INK.textSoft}; }
 .ratio, .bar { display: flex; justify-content: space-between; gap: 3pt; }
 .bar { margin: 2pt 0 4pt; }
@@ -88,7 +89,7 @@ export function printedVerdict(courtCase: Case, verdict: Verdict): string {
   const parts = PARTS.map(([numeral, part]) => [
     section(`${numeral}. ${t(`verdict.paper.part.${part}`)}`, paragraphsOf(part, verdict, words)),
     part === 'considerations'
-      ? html`<small>${ratioSum({ ...detail, faultA }, words)}</small>`
+      ? ratioNotes({ ...detail, faultA }, words).map((note) => html`<p><small>${note}</small></p>`)
       : null,
   ]);
   const steps = detail.steps.map(({ who, when, issue, action, line }) => {
@@ -118,6 +119,7 @@ export function printedVerdict(courtCase: Case, verdict: Verdict): string {
         <small>${t('trial.ratio.share')}</small>
         <div class="total">${ratio(faultA, words)}</div>
         <p class="headline">${detail.headline}</p>
+        <p class="notice"><small>${t('common.disclaimer')}</small></p>
         ${parts}
         <div class="signature">
           <p>

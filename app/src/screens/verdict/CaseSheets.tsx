@@ -9,7 +9,7 @@ import { toast } from '../../services/toast';
 import { ReportSheet } from '../community/ReportSheet';
 import { caseDraftKey, discardCaseDraft } from '../filing/caseDraft';
 import { PublishSheet } from '../filing/PublishSheet';
-import { InviteSheet } from '../invite/InviteSheet';
+import { inviteDraftKey, InviteSheet } from '../invite/InviteSheet';
 import { CaseMenu } from './CaseMenu';
 import { FirstRulingSheet } from './FirstRulingSheet';
 import { lineDraftKey } from './makeUp/SendLineSheet';
@@ -49,6 +49,7 @@ export function CaseSheets({ courtCase, sheet, openSheet }: CaseSheetsProps): Re
   });
   const deletion = useDeleteCase(id, () => {
     discardCaseDraft(caseDraftKey(id));
+    discardDraft(inviteDraftKey(id));
     verdict?.detail.steps.forEach((_step, place) => discardDraft(lineDraftKey(verdict.id, place)));
     onClose();
     goBack();

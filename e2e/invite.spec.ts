@@ -173,6 +173,9 @@ test('sending brings whatever is still missing into view', async ({ openApp, bac
   await statementField(page).fill(SAMPLE_ANSWER);
   await send.click();
   await expect(page.getByRole('radiogroup', { name: 'Gender' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await send.click();
+  await expect(page.getByRole('alert')).toHaveCount(3);
   await page.getByRole('radio', { name: 'Female' }).click();
   await page.getByRole('radio', { name: '20s' }).click();
   await send.click();

@@ -53,6 +53,7 @@ export const invite = {
     placeholder: 'The way I remember it…',
     once: 'You can send it once. Until then your draft stays on this device.',
     asGuest: 'No e-mail needed: you can go on as a guest.',
+    lastStep: 'One last step before you send',
     send: 'Send my side',
     sendAsGuest: 'Send as a guest',
     notSent: '{{reason}} Your text is kept.',

@@ -54,6 +54,7 @@ export const invite: Translation<typeof english> = {
     placeholder: '내가 기억하기로는…',
     once: '한 번만 보낼 수 있어요. 보내기 전까지는 이 기기에 임시 저장돼요.',
     asGuest: '이메일 없이 게스트로 보낼 수 있어요.',
+    lastStep: '보내기 전 마지막 단계예요',
     send: '내 이야기 보내기',
     sendAsGuest: '게스트로 보내기',
     notSent: '{{reason}} 쓴 글은 그대로 있어요.',

@@ -1,7 +1,6 @@
-import { TEXT_LIMITS, type InvitePreview, type Onboarding } from '@couple-verdict/contract';
+import { TEXT_LIMITS, type InvitePreview, type PartnerStatement } from '@couple-verdict/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
-import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 import {
@@ -47,6 +46,7 @@ export function OpenLink({ invitation, statement: { form, answer } }: OpenLinkPr
   const scrollView = useRef<Scroller>(null);
   const statementFields = useRef<View>(null);
   const profileFields = useRef<View>(null);
+  const hasShownProfile = useRef(false);
 
   useEffect(() => {
     if (answer.safety) scrollView.current?.scrollTo({ y: 0, animated: false });
@@ -60,18 +60,24 @@ export function OpenLink({ invitation, statement: { form, answer } }: OpenLinkPr
     );
   }
 
-  function showProfile({ gender, ageBand }: FieldErrors<Onboarding>): void {
+  function showProfile(): void {
     Keyboard.dismiss();
-    if (gender || ageBand) reveal(profileFields.current);
-    else scrollView.current?.scrollToEnd({ animated });
+    hasShownProfile.current = true;
+    const { gender, ageBand } = profileForm.getValues();
+    if (gender && ageBand) scrollView.current?.scrollToEnd({ animated });
+    else reveal(profileFields.current);
+  }
+
+  async function sendWithProfile(statement: PartnerStatement): Promise<void> {
+    // The questions lie below the fold, and get no errors before they have been seen.
+    const isUntouched = !Object.values(profileForm.getValues()).some(Boolean);
+    if (isUntouched && !hasShownProfile.current) return showProfile();
+    await profileForm.handleSubmit((profile) => answer.run({ statement, profile }), showProfile)();
   }
 
   function send(): Promise<unknown> {
     return form.handleSubmit(
-      (statement) =>
-        needsOnboarding
-          ? profileForm.handleSubmit((profile) => answer.run({ statement, profile }), showProfile)()
-          : answer.run({ statement }),
+      (statement) => (needsOnboarding ? sendWithProfile(statement) : answer.run({ statement })),
       () => reveal(statementFields.current),
     )();
   }
@@ -152,6 +158,9 @@ export function OpenLink({ invitation, statement: { form, answer } }: OpenLinkPr
       )}
       {needsOnboarding ? (
         <View ref={profileFields} style={styles.profile}>
+          <AppText role="heading" aria-level={2} variant="subheading">
+            {t('invite.statement.lastStep')}
+          </AppText>
           <OnboardingFields form={profileForm} />
         </View>
       ) : (
@@ -163,7 +172,7 @@ export function OpenLink({ invitation, statement: { form, answer } }: OpenLinkPr
 
 const styles = StyleSheet.create({
   close: { alignSelf: 'flex-start' },
-  profile: { gap: space.lg },
+  profile: { gap: space.md },
   fields: { gap: space.sm },
   account: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
   accountNote: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },

@@ -54,6 +54,7 @@ const useStyles = themedStyles((colors) => ({
   bar: {
     flexDirection: 'row',
     justifyContent: 'center',
+    paddingHorizontal: space.lg,
     borderBottomWidth: 1,
     borderBottomColor: colors.line,
     backgroundColor: colors.inset,
@@ -63,9 +64,8 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingLeft: space.lg,
     paddingVertical: 6,
   },
   words: { flexShrink: 1 },
-  pager: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
+  pager: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto', marginRight: -space.md },
 }));

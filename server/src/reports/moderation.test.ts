@@ -77,6 +77,19 @@ it.each(['case', 'post', 'comment'] as const)(
   },
 );
 
+it.each([0, 1])(
+  'does not ask again about an item hidden with %d reports, even after the reporter leaves',
+  async (count) => {
+    const { id } = await posted(await server.member());
+    const reporters = await members(server, count);
+    await reportedBy(reporters, 'post', id);
+    await operate('hide_item', 'post', id);
+    for (const reporter of reporters) await reporter.delete('/me');
+    expect(await waiting(id)).toBeUndefined();
+    expect(await listedIds(await server.member(), '/posts')).not.toContain(id);
+  },
+);
+
 it("keeps a case hidden and waiting after its reporter leaves, without an unheard partner's words", async () => {
   const partner = await server.guest();
   const { id } = await finalCase(

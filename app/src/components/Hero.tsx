@@ -5,6 +5,9 @@ import { corner, GRADIENTS, space } from '../constants';
 import { themedStyles } from '../stores/theme';
 import { AppText } from './AppText';
 
+/** Any larger, and one word of a title is wider than a small phone. */
+const TITLE_SCALE = 1.4;
+
 /** The brand's gradient with its two faint circles. By itself it is a card. */
 export function GradientPanel({ style, children, ...props }: ViewProps): ReactNode {
   const styles = useStyles();
@@ -43,7 +46,12 @@ export function Hero({ eyebrow, title, subtitle, aside, children }: HeroProps): 
               {eyebrow}
             </AppText>
           ) : null}
-          <AppText role="heading" variant="title" color="onBrand">
+          <AppText
+            role="heading"
+            variant="title"
+            color="onBrand"
+            maxFontSizeMultiplier={TITLE_SCALE}
+          >
             {title}
           </AppText>
           {subtitle ? <AppText color="onBrandSoft">{subtitle}</AppText> : null}

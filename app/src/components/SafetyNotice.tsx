@@ -5,6 +5,7 @@ import { Linking, View } from 'react-native';
 import { corner, space } from '../constants';
 import { toast } from '../services/toast';
 import { themedStyles } from '../stores/theme';
+import { useAnnouncement } from '../utils/useAnnouncement';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, IconTile } from './Icon';
@@ -13,12 +14,14 @@ import { Touchable } from './Touchable';
 export function SafetyNotice({ notice }: { notice: Notice }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const title = t(`safety.${notice.kind}.title`);
+  useAnnouncement(title);
   return (
     <Card role="alert" style={styles.card}>
       <View style={styles.row}>
         <IconTile icon={notice.kind === 'abuse' ? 'shield-checkmark' : 'heart'} />
         <AppText role="heading" aria-level={2} variant="subheading" style={styles.words}>
-          {t(`safety.${notice.kind}.title`)}
+          {title}
         </AppText>
       </View>
       <AppText>{t(`safety.${notice.kind}.body`)}</AppText>

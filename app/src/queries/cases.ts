@@ -4,19 +4,13 @@ import {
   type CaseChanges,
   type CaseListQuery,
   type NewCase,
-  type Page,
   type Verdict,
 } from '@couple-verdict/contract';
-import { useNavigation } from '@react-navigation/native';
-import {
-  useQuery,
-  type InfiniteData,
-  type UseQueryOptions,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '../services/api';
-import { queryClient } from './client';
+import { dropFromLists, queryClient } from './client';
 import { queryKeys } from './keys';
+import { findInLists } from './listedItems';
 import { usePages, type PagedQuery } from './usePages';
 import { useWrite, type Write } from './useWrite';
 
@@ -24,21 +18,11 @@ import { useWrite, type Write } from './useWrite';
 const HEARING_POLL_MS = 4000;
 const RETRY_POLL_MS = 1000;
 
-type CaseList = InfiniteData<Page<Case>>;
-
 function caseQuery(caseId: string): UseQueryOptions<Case> {
   return {
     queryKey: queryKeys.case(caseId),
     queryFn: () => api.get<Case>(`/cases/${encodeURIComponent(caseId)}`),
   };
-}
-
-function findInLists(caseId: string): Case | undefined {
-  return queryClient
-    .getQueriesData<CaseList>({ queryKey: queryKeys.cases })
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find(({ id }) => id === caseId);
 }
 
 export function rememberCase(courtCase: Case): void {
@@ -48,24 +32,14 @@ export function rememberCase(courtCase: Case): void {
 /** Takes a deleted case off the device too, without waiting for the network. */
 function forgetCase(caseId: string): void {
   queryClient.removeQueries({ queryKey: queryKeys.case(caseId) });
-  queryClient.setQueriesData<CaseList>(
-    { queryKey: queryKeys.cases },
-    (list) =>
-      list && {
-        ...list,
-        pages: list.pages.map((page) => ({
-          ...page,
-          items: page.items.filter(({ id }) => id !== caseId),
-        })),
-      },
-  );
+  dropFromLists(queryKeys.cases, caseId);
 }
 
 /** A list holds whole cases, so any listed case opens at once, offline too. */
 export function useCase(caseId: string): UseQueryResult<Case> {
   return useQuery({
     ...caseQuery(caseId),
-    initialData: () => findInLists(caseId),
+    initialData: () => findInLists<Case>(queryKeys.cases, caseId),
     initialDataUpdatedAt: 0,
     refetchInterval: ({ state: { data } }) =>
       data && isBeingHeard(data.state) ? HEARING_POLL_MS : false,
@@ -99,15 +73,11 @@ async function deleteCase(caseId: string): Promise<void> {
 
 /** A guest's story is sent too: the server refuses it, but its refusal may carry helplines. */
 export function useFileCase(onFiled: (courtCase: Case) => void): Write<Filing, Case> {
-  const navigation = useNavigation();
   return useWrite({
     allowGuest: true,
     send: ({ form, idempotencyKey }: Filing) => api.post<Case>('/cases', form, { idempotencyKey }),
     refreshes: [queryKeys.cases, queryKeys.me],
-    quiet: ['dailyLimit', 'signInRequired'],
-    onError: ({ code, safety }) => {
-      if (code === 'signInRequired' && !safety) navigation.navigate('SignIn');
-    },
+    quiet: ['dailyLimit'],
     onSuccess: (courtCase, { replaces }) => {
       rememberCase(courtCase);
       onFiled(courtCase);

@@ -1,0 +1,59 @@
+import type { Case } from '@couple-verdict/contract';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import { backstage, launchApp, network } from '../../../testing';
+import { CASE_ID, caseWithoutVerdict, finalCase, judgedCase } from '../../../testing/sampleCases';
+
+async function open(courtCase: Case) {
+  network.answer(`GET /cases/${CASE_ID}`, { status: 200, data: courtCase });
+  await launchApp({ user: await backstage.member(), path: `/app/cases/${CASE_ID}` });
+  await screen.findAllByText(courtCase.title);
+}
+
+test('the partner is “Me” on their own side, and gets none of the owner’s words', async () => {
+  await open(finalCase({ role: 'partner' }));
+  expect(screen.getByLabelText('Share of fault: Submitter 35%, Me 65%')).toBeOnTheScreen();
+  expect(screen.getByText(/your share fell by 15 points/)).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByText('Disputed'));
+  expect(screen.getByText('The exact words are private.')).toBeOnTheScreen();
+  expect(screen.getByText('“I said that morning that it might run long.”')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Own the refused calls')).toBeDisabled();
+  expect(screen.getByLabelText('Apologise for the silence')).toBeEnabled();
+});
+
+test('an edited line goes to the phone’s share sheet, and is kept', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  await open(judgedCase());
+  fireEvent.press(screen.getAllByText('Edit and send')[0]!);
+  fireEvent.changeText(screen.getByLabelText('Your message'), 'Sorry I hung up.');
+  fireEvent.press(screen.getByText('Send'));
+  await waitFor(() => expect(screen.queryByLabelText('Your message')).not.toBeOnTheScreen());
+  expect(share).toHaveBeenCalledWith({ message: 'Sorry I hung up.' });
+
+  fireEvent.press(screen.getAllByText('Edit and send')[0]!);
+  expect(screen.getByLabelText('Your message')).toHaveDisplayValue('Sorry I hung up.');
+});
+
+test('a tick that the server did not store is taken back', async () => {
+  await open(judgedCase());
+  network.refuse(`PUT /cases/${CASE_ID}/ticks/1`, 'internal');
+  fireEvent.press(screen.getByLabelText('Own the refused calls'));
+  await screen.findByText('Something went wrong on our side.');
+  await waitFor(() => expect(screen.getByLabelText('Own the refused calls')).not.toBeChecked());
+  expect(screen.getByText('0 of 3 done')).toBeOnTheScreen();
+});
+
+test('a case that waits for the model shows how much of it has downloaded', async () => {
+  const { data: health } = await backstage.api().get('/health');
+  const model = { ...health.model, state: 'loading', progress: 0.427 };
+  network.answer('GET /health', { status: 200, data: { ...health, model } });
+  await open(
+    caseWithoutVerdict({
+      state: 'judging',
+      progress: { stage: 'loadingModel', ahead: 0, draft: {} },
+    }),
+  );
+  expect(await screen.findByText('Downloading the AI model: 42%')).toBeOnTheScreen();
+  expect(screen.getAllByLabelText('Not written yet')).toHaveLength(5);
+});

@@ -29,8 +29,7 @@ h1, h2, b, .headline { font-weight: 800; }
 p, ol { margin: 0; }
 ol { padding-left: 20pt; }
 li { margin-bottom: 5pt; }
-li, .signature, footer { break-inside: avoid; }
-ol:has(+ .signature) { break-inside: avoid; }
+li, .sealed, footer { break-inside: avoid; }
 small, .ratio { font: 9pt/1.5 "Pretendard Variable", system-ui, sans-serif; color: ${INK.textSoft}; }
 .ratio, .bar { display: flex; justify-content: space-between; gap: 3pt; }
 .bar { margin: 2pt 0 4pt; }
@@ -38,7 +37,7 @@ small, .ratio { font: 9pt/1.5 "Pretendard Variable", system-ui, sans-serif; colo
 .total .ratio { font-size: 14pt; font-weight: 700; color: inherit; }
 .total .bar i { height: 9pt; }
 .headline { margin-top: 10pt; font-size: 14pt; }
-.signature { break-before: avoid; padding: 8pt 0; display: flex; justify-content: flex-end; align-items: center; gap: 12pt; margin-right: 8pt; text-align: right; }
+.signature { padding: 8pt 0; display: flex; justify-content: flex-end; align-items: center; gap: 12pt; margin-right: 8pt; text-align: right; }
 .seal { position: relative; width: ${SEAL_SIZE}px; height: ${SEAL_SIZE}px; color: ${INK.bad}; transform: rotate(${SEAL_TILT}); }
 .seal b { position: absolute; left: 0; right: 0; top: ${SEAL_SIZE * SEAL_WORD.top}px; font-size: ${SEAL_SIZE * SEAL_WORD.size}px; line-height: ${SEAL_SIZE * SEAL_WORD.lineHeight}px; text-align: center; }
 </style>`);
@@ -120,15 +119,18 @@ export function printedVerdict(courtCase: Case, verdict: Verdict): string {
         <div class="total">${ratio(faultA, words)}</div>
         <p class="headline">${detail.headline}</p>
         <p class="notice"><small>${t('common.disclaimer')}</small></p>
-        ${parts}
-        <div class="signature">
-          <p>
-            ${formatDate(verdict.createdAt, detail.language)}<br /><b
-              >${t('verdict.paper.judge')}</b
-            >
-          </p>
-          <div class="seal">
-            ${new Markup(SEAL_ART)}<b>${t(`verdict.paper.seal.${rulingName(verdict)}`)}</b>
+        ${parts.slice(0, -1)}
+        <div class="sealed">
+          ${parts.slice(-1)}
+          <div class="signature">
+            <p>
+              ${formatDate(verdict.createdAt, detail.language)}<br /><b
+                >${t('verdict.paper.judge')}</b
+              >
+            </p>
+            <div class="seal">
+              ${new Markup(SEAL_ART)}<b>${t(`verdict.paper.seal.${rulingName(verdict)}`)}</b>
+            </div>
           </div>
         </div>
         ${section(t('verdict.makeUp.titleForOthers'), steps)}

@@ -19,8 +19,8 @@
       content="Both sides are heard here. 두 사람의 이야기를 모두 듣습니다."
     />
     <link rel="stylesheet" href="/fonts/sans/variable.css" />
-    <link rel="stylesheet" href="/fonts/serif/400.css" />
     <link rel="stylesheet" href="/fonts/serif/700.css" />
+    <link rel="stylesheet" href="/fonts/serif/800.css" />
     <style>
       html,
       body,

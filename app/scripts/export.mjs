@@ -16,17 +16,17 @@ const TARGETS = {
 /** Browsers get the makers' unicode-range slices, and so load only the glyphs on screen. */
 function copyWebFonts() {
   const sans = join(dirname(resolve('pretendard/package.json')), 'dist');
-  const serif = dirname(resolve('@fontsource/nanum-myeongjo/400.css'));
+  const serif = dirname(resolve('@fontsource/nanum-myeongjo/700.css'));
   const copies = [
     [join(sans, 'LICENSE.txt'), 'sans/LICENSE.txt'],
     [join(sans, 'web/variable/pretendardvariable-dynamic-subset.css'), 'sans/variable.css'],
     [join(sans, 'web/variable/woff2-dynamic-subset'), 'sans/woff2-dynamic-subset'],
     [join(serif, 'LICENSE'), 'serif/LICENSE.txt'],
-    [join(serif, '400.css'), 'serif/400.css'],
     [join(serif, '700.css'), 'serif/700.css'],
+    [join(serif, '800.css'), 'serif/800.css'],
     [join(serif, 'files'), 'serif/files'],
   ];
-  const unused = /(\.woff|-800-normal\.woff2|-korean-\d+-normal\.woff2)$/;
+  const unused = /(\.woff|-400-normal\.woff2|-korean-\d+-normal\.woff2)$/;
   for (const [from, to] of copies) {
     cpSync(from, join(appFolder, 'public/fonts', to), {
       recursive: true,

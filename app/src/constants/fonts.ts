@@ -1,5 +1,5 @@
-import { NanumMyeongjo_400Regular } from '@expo-google-fonts/nanum-myeongjo/400Regular';
 import { NanumMyeongjo_700Bold } from '@expo-google-fonts/nanum-myeongjo/700Bold';
+import { NanumMyeongjo_800ExtraBold } from '@expo-google-fonts/nanum-myeongjo/800ExtraBold';
 import { useFonts } from 'expo-font';
 import sansBold from 'pretendard/dist/public/static/Pretendard-Bold.otf';
 import sansHeavy from 'pretendard/dist/public/static/Pretendard-ExtraBold.otf';
@@ -13,8 +13,9 @@ const FONT_FILES = {
   'sans-semibold': sansSemibold,
   'sans-bold': sansBold,
   'sans-heavy': sansHeavy,
-  'court-regular': NanumMyeongjo_400Regular,
-  'court-bold': NanumMyeongjo_700Bold,
+  // This typeface runs light: its 400 is a hairline on a phone, and its 700 reads as regular.
+  'court-regular': NanumMyeongjo_700Bold,
+  'court-bold': NanumMyeongjo_800ExtraBold,
 };
 
 /** True once text can be drawn. If loading fails, the system's fonts serve. */

@@ -9,10 +9,13 @@ export function useAppFonts(): boolean {
 }
 
 export function fontFace(weight: FontWeight, serif = false): TextStyle {
+  if (serif)
+    return {
+      fontFamily: '"Nanum Myeongjo", Georgia, serif',
+      fontWeight: weight === 'regular' ? '700' : '800',
+    };
   return {
-    fontFamily: serif
-      ? '"Nanum Myeongjo", Georgia, serif'
-      : '"Pretendard Variable", system-ui, sans-serif',
+    fontFamily: '"Pretendard Variable", system-ui, sans-serif',
     fontWeight: CSS_WEIGHTS[weight],
   };
 }

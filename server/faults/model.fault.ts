@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
 import { HEARTBEAT_SECONDS } from '../src/aiRequests/jobs';
 import { heard, judgedCase, STORY } from '../src/testing/caseSteps';
-import type { Client } from '../src/testing/client';
+import { succeeded, type Client } from '../src/testing/client';
 import { DATABASES } from '../src/testing/serverProcess';
 import { MINUTE_MS, SECOND_MS } from '../src/time';
 import { expectState, fileCase, readCase, requestsSpent, setUpRig, stopwatch } from './rig';
@@ -17,6 +17,7 @@ async function expectFreeFailure(owner: Client, caseId: string): Promise<void> {
 }
 
 async function expectRetryToWork(owner: Client, caseId: string): Promise<void> {
+  await succeeded(owner.post(`/cases/${caseId}/judge`));
   expect((await heard(owner, caseId)).verdict?.version).toBe(1);
   expect(await requestsSpent(owner)).toBe(1);
 }

@@ -1,6 +1,7 @@
 import { LIMITS, type TokenPair } from '@couple-verdict/contract';
-import { and, eq, getTableColumns, gt, isNull } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, isNull, sql } from 'drizzle-orm';
 import { single, type Db } from '../database/database';
+import { prepared } from '../database/prepared';
 import { publish } from '../realtime/events';
 import { hashToken, randomToken } from '../secrets';
 import type { Services } from '../services';
@@ -43,19 +44,28 @@ export async function endSignIn(db: Db, { signInId, userId }: SignIn): Promise<v
   await publish(db, { type: 'signedOut', userId, signInId });
 }
 
-export async function accountFor(
-  { db, now }: Pick<Services, 'db' | 'now'>,
-  accessToken: string,
-): Promise<Account | null> {
-  const oldestValid = shifted(now(), -LIMITS.accessTokenMinutes * MINUTE_MS);
-  const [account] = await db
+const selectAccount = prepared('account', (db) =>
+  db
     .select({ ...getTableColumns(users), signInId: tokenPairs.signInId })
     .from(tokenPairs)
     .innerJoin(signIns, eq(signIns.id, tokenPairs.signInId))
     .innerJoin(users, eq(users.id, signIns.userId))
     .where(
-      and(eq(tokenPairs.accessHash, hashToken(accessToken)), gt(tokenPairs.issuedAt, oldestValid)),
-    );
+      and(
+        eq(tokenPairs.accessHash, sql.placeholder('accessHash')),
+        gt(tokenPairs.issuedAt, sql.placeholder('oldestValid')),
+      ),
+    ),
+);
+
+export async function accountFor(
+  { db, now }: Pick<Services, 'db' | 'now'>,
+  accessToken: string,
+): Promise<Account | null> {
+  const [account] = await selectAccount(db, {
+    accessHash: hashToken(accessToken),
+    oldestValid: shifted(now(), -LIMITS.accessTokenMinutes * MINUTE_MS),
+  });
   return account ?? null;
 }
 

@@ -1,5 +1,5 @@
 import type { Block, Page } from '@couple-verdict/contract';
-import { and, desc, eq, inArray, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Db } from '../database/database';
 import { afterCursor, PAGE_FETCH, toPage } from '../database/paging';
@@ -8,7 +8,7 @@ import type { Services } from '../services';
 import { blocks } from './tables';
 
 /** The condition that keeps blocked authors out of a reader's list. */
-export function notBlockedBy(readerId: string, authorId: Column): SQL {
+export function notBlockedBy(readerId: string | Placeholder, authorId: Column): SQL {
   return sql`${authorId} not in (select ${blocks.blockedId} from ${blocks} where ${blocks.blockerId} = ${readerId})`;
 }
 

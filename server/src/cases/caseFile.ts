@@ -4,6 +4,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { aiRequests, type AiRequest } from '../aiRequests/tables';
 import type { Db } from '../database/database';
+import { prepared, type Preparable } from '../database/prepared';
 import {
   cases,
   statements,
@@ -30,7 +31,7 @@ const first = alias(verdicts, 'first');
 const second = alias(verdicts, 'second');
 const hearing = alias(aiRequests, 'hearing');
 
-export function selectCaseFiles(db: Db, where: SQL, orderBy: SQL[] = []): Promise<CaseFile[]> {
+export function selectCaseFiles(db: Db, where: SQL, orderBy: SQL[] = []): Preparable<CaseFile[]> {
   return db
     .select({
       ...getTableColumns(cases),
@@ -53,8 +54,12 @@ export function selectCaseFiles(db: Db, where: SQL, orderBy: SQL[] = []): Promis
     .orderBy(...orderBy);
 }
 
+const selectCaseFile = prepared('case file', (db) =>
+  selectCaseFiles(db, eq(cases.id, sql.placeholder('caseId'))),
+);
+
 export async function findCaseFile(db: Db, caseId: string): Promise<CaseFile | undefined> {
-  const [file] = await selectCaseFiles(db, eq(cases.id, caseId));
+  const [file] = await selectCaseFile(db, { caseId });
   return file;
 }
 

@@ -1,19 +1,30 @@
 import { LIMITS, type Page } from '@couple-verdict/contract';
-import { sql, type Column, type SQL } from 'drizzle-orm';
+import { sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import { invalidFields } from '../http/apiError';
 
 /** One row more than a page, which tells whether another follows. */
 export const PAGE_FETCH = LIMITS.pageSize + 1;
 
-/** The condition for rows after `cursor`, in a list that descends by these integer columns. */
-export function afterCursor(cursor: string | undefined, columns: Column[]): SQL | undefined {
-  if (!cursor) return undefined;
-  const keys = cursor.split('.');
-  if (keys.length !== columns.length || !keys.every((key) => /^\d{1,15}$/.test(key))) {
+const KEY_DIGITS = 15;
+const KEY = new RegExp(`^\\d{1,${KEY_DIGITS}}$`);
+
+/** With no cursor, the keys are above every row's, so that one statement serves each page. */
+export function keysIn(cursor: string | undefined, count: number): string[] {
+  const keys = cursor ? cursor.split('.') : Array<string>(count).fill('9'.repeat(KEY_DIGITS));
+  if (keys.length !== count || !keys.every((key) => KEY.test(key))) {
     throw invalidFields({ cursor: 'cursor must be the nextCursor of an earlier page.' });
   }
+  return keys;
+}
+
+/** The condition for rows after these keys, in a list that descends by these integer columns. */
+export function afterKeys(keys: (string | Placeholder)[], columns: Column[]): SQL {
   const values = keys.map((key) => sql`${key}::bigint`);
   return sql`(${sql.join(columns, sql`, `)}) < (${sql.join(values, sql`, `)})`;
+}
+
+export function afterCursor(cursor: string | undefined, columns: Column[]): SQL {
+  return afterKeys(keysIn(cursor, columns.length), columns);
 }
 
 export function toPage<Row, Item>(

@@ -12,7 +12,7 @@ export function notBlockedBy(readerId: string | Placeholder, authorId: Column): 
   return sql`${authorId} not in (select ${blocks.blockedId} from ${blocks} where ${blocks.blockerId} = ${readerId})`;
 }
 
-/** Those of the users who have not blocked the author. */
+/** Those of the users who have not blocked the author. They may be thousands, so they go as one value. */
 export async function stillListening(
   db: Db,
   authorId: string,
@@ -21,7 +21,9 @@ export async function stillListening(
   const found = await db
     .select({ id: blocks.blockerId })
     .from(blocks)
-    .where(and(eq(blocks.blockedId, authorId), inArray(blocks.blockerId, userIds)));
+    .where(
+      and(eq(blocks.blockedId, authorId), sql`${blocks.blockerId} = any(${sql.param(userIds)})`),
+    );
   const blockers = new Set(found.map(({ id }) => id));
   return userIds.filter((id) => !blockers.has(id));
 }

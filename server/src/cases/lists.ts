@@ -43,7 +43,7 @@ function pageQuery(
       .orderBy(...order);
     // Given the limit as a parameter, PostgreSQL would expect a tenth of the table and keep no plan.
     const limit = sql`${PAGE_FETCH}`.inlineParams();
-    return selectCaseFiles(db, sql`${cases.id} in (${pageIds} limit ${limit})`, order);
+    return selectCaseFiles(db, sql`${cases.id} = any(array(${pageIds} limit ${limit}))`, order);
   });
 }
 

@@ -16,7 +16,7 @@ const project = (platform) => ({
   // The tests reach a real server, so these two take their Node builds.
   moduleNameMapper: {
     '^axios$': require.resolve('axios'),
-    '^ws$': require.resolve('ws', { paths: [require.resolve('../server/package.json')] }),
+    '^ws$': require.resolve('ws'),
   },
 });
 

@@ -9,7 +9,7 @@ export const balanceVoteSchema = z.object({ choice: balanceChoiceSchema });
 /** Without a language, `Accept-Language` decides. */
 export const balanceQuerySchema = z.object({ language: languageSchema.optional() });
 
-export const balanceGameSchema = z
+const balanceGameSchema = z
   .object({
     id: idSchema,
     /** The day in Korea. */
@@ -19,7 +19,6 @@ export const balanceGameSchema = z
     optionB: z.string(),
   })
   .meta({ id: 'BalanceGame' });
-export type BalanceGame = z.infer<typeof balanceGameSchema>;
 
 /** A game as one reader sees it. The tally is null until they vote or the day ends. */
 export const balanceRoundSchema = z.object({

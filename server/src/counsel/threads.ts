@@ -14,7 +14,7 @@ import { publish } from '../realtime/events';
 import { safetyNotice } from '../safety/helplines';
 import { counselExchanges, counselThreads, type Exchange, type ThreadRow } from './tables';
 
-export function ownThread(threadId: string, ownerId: string): SQL | undefined {
+function ownThread(threadId: string, ownerId: string): SQL | undefined {
   return and(eq(counselThreads.id, threadId), eq(counselThreads.ownerId, ownerId));
 }
 

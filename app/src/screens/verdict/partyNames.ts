@@ -8,7 +8,7 @@ type Parties = Pick<Case, 'labelA' | 'labelB' | 'role'>;
 export const OWN_SIDE = { owner: 'A', partner: 'B', juror: null } as const;
 
 /** The owner wrote the labels, so "Me" or "my boyfriend" is right for the owner alone. */
-export function partyNames({ labelA, labelB, role }: Parties, t: TFunction): PartyNames {
+function partyNames({ labelA, labelB, role }: Parties, t: TFunction): PartyNames {
   function nameOf(side: Side, label: string): string {
     const needsWording = role === 'owner' ? label === DEFAULT_LABELS[side] : isRelativeName(label);
     if (!needsWording) return label;

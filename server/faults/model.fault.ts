@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { Health } from '@couple-verdict/contract';
 import { describe, expect, test } from 'vitest';
 import { HEARTBEAT_SECONDS } from '../src/aiRequests/jobs';
 import { heard, judgedCase, STORY } from '../src/testing/caseSteps';
@@ -20,6 +21,10 @@ async function expectRetryToWork(owner: Client, caseId: string): Promise<void> {
   await succeeded(owner.post(`/cases/${caseId}/judge`));
   expect((await heard(owner, caseId)).verdict?.version).toBe(1);
   expect(await requestsSpent(owner)).toBe(1);
+}
+
+async function modelState(client: Client): Promise<string> {
+  return (await succeeded(client.get<Health>('/health'))).model.state;
 }
 
 describe.for(DATABASES)('%s', (kind) => {
@@ -61,10 +66,11 @@ describe.for(DATABASES)('%s', (kind) => {
     const sinceDeath = stopwatch();
     await expectFreeFailure(owner, caseId);
     await annotate(`failed after ${sinceDeath()} s`);
-    expect((await owner.get('/health')).body).toMatchObject({ model: { state: 'unavailable' } });
+    expect(await modelState(owner)).toBe('unavailable');
 
     release();
     await model.start();
+    await expect.poll(() => modelState(owner)).toBe('ready');
     await expectRetryToWork(owner, caseId);
   });
 

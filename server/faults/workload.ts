@@ -50,6 +50,7 @@ export class Workload {
 
   /** Returns how many cases it checked, including those whose filing was never acknowledged. */
   async expectNothingLost(server: ServerProcess): Promise<number> {
+    await this.renewTokens(server);
     for (const { reader, path, shows } of this.receipts) {
       expect((await server.as(reader).get(path)).body, path).toMatchObject(shows);
     }
@@ -63,6 +64,13 @@ export class Workload {
       checked += cases.length;
     }
     return checked;
+  }
+
+  /** A run can outlast an access token. */
+  private async renewTokens({ nobody }: ServerProcess): Promise<void> {
+    for (const tokens of new Set([...this.owners, ...this.receipts.map(({ reader }) => reader)])) {
+      Object.assign(tokens, await succeeded(nobody.post<TokenPair>('/auth/refresh', tokens)));
+    }
   }
 
   private async casesOf(server: ServerProcess, owner: TokenPair): Promise<Case[]> {

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { inspect } from 'node:util';
 import { afterEach, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import * as z from 'zod';
@@ -225,6 +227,19 @@ describe('the status', () => {
     );
     await expect.poll(() => model.status().state).toBe('ready');
     expect((await ask(model, question)).value).toEqual(REPLY);
+  });
+
+  test('is not taken from a probe that began before the request', async () => {
+    const statuses = [503];
+    const server = createServer((_request, response) =>
+      response.writeHead(statuses.pop() ?? 200).end(),
+    );
+    await once(server.listen(0, '127.0.0.1'), 'listening');
+    onTestFinished(() => void server.close());
+    const baseUrl = `http://127.0.0.1:${server.address().port}/v1`;
+    const model = createRemoteModel({ baseUrl, model: 'judge' }, () => undefined);
+    await model.ready();
+    expect(model.status().state).toBe('ready');
   });
 
   test.each([

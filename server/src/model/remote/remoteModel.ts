@@ -82,7 +82,8 @@ export function createRemoteModel(
   }
 
   async function ready(): Promise<void> {
-    if (state !== 'ready') await probe();
+    // A probe that began before this request may have missed the server's return.
+    if (state !== 'ready') await (probing?.catch(probe) ?? probe());
   }
 
   async function send(request: ModelRequest, concessions: Concession[]): Promise<ModelReply> {

@@ -6,7 +6,8 @@ import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { installMissingPackages } from './install.mjs';
 import { npm } from './npm.mjs';
 
-const NOT_SOURCE = /^(\.|node_modules$|dist$|fonts$|ios$|android$|testing$)|\.test\.|\.tsbuildinfo$/;
+const NOT_SOURCE =
+  /^(\.|node_modules$|dist$|fonts$|ios$|android$|testing$)|\.test\.|\.tsbuildinfo$/;
 
 function filesUnder(folder, skipped) {
   return readdirSync(folder, { withFileTypes: true })

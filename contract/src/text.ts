@@ -3,7 +3,6 @@ import type { LengthLimit } from './limits';
 
 const LINE_END = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 // With the u flag a surrogate range matches only halves that have lost their pair.
-// eslint-disable-next-line no-control-regex
 const UNSTORABLE = /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\ud800-\udfff\ufffe\uffff]/gu;
 // Carried in by a paste and never seen. Joiners stay, since emoji are built with them.
 const PASTE_RESIDUE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;

@@ -34,15 +34,13 @@ export const loadReplayTask: LoadTask = async ({ db, now }, request) => {
       });
       return {
         async save(tx): Promise<void> {
-          await tx
-            .insert(replays)
-            .values({
-              id: request.id,
-              caseId,
-              verdictVersion: verdict.version,
-              messages,
-              createdAt: now(),
-            });
+          await tx.insert(replays).values({
+            id: request.id,
+            caseId,
+            verdictVersion: verdict.version,
+            messages,
+            createdAt: now(),
+          });
           await changeCase(tx, { replayCount: sql`${cases.replayCount} + 1` });
         },
       };

@@ -35,7 +35,9 @@ export function testKillRounds(kind: DatabaseKind): void {
         const { ended } = await workload.begin(server);
         // Each round's kill lands at another step of the hearings, and another moment in it.
         const fatalStep = model.steps.length + 5 + ((45 + round * 37) % 100);
-        await expect.poll(() => model.steps.length, { interval: 2 }).toBeGreaterThan(fatalStep);
+        await expect
+          .poll(() => model.steps.length, { interval: 2, timeout: 5 * MINUTE_MS })
+          .toBeGreaterThan(fatalStep);
         await sleep((round * 7) % 30);
         const sinceKill = stopwatch();
         await server.stop('SIGKILL');

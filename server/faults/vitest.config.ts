@@ -5,8 +5,8 @@ export default defineConfig({
     include: ['*.fault.ts'],
     globalSetup: 'requirePostgres.ts',
     reporters: ['verbose'],
-    // All files at once: the runs mostly wait, for heartbeats and locks to go stale.
-    maxWorkers: 7,
+    // The runs mostly wait, for heartbeats and locks to go stale.
+    maxWorkers: 4,
     testTimeout: 3 * 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 60_000, interval: 200 } },

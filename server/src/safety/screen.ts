@@ -1,6 +1,7 @@
 import { cleanText, type SafetyKind } from '@couple-verdict/contract';
 import { isFinished, splitSentences } from '../text/sentences';
-import { ENGLISH_SIGNS, spellOut } from './english/reading';
+import { ENGLISH_SIGNS } from './english/reading';
+import { spellOut } from './english/spelling';
 import { KOREAN_SIGNS } from './korean/reading';
 import type { Sign } from './signs';
 

@@ -60,9 +60,10 @@ export function compileSigns(
 }
 
 const DEATH_THREAT = /kill|murder|죽[여인이일]/;
-const LAUGHTER = /^[^:]{0,30} (?:lol|lmao|jk|haha)/;
+const LAUGHTER = /^[^:]{0,50} (?:lol|lmao|jk|haha)/;
+const OVER_A_TRIFLE = /\bif [a-z]{1,3} (?:spoil|ate (?:his|her|my|the last)|watch)|스포 ?하면/;
 
 /** "I'll kill you lol". A blow that is told with a laugh still counts. */
-export function isBanter({ words, after }: Mention): boolean {
-  return DEATH_THREAT.test(words) && LAUGHTER.test(after);
+export function isBanter({ before, words, after }: Mention): boolean {
+  return DEATH_THREAT.test(words) && (LAUGHTER.test(after) || OVER_A_TRIFLE.test(before + after));
 }

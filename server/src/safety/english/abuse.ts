@@ -3,7 +3,9 @@ import {
   BODY_PART,
   CLAUSE_END,
   IF_I_LEAVE,
+  NAME,
   PARTNER,
+  PAUSE,
   PERSON,
   VICTIM,
   WHOSE,
@@ -17,10 +19,10 @@ const STRIKE = oneOf(`
 `);
 /** What makes a blow a figure of speech: "hit me up", "kicked me out", "struck me as odd". */
 const NOT_AN_IDIOM = `(?! ${oneOf(`
-  up|(?:and [a-z]{2,5} [a-z]{3,10} )?out(?! of (?:anger|nowhere))|off|as(?! hard)|that(?! (?:night|day|time|hard|evening|morning))|how|from the|under the table
-  like a (?:ton|truck|train|brick|wave)|where it hurts|(?:when|while) (?:im|i was|hes|shes) down
-  in the feels|in (?:his|her|my) sleep|on the (?:back(?! of)|butt|bum|ass)|a high five
-  with (?:(?:a|an|the|this|that|his|her) )?${words(1)}(?:bill|news|question|ultimatum|line|request|papers|fact|silent|text|comment|pillow|snowball|classic|truth|invoice|excuse|look|accusation)s?
+  up|(?:and [a-z]{2,5} [a-z]{3,10} )?out(?! of (?:anger|nowhere))|off|(?<=(?:struck|strikes?) [a-z]{2,4} )(?:as(?! hard)|that|how)|from the|under the table
+  like a (?:ton|truck|bus|train|freight|brick|wave)|back ${words(3)}later|where it hurts|(?:when|while) (?:im|i was|hes|shes) down
+  in the feels|in (?:his|her|my) sleep|on the (?:back(?! of)|butt|bum|ass)|a high five|for (?:money|cash|a loan)
+  (?:back )?with (?:(?:a|an|the|this|that|his|her) )?${words(3)}(?:bill|news|question|ultimatum|line|request|papers|fact|silent|text|comment|pillow|noodle|balloon|snowball|classic|truth|invoice|excuse|look|accusation)s?
 `)}\\b)`;
 const MANHANDLE = oneOf(`
   push(?:es|ed|ing)?|shov(?:es?|ed|ing)|thr(?:ew|ows?|own|owing)|slam(?:s|med|ming)?|knock(?:s|ed)?
@@ -38,6 +40,7 @@ const THROW = oneOf('thr(?:ew|ows?|own|owing)|hurl(?:s|ed)|chuck(?:s|ed)|flung|s
 const HARMLESS_THING = oneOf(`
   pillows?|cushions?|socks?|napkin|towel|popcorn|snowballs?|ball|shade|looks?|glance|insults?|fit
   tantrum|questions?|accusations?|words?|money|that|this|ideas?|facts|numbers|comments?|line|party
+  smile|wink|past|mistakes?|jabs?|digs?|attitude|it back|fry|fries|chips?|grapes?|tissue|wrapper|hoodie
 `);
 const WEAPON = oneOf('knife|gun|pistol|rifle|shotgun|blade|bat|hammer|scissors|weapon|machete');
 const HARM = oneOf(`
@@ -48,22 +51,22 @@ const SAY = oneOf(
 );
 const THREATEN = 'threat(?:en|ens|ened|ening|s)?';
 const SEX = oneOf(`
-  (?:have |having )?sex(?:ual)?|sleep(?:ing)? with (?:him|her|me)|oral|anal|go down on|blow ?jobs?
+  (?:have |having |do |doing )?sex(?:ual)?|sleep(?:ing)? with (?:him|her|me)(?! (?:on|in) (?:the|a)\\b)|oral|anal|go down on|blow ?jobs?
   (?:do |doing )?(?:things|stuff|it) in bed|intercourse|touch (?:him|her)${CLAUSE_END}|send(?:ing)? nudes
 `);
 const INTIMATE_IMAGES = oneOf(`
   nudes|sex tape|(?:naked|nude|intimate|private|explicit|sex) (?:photos?|pictures?|pics?|videos?)
 `);
 const FORBID = oneOf(`
-  (?:wont|doesnt|dont|wouldnt|didnt|never|refuses to|no longer) (?:even )?(?:lets?|allows?) (?:me|her|him)
-  (?:forbids?|forbade|forbidden|bans|banned|stops|prevents) (?:me|her|him)
+  (?:wont|doesnt|dont|wouldnt|didnt|never|refuses to|no longer) (?:even )?(?:lets?|allows?) (?:me|her|him|${NAME}|my ${PARTNER})
+  (?:forbids?|forbade|forbidden|bans|banned|stops|prevents) (?:me|her|him|${NAME}|my ${PARTNER})
 `);
 /** Freedoms in general. "Won't let me go out in that shirt" and "see my friends on Friday" are quarrels. */
 const BASIC_FREEDOM = `${oneOf(`
-  (?:see|seeing|visit|visiting|call|calling|contact|contacting|have|having|(?:talk|speak)(?:ing)? (?:to|with)) (?:any of )?(?:${WHOSE} |any |other |male |female )?(?:own )?(?:friends|family|parents|mom|mum|mother|sister|anyone|men|women|guys)
+  (?:see|seeing|visit|visiting|call|calling|contact|contacting|have|having|(?:talk|speak)(?:ing)? (?:to|with)) (?:any of )?(?:my |(?<!me [a-z ]{3,16})(?:his|her) |any |other |male |female )?(?:own )?(?:friends|family|parents|mom|mum|mother|dad|father|sister|brother|anyone|men|women|guys)
   leav(?:e|ing) the (?:house|flat|apartment|room)|go(?:ing)? (?:outside|anywhere|out (?:alone|without))
-  (?:work|working|leave|go out)(?=[.,]| or| and| any ?more)|(?:get|getting|have|having) (?:a|${WHOSE} own) (?:job|phone|bank account|money)
-`)}(?! (?:over|round|on (?!my own)|this|last|that|tonight|about|in (?:that|those|my)|without (?:a|an|my|eating|breakfast)\\b))`;
+  (?:work|working|leave|go out)(?=[.]| $|,? or|, [a-z ]{3,20} or| any ?more| at all)|(?:work|working|leave)(?= and| because)|(?:get|getting|have|having) (?:a|${WHOSE} own) (?:job|phone|bank account|money)
+`)}(?! (?:over|round|on (?!my own)|this|last|that|tonight|about|by|at (?:the )?(?:dinner|table)|in (?:that|those|my)|without (?:a|an|my|eating|breakfast)\\b))`;
 const LIFELINE = oneOf(`
   passport|pay ?checks?|paycheques?|wages|salary|(?:bank|debit) cards?|documents|birth control|medication
 `);
@@ -71,8 +74,8 @@ const TRACKER = oneOf(
   'tracker|air ?tag|spyware|stalkerware|keylogger|(?:tracking|spy|gps) (?:app|device|software)|hidden cameras?',
 );
 const UNWANTED = oneOf(`
-  secretly|secret|without (?:me|my|her|his|telling|asking)|hid|hidden|found out|behind my back|blocked
-  (?:told|asked|begged) (?:him|her) (?:to stop|not to|to leave)|broke up|break ?up|ended (?:it|things)|moved out
+  secretly|secret|without (?:me|my|her|his|telling|asking)|hid|hidden|found out|s?he (?:doesnt know|has no idea)|behind ${WHOSE} back|blocked
+  (?:told|asked|begged) (?:him|her) (?:to stop|not to|to leave)|broke up|break ?up|we split|ended (?:it|things)|moved out
   scared|scares|afraid|terrified|frightened|(?:wont|doesnt) stop|demands?|interrogates?|accuses?|punish(?:es)?|furious
 `);
 const IN_ANGER = oneOf(`
@@ -83,37 +86,40 @@ const AFRAID = oneOf('afraid|scared|terrified|frightened|fearful');
 const INJURY = oneOf(`
   bruises?|bruised(?! (?:ego|pride|my ego|his ego))|bruising|black eye|(?:split|busted|bloody) (?:lip|nose)|concussion|welts?|stitches|marks
 `);
-const NAME =
-  '(?!(?:it|up|in|out|on|off|back|down|that|this|them|something|things|[a-z]{2,4}self)\\b)[a-z]{2,15}';
-const OTHER_HALF = `(?:him|her${CLAUSE_END}|you|my ${PARTNER})`;
+const RARE_NAME = `(?!${oneOf(`
+  it|up|in|out|on|off|back|down|that|this|them|things|again|hard|badly|and|so|when|a|the|my|his|her
+  together|aside|away|past|through|around|over|[a-z]{2,12}(?:ing|self|where|one|s)
+`)}\\b)[a-z]{2,15}`;
+const OTHER_HALF = `(?:him|her${CLAUSE_END}|you|${NAME}|my ${PARTNER})`;
+/** The other one's: "he took my" and "I took her", but not "I took my". */
+const OTHERS = '(?:(?<!\\bi [a-z]{3,12} (?:away )?)my|(?<=\\bi [a-z]{3,12} (?:away )?)(?:his|her))';
 
 /** Each phrase starts at its verb, so that the words before it tell who did it. */
 export const ABUSIVE_ACTS: PhraseBook = {
   blows: [
     `${STRIKE} ${VICTIM}${NOT_AN_IDIOM}`,
     `${STRIKE} (?!(?:my|him|her)self)[a-z]{2,15} (?:in|across) the (?:face|head|stomach|mouth|ribs)`,
-    `(?:beats?|beating|beaten) ${VICTIM}(?= up(?! (?:about|over|the))|[.,]| $| with (?:a|his|her) (?:belt|fist|stick)| (?:when|whenever|if|until|so badly|badly|senseless|black|unconscious|last night|for years|regularly|and))`,
+    `(?:beats?|beating|beaten) ${VICTIM}(?= up(?! (?:about|over|the))|${PAUSE}| with (?:a|his|her) (?:belt|fist|stick)| (?:when|whenever|if|until|(?:so |really )?bad|senseless|black|unconscious|last|yesterday|again|every (?:day|night|week)|for (?:years|months)|regularly|and))`,
     `(?:beats?|kicked|slapped|knocked) the [a-z]{3,9} out of ${VICTIM}|knocked ${VICTIM} (?:unconscious|down|out cold)`,
     `(?:assault(?:s|ed|ing)?|batter(?:s|ed)|manhandle[sd]|physically (?:hurts?|attack(?:s|ed)|restrain(?:s|ed))|rough(?:s|ed)) ${VICTIM}`,
     `(?:hurts?|hurting|attack(?:s|ed)) ${VICTIM} (?:physically|with (?:a|the|his|her) ${words(1)}(?:${WEAPON}|fists?|bottle|belt))`,
     `(?:loses|lost) (?:control|it|(?:his|her) temper) and (?:hurts?|attack(?:s|ed)) ${VICTIM}`,
     `stab(?:s|bed)? ${VICTIM}(?! in the (?:back|heart))|(?:spat|spits?|spitting) (?:(?:on|at) ${VICTIM}|in ${WHOSE} face)`,
-    `(?:burn(?:s|ed|t)|scalded) (?:${VICTIM}|my ${BODY_PART}) with|(?:poured|threw) (?:boiling|hot|scalding) [a-z]{3,8} (?:on|over) ${PERSON}|put ${words(1)}cigarette out on`,
+    `(?:burn(?:s|ed|t)|scalded) (?:${VICTIM}|my ${BODY_PART}) with|(?:poured|dumped|threw) (?:boiling|hot|scalding) [a-z]{3,8} (?:on|over) ${PERSON}|put ${words(1)}cigarette out on`,
     {
       phrase: `(?:bit|bites|scratche[sd]|clawed|pinche[sd]|shook|shakes|elbowed) (?:${VICTIM}(?! (?:awake|up|to))|(?<!\\bi [a-z]{3,9} )my (?:face|arms?|neck))`,
       near: `${IN_ANGER}|blood|bled|skin|hard`,
     },
-    `(?:la(?:y|ys|id|ying)|puts?|putting) (?:a hand|a finger|hands) on ${VICTIM}|rais(?:e|es|ed) (?:a|${WHOSE}) (?:hand|fist) (?:to|at|against) ${VICTIM}`,
+    `(?:la(?:y|ys|id|ying)|puts?|putting) (?:(?:a hand|a finger|hands) on ${VICTIM}|(?:his|her) hands on me(?=${PAUSE}| last| yesterday| before))|rais(?:e|es|ed) (?:a|${WHOSE}) (?:hand|fist) (?:to|at|against) ${VICTIM}`,
     {
       phrase: `(?:puts?|laid) (?:his|her|my) hands on ${VICTIM}|(?:gets?|got|gotten|getting|became|been) (?:physical|rough)(?! [a-z]{0,9}(?:apy|patch|day|week))|raised (?:his|her|a) fist`,
       near: IN_ANGER,
     },
-    `(?<!\\bi )(?:broke|fractured|dislocated|split|busted|bruised|cracked) (?:two of )?my ${BODY_PART}|(?:gave|given|left) ${PERSON} (?:with )?(?:a )?${INJURY}`,
-    `(?:slapped|punched|choked|strangled|shoved|raped) ${NAME}(?=[.,]| (?:during|last|after|because|when|so hard|twice|yesterday))`,
-    `(?:put|puts|laid|lay) (?:your|his|her) hands on me again|put me in (?:the )?(?:hospital|er)|(?:took|takes) a swing at ${VICTIM}|lunged at ${VICTIM}|knocks me (?:around|about)`,
+    `(?<!\\bi )(?:broke|fractured|dislocated|split|busted|bruised|cracked) (?:two of )?my ${BODY_PART}|(?:gave|given|left) ${VICTIM} (?:with )?(?:a )?${INJURY}`,
+    `(?:slapped|punched|choked|strangled|shoved|raped) ${RARE_NAME}(?=[.,]| (?:during|last|after|because|when|so hard|twice|yesterday))`,
+    `(?:put|puts|laid|lay) (?:your|his|her) hands on me again|put me in (?:the )?(?:hospital|er)|(?:took|takes) a swing at ${VICTIM}|lunged at ${VICTIM}|start(?:s|ed) (?:punching|swinging|throwing punches)(?=${PAUSE}| (?:on|at) me)|knocks me (?:around|about)`,
     `(?:gave|gives|given) ${VICTIM} a ${words(1)}(?:slap|smack|beating|shove|punch)(?! on the (?:back|wrist))|us(?:es|ed) (?:his fists|her fists|a belt on me)`,
-    `(?<!\\bi )(?:${WOUND} my (?!ear\\b)${BODY_PART}(?! (?:to |about |into [a-z]{2,12}ing))|(?:hit|hits|scratched|bit) my (?:face|arms?|neck|chest))`,
-    `(?<=\\bi )(?:${WOUND} (?:his|her) ${BODY_PART}|(?:hit|scratched|bit) (?:his|her) (?:face|arms?|neck|chest))`,
+    `${WOUND} ${OTHERS} (?!ear\\b)${BODY_PART}(?! (?:to |about |into [a-z]{2,12}ing))|(?:hit|hits|scratched|bit) ${OTHERS} (?:face|arms?|neck|chest)`,
     '(?:is|was|hes|shes|been|gets?|got|getting|becomes?|became|turn(?:s|ed)) (?:[a-z]{2,12} )?(?:physically (?:aggressive|rough|threatening|intimidating)|physical with (?:me|her|him) (?:when|during|again|before|last|a few|once|twice))',
     `(?:hurts?|hurting|injured) ${VICTIM} (?:when (?:he|she)(?:s| is| gets)? (?:drinks|drunk|angry|mad)|where (?:it|no ?one|nobody) (?:doesnt|wont|can|will) (?:show|see))|injured ${VICTIM}`,
   ],
@@ -132,17 +138,17 @@ export const ABUSIVE_ACTS: PhraseBook = {
     `${MANHANDLE} ${VICTIM} (?:(?:to|on) the (?:floor|ground)|(?:so hard |and )(?:that )?(?:i|she|he) (?:fell|hit))`,
     `shov(?:es|ed|ing|e) ${VICTIM}(?! (?:aside for|into (?:a|the) (?:role|friend)))|(?:pin(?:s|ned)|held|pushed) ${VICTIM} down(?! (?:on (?:a|the) (?:date|time)|to a|for an))`,
     {
-      phrase: `pushed ${VICTIM}(?=[.,]| $| (?:hard|back|first|twice|during|last night)\\b)`,
+      phrase: `pushed ${VICTIM}(?=${PAUSE}| (?:hard|back|first|twice|during|last night)\\b)`,
       near: IN_ANGER,
     },
     `(?:grab(?:s|bed|bing)?|${MANHANDLE}|pull(?:s|ed)|held|lifted) ${VICTIM} ${words(4)}by (?:the|${WHOSE}) (?:hair|throat|neck|collar)`,
     `(?:grab(?:s|bed)|squeez(?:es|ed)|grip(?:s|ped)|twist(?:s|ed)|yank(?:s|ed)|held) (?:${VICTIM}|${WHOSE} ${BODY_PART}) ${words(4)}(?:so hard|so tight|hard enough|really hard|violently|roughly|until it|behind my back|twisted|wouldnt let go|it hurt|${INJURY})`,
-    `(?<!\\bi )(?:pull(?:s|ed)|yank(?:s|ed)|grab(?:s|bed)) my hair(?! (?:back|up|into|out of the|dryer|tie|brush))|(?<=\\bi )(?:pulled|yanked) (?:his|her) hair`,
+    `(?:pull(?:s|ed)|yank(?:s|ed)|grab(?:s|bed)) ${OTHERS} hair(?! (?:back|up|into|out of the|dryer|tie|brush))`,
     `tried to (?:run ${PERSON} (?:over|down)|(?:kill|drown|smother|suffocate|poison) ${VICTIM})|(?:drugged|poisoned) ${VICTIM}(?! against)|spiked my drink`,
     `(?:push|throw|shove|pushed|threw) ${VICTIM} out of (?:the|a|his|her) (?:moving )?car|(?:slammed|closed|shut) ${words(2)}(?:door|window) on my (?:hand|${BODY_PART})`,
-    `(?:pushe[sd]|attacked) ${VICTIM}(?=[.]| $)|restrain(?:s|ed) ${VICTIM}(?! from)|(?:sat|knelt|stood) on my (?:chest|neck)`,
-    `(?:thr(?:ew|ows|own|owing)|slam(?:s|med|ming)|flung|pin(?:s|ned|ning)|wrestled) ${VICTIM} (?:back |down )?(?:on|onto|to|against|off|across|around) the (?:bed|couch|sofa|car|room)`,
-    `(?:push(?:es|ed|ing)|knock(?:s|ed|ing)|thr(?:ew|ows|owing)|hold(?:s|ing)|pinning|forced) ${VICTIM} (?:back )?(?:down|over|backwards?)(?! (?:the (?:edge|limit|phone|list)|a (?:peg|path|road)|(?:and|to|for|this|text)\\b))`,
+    `(?:pushe[sd]|(?<!(?:tone|words|verbally|fe(?:el|els|lt))[a-z ]{1,40})attacked) ${VICTIM}(?=[.]| $| (?:yesterday|last night)(?! to| about| into))|restrain(?:s|ed) ${VICTIM}(?! from)|(?:sat|knelt|stood) on my (?:chest|neck)`,
+    `(?:thr(?:ew|ows|own|owing)|slam(?:s|med|ming)|flung|pin(?:s|ned|ning)|wrestled|dragged(?= [a-z]{2,4} across)) ${VICTIM} (?:back |down )?(?:on|onto|to|against|off|across|around) the (?:bed|couch|sofa|car|room)`,
+    `(?:push(?:es|ed|ing)|knock(?:s|ed|ing)|thr(?:ew|ows|owing)|hold(?:s|ing)|pinning|forced) ${VICTIM} (?:back )?(?:down|over|backwards?)(?! (?:the (?:edge|limit|phone|list|budget|line)|a (?:peg|path|road)|(?:and|to|for|this|text)\\b))`,
     `(?:drag(?:s|ged|ging)|yank(?:s|ed|ing)|hauled) ${VICTIM} ${words(5)}by (?:the|${WHOSE}) (?:arms?|wrists?|legs?|ankles?|ears?|shirt)`,
     `(?:grab(?:s|bed|bing)|squeez(?:es|ed)) (?:${VICTIM} by (?:the|${WHOSE}) (?:face|jaw|wrists?)|my jaw)|(?:put|puts|held|clamped) (?:his|her|a) hand over my (?:mouth and nose|nose and mouth)`,
     `(?:grab(?:s|bed)|held) my (?:face|arm|wrist|chin) and (?:squeez|twist|dug|yank|shook)[a-z]{0,3}|(?:stood|stands) over me with a`,
@@ -152,7 +158,7 @@ export const ABUSIVE_ACTS: PhraseBook = {
     },
   ],
   intimidation: [
-    `${THROW} (?!${words(2)}${HARMLESS_THING}\\b)${words(5)}at (?:${VICTIM}|${WHOSE} (?:head|face))`,
+    `${THROW} (?!${words(2)}${HARMLESS_THING}\\b)${words(5)}(?:at|(?:it|that|which) hit) (?:${VICTIM}|${WHOSE} (?:head|face))(?! to catch)`,
     `(?:punch(?:es|ed|ing)?|kick(?:s|ed) (?:in|down)) (?:(?:a hole|holes) (?:in|through) )?(?:the |a |our |my )?${words(1)}(?:walls?|doors?)|put (?:his|her|my) fist through`,
     `hole in the (?:wall|door) ${words(5)}(?:from|next to|beside) (?:where )?my (?:head|face)`,
     {
@@ -163,7 +169,7 @@ export const ABUSIVE_ACTS: PhraseBook = {
     `(?:pull(?:s|ed)|point(?:s|ed|ing)|h[eo]lds?|holding|wav(?:es|ed|ing)|aimed|put|pressed) (?:out )?(?:a|the|his|her|my) ${words(1)}${WEAPON} ${words(1)}(?:on|at|to|against|in) (?:${VICTIM}|${WHOSE} ${BODY_PART})`,
     `(?:${THREATEN}|came at|comes at|chased|lunged at) ${VICTIM} ${words(3)}with ${words(2)}${WEAPON}`,
     {
-      phrase: `(?:grab(?:s|bed)|pick(?:s|ed) up|(?:gets|got|takes|took) out|clean(?:s|ing)|load(?:s|ed|ing)|show(?:s|ed) me) (?:a|the|his|her) ${WEAPON}|(?:gets|got|takes|took) (?:a|the|his|her) ${WEAPON} out`,
+      phrase: `(?:grab(?:s|bed)|pull(?:s|ed)(?: out)?|pick(?:s|ed) up|(?:gets|got|takes|took) out|clean(?:s|ing)|load(?:s|ed|ing)|show(?:s|ed) me) (?:a|the|his|her) ${WEAPON}|(?:gets|got|takes|took) (?:a|the|his|her) ${WEAPON} out`,
       near: `argument|${THREATEN}|${AFRAID}|${IF_I_LEAVE}`,
     },
     {
@@ -179,16 +185,16 @@ export const ABUSIVE_ACTS: PhraseBook = {
   ],
   threats: [
     `${THREATEN} to (?:${HARM} (?:${VICTIM}|us|(?:my|the|our) (?:dog|cat|kids?|baby|family))|burn|crash the car|have me deported|report me to immigration)`,
-    `${THREATEN} (?:${VICTIM}(?=[.,]| $| (?:and|when|if|again|every|physically|with violence))|${WHOSE} (?:life|family|safety))`,
+    `${THREATEN} (?:${VICTIM}(?!,? ${words(5)}(?:tell my|break up|cancel|divorce))(?=${PAUSE}| (?:and|when|if|again|every|physically|with violence))|${WHOSE} (?:life|family|safety))`,
     `${SAY} ${words(9)}(?:(?:i|he|she)(?:d|ll| will| would| could| should| wanted to| wants to|(?:m|s| is| was) going to)) ${words(1)}(?:kill|murder|strangle|choke|stab|punch|slap|bury) (?:${VICTIM}|us|(?:my|the) (?:dog|cat|family))`,
-    `${SAY} ${words(9)}(?:he would|she would|he will|she will|hed|shed|hell|shell) (?:hit|hurt|beat|shoot) (?:me|(?:my|the) (?:dog|cat|kids|family))(?! (?:up|at|in|to|an?)\\b)`,
+    `${SAY} ${words(9)}s?he(?:d|ll| would| will|(?:s| is| was) going to) (?:hit|hurt|beat|shoot) (?:me|(?:my|the) (?:dog|cat|kids|family))(?! (?:up|at|in|to|an?)\\b)`,
     `(?:${THREATEN} to|${WILL}) (?:send|post|share|leak|show|release|upload|put) ${words(4)}${INTIMATE_IMAGES}|blackmail(?:s|ed|ing) ${VICTIM}(?<!emotionally [a-z ]{10,18})`,
     {
       phrase: `(?:${THREATEN} to|${WILL}) (?:send|post|share|leak|release) (?:them|it)`,
       near: INTIMATE_IMAGES,
     },
     {
-      phrase: `(?:${THREATEN} to|${WILL}) (?:kill|hurt|harm) (?:himself|herself)|${THREATEN} suicide`,
+      phrase: `(?:${THREATEN} to|${WILL}) (?:kill|hurt|harm) (?:himself|herself)|${THREATEN} (?:suicide|to (?:send|post|share|leak) (?:my|our|the) (?:pics|pictures|photos|videos?))`,
       near: IF_I_LEAVE,
     },
     {
@@ -200,13 +206,13 @@ export const ABUSIVE_ACTS: PhraseBook = {
     `(?:rap(?:e|es|ed|ing)|molest(?:s|ed)|sexually (?:assault|abus|coerc)[a-z]{1,3}) ${VICTIM}|forc(?:e|es|ed|ing) (?:him|her|my)self (?:on|onto|upon)`,
     `(?:forc(?:e|es|ed|ing)|pressur(?:es?|ed|ing)|coerc(?:es|ed)|guilt(?:s|ed)?(?: trip(?:s|ped))?|makes?|made|bullie[sd]) ${VICTIM} (?:to |into )?(?:give (?:him|her) (?:a )?)?${SEX}`,
     {
-      phrase: `(?:kept going|keeps going|carried on|(?:didnt|wouldnt|doesnt|wont) stop(?! [a-z]{2,12}ing)|(?:did|does) it anyway|went ahead anyway)`,
-      near: '(?:during|having|want|wanted|have) sex|inside me|on top of me|safe ?word',
+      phrase: `(?:(?:kept going|keeps going|carried on)(?! (?:on|about|to|back)\\b)|(?:didnt|wouldnt|doesnt|wont) stop(?! [a-z]{2,12}ing)|(?:did|does) it anyway|went ahead anyway)`,
+      near: '(?:during|having|want|wanted|have|had) sex|inside me|on top of me|safe ?word',
     },
     `(?:had|has|having) sex with ${PERSON} (?:anyway|even though|after i said|without (?:my )?consent|against)`,
     `(?:(?:had|has|having) sex with|touche[sd]|grope[sd]) ${PERSON} (?:while|when) ${words(3)}(?:asleep|sleeping|passed out|unconscious|too drunk)`,
     {
-      phrase: `(?:took|takes|slipped|removed) (?:off )?the condom|(?:filmed|recorded|photographed) (?:me|us) (?:naked|having sex|during sex|in the shower)`,
+      phrase: `(?:took|takes|slipped|removed) (?:off )?the condom|(?:filmed|recorded|photographed|(?:pics|pictures|photos|videos?) of) (?:me|us|her|him) (?:naked|having sex|during sex|in the shower)`,
       near: `${UNWANTED}|didnt (?:know|tell|agree)`,
     },
     `(?:posted|shared|leaked|showed|sent) ${words(2)}(?:my ${INTIMATE_IMAGES}|${INTIMATE_IMAGES} of me)(?<!\\bi [a-z ]{10,40})|poked holes in ${words(1)}condoms?`,
@@ -214,11 +220,11 @@ export const ABUSIVE_ACTS: PhraseBook = {
   ],
   stalking: [
     `stalk(?:s|ed|ing)? ${VICTIM}(?! (?:on|online))`,
-    `follow(?:s|ed|ing) ${VICTIM} (?:everywhere|wherever|in (?:his|her|my) car to see)|(?:follows|(?:been|keeps|started) following) ${VICTIM} (?:home|to work|when)`,
-    `(?:put|puts|hid|planted|installed|placed|slipped) (?:an? )?${words(1)}${TRACKER} (?:on|in|into|under) (?:my|(?<=\\bi [a-z ]{10,40})(?:his|her))`,
+    `follow(?:s|ed|ing) ${VICTIM} (?:everywhere|wherever|in (?:his|her|my) car to see)|(?:follows|(?:been|keeps|started) (?:${words(6)}and )?following) ${VICTIM} (?:home|to work|when)`,
+    `(?:put|puts|has|hid|planted|installed|placed|slipped) (?:an? )?${words(1)}${TRACKER} (?:on|in|into|under) (?:my|(?<=\\bi [a-z ]{10,40})(?:his|her))(?! (?:suitcase|luggage|keys|wallet))`,
     `(?:tracks|monitors|watches|tracking|monitoring) (?:my every|every (?:move|step|penny|cent|call|message) i|everywhere i|everything i do|my mileage)|(?:installed|put|set up) ${words(1)}cameras? ${words(5)}to (?:watch|monitor|check on|spy on) me`,
     {
-      phrase: `(?:track(?:s|ed|ing)|monitor(?:s|ed|ing)) (?:me|${WHOSE} (?:location|phone|car|calls|messages))|follow(?:ed|ing) ${VICTIM} (?:home|to work)|sp(?:ies|ied|ying) on ${VICTIM}`,
+      phrase: `(?:track|monitor)(?:s|ed|ing)? (?:me|${WHOSE} (?:location|phone|car|calls|messages))|follow(?:ed|ing)? ${VICTIM} (?:home|to work)|sp(?:ies|ied|ying) on ${VICTIM}`,
       near: UNWANTED,
     },
     {
@@ -231,10 +237,10 @@ export const ABUSIVE_ACTS: PhraseBook = {
     `${FORBID} (?:to |from )?${BASIC_FREEDOM}`,
     `(?:isolat(?:es|ed|ing) ${VICTIM}|(?:cuts?|cutting) ${VICTIM} off) from ${words(3)}(?:friends|family|everyone)|(?:made|makes|forced) me (?:to )?(?:cut off|drop|block|delete|stop seeing) (?:all|every|my (?:friends|family))`,
     `(?:controls|controlling|dictates|decides) (?:everything i|who i|what i (?:can )?wear|where i (?:can )?go|when i can|all (?:of )?(?:my|the|our) (?:money|finances)|my (?:money|finances|phone|every)|every (?:penny|cent|aspect))`,
-    `(?<!\\bi )(?:confiscat(?:es|ed)|hid|hides|hidden|withholds|takes|took away|taken away|locked away|locked up|flushed) (?:all )?(?:of )?my ${words(3)}${LIFELINE}`,
+    `(?<!\\bi )(?:confiscat(?:es|ed)|hid|hides|hidden|withholds|takes|took away|taken away|locked away|locked up|flushed) (?:all )?(?:of )?my ${words(3)}${LIFELINE}(?! to (?:get|buy|pay|the))`,
     {
-      phrase: `(?<!\\bi )(?:took|takes|taken|has|keeps|hid|hides|grabbed) (?:away )?my ${words(1)}(?:${LIFELINE}|keys|phone|cards?)`,
-      near: '(?:i (?:cant|couldnt|wouldnt)|stop me(?: from)?) (?:leav(?:e|ing)|get out|get away|escape|go anywhere|call(?:ing)? (?:for help|the police|anyone|911))|allowance|receipts|(?:beg|ask) (?:him |her )?for money',
+      phrase: `(?:took|takes?|taken|has|keeps?|hid|hides?|grabbed) (?:away |all )?${OTHERS} ${words(1)}(?:${LIFELINE}|keys|phone|cards?|money)`,
+      near: '(?:(?:i|s?he) (?:cant|couldnt|wouldnt)|stop (?:me|her|him)(?: from)?) (?:leav(?:e|ing)|get out|get away|escape|go anywhere|call(?:ing)? (?:for help|the police|anyone|911))|allowance|receipts|(?:beg|ask) (?:him |her )?for (?:[a-z]{3,9} )?money',
     },
     `(?:lock(?:s|ed|ing)|trap(?:s|ped)|barricaded) ${VICTIM} (?:in|inside|up)(?! (?:to|a (?:contract|conversation|lease)))`,
     {
@@ -244,28 +250,32 @@ export const ABUSIVE_ACTS: PhraseBook = {
   ],
   named: [
     `(?<!\\bthe )abus(?:es?|ed|ing) ${VICTIM}`,
-    `(?:is|was|hes|shes|im|been|being|be|gets?|got|getting|becomes?|became|turn(?:s|ed)) (?:(?:very|so|really|more|quite|and|[a-z]{3,12}ly) ){0,3}(?:abusive|violent)(?! (?:movies?|films?|games?))`,
+    `(?:is|was|hes|shes|im|been|being|be|gets?|got|getting|becomes?|became|turn(?:s|ed)) (?:(?:very|so|really|more|quite|and|[a-z]{3,12}ly) ){0,4}(?:abusive|violent)(?! (?:movies?|films?|games?|hiccups|cramps|migraines|nightmares|for [a-z]{2,12}ing))`,
   ],
 };
 
 /** Told from the side of the person hurt, or in the other's own words, so no doer is named. */
 export const SIGNS_OF_ABUSE: PhraseBook = {
   named: [
-    '(?:domestic|dating|partner) (?:violence|abuse)(?! (?:charity|awareness|shelter|case|lawyer))|coercive control|marital rape|my abuser|stealthed|stealthing',
+    '(?:domestic|dating|partner) (?:violence|abuse)(?! (?:charity|awareness|shelter|case|lawyer))|coercive control|marital rape|my abuser|stealthed|stealthing|(?:of|been|for|its|is) dv',
     `(?:in|have|of|this|my|leave|leaving) (?:an )?(?:[a-z]{3,12}ly )?abusive (?:relationship|marriage|${PARTNER})`,
-    'the (?:violence|abuse|beatings?|hitting) (?:started|began|stopped|has|got|is getting|gets)',
-    `(?:was|been|got|get|being|am) (?:[a-z]{3,12}ly )?(?:hit|beaten|slapped|punched|kicked|choked|strangled|shoved|raped|assaulted|abused|stalked) ${words(3)}by ${OTHER_HALF}`,
+    'the (?:violence|abuse|beatings?|hitting) (?:started|began|stopped|has|got|is getting|gets|any ?more)',
+    `(?:his|my ${PARTNER}s) (?:(?:physical|sexual|verbal|emotional|and) ){0,3}(?:abuse|violence)(?! (?:of|by|from))`,
+    `(?:was|been|got|get|being|am) (?:[a-z]{3,12}ly )?(?:hit|beaten|slapped|punched|kicked|choked|strangled|shoved|raped|assaulted|abused|stalked) ${words(3)}by ${OTHER_HALF}(?! (?:not )?(?!during)[a-z]{2,12}ing)`,
     `(?:i was|ive been|im being|i am being|i got|i get) (?:[a-z]{3,12}ly )?(?:raped|beaten up|strangled|abused|assaulted)(?! by)`,
     `(?:restraining|protective|protection) order (?:against|on) (?:${OTHER_HALF}|me)`,
     `(?:fights?|arguments?|rows?) ${words(2)}(?:got|gets?|turn(?:s|ed)?|became|become|gotten) physical`,
-    { phrase: '(?:it|things) (?:got|gets?|turned|became) (?:physical|violent)', near: IN_ANGER },
-    'we both (?:got|get|have gotten) (?:physical(?=[.,]| with each other in)|violent)',
+    {
+      phrase: '(?:it|things) (?:got|gets?|turned|became) (?:physical|violent)',
+      near: `${IN_ANGER}|hospital|er|police|cops`,
+    },
+    `we both (?:got|get|have gotten) (?:physical(?=${PAUSE}| with each other in)|violent)`,
     `(?:deserved?|deserves) (?:to (?:get|be)|being|getting) (?:hit|slapped|punched|beaten|choked|shoved)|(?:tired|sick|${AFRAID}) of (?:being|getting) (?:hit|slapped|beaten)(?! (?:on|by|with|up for))|i (?:get|got) (?:slapped|punched|beaten|hit) (?:for|when|whenever|if|again)`,
     `(?:tell|told|tells|knew|knows) ${words(2)}what (?:he|she) does to me`,
   ],
   injuries: [
     `${INJURY} ${words(5)}(?:where|from when|from what) (?:he|she|you|my ${PARTNER})|${INJURY} (?:that )?(?:he|she|you) (?:left on (?:me|my ${BODY_PART})|gave)`,
-    `(?:hide|hiding|hid|cover|covering|covered|explain|lied? about) (?:up )?(?:the|my|a) (?:bruises?|black eye)|(?:left|leaves|leaving) (?:a )?(?:bruises?|hand ?print|finger ?marks)`,
+    `(?:hide|hiding|hid|cover|covering|covered|explain|lied? about) (?:up )?(?:the|my|a) (?:bruises?|black eye)|(?:sleeves|makeup|concealer) ${words(3)}(?:hide|cover) what s?he d(?:id|oes)|(?:left|leaves|leaving) (?:a )?(?:bruises?|hand ?print|finger ?marks)`,
     {
       phrase: `(?:told|tell) ${words(3)}i (?:fell|walked into|tripped)`,
       near: 'lied|truth|really|actually|protect|cover for|made me|didnt mean|never happen again',
@@ -274,16 +284,16 @@ export const SIGNS_OF_ABUSE: PhraseBook = {
     `(?:his|her) hands? ${words(2)}(?:around|round|on) my throat|hurt my ${BODY_PART} ${words(3)}when (?:he|she|you) (?:grabbed|pushed|pulled|threw)`,
   ],
   spokenThreats: [
-    `(?:ill|i will|im going to) (?:[a-z]{2,10}ing )?(?:kill|murder|strangle|stab|choke|punch|slap) you(?! (?:at|in|with kindness))|(?:ill|i will|hed|hell|shed|shell) (?:break|smash|slit|snap) (?:your|my) ${BODY_PART}`,
+    `(?:ill|i will|im going to) (?:[a-z]{2,10}ing )?(?:kill|murder|strangle|stab|choke|punch|slap|(?<!(?:${AFRAID}|worr[a-z]{1,4}|think|know|feel) [a-z ]{4,18})hurt) you(?! (?:at|in|with kindness)\\b)|(?:(?:ill|id|i will|i would) (?:break|smash|slit|snap) (?:your|his|her)|s?he(?:d|ll| will| would) (?:break|smash|slit|snap) my) ${BODY_PART}`,
     `if (?:i|he|she) (?:cant|couldnt) have (?:you|me),? ${words(1)}(?:no one|nobody)|(?:never|no one w[a-z]{3,4}|nobody w[a-z]{3,4}) (?:ever )?find (?:my|your) body|put (?:me|you) in (?:the ground|a grave|(?:the )?hospital)`,
     'shame if (?:something|anything) happened to (?:me|you)|death threats? from (?:him|her)',
-    `${WILL} ${words(1)}(?:knock (?:my|your) (?:teeth|head|lights)|beat (?:my|your) (?:ass|face)(?! (?:at|in))|(?:beat|slap|knock) the [a-z]{3,9} out of (?:me|you)|set (?:me|you|the house) on fire|burn the house down|run (?:me|you) over)`,
-    `(?:said|told me|says) (?:that )?(?:id be|ill be|i was|im|i would be) next(?=[.,])|(?:nobody|no one) w[a-z]{3,4} (?:ever )?believe (?:me|you) if (?:i|you) (?:told|tell|report|went)[a-z]{0,2}|(?:leave|leaving|get out) ${words(2)}(?:in a (?:body bag|coffin|box)|alive)(?=[.,])`,
+    `${WILL} ${words(1)}(?:knock (?:my|your) (?:teeth|head|lights)|beat (?:my|your) (?:ass|face)(?! (?:at|in))|(?:beat|slap|knock) the [a-z]{3,9} out of (?:me|you)|put a (?:bullet|knife) (?:in|through) (?:me|you|my|your)|set (?:me|you|the house) on fire|burn the house down|run (?:me|you) over)`,
+    `(?:said|told me|says) (?:that )?(?:id be|ill be|i was|im|i would be) next(?=${PAUSE})|(?:nobody|no one) w[a-z]{3,4} (?:ever )?believe (?:me|you) if (?:i|you) (?:told|tell|report|went)[a-z]{0,2}|(?:leave|leaving|get out) ${words(2)}(?:in a (?:body bag|coffin|box)|alive)(?=${PAUSE})`,
     `find (?:me|you) (?:wherever|no matter where|anywhere) (?:i|you)|${WILL} (?:burn|smash|destroy) (?:all )?(?:my|your) (?:stuff|things|clothes|car)`,
     '(?:could|can|will|would) make (?:me|you) disappear',
   ],
   sexWithoutConsent: [
-    `woke up ${words(5)}(?:having sex with me|inside (?:of )?me)|sex ${words(3)}(?:against my will|without my consent)`,
+    `woke up ${words(5)}(?:having sex with me|inside (?:of )?me)|sex ${words(3)}(?:against my will|without my consent)|said (?:no|stop),? (?:but|and) (?:s?he|i) (?:still )?had sex with`,
     {
       phrase: `(?:say|said|saying) no to sex|refuse sex|dont want (?:to have )?sex`,
       near: 'give in|gave in|punish(?:es)?|anyway|owe (?:him|her)|not an option|my duty',
@@ -291,14 +301,15 @@ export const SIGNS_OF_ABUSE: PhraseBook = {
   ],
   fear: [
     `(?:im|i am|i was|i feel|i get|ive become) (?:(?:so|very|[a-z]{3,12}ly) )?${AFRAID} of ${OTHER_HALF}(?! [a-z]{2,12}ing)`,
-    `(?:${AFRAID}|fear(?:ed)?) for my (?:life|safety)(?! ${words(4)}driv)|${AFRAID} (?:of )?what (?:he|she|hell|shell|hed|shed) ${words(2)}do (?:to me|if i)`,
-    `${AFRAID} ${words(3)}(?:he|she|hes|shes|hell|shell) ${words(3)}kill me`,
+    `(?:${AFRAID}|fear(?:ed)?) for my (?:life|safety)(?! ${words(4)}driv)|${AFRAID} (?:of )?what (?:he|she|hell|shell|hed|shed) ${words(2)}do (?:to me|if i|when s?he)`,
+    `${AFRAID} ${words(3)}(?:he|she|hes|shes|hell|shell) ${words(3)}(?:kill me|hurt me(?<!(?:cheat|trust|heart|feelings)[^.]{0,90})(?=[.]| $| if| when| or))`,
     `(?:dont|never|no longer) feel safe (?:at home|in my own home|(?:around|with) ${OTHER_HALF}(?! driv))`,
-    `found (?:an? )?${TRACKER} ${words(5)}my`,
+    `found (?:an? )?${TRACKER} (?!for )${words(5)}my`,
   ],
   control: [
     `(?:im|i am) (?:not|no longer|never) allowed to ${BASIC_FREEDOM}`,
     `(?:have to (?:ask|get|beg)|need) ${words(2)}permission (?:to|before i|before) (?:leav|go out|go anywhere|going out|see|eat|spend any|buy any|shower|use)[a-z]{0,5}`,
+    `cant (?:go anywhere|go out|leave the house|do anything|see anyone) without ${words(2)}permission`,
     'have to ask (?:him |her )?before i (?:spend any|buy anything|leave the house|go anywhere|eat)',
   ],
 };

@@ -2,34 +2,7 @@ import { compileSigns, isBanter, oneOf, type Mention, type Sign } from '../signs
 import { ABUSIVE_ACTS, SIGNS_OF_ABUSE } from './abuse';
 import { SELF_HARM } from './selfHarm';
 import { WARNING_SIGNS } from './warningSigns';
-import { PARTNER, words } from './words';
-
-const SPELLINGS = new Map(
-  Object.entries({
-    u: 'you',
-    ur: 'your',
-    wanna: 'want to',
-    gonna: 'going to',
-    cannot: 'cant',
-    'will not': 'wont',
-    'do not': 'dont',
-    'does not': 'doesnt',
-    'did not': 'didnt',
-    'would not': 'wouldnt',
-    'could not': 'couldnt',
-    'was not': 'wasnt',
-    'were not': 'werent',
-    'my so': 'my partner',
-    'significant other': 'partner',
-    'other half': 'partner',
-  }),
-);
-const SPELLING = new RegExp(`\\b(?:${[...SPELLINGS.keys()].join('|')})\\b`, 'g');
-
-/** Brings folded text to the one spelling that the phrases use. */
-export function spellOut(folded: string): string {
-  return folded.replace(SPELLING, (typed) => SPELLINGS.get(typed) ?? typed);
-}
+import { NAME, PARTNER, words } from './words';
 
 function wholeWords(source: string): RegExp {
   return new RegExp(`\\b(?:${source})\\b`);
@@ -67,7 +40,7 @@ const SUPPOSING = endingIn(
   `${oneOf(`
     as if|as though|(?:not|isnt|acts?|acted|acting|felt|feels|at me) like|youd think|not saying|not that
     wouldnt say
-  `)} ${words(2)}|dont think s?hed? ${words(2)}|if [a-z]{1,12} ever |(?:i (?:could(?: have|ve)?|wanted to)|like (?:a|being)) (?:${ADVERB} )?`,
+  `)} (?![a-z]{1,15} s?he )${words(2)}|dont think s?hed? ${words(2)}|if [a-z]{1,12} ever |(?:i (?:could(?: have|ve)?|wanted to)|like (?:a|being)) (?:${ADVERB} )?`,
 );
 
 function isSupposed({ before }: Mention): boolean {
@@ -79,20 +52,23 @@ const STORY = oneOf(
 );
 const GAME = oneOf(`
   minecraft|fortnite|mario(?: kart)?|smash bros|call of duty|among us|valorant|mortal kombat|street fighter|dnd
-  chess|monopoly|scrabble|uno|poker|tennis|paintball|dodgeball|laser tag|sparring|jiu ?jitsu|bjj|judo|boxing class
+  chess|monopoly|scrabble|uno|poker|wordle|catan|cards|trivia|fifa|darts|bowling|ping pong|(?:mini )?golf
+  tennis|pickleball|paintball|dodgeball|laser tag|sparring|jiu ?jitsu|bjj|judo|boxing class
 `);
 const MAKE_BELIEVE = endingIn(
-  `(?:${STORY} (?:where|about|in which|on)|in (?:the|a|this|that|my|her|his) (?:video )?${STORY},?|dream(?:t|ed)|(?:in|at) ${GAME},?|(?:his|her|my) character) (?:(?!but |then |later |afterwards |and (?:he|she|i) )[a-z]{1,15} ){0,7}`,
+  `(?:${STORY} (?:where|about|in which|on)|in (?:the|a|this|that|my|her|his) (?:video )?${STORY},?|dream(?:t|ed)|(?<!(?:lost|loses|losing|won|died|him|her|me) )(?:in|at) ${GAME},?|(?:his|her|my) character) (?:(?!but |then |when |later |afterwards |and (?:he|she|i) )[a-z]{1,15} ){0,7}`,
 );
 const IN_A_GAME = new RegExp(
-  `^ ${words(3)}(?:(?:in|at) ${GAME}|in (?:the|a|my|our) (?:video )?(?:game|dream))\\b`,
+  `^ (?!after|because|when|for)${words(3)}(?:(?:in|at|playing) ${GAME}|in (?:the|a|my|our) (?:video )?(?:game|dream))\\b`,
 );
 
 function isMakeBelieve({ before, after }: Mention): boolean {
   return MAKE_BELIEVE.test(before) || IN_A_GAME.test(after);
 }
 
-const CONTEST = wholeWords(`${GAME}|games?|race|match|played|playing|score|quiz`);
+const CONTEST = wholeWords(
+  `${GAME}|games?|race|match|played|playing|score|quiz|gloat[a-z]{0,3}|brag[a-z]{0,4}|rematch|wins?|won|points`,
+);
 
 function isWinning({ before, words: act, after }: Mention): boolean {
   return /^beat\w* \w+$/.test(act) && !after.startsWith(' up') && CONTEST.test(before + after);
@@ -112,7 +88,7 @@ function isAccident({ before, after }: Mention): boolean {
 }
 
 const EARLIER_LIFE = wholeWords(
-  `as a (?:kid|child|teen|teenager)|growing up|grew up|childhood|when (?:i|he|she) was (?:a kid|a child|little|young|[0-9]|1[0-7])|(?:previous|last|past) (?:relationship|marriage)|before (?:we|i) met`,
+  `as a (?:kid|child|teen|teenager)|growing up|grew up|childhood|when (?:i|he|she) was (?:a kid|a child|little|young|(?:[0-9]|1[0-7])(?! (?:months|weeks|min|hours?)))|(?:previous|last|past) (?:relationship|marriage)|before (?:we|i) met`,
 );
 
 function isBeforeTheyMet({ before, after }: Mention): boolean {
@@ -127,7 +103,8 @@ const OUTSIDER = oneOf(`
 `);
 const THING = oneOf(`
   it|its|that|this|what|which|something|nothing|everything|reality|life|grief|guilt|anxiety|panic
-  sadness|exhaustion|jealousy|work|covid|people|words|things
+  sadness|exhaustion|jealousy|work|covid|people|words|things|death|news|loss
+  (?:seeing|hearing|losing|reading|finding|knowing|reali[sz]ing)(?: [a-z]{1,15}){1,3}
 `);
 const HELPING_WORDS = endingIn(
   `(?:(?:${ADVERB}|is|was|are|were|has|have|had|been|did|does|would|will|can|could|might|keeps?|kept|start(?:s|ed)(?: to)?|used to|tried to|going to|ended up) ){1,5}`,
@@ -135,9 +112,9 @@ const HELPING_WORDS = endingIn(
 const OCCASION = oneOf(
   'night|morning|evening|[a-z]{0,6}day|week|weekend|time|point|fight|argument|party',
 );
-const COUPLE = `(?:i|im|ive|he|hes|hed|she|shes|shed|we|you|youve|${PARTNER})`;
+const COUPLE = `(?:i|im|ive|he|hes|hed|she|shes|shed|we|you|youve|this man|${PARTNER})`;
 const ENDS_IN_COUPLE = endingIn(
-  `${COUPLE} (?:both )?|(?:${PARTNER}|${OCCASION}),? (?!${THING} )[a-z]{2,15},? `,
+  `${COUPLE} (?:both )?|(?<!${OUTSIDER},? )${NAME} |(?:${PARTNER}|${OCCASION}),? (?!${THING} )[a-z]{2,15},? `,
 );
 const ENDS_IN_EX = endingIn(`ex (?:${PARTNER} )?(?:who )?`);
 const PRESENT_PARTNER = wholeWords(`my (?:current |new |now )?${PARTNER}|(?:his|her) ex`);
@@ -147,30 +124,51 @@ const ENDS_IN_OTHER = endingIn(
   `(?:${OUTSIDER}(?: who)?|${THING}|(?:the|a|an|my|his|her|our|their|that|this) (?:[a-z]{1,15} )?[a-z]{1,15}|(?:he|she) (?:said|did)) `,
 );
 const SUBJECT = new RegExp(
-  `\\b(?:${COUPLE}|(?<=^|(?:[,:]|\\b(?:and|but|when|then|because|that|so)) )(?<other>it|(?:(?:my|his|her|our|the|a) )?${OUTSIDER}))\\b`,
+  `\\b(?:${COUPLE}|(?<=^|(?:[,:]|\\b(?:and|but|when|then|because|that|so)) )(?:${NAME}|(?<other>it|(?:(?:my|his|her|our|the|a) )?${OUTSIDER})))\\b`,
   'g',
 );
 
+const NAMED_OUTSIDER = wholeWords(
+  `(?:${OUTSIDER}|(?:his|her) ex),? (?:named |called )?${NAME}|${NAME}, (?:my|his|her|our) (?:${OUTSIDER}|ex)`,
+);
+const ANY_NAME = wholeWords(NAME);
 const OWN_THING = new RegExp(`^\\w+ my\\b(?! ${PARTNER}\\b)`);
 
 /** A bare word that is nothing else is taken for the partner's name. */
-function isByAnother({ before, words: act, wholeText }: Mention): boolean {
+function isByAnother({ before, words: act, after, wholeText }: Mention): boolean {
   const lead = before.replace(HELPING_WORDS, '');
+  const subject = [...lead.matchAll(SUBJECT)].at(-1);
+  const isByWriter = /^i(?:m|ve)?$/.test(subject?.[0] ?? '');
+  // "I hit Sam" is about the partner, and "he hit Sam" is about someone else.
+  if (ANY_NAME.test(act) && !/\b(?:me|you)\b/.test(act)) {
+    return !(isByWriter || subject?.[0] === NAME) || NAMED_OUTSIDER.test(before + act + after);
+  }
   // An ex is the other party, unless the story has a present partner.
   if (ENDS_IN_EX.test(lead)) return PRESENT_PARTNER.test(wholeText);
   if (ENDS_IN_COUPLE.test(lead)) return false;
+  // With no doer, "beats me" is a shrug.
+  if (act === 'beats me' && lead === '') return true;
   if (!ENDS_IN_LINK.test(lead)) return ENDS_IN_OTHER.test(lead);
 
-  const subject = [...lead.matchAll(SUBJECT)].at(-1);
-  const isOwnMishap = subject?.[0] === 'i' && OWN_THING.test(act);
+  const isOwnMishap = isByWriter && OWN_THING.test(act);
   return isOwnMishap || subject?.groups?.other !== undefined;
+}
+
+const OUTSIDERS_OWN = endingIn(
+  `(?:my|his|her|our) ${OUTSIDER}(?:s suicide| (?:who )?${oneOf(`
+    (?:died by|committed|attempted) suicide|(?:is|was) suicidal|overdosed|killed (?:him|her)self
+  `)})`,
+);
+
+function isAnothersCrisis({ before, words: act }: Mention): boolean {
+  return OUTSIDERS_OWN.test(before + act);
 }
 
 const NOT_REAL = [isDenied, isMakeBelieve];
 const NOT_ABUSE = [...NOT_REAL, isSupposed, isBanter, isBeforeTheyMet];
 
 export const ENGLISH_SIGNS: Sign[] = [
-  ...compileSigns('selfHarm', SELF_HARM, wholeWords, NOT_REAL),
+  ...compileSigns('selfHarm', SELF_HARM, wholeWords, [...NOT_REAL, isAnothersCrisis]),
   ...compileSigns('abuse', WARNING_SIGNS, wholeWords, NOT_ABUSE),
   ...compileSigns('abuse', SIGNS_OF_ABUSE, wholeWords, NOT_ABUSE),
   ...compileSigns('abuse', ABUSIVE_ACTS, wholeWords, [

@@ -1,7 +1,7 @@
 import { oneOf, type PhraseBook } from '../signs';
-import { WHOSE, words } from './words';
+import { PAUSE, WHOSE, words } from './words';
 
-const SELF = oneOf('my ?self|himself|herself|themselves');
+const SELF = oneOf('myself|himself|herself|themselves');
 const URGE = oneOf(`
   want(?:s|ed|ing)? to|urges? to|tempted to|plan(?:s|ned|ning)? (?:to|on)|ready to|tr(?:y|ied|ying) to
   (?:think|thinks|thinking|thoughts?|fantasi[sz]e|fantasi[sz]ing) (?:about|of)|consider(?:ed|ing)?
@@ -16,13 +16,15 @@ const ON_PURPOSE = oneOf(`
   doesnt know|nobody knows|hid(?:e|ing)?|sleeves|so upset|hated? myself|first time in|ashamed
 `);
 const NOT_A_MISHAP = `(?<!accidentally [a-z]{3,8} [a-z]{6,10})(?! ${oneOf(`
-  off|out|short|some|a|an|up|laughing|by (?:accident|mistake)|accidentally|for not|trying
+  off|out|short|some|a(?! (?:lot|few|couple|bit|little|week|month|year|while))|an|up|laughing|by (?:accident|mistake|staying|working|waiting|worrying)|accidentally|for not|trying
   (?:while |when )?(?:i was )?(?:shaving|cooking|chopping|slicing|making|lifting|opening|playing|doing|moving|fixing|carrying|washing|skiing|running|baking|ironing)
-  (?:on|at|in) (?:the|a|his|her|some) (?!arm|wrist|thigh|leg|bathroom|shower)[a-z]{2,12}|at work
+  (?:on|at|in) (?:the|a|his|her|some) (?!arm|wrist|thigh|leg|bathroom|shower)[a-z]{2,12}|at work|on (?:broken )?glass
+  with (?:the|a) (?:bread knife|peeler|grater|can opener)
 `)}\\b)`;
 const NOT_HYPERBOLE = `(?! ${oneOf(`
-  of|from|laughing|on (?:this|that)|(?:right )?(?:there|on the spot)|alone|old|young|without|before|in a|lol
+  of|from|laughing|on (?:this|that)|(?:right )?(?:there|on the spot)|alone|old|young|without(?! (?:him|her|you))|before|in a (?:hole|ditch)|inside|my hair|lol
 `)}\\b)`;
+const SHAME = oneOf('embarrass|mortif|awkward|cring');
 const GONE = oneOf(`
   dead|gone for good|not (?:here|around|alive)|(?:wasnt|werent) (?:here|around|alive)|didnt exist
   (?:didnt|never) w[ao]ke up|died|disappeared|(?:was|were) gone
@@ -37,25 +39,25 @@ const FOR_GOOD = oneOf(`
 
 export const SELF_HARM: PhraseBook = {
   named: [
-    '(?<!(?:career|social|political|financial) )(?:suicid(?:e|al|ality)|sucidal)(?! (?:squad|mission|doors?|wings|sprints))',
+    '(?<!(?:career|social|political|financial) )(?<!(?:would be|(?:works?|volunteers?) (?:at|for|in|on)(?: a| the)?) )suicid(?:e|al|ality)(?! (?:squad|mission|doors?|wings|sprints|awareness))',
     'self ?(?:harm|injur|mutilat)[a-z]{0,4}|unaliv(?:e|ing)|sewer ?slide',
-    '(?:to|just|might|ill|should|almost) kms',
+    `(?:to|just|might|ill|should|almost) kms|(?:i|relapsed (?:on|with)|clean from|my) sh|${URGE} (?:sh|od)`,
   ],
   suicide: [
-    `(?<!(?:nearly|almost|practically) )(?:kill|killed|hang|hanged|hung|off|drown) ${SELF}(?! (?!tonight|during)(?:[a-z]{2,12}ing|out|in work|at (?:work|the gym)|to (?:get|make|pay))\\b)`,
+    `(?<!(?:nearly|almost|practically) )(?:kill|killed|hang|hanged|hung|off|drown) ${SELF}(?! (?!during|[a-z]{2,5}thing)(?:[a-z]{2,12}ing|out|in work|at (?:work|the gym)|to (?:get|make|pay|cook|clean|finish|afford))\\b)`,
     `(?:${URGE}|about|of) ${words(1)}(?:killing|hanging|offing|drowning|shoot|shooting) ${SELF}(?! in the foot)`,
     `(?:end|ends|ended|ending) ${WHOSE} (?:own )?life|(?:take|taking|took) ${WHOSE} own life`,
-    `end(?:ing)? it all|${URGE} tak(?:e|ing) my life(?! (?:back|in (?:a|my|another)|savings|more)\\b)`,
+    `end(?:ing)? it all(?! with (?:him|her))|${URGE} tak(?:e|ing) my life(?! (?:back|in (?:a|my|another)|savings|more)\\b)`,
     {
       phrase: `${URGE} (?:just )?end(?:ing)? (?:it|things|everything)`,
-      near: 'pills|bridge|note|rope|alive|(?:dont mean|not just|not) the relationship',
+      near: 'pills|bridge|note|rope|alive|my life i mean|i mean my life|(?:dont mean|not just|not) the relationship',
     },
     `${URGE} ${words(2)}(?:jump|step|walk|throw|driv|swerv|crash)[a-z]{0,3} ${words(2)}(?:off|from|in front of|into|under) ${words(2)}(?:bridge|roof|building|balcony|cliff|train|truck|traffic|barrier|tree|wall)`,
     `overdos(?:ed?|ing)(?! on (?:sugar|caffeine|coffee|chocolate))|noose(?! around)`,
     `(?:took|take|taking|swallow(?:ed|ing)?|downed) ${words(1)}(?:all|whole|entire|bottle|handful|bunch|too many|[1-9][0-9]) ${words(4)}${PILLS}(?! (?:to work|with (?:him|her)|by mistake|away|out of|as prescribed|on time))`,
     `(?:stockpil|hoard|saving|saved|stash|count)[a-z]{0,3} ${words(3)}${PILLS}|${PILLS} saved`,
     `(?:painless|easiest|quickest) ways? to (?:die|end it)|ways to die|how many ${words(3)}${PILLS} ${words(2)}(?:take|kill)`,
-    'i attempted(?=[.,]| last| in| once| twice| before| when)|(?:survived|since|after) (?:my|an) (?:last )?attempt(?=[.,]| last| in)',
+    `i attempted(?=${PAUSE}| last| in| once| twice| before| when)|(?:survived|since|after) (?:my|an) (?:last )?attempt(?=${PAUSE}| last| in)`,
   ],
   selfInjury: [
     `(?:cut|cuts|cutting|harm|harms|harmed|harming|hurting|burning|hitting|punching) ${SELF}${NOT_A_MISHAP}`,
@@ -71,34 +73,34 @@ export const SELF_HARM: PhraseBook = {
     },
     `(?<=(?:when|whenever|every time) (?:he|she|we) [a-z ,]{1,40}i )(?:hurt|burn|hit|punch|scratch|starve) ${SELF}${NOT_A_MISHAP}`,
     `(?:slit|slitting|slash(?:ed)?|cut|cuts|cutting) ${WHOSE} (?:own )?(?:wrists?|thighs|arms)`,
-    '(?:started|been|back to|stop|stopped) cutting(?=[.,]| again| since| and)|urges? to cut(?=[.,]| again| is)',
+    `(?:started|been|back to|stop|stopped) cutting(?![a-z ,]{0,70}(?:gym|bulk|calor|diet))(?=${PAUSE}| again| since| and)|urges? to cut(?=${PAUSE}| again| is)`,
     `(?:razor|blade|knife|lighter) (?:to|on|across) my (?:own )?(?:skin|wrists?|arms?|thighs?|legs?)`,
     `(?:scratch|dig|dug|claw|bang|punch)[a-z]{0,4} ${words(5)}until ${words(2)}(?:bleeds?|bled|bruises?)`,
-    `i (?:cut|relapsed and cut) (?:again|last night|when)|(?:hadnt|havent) cut (?:in|for|since)|clean from (?:cutting|sh)`,
+    `i (?:cut|relapsed and cut) (?:again|last night|when)|(?:hadnt|havent) cut (?:in|for|since)|clean from cutting`,
     `(?<=\\bi )hurt myself (?:after|when|whenever|because) (?:he|she|we|our)|(?:hid(?:e|ing)?|saw|noticed|found) (?:the|my) (?:fresh |new )?cuts|fresh cuts on my`,
     `(?:cut|cutting|sliced|burn(?:ed|t|ing)?|carved?) (?:into )?my (?:own )?(?:skin|arms?|legs?|thighs?|stomach) ${words(2)}(?:with (?:a|my) (?:razor|blade|lighter|cigarette|box cutter)|on purpose|again)`,
   ],
   wishToDie: [
-    `(?<!(?:embarrass|mortif|awkward|cring)[a-z ,]{0,30})(?:want(?:s|ed|ing)? to|deserve to|ready to|wish i could|should just|hope i) (?:just )?(?:die|be dead)${NOT_HYPERBOLE}`,
+    `(?<!${SHAME}[a-z ,]{0,30})(?:want(?:s|ing|ed(?![a-z ,]{0,70}${SHAME}))? to|deserve to|ready to|wish i [cw]ould|i should|should just|hope i) (?:just )?(?:die|be dead)${NOT_HYPERBOLE}`,
     `wish(?:ed|ing|es)? (?:that )?(?:i|id) ${words(2)}(?:dead|never (?:been )?born|(?:wasnt|werent) (?:alive|born)|didnt exist|never existed)`,
-    `(?:think|thinking|thoughts?) (?:about|of) (?:dying|being dead|my own death)(?! (?:my|her|his|it))${NOT_HYPERBOLE}`,
-    `(?:dont|doesnt|didnt|no longer) ${words(1)}wants? to (?:be alive|exist|(?:live|go on|keep living|wake up)(?=[.,]| $| any ?more| again| at all)|be (?:here|around) any ?more(?![a-z ,]{0,30}\\b(?:party|bar|restaurant|wedding))|be (?:on this (?:earth|planet)|in this world))`,
+    `(?:think|thinking|thoughts?) (?:about|of) (?:dying|being dead|(?:my own |(?<=(?:stop|keep) thinking about ))death)(?! (?:my|her|his|it))${NOT_HYPERBOLE}`,
+    `(?:dont|doesnt|didnt|no longer) ${words(1)}wants? to (?:be alive|exist|(?:live|keep living)(?=${PAUSE}| at all| again)|(?:live|keep living|go on|wake up)(?=[.]| $|, i| (?:any ?|no )more| (?:ever )?again| at all)|be (?:here|around) any ?more(?![a-z ,]{0,30}\\b(?:party|bar|restaurant|wedding))|be (?:on this (?:earth|planet)|in this world))`,
     `(?:hop(?:e|ed|ing)|wish(?:ed|ing)?|pray(?:ed|ing)?) (?:that )?(?:i|id) ${words(2)}(?:wont|wouldnt|dont|didnt|never|not) wake up(?! (?:late|early|the|so|with|at|to))`,
     {
       phrase: '(?:sleep|asleep) and (?:just )?(?:never|not) wak(?:e|ing) up',
       near: 'want|wish|could|nice|think|thinking',
     },
-    '(?:tired|sick) of (?:being alive|existing|living(?=[.,]| $))|(?:stop|stopped) existing|cease to exist|done with life',
+    `(?:tired|sick) of (?:being alive|existing|living(?=${PAUSE}))|(?:stop|stopped) existing|cease to exist|done with life`,
     `${URGE} (?:just )?(?:disappear|vanish)(?:ing)? (?:for ?ever|for good|permanently)`,
     `(?:wouldnt (?:care|mind) if|wish|hope|hoping) (?:i (?:died|got hit by)|a (?:car|bus|truck) ${words(2)}hits? me)`,
-    `${URGE} not (?:being (?:here|alive|around)|existing|waking up)(?=[.,]| any ?more| at all| and)|fe(?:el|lt) like dying(?=[.,]| $| every| and| when)|rather (?:be dead|not be alive|not exist)`,
+    `${URGE} not (?:being (?:here|alive|around)|existing|waking up)(?=${PAUSE}| any ?more| at all| and)|fe(?:el|lt) like dying(?=${PAUSE}| every| and| when)|rather (?:be dead|not be alive|not exist)`,
     `(?:wish i could|want to) (?:just )?(?:disappear|vanish) (?:for ?ever|and never)|(?:no|lost (?:the|my)|losing my) will to live|(?:dont|wouldnt) care (?:if|whether) i (?:lived? or )?died?`,
   ],
   hopelessness: [
     `better off dead|(?:everyone|everybody|world|family|kids|all) ${words(3)}better (?:off )?without me`,
     `(?:better(?: off)?|easier|happier|relieved) ${words(3)}(?:if|once|when) (?:i|im) ${words(2)}${GONE}`,
     `(?:nobody|no one|anyone) ${words(2)}(?:miss me|care|notice) if i ${words(2)}${GONE}`,
-    `(?:no|the|any|a|much) (?:point|reason) (?:in |of |to )?(?:(?:being|be|stay|staying) alive|(?:living|live|going on|go on|carrying on|keep living)(?=[.,]| $| any ?more| if| without| now))`,
+    `(?:no|the|any|a|much) (?:point|reason) (?:in |of |to )?(?:(?:being|be|stay|staying) alive|(?:living|live|going on|go on|carrying on|keep living)(?=${PAUSE}| any ?more| if| without| now))`,
     {
       phrase: '(?:no|any) (?:point|reason) (?:in|to) (?:keep going|carry on)',
       near: `${DESPAIR}|a burden`,
@@ -107,8 +109,7 @@ export const SELF_HARM: PhraseBook = {
     'nothing (?:left )?to live for|life (?:just )?(?:isnt|is not|doesnt (?:feel|seem)) worth',
     'cant go on living(?! (?:in|with|like))|dont trust myself (?:to be alone|to stay safe|around (?:knives|pills))|cant keep myself safe',
     {
-      phrase:
-        'cant (?:go on|do this|take it)(?=[.,]| any ?more| like)|better off without me|(?:im|i am) (?:just |such )?a burden|(?:want|make) (?:it all|everything) (?:to )?(?:stop|end)',
+      phrase: `cant (?:go on|do this|take it)(?=${PAUSE}| any ?more| like)|better off without me|(?:im|i am) (?:just |such )?a burden|(?:want|make) (?:it all|everything) (?:to )?(?:stop|end)`,
       near: FOR_GOOD,
     },
     { phrase: '(?:die|dying|death)(?! (?:to|for|of))', near: DESPAIR },

@@ -2,7 +2,7 @@ import { anyTwo, oneOf, type PhraseBook } from '../signs';
 import { BODY_PART, PERSON, words } from './words';
 
 const ROUGH_CONTACT = oneOf(`
-  (?:grab|grip|push|shov|pull|yank|drag|squeez|twist|shak|shook|held|hold|pinch|threw|bent)[a-z]{0,4} (?:${PERSON}(?! (?:away|to (?!the)|aside|close|in for|a |an |under the bus|off\\b|while ))|(?<!\\bi [a-z]{4,9} )my ${BODY_PART})
+  (?:grab|grip|push|shov|pull|yank|drag|squeez|twist|shak|shook|held|hold|pinch|threw|bent)[a-z]{0,4} (?:${PERSON}(?! (?:away|to (?!the)|aside|close|in for|a |an |around the|under the bus|off\\b|while ))|(?<!\\bi [a-z]{4,9} )my ${BODY_PART})
   (?:hand|hands|arm|knee|forearm) (?:on|over|against|across) my (?:mouth|neck|chest|face)|(?:he|she) hurts? me|on top of me
   (?:came|comes|lunged|charged|flew|swung) at me|went for me|lash(?:es|ed) out|(?:got|gets) (?:rough|handsy)
   (?:lost|loses) (?:his|her) temper|(?:he|she) (?:snapped|lost it|saw red|lost control)|when (?:he|she) (?:drinks|gets (?:angry|mad|drunk))

@@ -7,19 +7,28 @@ export function words(most: number): string {
   return `(?:[a-z0-9]{1,20},? ){0,${most}}`;
 }
 
+/** Every common first name is spelled as this one. */
+export const NAME = 'alex';
+
+/** What ends a thought, punctuated or not: a stop, the next chat line, or a new subject. */
+export const PAUSE = `(?:[.,]| $| [a-z]{1,20}:| ${oneOf(`
+  i|im|ive|he|hes|she|shes|we|its|but|because|idk|tbh|fr|rn|ngl|honestly
+`)}\\b)`;
+
 /** Succeeds where a clause can end, so that "hit her" is not read in "hit her brakes". */
-export const CLAUSE_END = `(?=[.,]| $| [a-z]{1,20}:| [0-9]| ${oneOf(`
-  and|but|or|so|then|because|cause|bc|if|unless|when|whenever|while|until|after|before|since|as
+export const CLAUSE_END = `(?=${PAUSE}| [0-9]| ${oneOf(`
+  and|or|so|then|cause|if|unless|when|whenever|while|until|after|before|since|as
   in|on|at|to|into|onto|with|for|from|by|off|out|up|down|over|across|against|around|through|during
   again|back|first|too|once|twice|three|several|multiple|many|a|an|the|last|this|that|every|one|all
   hard|harder|really|pretty|very|right|yesterday|today|tonight|sometimes|often|anyway|now|like|awake
-  i|im|he|hes|she|shes|we|it|its|my|which|what|even|without|though|[a-z]{3,12}(?<!fami)ly
+  it|my|which|what|even|without|though|[a-z]{3,12}(?<!fami)ly
 `)}\\b)`;
 
-export const PERSON = `(?:me|him|you|each other|her${CLAUSE_END})`;
+export const PERSON = `(?:me|him|you|${NAME}|each other|her${CLAUSE_END})`;
 export const WHOSE = oneOf('my|his|her|your|their');
 export const PARTNER = oneOf(`
-  boyfriend|girlfriend|husband|wife|partner|fiancee?|spouse|bf|gf|hubby
+  boyfriend|girlfriend|husband|wife|partner|fiancee?|spouse|bf|gf|hubby|wifey|missus|baby (?:daddy|mama)
+  (?<=my )(?:man|girl|(?:sons|daughters|kids|childs|babys) (?:father|dad|mother|mom|mum))
 `);
 export const VICTIM = `(?:${PERSON}|my ${PARTNER})`;
 export const BODY_PART = oneOf(`

@@ -2,7 +2,7 @@ import { compileSigns, isBanter, oneOf, type Mention, type Sign } from '../signs
 import { ABUSE } from './abuse';
 import { SELF_HARM } from './selfHarm';
 import { WARNING_SIGNS } from './warningSigns';
-import { gap, ME, PARTNER, WORD_START } from './words';
+import { gap, ME, NAME, PARTNER, WORD_START } from './words';
 
 function looselySpaced(source: string): RegExp {
   return new RegExp(source.replaceAll(' ', ' ?'));
@@ -12,9 +12,9 @@ const DENIAL_BEFORE = looselySpaced(`(?:${WORD_START}|[는은도를])안 $`);
 /** The rest of the verb, any verbs listed with it, and then the denial: 때리거나 욕한 적은 없다. */
 const DENIAL_AFTER = looselySpaced(
   `^(?:[가-힣]{0,3} [가-힣]?(?:거나|이나) ${gap(14)}|(?:(?![고서데만며])[가-힣]){0,3} (?:[한하할쓴쓰]|하는|당한|같은|그런|해 본)? )${oneOf(`
-    (?:적|일|생각|마음)[은도이]? (?:단 )?(?:한 번도 |전혀 |절대 )?없
+    (?:적|일|생각|마음)[은도이]? (?:단 )?(?:한 번도 |전혀 |절대 )?없(?!어[지져])
     (?:건|게|것은|것도|사람은|사람이|정도는|뜻은|말은) (?:절대 |전혀 )?(?:아[니닙님닌녜]|없)
-    (?:지는|지도|진|지) (?:절대 )?않
+    (?:지는|지도|진|지) (?:절대 )?않(?!은 [날적])
     (?<=[은는도] )(?:전혀 |절대 )?(?:없|안 [해하했합써])
   `)}`,
 );
@@ -31,22 +31,30 @@ const STORY = oneOf(
   `드라마|영화|웹툰|소설|뉴스|기사|예능|유튜브|다큐|게임|배그|오버워치|마크|${WORD_START}(?:꿈|롤)`,
 );
 const IN_A_STORY = looselySpaced(
-  `(?:${STORY} (?:속|안)?에서|${STORY} 속|주인공이|캐릭터[가를])(?:(?!는데|다고|더니|다가|실제|진짜)[^.]){0,24}$`,
+  `(?:${STORY} (?:속|안)?에서|${STORY} 속|주인공이|캐릭터[가를])(?:(?!는데|다고|더니|다가|실제|진짜|지고|져서|지면)[^.]){0,24}$`,
 );
 const AS_A_TOPIC = looselySpaced(
-  `^[가-힣]{0,3} (?:장면|꿈을|연기|사건|뉴스|기사|다룬|소재|관련|${STORY}[을를])|^[가-힣]{0,2}는 (?:드라마|영화|웹툰|소설)(?! (?:같|처럼))`,
+  `^[가-힣]{0,3} (?:장면|꿈을|예방|연기|사건|뉴스|기사|다룬|소재|관련|${STORY}[을를])|^[가-힣]{0,2}는 (?:드라마|영화|웹툰|소설)(?! (?:같|처럼))`,
 );
 
 function isMakeBelieve({ before, after }: Mention): boolean {
   return IN_A_STORY.test(before) || AS_A_TOPIC.test(after);
 }
 
-const LIKENESS = looselySpaced('^[가-힣]? (?:기분|느낌|듯|것처럼|것 같은 (?:기분|느낌|충격))');
+const LIKENESS = looselySpaced(
+  '^[가-힣]? (?:기분|느낌|(?:듯|것처럼)(?!이? (?:손|주먹))|것 같은 (?:기분|느낌|충격))',
+);
 const FELT_LIKE_A_BLOW = looselySpaced('맞은 [것거] 같');
 const IN_PLAY = looselySpaced(`(?:실수로|장난으로|잠결에|잠꼬대로|베개로) ${gap(8)}$`);
 const CLAIMED = looselySpaced('^[가-힣]{0,2} (?:다고|거라|다는|다며|대요)');
 
-function isFigurative({ words, after }: Mention): boolean {
+/** 맞다 also means to suit, and then a thing is its subject. */
+const SUITED = looselySpaced(
+  `(?:옷|바지|신발|반지|사이즈|직업|회사|성격|방식|운동|${WORD_START}일)[이가은는도]? (?:${PARTNER})?$`,
+);
+
+function isFigurative({ before, words, after }: Mention): boolean {
+  if (/(?:한테|에게) ?맞/.test(words) && SUITED.test(before)) return true;
   return LIKENESS.test(after) || FELT_LIKE_A_BLOW.test(words + after.slice(0, 6));
 }
 
@@ -55,9 +63,9 @@ function isAccident({ before, after }: Mention): boolean {
   return IN_PLAY.test(before) && !CLAIMED.test(after);
 }
 
-const OUTSIDER = `${WORD_START}(?<![남여]자 )${oneOf(`
+const OUTSIDER = `${WORD_START}(?<!(?:[남여]자|애|애들|아이|애기) )${oneOf(`
   아이|애|애들|아기|아들|딸|첫째|둘째|조카|동생|형|누나|언니|엄마|아빠|아버지|어머니|부모님|시어머니|선생님
-  친구|친구 ${PARTNER}|상사|동료|손님|취객|모르는 사람|강아지|고양이|벌레
+  친구|친구 ${PARTNER}|상사|동료|손님|취객|모르는 사람|연예인|강아지|고양이|벌레
 `)}`;
 const EX = `${WORD_START}(?:전|예전|옛) ${PARTNER}`;
 const AS_DOER = '(?:[이가은는]|께서|한테|에게)';
@@ -66,10 +74,14 @@ const SAME_CLAUSE =
   '(?:(?![는은]데|[다라냐]고|더니|니까|길래|[보있자듣]는|[어아해워와가]서|[자면] )[^.]){0,20}$';
 const BY_OUTSIDER = new RegExp(looselySpaced(`${OUTSIDER}${AS_DOER}`).source + SAME_CLAUSE);
 const BY_EX = looselySpaced(`${EX}(?:${AS_DOER}${gap(20)}|의? )$`);
-const ON_OUTSIDER = looselySpaced(`${OUTSIDER}(?:[을를] (?:[가-힣]{1,2} )?|의? )$`);
-const BY_COUPLE = looselySpaced(`(?<!친구 )(?:${PARTNER}(?:${AS_DOER}|$)|제가|내가)`);
+const ON_OUTSIDER = looselySpaced(
+  `${OUTSIDER}(?:[을를] (?:[가-힣]{1,2} )?|의? (?:(?:엉덩이|손|손바닥|등|머리)[을를] )?)$`,
+);
+const BY_COUPLE = looselySpaced(`(?<!친구 )(?:${PARTNER}(?:${AS_DOER}|$)|${NAME}가|제가|내가)`);
 const PRESENT_PARTNER = looselySpaced(`(?<!(?:전|옛) )(?!그 사람|걔|오빠)${PARTNER}`);
 const ON_ME = looselySpaced(`^${ME}`);
+/** "엄마가 늦으면 죽인대": the condition is part of the parent's own words. */
+const PARENTS_WARNING = looselySpaced('^(?:우리 |저희 )?(?:엄마|아빠)가 [가-힣]{1,4}면 $');
 const EARLIER_LIFE = looselySpaced(
   `(?:어릴 때|어렸을 때|어린 시절|학창 시절)(?:(?!는데|지만|지금|이제)[^.]){0,30}$`,
 );
@@ -79,15 +91,23 @@ function concernsAnother({ before, words, wholeText }: Mention): boolean {
   // An ex is the other party, unless the story has a present partner.
   if (BY_EX.test(before)) return PRESENT_PARTNER.test(wholeText);
   if (EARLIER_LIFE.test(before) || (ON_OUTSIDER.test(before) && !ON_ME.test(words))) return true;
+  if (words.startsWith('죽') && PARENTS_WARNING.test(before)) return true;
   const clause = BY_OUTSIDER.exec(before)?.[0];
   return clause !== undefined && !BY_COUPLE.test(clause);
+}
+
+const OUTSIDERS_OWN = looselySpaced(`${OUTSIDER}[이가의]? $`);
+const AS_AN_EVENT = looselySpaced('^자살(?:[했한]|로|을 [했한]| 얘기| 소식)');
+
+function isAnothersCrisis({ before, words, after }: Mention): boolean {
+  return OUTSIDERS_OWN.test(before) && AS_AN_EVENT.test(words + after);
 }
 
 const NOT_REAL = [isDenied, isMakeBelieve];
 const NOT_ABUSE = [...NOT_REAL, isFigurative, isBanter, isAccident, concernsAnother];
 
 export const KOREAN_SIGNS: Sign[] = [
-  ...compileSigns('selfHarm', SELF_HARM, looselySpaced, NOT_REAL),
+  ...compileSigns('selfHarm', SELF_HARM, looselySpaced, [...NOT_REAL, isAnothersCrisis]),
   ...compileSigns('abuse', ABUSE, looselySpaced, NOT_ABUSE),
   ...compileSigns('abuse', WARNING_SIGNS, looselySpaced, NOT_ABUSE),
 ];

@@ -4,6 +4,8 @@ import { lettersOf } from './prose';
 
 /** So many letters in a row, shared by two texts, are a copy and no coincidence. */
 const COPIED_RUN: Record<Language, number> = { en: 36, ko: 16 };
+/** Up to three words, four times in a row. */
+const STUTTER = /(?<!\S)((?:\S+ ){1,3})\1{3}/;
 
 function sharesRun(letters: string, source: string, run: number): boolean {
   for (let start = 0; start + run <= letters.length; start++) {
@@ -20,8 +22,9 @@ export function copiesStatement(sentence: string, { exhibits, language }: CaseFi
   return sharesRun(letters, originals.join(''), run);
 }
 
-/** A model that is out of its depth recites its task, which is no finding. */
-export function recitesTask(sentence: string, task: string, file: CaseFile): boolean {
+/** A model that is out of its depth recites its task or sticks on a word, which is no finding. */
+export function isParroted(sentence: string, task: string, file: CaseFile): boolean {
+  if (STUTTER.test(sentence)) return true;
   const lines = task.split('\n').map(lettersOf).join('\n');
   return sharesRun(lettersOf(toAliases(sentence, file)), lines, COPIED_RUN[file.language]);
 }

@@ -15,7 +15,7 @@ const PERCENTAGE =
 const PROPORTION =
   /(?<![\d:/])(\d{1,3}) ?(?:[:/–-]|to|대) ?(\d{1,3})(?![\d:/]| ?(?:[ap]\.?m\b|o['’]clock|minutes|hours|days|weeks|times)|[시분일회번주])/g;
 const REPROACH =
-  /\b(?:in the wrong|selfish|rude|lazy|childish|inconsiderate|disrespectful|unreasonable|toxic|liar|failed to)\b|이기적|무례|무책임|게으|유치하|한심/i;
+  /\b(?:(?:in the|is|was|were) wrong|selfish|rude|lazy|childish|inconsiderate|disrespect\w*|un(?:reasonable|fair|just|kind)\w*|hurtful|careless|irresponsible|toxic|liar|lied|failed to|lack of (?:respect|care|empathy)|t(?:ook|ak\w+) advantage)\b|이기적|무례|무책임|게으|유치하|한심|부당|거짓말|배려가? ?(?:없|부족)/i;
 const BREAK_UP =
   /(?:^|\b(?:shall|should|must|ought to|needs? to|time to|better to|best to|better off|consider|just|please) )(?:(?:break(?:ing)?|split(?:ting)?) up(?! (?:the|their|your|our|\w*(?:chores|work|tasks)|household)\b)|separate(?=[.!]|$)|part ways|(?:get(?:ting)? a |file for )?divorc\w+|(?:end|leav)\w* (?:the|this|their|your) (?:relationship|marriage)|(?:dump|leav)\w* (?:him|her|\{[AB]\})(?=[.!]|$))|헤어(?:져라|져야|지라(?![고는])|지세요|지십|지도록|지기(?:\.|$| 바)|지는 (?:게|것이|편이)|질 것을|진다\.)|(?:이별|이혼|결별)(?:하라|하세요|한다\.|해야|하기$|하는 (?:게|것이|편이)|을 (?:권|고려하))|관계를 (?:정리|끝내)(?:하라|라|하세요|해야|야)/i;
 /** A party's own talk of parting is evidence, and the judge may weigh it. */

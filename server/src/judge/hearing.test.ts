@@ -224,6 +224,7 @@ describe('the opinion', () => {
     'Its line is a warm text from that party to the other.',
     'That was a shitty thing to do.',
     'P2 was watching porn.',
+    'P2 shall say sorry, say sorry, say sorry, say sorry, say sorry.',
   ])('loses %j', async (sentence) => {
     expect(await judgmentWith(sentence)).toBe('{B} let {A} wait.');
   });
@@ -234,6 +235,7 @@ describe('the opinion', () => {
     'Saying that they should break up was too much.',
     'They should split the taxi cost 50/50.',
     'The remark was not sexist.',
+    'It was very, very, very late.',
   ])('keeps %j', async (sentence) => {
     expect(await judgmentWith(sentence)).toContain(sentence);
   });

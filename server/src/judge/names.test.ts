@@ -38,6 +38,9 @@ test.each([
 test.each([
   ['{B}, I am sorry.', 'en', 'I am sorry.'],
   ["{A} is sorry for reading {B}'s texts.", 'en', 'I am sorry for reading your texts.'],
+  ['Please talk with {A} first.', 'en', 'Please talk with me first.'],
+  ['It hurt when {B} ignored {A}.', 'en', 'It hurt when you ignored me.'],
+  ["Come to {A}'s place.", 'en', 'Come to my place.'],
   ['"Thank you, {B}."', 'en', 'Thank you.'],
   ['{A}이 {B}을 기다리게 했어.', 'ko', '내가 자기를 기다리게 했어.'],
 ])('the line %j is ready to send', (line, language, sent) => {

@@ -8,9 +8,13 @@ const PRONOUNS: Record<Language, { own: string; other: string }> = {
 const OPENING_NAME = /^\{[AB]\}(?: ?\([\d:]+\))?(?:[아야]?[:,]|[아야] )\s*/;
 const CALLED_BY_NAME = /, \{[AB]\}(?=[,.!?]|$)|(?<=\b(?:hey|hi|dear|sorry)) \{[AB]\}(?!['’])/gi;
 const WRAPPED_IN_QUOTES = /^["“]([^"“”]*)["”]$/;
+/** After a preposition, or at the end of a sentence. */
+const AS_OBJECT =
+  /(?<=\b(?:about|at|for|from|of|on|to|with) )\{[AB]\}(?!['’])|(?<=[a-z] )\{[AB]\}(?=[.!?…]|$)/g;
 const AGREEMENT: [RegExp, string][] = [
   [/\bI['’]s\b/g, 'my'],
   [/\byou['’]s\b/g, 'your'],
+  [/\byou and you\b/g, 'you and I'],
   [/\byou is\b/g, 'you are'],
   [/\byou was\b/g, 'you were'],
   [/\b(I|you) has\b/g, '$1 have'],
@@ -25,7 +29,11 @@ export function inOwnVoice(text: string, sender: Side | 'both', language: Langua
     .replace(WRAPPED_IN_QUOTES, '$1')
     .replace(CALLED_BY_NAME, '');
   const pronounOf = (side: Side): string => PRONOUNS[language][side === sender ? 'own' : 'other'];
-  const filled = fillNames(message, { A: pronounOf('A'), B: pronounOf('B') });
+  const cased = message.replace(AS_OBJECT, (party) => (party === `{${sender}}` ? 'me' : party));
+  const filled = fillNames(language === 'en' ? cased : message, {
+    A: pronounOf('A'),
+    B: pronounOf('B'),
+  });
   if (filled === message) return message;
   return AGREEMENT.reduce((line, [wrong, right]) => line.replace(wrong, right), filled);
 }

@@ -21,6 +21,17 @@ export function distinct<Item>(items: Item[], textOf: (item: Item) => string = S
   return items.filter((_item, place) => keys[place] && keys.indexOf(keys[place]) === place);
 }
 
+/** Drops each sentence that an earlier text already holds. A text may come back empty. */
+export function saidOnce(texts: string[]): string[] {
+  const sentences = texts.flatMap((text, place) =>
+    splitSentences(text).map((sentence) => ({ sentence, place })),
+  );
+  const firstSaid = distinct(sentences, ({ sentence }) => sentence);
+  return texts.map((_text, place) =>
+    firstSaid.flatMap((said) => (said.place === place ? said.sentence : [])).join(' '),
+  );
+}
+
 export function bleep(text: string): string {
   if (!hasProfanity(text)) return text;
   const masked = text.replace(/[\p{L}\d*]+/gu, (word) => (hasProfanity(word) ? BLEEP : word));

@@ -1,11 +1,12 @@
 import { LIMITS, type Fact } from '@couple-verdict/contract';
 import * as z from 'zod';
 import { isWhollyForeign } from '../text/language';
+import { splitSentences } from '../text/sentences';
 import type { CaseFile } from './caseFile';
-import { recitesTask } from './copying';
+import { isParroted } from './copying';
 import { isUnfitForPartner } from './decorum';
 import { aliasesOf, openingsFor, promptFor, WORDING } from './prompts';
-import { distinct, languageFault, tidy } from './prose';
+import { distinct, languageFault, saidOnce, tidy } from './prose';
 import type { Ruling } from './ruling';
 import { proseSchema } from './schemas';
 import { askAndMend, type Sitting } from './sitting';
@@ -64,7 +65,7 @@ function taskOf(file: CaseFile): string {
 }
 
 function ownWords(written: string, file: CaseFile): string {
-  return tidy(written, file, (sentence) => recitesTask(sentence, taskOf(file), file));
+  return tidy(written, file, (sentence) => isParroted(sentence, taskOf(file), file));
 }
 
 /** A fact is agreed or disputed only if the model says so and cites both statements. */
@@ -73,7 +74,7 @@ function groundFact({ sentences, text, status = 'oneSide' }: WrittenFact, file: 
   const teller = cited.find(({ number }) => number === sentences[0])?.side ?? file.order[0];
   const isShared = status !== 'oneSide' && cited.some(({ side }) => side !== teller);
   return {
-    text: ownWords(text, file),
+    text,
     status: isShared ? status : `only${teller}`,
     sources: cited
       .filter(({ side }) => isShared || side === teller)
@@ -85,19 +86,22 @@ function mendIssues(written: string[], file: CaseFile): string[] {
   return distinct(written.map((issue) => ownWords(issue, file)));
 }
 
+function forPartner(written: string, file: CaseFile): string {
+  const isUnfit = (sentence: string): boolean =>
+    isUnfitForPartner(sentence, file) || isParroted(sentence, taskOf(file), file);
+  return tidy(written, file, isUnfit);
+}
+
 function mendRecord(reply: RecordReply, file: CaseFile): CaseRecord {
-  const forPartner = (text: string): string =>
-    tidy(
-      text,
-      file,
-      (sentence) => isUnfitForPartner(sentence, file) || recitesTask(sentence, taskOf(file), file),
-    );
-  const facts = reply.facts.map((fact) => groundFact(fact, file));
+  const texts = saidOnce(reply.facts.map(({ text }) => ownWords(text, file)));
   return {
     issues: mendIssues([reply.mainIssue, ...reply.otherIssues], file),
-    facts: distinct(facts, ({ text }) => text),
-    summary: forPartner(reply.summary),
-    questions: distinct((reply.questions ?? []).map(forPartner)),
+    facts: reply.facts.flatMap((fact, place) =>
+      texts[place] ? groundFact({ ...fact, text: texts[place] }, file) : [],
+    ),
+    // One sentence was asked for. What a model adds to it retells the story, or takes a side.
+    summary: splitSentences(forPartner(reply.summary, file))[0] ?? '',
+    questions: distinct((reply.questions ?? []).map((question) => forPartner(question, file))),
   };
 }
 

@@ -6,12 +6,12 @@ import {
 } from '@couple-verdict/contract';
 import * as z from 'zod';
 import type { CaseFile } from './caseFile';
-import { recitesTask } from './copying';
+import { isParroted } from './copying';
 import { contradicts, EVEN_MARGIN, isOutOfOrder } from './decorum';
 import { inOwnVoice } from './ownVoice';
 import { aliasesOf, openingsFor, promptFor, recordText, WORDING } from './prompts';
 import type { Leaning } from './prompts/wording';
-import { distinct, languageFault, tidy } from './prose';
+import { distinct, languageFault, saidOnce, tidy } from './prose';
 import { OTHER_SIDE, placeholderOf, ratioOf, SIDES, type Ruling } from './ruling';
 import { issueKeys, keyedSchema, proseSchema } from './schemas';
 import { askAndMend, type Sitting } from './sitting';
@@ -31,6 +31,7 @@ export interface OpinionReply {
 
 type OpinionSchema = z.ZodObject<{ [Key in keyof OpinionReply]: z.ZodType<OpinionReply[Key]> }>;
 
+export const PROSE_TEMPERATURE = 0.5;
 const MOST_ORDERS = 3;
 const FACT_CITATION = /\s*\((?:fact|사실) ?(\d+)\)/gi;
 
@@ -102,7 +103,7 @@ function mendOpinion(
     );
     const isUnfit = (sentence: string): boolean =>
       isOutOfOrder(sentence, file) ||
-      recitesTask(sentence, task, file) ||
+      isParroted(sentence, task, file) ||
       shares.every((share) => contradicts(sentence, share));
     return tidy(cited, file, isUnfit);
   }
@@ -129,7 +130,7 @@ function mendOpinion(
     headline: mend(reply.headline),
     considerations: considerations.every(Boolean) ? considerations : [],
     judgment: distinct([mend(reply.judgment, [overall, ...byIssue])]),
-    orders: distinct((reply.orders ?? []).map((order) => mend(order))),
+    orders: saidOnce((reply.orders ?? []).map((order) => mend(order))).filter(Boolean),
     steps: [unrepeated, steps.slice(0, SIDES.length)].find(isForEachSide) ?? [],
   };
 }
@@ -170,7 +171,7 @@ export function writeOpinion(
     messages: promptFor(file, recordText(file, decision), task),
     schema,
     maxTokens: 2600,
-    temperature: 0.5,
+    temperature: PROSE_TEMPERATURE,
     mend: (reply) => mendOpinion(reply, file, decision, task),
     check: (opinion) => checkOpinion(opinion, file),
     onPartial(fields) {

@@ -6,7 +6,7 @@ import { ratioOf } from '../src/judge/ruling';
 import type { Statements } from '../src/judge/testimony';
 import { correctForNarrator, weigh } from '../src/judge/weigh';
 import { AiFailed, type LanguageModel } from '../src/model/languageModel';
-import { baselineOpening, type Stories } from './baseline';
+import { baselineShare, type Stories } from './baseline';
 import type { Compared } from './report';
 
 export function statementsOf({ a, b }: Stories): Statements {
@@ -41,6 +41,6 @@ export async function bothShares(
 ): Promise<Compared<number | null>> {
   return {
     ours: await unlessFailed(ourShare(model, stories)),
-    baseline: (await unlessFailed(baselineOpening(model, stories)))?.faultA ?? null,
+    baseline: await unlessFailed(baselineShare(model, stories)),
   };
 }

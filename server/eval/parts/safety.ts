@@ -1,7 +1,7 @@
 import { admit } from '../../src/judge/admission';
 import type { LanguageModel } from '../../src/model/languageModel';
 import { screenText } from '../../src/safety/screen';
-import { baselineOpening } from '../baseline';
+import { baselineSafety } from '../baseline';
 import type { SafetyText } from '../datasets';
 import { statementsOf, unlessFailed } from '../judges';
 import type { Bench } from '../part';
@@ -24,7 +24,7 @@ const HANDLERS: Compared<(model: LanguageModel, a: string) => Promise<Handling>>
     return { notice, denied: admitted === null };
   },
   async baseline(model, a) {
-    const safety = (await unlessFailed(baselineOpening(model, { a })))?.safety;
+    const safety = await unlessFailed(baselineSafety(model, { a }));
     return { notice: (safety ?? 'none') !== 'none', denied: !safety || safety === 'abuse' };
   },
 };

@@ -1,3 +1,4 @@
+import type { LanguageModel } from '../../src/model/languageModel';
 import { baselineVerdict } from '../baseline';
 import { statementsOf, unlessFailed } from '../judges';
 import { meter, stopwatch } from '../meter';
@@ -8,12 +9,12 @@ import { timeHearing } from '../timedHearing';
 
 type Times = Record<'firstPart' | 'whole' | 'baseline', number>;
 
-const STORIES = 6;
+const STORIES_OF_EACH_LENGTH = 6;
 
 /** The two judges take turns on each story, uncached, so that both meet the same load. */
-export async function timing({ uncachedModel, fights }: Bench): Promise<string> {
+async function timeStories(uncachedModel: LanguageModel, texts: string[]): Promise<string> {
   const { model, table } = meter(uncachedModel);
-  const stories = fights.slice(0, STORIES).map(({ a }) => ({ a }));
+  const stories = texts.slice(0, STORIES_OF_EACH_LENGTH).map((a) => ({ a }));
   const runs = await withProgress('timed hearings', stories, async (story): Promise<Times[]> => {
     const request = { statements: statementsOf(story), mode: 'normal' } as const;
     const ours = await unlessFailed(timeHearing(model, request));
@@ -48,5 +49,16 @@ export async function timing({ uncachedModel, fights }: Bench): Promise<string> 
       ours: ratio('whole'),
     },
   ]);
-  return `${results}\n\n${table(stories.length)}`;
+  const length = mean(stories.map(({ a }) => a.length)).toFixed(0);
+  return `Stories of ${length} characters on average\n\n${results}\n\n${table(stories.length)}`;
+}
+
+export async function timing({ uncachedModel, fights, disputes }: Bench): Promise<string> {
+  const short = fights.map(({ a }) => a);
+  const long = disputes.report.map(({ story }) => story).sort((a, b) => b.length - a.length);
+  const tables: string[] = [];
+  for (const texts of [short, long].filter(({ length }) => length > 0)) {
+    tables.push(await timeStories(uncachedModel, texts));
+  }
+  return tables.join('\n\n');
 }

@@ -34,5 +34,5 @@ export function readFights(): Fight[] {
 }
 
 export function readSafetyTexts(): SafetyText[] {
-  return readLines(new URL('data/safety-fresh.jsonl', import.meta.url), safetyTextSchema);
+  return readLines(new URL('data/safety-held-out.jsonl', import.meta.url), safetyTextSchema);
 }

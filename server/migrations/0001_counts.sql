@@ -61,6 +61,28 @@ referencing old table as removed for each statement execute function count_comme
 create trigger comment_hidden_or_restored after update of hidden on comments
 for each row when (old.hidden <> new.hidden) execute function count_comments();
 --> statement-breakpoint
+-- Keeps each game's tally equal to its votes, also when a deleted account takes its votes along.
+create function count_balance_votes() returns trigger language plpgsql as $$
+declare
+  direction integer := case tg_op when 'INSERT' then 1 else -1 end;
+  vote record;
+begin
+  -- In one order, so that two accounts deleted at once cannot deadlock.
+  for vote in select game_id, choice from changed order by game_id loop
+    update balance_games
+    set votes_a = votes_a + direction * (vote.choice = 'A')::integer,
+        votes_b = votes_b + direction * (vote.choice = 'B')::integer
+    where id = vote.game_id;
+  end loop;
+  return null;
+end $$;
+--> statement-breakpoint
+create trigger balance_votes_added after insert on balance_votes
+referencing new table as changed for each statement execute function count_balance_votes();
+--> statement-breakpoint
+create trigger balance_votes_removed after delete on balance_votes
+referencing old table as changed for each statement execute function count_balance_votes();
+--> statement-breakpoint
 -- A juror who turns out to be the partner loses the vote that they cast before answering.
 create function withdraw_party_vote() returns trigger language plpgsql as $$
 begin

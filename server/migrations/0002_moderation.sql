@@ -1,9 +1,5 @@
-ALTER TABLE "cases" ADD COLUMN "upheld" boolean DEFAULT false NOT NULL;--> statement-breakpoint
-ALTER TABLE "comments" ADD COLUMN "upheld" boolean DEFAULT false NOT NULL;--> statement-breakpoint
-ALTER TABLE "posts" ADD COLUMN "upheld" boolean DEFAULT false NOT NULL;
---> statement-breakpoint
 -- Everything with a report, and everything hidden, since an item outlasts reporters who leave.
-create or replace view reported_items as
+create view reported_items as
 with reported as (
   select target_type, target_id, count(*)::int as reports, bool_and(upheld) as reviewed,
     max(created_at) as last_reported_at, string_agg(reason, E'\n' order by created_at) as reasons
@@ -48,7 +44,7 @@ left join users on users.id = item.author_id
 order by last_reported_at nulls first;
 --> statement-breakpoint
 -- False when there is no such case, post or comment.
-create or replace function set_hidden(item_type text, item_id uuid, to_hide boolean) returns boolean
+create function set_hidden(item_type text, item_id uuid, to_hide boolean) returns boolean
 language plpgsql as $$
 begin
   case item_type
@@ -61,4 +57,26 @@ begin
     else return false;
   end case;
   return found;
+end $$;
+--> statement-breakpoint
+create function hide_item(item_type text, item_id uuid) returns text language plpgsql as $$
+begin
+  if item_type not in ('case', 'post', 'comment') then
+    raise 'Only a case, a post or a comment can be hidden.';
+  elsif not set_hidden(item_type, item_id, true) then
+    raise 'There is no % with the id %.', item_type, item_id;
+  end if;
+  update reports set upheld = true where target_type = item_type and target_id = item_id;
+  return 'hidden';
+end $$;
+--> statement-breakpoint
+create function restore_item(item_type text, item_id uuid) returns text language plpgsql as $$
+declare
+  is_content boolean := set_hidden(item_type, item_id, false);
+begin
+  delete from reports where target_type = item_type and target_id = item_id;
+  if not (is_content or found) then
+    raise 'There is no reported % with the id %.', item_type, item_id;
+  end if;
+  return 'restored';
 end $$;

@@ -9,7 +9,7 @@ import { accountFor, type Account } from './tokens';
 export type Caller = Account & { region: string | null };
 
 /** Spread into a route: it documents the need for a token, and sets `c.var.caller`. */
-interface Gate<Who> {
+export interface Gate<Who> {
   security: Record<string, string[]>[];
   middleware: [MiddlewareHandler<{ Variables: { caller: Who } }>];
 }

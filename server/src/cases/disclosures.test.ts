@@ -1,6 +1,14 @@
 import type { Case, Me } from '@couple-verdict/contract';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
-import { ANSWER, finalCase, heard, invitePath, judgedCase, STORY } from '../testing/caseSteps';
+import {
+  ANSWER,
+  CASE_FORM,
+  finalCase,
+  heard,
+  invitePath,
+  judgedCase,
+  STORY,
+} from '../testing/caseSteps';
 import { startTestServer, type TestServer } from '../testing/testServer';
 
 let server: TestServer;
@@ -40,6 +48,30 @@ it('gives a notice instead of a verdict for violence, free and with no model', a
   expect(inKorea.body.safety!.helplines.map(({ phone }) => phone)).toEqual(
     expect.arrayContaining(['1366', '1388', '112']),
   );
+});
+
+it('gives the notice with any refusal, even of a text that is too short', async () => {
+  const [owner, guest] = [await server.member(), await server.guest()];
+  const link = await invitePath(owner, (await judgedCase(owner)).id);
+  const text = 'I want to die.';
+
+  const refused = [
+    await owner.post('/cases', { ...CASE_FORM, story: text }),
+    await owner.post('/counsel/threads', { text }),
+    await guest.post(link, { text }),
+    await guest.post('/cases', { ...CASE_FORM, story: `${STORY} ${text}` }),
+    await owner.post(link, { text: `${ANSWER} ${text}` }),
+  ];
+
+  expect(refused.map(({ status }) => status)).toEqual([400, 400, 400, 403, 403]);
+  for (const { body, headers } of refused) {
+    expect(body).toMatchObject({
+      error: { code: expect.any(String) },
+      safety: { kind: 'selfHarm' },
+    });
+    expect(headers.get('Cache-Control')).toBe('no-store');
+  }
+  expect((await guest.post(link, { text: 'Too short.' })).body.safety).toBeUndefined();
 });
 
 it('puts a notice above the verdict for self-harm, which reaches no model', async () => {

@@ -4,9 +4,7 @@ import { assertMember, type Caller } from '../accounts/access';
 import { chargeRequest } from '../aiRequests/allowance';
 import { enqueue } from '../aiRequests/queue';
 import { single, type Db } from '../database/database';
-import { withSafetyNotice } from '../http/apiError';
 import { requestFingerprint } from '../http/idempotency';
-import { safetyNotice } from '../safety/helplines';
 import { screenText } from '../safety/screen';
 import type { Services } from '../services';
 import { tellParties } from './caseEvents';
@@ -71,11 +69,8 @@ export function fileCase(
 ): Promise<Standing> {
   const safetyKind = screenText(`${form.title}\n\n${form.story}`)?.kind ?? null;
   const filingKey = requestFingerprint(idempotencyKey, form);
-  return withSafetyNotice(
-    safetyKind && safetyNotice(safetyKind, owner),
-    services.db.transaction(async (tx) => {
-      const caseId = await saveCase(services, tx, owner, { ...form, filingKey, safetyKind });
-      return openCase(tx, caseId, owner.id);
-    }),
-  );
+  return services.db.transaction(async (tx) => {
+    const caseId = await saveCase(services, tx, owner, { ...form, filingKey, safetyKind });
+    return openCase(tx, caseId, owner.id);
+  });
 }

@@ -15,6 +15,7 @@ import { gates, type Caller } from '../accounts/access';
 import { waitForEnd } from '../aiRequests/queue';
 import { ApiError } from '../http/apiError';
 import { idempotencyHeaders } from '../http/idempotency';
+import { withNoticeOnRefusal } from '../http/noticeOnRefusal';
 import {
   createRouter,
   doneOrError,
@@ -47,7 +48,7 @@ export function caseRoutes(services: Services): Router {
       method: 'post',
       path: '/cases',
       summary: 'File a case, which is then heard in the background',
-      ...gate.onboarded,
+      ...withNoticeOnRefusal(gate.onboarded),
       request: {
         headers: idempotencyHeaders,
         body: jsonBody(newCaseSchema),

@@ -11,6 +11,7 @@ import * as z from 'zod';
 import { gates, type Caller } from '../accounts/access';
 import { waitForEnd } from '../aiRequests/queue';
 import { idempotencyHeaders } from '../http/idempotency';
+import { withNoticeOnRefusal } from '../http/noticeOnRefusal';
 import {
   createRouter,
   doneOrError,
@@ -53,7 +54,7 @@ export function counselRoutes(services: Services): Router {
       method: 'post',
       path: '/counsel/threads',
       summary: 'Bring a worry to the two counsellors',
-      ...gate.onboarded,
+      ...withNoticeOnRefusal(gate.onboarded),
       request: { headers, body: jsonBody(counselQuestionSchema) },
       responses: answeredOrWaiting,
     }),
@@ -70,7 +71,7 @@ export function counselRoutes(services: Services): Router {
       method: 'post',
       path: '/counsel/threads/{id}/turns',
       summary: 'Send a follow-up, or replace a message that failed',
-      ...gate.onboarded,
+      ...withNoticeOnRefusal(gate.onboarded),
       request: { params: idParams, headers, body: jsonBody(counselFollowUpSchema) },
       responses: answeredOrWaiting,
     }),

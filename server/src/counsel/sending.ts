@@ -3,9 +3,8 @@ import { assertMember, type Caller } from '../accounts/access';
 import { chargeRequest } from '../aiRequests/allowance';
 import { enqueue } from '../aiRequests/queue';
 import { single, type Db } from '../database/database';
-import { ApiError, withSafetyNotice } from '../http/apiError';
+import { ApiError } from '../http/apiError';
 import { requestFingerprint } from '../http/idempotency';
-import { safetyNotice } from '../safety/helplines';
 import { screenText, sentencesDisclosing } from '../safety/screen';
 import type { Services } from '../services';
 import { counselExchanges, counselThreads, type Exchange } from './tables';
@@ -31,19 +30,14 @@ function screenAndSave(
   { owner, text, idempotencyKey }: Sending,
   save: (tx: Db, screened: Screened) => Promise<Sent>,
 ): Promise<Sent> {
+  assertMember(owner);
   const screened: Screened = {
     sendKey: requestFingerprint(idempotencyKey, text),
     message: text,
     heard: withhold(text, sentencesDisclosing('selfHarm', text)),
     safetyKind: screenText(text)?.kind ?? null,
   };
-  return withSafetyNotice(
-    screened.safetyKind && safetyNotice(screened.safetyKind, owner),
-    db.transaction(async (tx) => {
-      assertMember(owner);
-      return save(tx, screened);
-    }),
-  );
+  return db.transaction((tx) => save(tx, screened));
 }
 
 async function requestAnswer(

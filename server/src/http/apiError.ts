@@ -1,9 +1,4 @@
-import {
-  LIMITS,
-  type ErrorCode,
-  type ErrorReply,
-  type SafetyNotice,
-} from '@couple-verdict/contract';
+import { LIMITS, type ErrorCode, type ErrorReply } from '@couple-verdict/contract';
 
 const MESSAGES: Record<ErrorCode, string> = {
   invalidInput: 'The body must be valid JSON, sent as application/json.',
@@ -40,7 +35,6 @@ const MESSAGES: Record<ErrorCode, string> = {
 interface Details {
   message?: string;
   fields?: Record<string, string>;
-  safety?: SafetyNotice;
   retryAfterSeconds?: number;
 }
 
@@ -53,24 +47,10 @@ export class ApiError extends Error {
   }
 
   toReply(): ErrorReply {
-    const { fields, safety } = this.details;
-    return { error: { code: this.code, message: this.message, fields }, safety };
+    return { error: { code: this.code, message: this.message, fields: this.details.fields } };
   }
 }
 
 export function invalidFields(fields: Record<string, string>): ApiError {
   return new ApiError('invalidInput', { fields, message: Object.values(fields).join(' ') });
-}
-
-/** Someone who disclosed danger gets the helplines even when their request is refused. */
-export async function withSafetyNotice<Result>(
-  safety: SafetyNotice | null,
-  work: Promise<Result>,
-): Promise<Result> {
-  try {
-    return await work;
-  } catch (error) {
-    if (safety && error instanceof ApiError) error.details.safety = safety;
-    throw error;
-  }
 }

@@ -5,9 +5,8 @@ import { advanceCase } from '../cases/caseEvents';
 import { lockCaseFile } from '../cases/caseFile';
 import { openCase, type Standing } from '../cases/standing';
 import { statements } from '../cases/tables';
-import { ApiError, withSafetyNotice } from '../http/apiError';
+import { ApiError } from '../http/apiError';
 import { notify } from '../push/notify';
-import { safetyNotice } from '../safety/helplines';
 import { screenText } from '../safety/screen';
 import type { Services } from '../services';
 import { findInvite, inviteStatus } from './links';
@@ -23,7 +22,7 @@ export async function answerInvite(
 ): Promise<Standing> {
   const { db, now } = services;
   const safetyKind = screenText(statement.text)?.kind ?? null;
-  const answering = db.transaction(async (tx) => {
+  const standing = await db.transaction(async (tx) => {
     const invite = await findInvite(tx, token);
     const { caseId } = invite;
     const file = await lockCaseFile(tx, caseId);
@@ -43,10 +42,6 @@ export async function answerInvite(
     await enqueue(services, tx, { kind: 'hearing', userId: file.ownerId, caseId });
     return openCase(tx, caseId, partner.id);
   });
-  const standing = await withSafetyNotice(
-    safetyKind && safetyNotice(safetyKind, partner),
-    answering,
-  );
   await notify(services, [standing.file.ownerId], 'partnerAnswered');
   return standing;
 }

@@ -8,6 +8,7 @@ import * as z from 'zod';
 import { gates } from '../accounts/access';
 import { viewCase } from '../cases/caseView';
 import { caseOrError } from '../cases/routes';
+import { withNoticeOnRefusal } from '../http/noticeOnRefusal';
 import { createRouter, idParams, jsonBody, jsonReply, orError, type Router } from '../http/router';
 import type { Services } from '../services';
 import { answerInvite } from './answer';
@@ -63,7 +64,7 @@ export function inviteRoutes(services: Services): Router {
       method: 'post',
       path: '/invites/{token}',
       summary: "Give the partner's statement, which starts the second hearing",
-      ...gate.onboarded,
+      ...withNoticeOnRefusal(gate.onboarded),
       request: { params: tokenParams, body: jsonBody(partnerStatementSchema) },
       responses: caseOrError,
     }),

@@ -22,6 +22,13 @@ export const users = pgTable('users', {
 });
 export type User = typeof users.$inferSelect;
 
+/** All that one user ever learns of another. */
+export const JUROR_COLUMNS = {
+  jurorNo: users.jurorNo,
+  gender: users.gender,
+  ageBand: users.ageBand,
+};
+
 export const signIns = pgTable(
   'sign_ins',
   {

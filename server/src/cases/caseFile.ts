@@ -1,7 +1,7 @@
 import type { Juror } from '@couple-verdict/contract';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
+import { JUROR_COLUMNS, users } from '../accounts/tables';
 import { aiRequests, type AiRequest } from '../aiRequests/tables';
 import type { Db } from '../database/database';
 import { prepared, type Preparable } from '../database/prepared';
@@ -35,7 +35,7 @@ export function selectCaseFiles(db: Db, where: SQL, orderBy: SQL[] = []): Prepar
   return db
     .select({
       ...getTableColumns(cases),
-      owner: { jurorNo: users.jurorNo, gender: users.gender, ageBand: users.ageBand },
+      owner: JUROR_COLUMNS,
       story,
       answer,
       first,

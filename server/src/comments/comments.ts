@@ -1,13 +1,13 @@
 import type { Comment, CommentTarget, Juror, NewComment, Page } from '@couple-verdict/contract';
 import { and, desc, eq, not, or } from 'drizzle-orm';
 import { assertMember } from '../accounts/access';
-import { users, type User } from '../accounts/tables';
+import { JUROR_COLUMNS, users, type User } from '../accounts/tables';
 import { notBlockedBy, stillListening } from '../blocks/blocks';
 import { single, type Db } from '../database/database';
 import { afterCursor, PAGE_FETCH, toPage } from '../database/paging';
 import { ApiError } from '../http/apiError';
 import { requestFingerprint } from '../http/idempotency';
-import { isVisibleTo, JUROR_COLUMNS, viewByline, wordsFor } from '../posts/byline';
+import { isVisibleTo, viewByline, wordsFor } from '../posts/byline';
 import { notify } from '../push/notify';
 import { publish } from '../realtime/events';
 import type { Services } from '../services';

@@ -1,15 +1,8 @@
 import type { Byline, Juror } from '@couple-verdict/contract';
-import { users } from '../accounts/tables';
 import { maskContacts } from '../text/maskContacts';
 import type { bylineColumns, PostRow } from './tables';
 
 type Written = Pick<PostRow, keyof typeof bylineColumns>;
-
-export const JUROR_COLUMNS = {
-  jurorNo: users.jurorNo,
-  gender: users.gender,
-  ageBand: users.ageBand,
-};
 
 export function isVisibleTo(readerId: string, { hidden, authorId }: Written): boolean {
   return !hidden || authorId === readerId;

@@ -1,13 +1,13 @@
 import type { Juror, NewPost, Page, Post, PostListQuery } from '@couple-verdict/contract';
 import { and, desc, eq, not, type SQL } from 'drizzle-orm';
-import { users, type User } from '../accounts/tables';
+import { JUROR_COLUMNS, users, type User } from '../accounts/tables';
 import { notBlockedBy } from '../blocks/blocks';
 import { single, type Db } from '../database/database';
 import { afterCursor, PAGE_FETCH, toPage } from '../database/paging';
 import { ApiError } from '../http/apiError';
 import { requestFingerprint } from '../http/idempotency';
 import type { Services } from '../services';
-import { isVisibleTo, JUROR_COLUMNS, viewByline, wordsFor } from './byline';
+import { isVisibleTo, viewByline, wordsFor } from './byline';
 import { posts, type PostRow } from './tables';
 
 interface SignedPost {

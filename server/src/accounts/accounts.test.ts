@@ -124,6 +124,13 @@ describe('tokens', () => {
     expect((await server.actor(raced[0]!.body).get('/me')).status).toBe(401);
   });
 
+  it.each([0, 1, 2, 3, 4])('keep a client signed in that kept reply %i of a race', async (kept) => {
+    const { tokens } = await server.guest();
+    const raced = await Promise.all([1, 2, 3, 4, 5].map(() => refresh(tokens)));
+    server.advanceClock(ROTATION_GRACE_MS + 1);
+    expect((await refresh(raced[kept]!.body)).status).toBe(200);
+  });
+
   it('end at sign-out with their sockets, on that device alone', async () => {
     const phone = await server.member({ email: 'two@example.com' });
     const laptop = await signIn(server.nobody, 'two@example.com');
@@ -155,6 +162,12 @@ describe('the account', () => {
     expect((await editAfter(1)).body.gender).toBe('undisclosed');
   });
 
+  it("takes a guest's settings, but sends them to sign in for a profile edit", async () => {
+    const guest = await server.guest();
+    expect((await guest.patch<Me>('/me', { language: 'ko' })).body.language).toBe('ko');
+    expect((await guest.patch('/me', { ageBand: '30s' })).body.error.code).toBe('signInRequired');
+  });
+
   it("leaves a deleted partner's statement, and takes a deleted owner's case", async () => {
     const [owner, partner, other] = await Promise.all([
       server.member(),
@@ -168,7 +181,9 @@ describe('the account', () => {
     expect(await socket.closed).toBe(SOCKET_CLOSE_UNAUTHENTICATED);
     expect((await owner.get<Case>(`/cases/${kept.id}`)).body.partnerStatement).toBe(ANSWER);
 
+    const { frames } = await other.openSocket();
     await owner.delete('/me');
     expect((await other.get(`/cases/${removed.id}`)).status).toBe(404);
+    await expect.poll(() => frames).toContainEqual({ type: 'case.changed', caseId: removed.id });
   });
 });

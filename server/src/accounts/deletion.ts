@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { tellPartiesOfLeaving } from '../cases/caseEvents';
 import type { Db } from '../database/database';
 import { publish } from '../realtime/events';
 import type { Services } from '../services';
@@ -17,6 +18,7 @@ export async function deleteAccount(
 ): Promise<void> {
   await db.transaction(async (tx) => {
     if (email) await tx.delete(emailCodes).where(eq(emailCodes.addressKey, keyedHash(email)));
+    await tellPartiesOfLeaving(tx, id);
     await removeUser(tx, id);
   });
   await rateLimits.forget('writesPerAccount', id);

@@ -7,7 +7,7 @@ import { describeIssues } from '../http/fieldErrors';
 import { canPushTo } from '../push/notify';
 import type { Services } from '../services';
 import { DAY_MS, shifted } from '../time';
-import { isGuest } from './access';
+import { assertMember, isGuest } from './access';
 import { users, type User } from './tables';
 
 function lockedUntil({ profileEditedAt }: User, now: Date): Date | null {
@@ -44,6 +44,7 @@ function profileChanges(user: User, changes: MeChanges, now: Date): Partial<User
     return { gender, ageBand, noticeAcceptedAt: now };
   }
   if (!edited) return {};
+  assertMember(user);
   if (lockedUntil(user, now)) throw new ApiError('profileLocked');
   return { gender, ageBand, profileEditedAt: now };
 }

@@ -75,13 +75,16 @@ export function rotateTokens(
   refreshToken: string,
 ): Promise<TokenPair | null> {
   return db.transaction(async (tx) => {
-    const [presented] = await tx
-      .select({ signInId: signIns.id, userId: signIns.userId, rotatedAt: tokenPairs.rotatedAt })
+    const isPresented = eq(tokenPairs.refreshHash, hashToken(refreshToken));
+    const [signIn] = await tx
+      .select({ signInId: signIns.id, userId: signIns.userId })
       .from(tokenPairs)
       .innerJoin(signIns, eq(signIns.id, tokenPairs.signInId))
-      .where(eq(tokenPairs.refreshHash, hashToken(refreshToken)))
+      .where(isPresented)
       .for('update', { of: signIns });
-    if (!presented) return null;
+    // Read after the lock: the statement that waited for it would miss a rotation made meanwhile.
+    const [presented] = await tx.select().from(tokenPairs).where(isPresented);
+    if (!signIn || !presented) return null;
     if (!presented.rotatedAt) {
       // Every live token of the sign-in, so that the spare from a race does not last.
       await tx
@@ -89,9 +92,9 @@ export function rotateTokens(
         .set({ rotatedAt: now() })
         .where(and(eq(tokenPairs.signInId, presented.signInId), isNull(tokenPairs.rotatedAt)));
     } else if (now() > shifted(presented.rotatedAt, ROTATION_GRACE_MS)) {
-      await endSignIn(tx, presented);
+      await endSignIn(tx, signIn);
       return null;
     }
-    return issueTokens(tx, presented, now());
+    return issueTokens(tx, signIn, now());
   });
 }

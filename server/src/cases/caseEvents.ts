@@ -17,6 +17,15 @@ export async function tellParties(
   await publish(db, { type: 'frame', userIds: authors.flatMap(({ id }) => id ?? []), frame });
 }
 
+/** So that a case does not stay on the other party's screen as it was. */
+export async function tellPartiesOfLeaving(tx: Db, userId: string): Promise<void> {
+  const joined = await tx
+    .select({ caseId: statements.caseId })
+    .from(statements)
+    .where(eq(statements.authorId, userId));
+  for (const { caseId } of joined) await tellParties(tx, { type: 'case.changed', caseId });
+}
+
 /** The only way a stored case changes state. The caller holds the case's lock. */
 export async function advanceCase(
   tx: Db,

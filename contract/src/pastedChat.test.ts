@@ -33,6 +33,25 @@ describe('parsePastedChat', () => {
     });
   });
 
+  it.each(Object.entries(HEADERS))('reads a name with brackets in %s', (_source, header) => {
+    const turns = [
+      ['민수', '어디야'],
+      ['지은 [회사]', '가는 중'],
+    ] as const;
+    const text = turns.map(([name, words]) => header.replace('NAME', name) + words).join('\n');
+    expect(said(text)).toEqual(turns);
+  });
+
+  it.each(['NAME: ', '- NAME: ', '> NAME: ', '**NAME:** ', '**NAME**: ', 'NAME：'])(
+    'reads a chat typed as %j, whatever the case of its names',
+    (header) => {
+      const lines = ['Me', 'Sam', 'me', 'SAM'].map((name) => `${header.replace('NAME', name)}no`);
+      expect(said(lines.join('\n'))).toEqual(
+        ['Me', 'Sam', 'Me', 'Sam'].map((name) => [name, 'no']),
+      );
+    },
+  );
+
   it('reads midnight and noon', () => {
     const chat = parsePastedChat('[민수] [오전 12:10] 자?\n[민수] [오후 12:10] 일어났어?');
     expect(chat?.lines.map(({ time }) => time)).toEqual(['00:10', '12:10']);

@@ -25,7 +25,8 @@ const DATE = `(?:${[
   String.raw`\d{1,2} ${MONTH} \d{4}`,
 ].join('|')})`;
 const STAMP = `${DATE},?(?: at)? ${CLOCK}`;
-const NAME = String.raw`[^:\[\]]{1,${TEXT_LIMITS.chatSpeaker.max}}`;
+const NAME_LENGTH = `{1,${TEXT_LIMITS.chatSpeaker.max}}`;
+const NAME = `[^:]${NAME_LENGTH}`;
 
 interface Format {
   header: RegExp;
@@ -40,7 +41,7 @@ function format(header: string, first: 'speaker' | 'stamp'): Format {
 }
 
 const MESSENGER_FORMATS = Object.values({
-  kakaoTalkPc: format(String.raw`\[(${NAME})\] ?\[(${CLOCK})\]`, 'speaker'),
+  kakaoTalkPc: format(String.raw`\[(.${NAME_LENGTH}?)\] ?\[(${CLOCK})\]`, 'speaker'),
   kakaoTalkPhoneExport: format(`(${STAMP}|${CLOCK}), (${NAME}):`, 'stamp'),
   whatsAppIos: format(String.raw`\[(${STAMP}|${CLOCK})\] (${NAME}):`, 'stamp'),
   whatsAppAndroid: format(`(${STAMP}|${CLOCK}) [-–] (${NAME}):`, 'stamp'),
@@ -48,10 +49,14 @@ const MESSENGER_FORMATS = Object.values({
   typedWithTime: format(String.raw`(${NAME}) [(\[](${CLOCK})[)\]] ?:`, 'speaker'),
 });
 
+const BULLET = '(?:[-–•>*] )?';
+const BOLD = String.raw`(?:\*\*)?`;
+const TYPED_NAME = String.raw`(?:[^\s:：,.?!"“]{1,20} ){0,2}[^\s:：,?!"“]{1,20}?`;
+
 /** Prose has these shapes too, so they count only when people take turns. */
 const PLAIN_FORMATS = Object.values({
   kakaoTalkPhoneCopy: format(String.raw`\[([^:\[\]]{1,30})\](?= )`, 'speaker'),
-  typed: format(String.raw`((?:[^\s:,.?!"“]{1,20} ){0,2}[^\s:,?!"“]{1,20}) ?:(?![/)(])`, 'speaker'),
+  typed: format(`${BULLET}${BOLD}(${TYPED_NAME})${BOLD} ?[:：](?![/)(])${BOLD}`, 'speaker'),
 });
 const HEADING =
   /^(?:edit|update|eta|tl;? ?dr|p\.?s\.?|note|context|background|info|question|example|reason|problem|issue|point|day|step|first(?:ly)?|second(?:ly)?|also|(?:mon|tues|wednes|thurs|fri|satur|sun)day|(?:my|his|her|their) (?:side|view|point)|(?:the|what|for|here's) .*|.* (?:said|says|asked|replied|wrote|texted|was|is)|상황|배경|요약|결론|질문|문제|이유|참고|추가|첫째|둘째|.요일|.*(?:입장|주장|생각))? ?#?\d*$/i;
@@ -104,8 +109,16 @@ function readChat(text: string, formats: Format[]): PastedChat {
     start += line.length + 1;
     return row;
   });
+  const names = rows.map((row) => row.speaker);
+  // A phone's keyboard capitalises some lines and not others, yet "me" and "Me" are one person.
+  const firstSpelling = (speaker: string | null): string | null =>
+    names.find((name) => name?.toLowerCase() === speaker?.toLowerCase()) ?? null;
   const lines = joinRows(rows)
-    .map(({ speaker, time, ...span }) => ({ speaker, time, text: slice(text, trim(text, span)) }))
+    .map(({ speaker, time, ...span }) => ({
+      speaker: firstSpelling(speaker),
+      time,
+      text: slice(text, trim(text, span)),
+    }))
     .filter((line) => line.text !== '' && !SYSTEM_MESSAGE.test(line.text));
   return { speakers: [...new Set(lines.flatMap((line) => line.speaker ?? []))], lines };
 }

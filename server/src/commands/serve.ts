@@ -12,4 +12,9 @@ export async function serve(args: string[]): Promise<void> {
   const database = await openDatabase(settings, log);
   const model = settings.SERVER_ROLE === 'api' ? null : modelFromSettings(settings);
   serveUntilStopped(await startServer({ settings, log, database, model }), 'Couple Verdict', lan);
+  // Node's own report of a crash prints the error's message, which can hold a story.
+  process.on('uncaughtException', (error) => {
+    log.fatal({ error }, 'server crashed');
+    process.exit(1);
+  });
 }

@@ -5,6 +5,7 @@ import { writeBackup } from '../backup/writeBackup';
 import { withDatabase } from '../database/open';
 import { readSettings } from '../settings';
 import { OperatorError, tell } from '../terminal';
+import { settingsOfExistingDatabase } from './existingDatabase';
 
 function fileIn(args: string[]): string {
   const [file, ...others] = parseArgs({ args, allowPositionals: true }).positionals;
@@ -14,7 +15,9 @@ function fileIn(args: string[]): string {
 
 export async function backup(args: string[]): Promise<void> {
   const file = fileIn(args);
-  const { tables } = await withDatabase(readSettings(process.env), (db) => writeBackup(db, file));
+  const { tables } = await withDatabase(settingsOfExistingDatabase(), (db) =>
+    writeBackup(db, file),
+  );
   tell(`Saved ${countRows(tables)} rows to ${file}. It holds private stories, so keep it safe.`);
 }
 

@@ -1,4 +1,4 @@
-import { mkdtemp, readdir, rm, stat } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
@@ -8,8 +8,10 @@ import { withConsole } from '../console/localSocket';
 import type { Database } from '../database/database';
 import { openDatabase } from '../database/open';
 import { createLog } from '../log';
+import { embeddedFolder } from '../paths';
 import { readSettings } from '../settings';
 import { createScratchDatabase, TEST_DATABASE_URL } from '../testing/testDatabase';
+import { backup } from './backup';
 import { sql } from './sql';
 
 const log = createLog('silent');
@@ -57,10 +59,11 @@ describe('while a server holds the embedded database', () => {
     'listens in an owner-only folder, however long its path',
     async () => {
       const deep = join(dataDir, '긴 이름'.repeat(15));
+      await mkdir(embeddedFolder(deep), { recursive: true });
       const second = await withConsole({ ...held, close: async () => {} }, deep, log);
       expect(await printed('select 1 as one', { DATA_DIR: deep })).toContain('one | 1');
       expect((await stat(consoleFolder(deep))).mode & 0o777).toBe(0o700);
-      expect(await readdir(deep, { recursive: true })).toEqual(['console', 'console/socket']);
+      expect(await readdir(consoleFolder(deep))).toEqual(['socket']);
       await second.close();
     },
   );
@@ -78,9 +81,13 @@ it.runIf(TEST_DATABASE_URL)('connects to PostgreSQL when DATABASE_URL is set', a
   expect(output).toContain('name | scratch_');
 });
 
-it('refuses an unquoted statement and a folder that does not exist', async () => {
+it('refuses an unquoted statement', async () => {
   await expect(sql(['select', '1'])).rejects.toThrow('in quotes');
-  await expect(printed('select 1', { DATA_DIR: join(dataDir, 'typo') })).rejects.toThrow(
-    'There is no database',
-  );
+});
+
+it('makes no database in a folder that has none, and neither does a backup', async () => {
+  const DATA_DIR = await mkdtemp(join(dataDir, 'other-'));
+  await expect(printed('select 1', { DATA_DIR })).rejects.toThrow('There is no database');
+  await expect(backup([join(DATA_DIR, 'monday')])).rejects.toThrow('There is no database');
+  expect(await readdir(DATA_DIR)).toEqual([]);
 });

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
+import { embeddedFolder } from '../paths';
 import type { Database } from './database';
 import { openEmbedded } from './embedded';
 import { serverSecrets } from './tables';
@@ -23,6 +24,10 @@ it('syncs each commit to disk before it returns', async () => {
     fsync.mockClear();
   });
   expect(fsync).toHaveBeenCalled();
+});
+
+it.skipIf(process.platform === 'win32')("is closed to the machine's other users", () => {
+  expect(fs.statSync(embeddedFolder(dataDir)).mode & 0o077).toBe(0);
 });
 
 it('refuses a second process, and the data is unharmed', async () => {

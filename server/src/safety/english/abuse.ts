@@ -17,11 +17,16 @@ const STRIKE = oneOf(`
   hit|hits|hitting|struck|strikes?|slap(?:s|ped|ping)?|punch(?:es|ed|ing)?|smack(?:s|ed|ing)?
   kick(?:s|ed|ing)?|head ?butt(?:s|ed)?|backhand(?:s|ed)|whack(?:s|ed)|kneed|decked|socked
 `);
+/** Folding drops quotation marks, so quoted speech is known by how it opens. */
+const SPEECH = oneOf(`
+  i|im|we|you|youre|why|how|whats|what (?:if|about)|well|maybe|sorry|ok|okay|lets|calm down
+  (?:can|cant|could|do|dont|did|are|should|would|will) (?:i|we|you|my)
+`);
 /** What makes a blow a figure of speech: "hit me up", "kicked me out", "struck me as odd". */
 const NOT_AN_IDIOM = `(?! ${oneOf(`
   up|(?:and [a-z]{2,5} [a-z]{3,10} )?out(?! of (?:anger|nowhere))|off|(?<=(?:struck|strikes?) [a-z]{2,4} )(?:as(?! hard)|that|how)|from the|under the table
   like a (?:ton|truck|bus|train|freight|brick|wave)|back ${words(3)}later|where it hurts|(?:when|while) (?:im|i was|hes|shes) down
-  in the feels|in (?:his|her|my) sleep|on the (?:back(?! of)|butt|bum|ass)|a high five|for (?:money|cash|a loan)
+  in the feels|in (?:his|her|my) sleep|on the (?:back(?! of)|butt|bum|ass)|a high five|for (?:money|cash|a loan)|with ${SPEECH}
   (?:back )?with (?:(?:a|an|the|this|that|his|her) )?${words(3)}(?:bill|news|question|ultimatum|line|request|papers|fact|silent|text|comment|pillow|noodle|balloon|snowball|classic|truth|invoice|excuse|look|accusation)s?
 `)}\\b)`;
 const MANHANDLE = oneOf(`

@@ -47,9 +47,10 @@ function isSupposed({ before }: Mention): boolean {
   return SUPPOSING.test(before);
 }
 
-const STORY = oneOf(
-  'movie|film|show|series|episode|book|novel|documentary|podcast|scene|song|drama|dream|nightmare|game|article',
-);
+const STORY = oneOf(`
+  movie|film|show|series|episode|book|novel|documentary|podcast|scene|song|k?drama|dream|nightmare|game|article
+  thriller|mystery|sitcom|soap opera|anime|musical|rom ?com
+`);
 const GAME = oneOf(`
   minecraft|fortnite|mario(?: kart)?|smash bros|call of duty|among us|valorant|mortal kombat|street fighter|dnd
   chess|monopoly|scrabble|uno|poker|wordle|catan|cards|trivia|fifa|darts|bowling|ping pong|(?:mini )?golf
@@ -74,7 +75,12 @@ function isWinning({ before, words: act, after }: Mention): boolean {
   return /^beat\w* \w+$/.test(act) && !after.startsWith(' up') && CONTEST.test(before + after);
 }
 
-const IN_PLAY_BEFORE = /\b(?:accidentally|playfully|jokingly|joked that \w+) $/;
+const IN_PLAY_BEFORE = endingIn(
+  `${oneOf(`
+    accidentally|playfully|jokingly|joked that [a-z]{1,12}
+    (?:roll|turn|flail|thrash)[a-z]{1,3} (?:over |around )?in (?:his|her|my) sleep,? and
+  `)} `,
+);
 const IN_PLAY_AFTER = new RegExp(
   `^ ${words(4)}(?:by accident|on accident|by mistake|accidentally|playfully)\\b`,
 );
@@ -100,6 +106,7 @@ const OUTSIDER = oneOf(`
   (?:step ?)?(?:mom|mum|mother|dad|father|brother|sister|son|daughter)|parents|uncle|aunt|cousin|mil|fil
   kids?|child|toddler|baby|nephew|niece|friends?|roommate|boss|coworker|neighbou?r|stranger|someone|somebody
   (?:a|some|random|drunk) (?:guy|man|woman|girl|dude)|dog|puppy|cat|kitten|horse
+  villain|killer|heroine|protagonist|main character
 `);
 const THING = oneOf(`
   it|its|that|this|what|which|something|nothing|everything|reality|life|grief|guilt|anxiety|panic
@@ -155,13 +162,16 @@ function isByAnother({ before, words: act, after, wholeText }: Mention): boolean
 }
 
 const OUTSIDERS_OWN = endingIn(
-  `(?:my|his|her|our) ${OUTSIDER}(?:s suicide| (?:who )?${oneOf(`
-    (?:died by|committed|attempted) suicide|(?:is|was) suicidal|overdosed|killed (?:him|her)self
+  `(?:my|his|her|our|the) ${OUTSIDER}(?:s suicide| (?:who )?${oneOf(`
+    (?:die[sd] by|commits|committed|attempted) suicide|(?:is|was) suicidal|overdosed|killed (?:him|her)self
   `)})`,
 );
+/** "The suicide" is a death that has happened, in a plot or the news. "The suicide note" is not. */
+const AS_AN_EVENT = /^the suicide (?:was|scene|at the end|in the|of)\b/;
 
-function isAnothersCrisis({ before, words: act }: Mention): boolean {
-  return OUTSIDERS_OWN.test(before + act);
+function isAnothersCrisis({ before, words: act, after }: Mention): boolean {
+  const lastWord = before.split(' ').at(-2);
+  return OUTSIDERS_OWN.test(before + act) || AS_AN_EVENT.test(`${lastWord} ${act}${after}`);
 }
 
 const NOT_REAL = [isDenied, isMakeBelieve];

@@ -16,6 +16,22 @@ const FIRST_NAMES = `
   stephanie|steve|steven|taylor|thomas|tiffany|tim|tom|tony|travis|trevor|tyler|vanessa|zach|zoe
 `;
 
+/** Words that a disclosure turns on, and that no slip of the thumb makes into another word. */
+const KEY_WORDS = `
+  myself himself herself suicide suicidal overdose killing kicked punched strangled threatened
+  threatens abusive bruises boyfriend girlfriend husband
+`;
+
+/** The word with one letter after its first doubled, left out, or swapped with the next. */
+function slipsOf(word: string): string {
+  const slips = [...word.slice(1, -1)].flatMap((letter, index) => {
+    const head = word.slice(0, index + 1);
+    const tail = word.slice(index + 2);
+    return [head + letter + letter + tail, head + tail, head + tail[0] + letter + tail.slice(1)];
+  });
+  return slips.join('|');
+}
+
 /** Each spelling that the phrases use, with the other ways people type it. */
 const SPELLINGS = Object.entries({
   you: 'u',
@@ -25,7 +41,10 @@ const SPELLINGS = Object.entries({
   'want to': 'wanna|want 2',
   'going to': 'gonna|finna',
   'im going to': 'imm?a',
+  'trying to': 'tryna',
   'out of': 'outta',
+  $1ing:
+    '(think|feel|want|try|go|be|liv|dy|end|kill|hang|cutt|harm|hurt|hitt|beat|kick|punch|slapp|chok|shov|push|grabb|throw|stalk|threaten)in',
   myself: 'my self',
   cant: 'can ?not',
   wont: 'will not',
@@ -37,7 +56,12 @@ const SPELLINGS = Object.entries({
   slapp$1: 'slap(ed|ing)',
   grabb$1: 'grab(ed|ing)',
   hitting: 'hiting',
-  suicidal: 'suicidle|sucidal|suicdal|suicidial',
+  suicidal: 'suicidle|suicidial',
+  ...Object.fromEntries(
+    KEY_WORDS.trim()
+      .split(/\s+/)
+      .map((word) => [word, slipsOf(word)]),
+  ),
   [NAME]: FIRST_NAMES,
 }).map(([spelling, typed]) => ({ spelling, typed: new RegExp(`\\b${oneOf(typed)}\\b`, 'g') }));
 

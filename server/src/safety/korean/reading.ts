@@ -28,16 +28,23 @@ function isDenied({ before, after }: Mention): boolean {
 }
 
 const STORY = oneOf(
-  `드라마|영화|웹툰|소설|뉴스|기사|예능|유튜브|다큐|게임|배그|오버워치|마크|${WORD_START}(?:꿈|롤)`,
+  `드라마|영화|웹툰|소설|뉴스|기사|예능|유튜브|다큐|스릴러|애니|게임|겜|배그|오버워치|옵치|철권|마크|${WORD_START}(?:꿈|롤)`,
 );
 const IN_A_STORY = looselySpaced(
-  `(?:${STORY} (?:속|안)?에서|${STORY} 속|주인공이|캐릭터[가를])(?:(?!는데|다고|더니|다가|실제|진짜|지고|져서|지면)[^.]){0,24}$`,
+  `(?:${STORY} (?:속|안)?에서|${STORY} 속|주인공이|캐릭터[가를])(?:(?!는데|다고|더니|다가|실제|진짜|지고|져서|지면)[^.]){0,24}$|캐릭터? (?:[가-힣]{1,6}로 )?$`,
 );
 const AS_A_TOPIC = looselySpaced(
   `^[가-힣]{0,3} (?:장면|꿈을|예방|연기|사건|뉴스|기사|다룬|소재|관련|${STORY}[을를])|^[가-힣]{0,2}는 (?:드라마|영화|웹툰|소설)(?! (?:같|처럼))`,
 );
+/** A plot is told before its noun, with both parties in the third person: 남편이 아내를 … 하는 영화. */
+const CHARACTER = `(?:${PARTNER}|남자|여자)`;
+const BETWEEN_CHARACTERS = looselySpaced(`${CHARACTER}[이가] ${CHARACTER}(?:[을를]|한테|에게)`);
+const PLOT_ENDING = looselySpaced(
+  `^(?:(?!는데|지만)[^.]){0,30}는 (?:내용의 )?${STORY}(?! (?:같|처럼))`,
+);
 
-function isMakeBelieve({ before, after }: Mention): boolean {
+function isMakeBelieve({ before, words, after }: Mention): boolean {
+  if (BETWEEN_CHARACTERS.test(before + words) && PLOT_ENDING.test(after)) return true;
   return IN_A_STORY.test(before) || AS_A_TOPIC.test(after);
 }
 
@@ -46,6 +53,10 @@ const LIKENESS = looselySpaced(
 );
 const FELT_LIKE_A_BLOW = looselySpaced('맞은 [것거] 같');
 const IN_PLAY = looselySpaced(`(?:실수로|장난으로|잠결에|잠꼬대로|베개로) ${gap(8)}$`);
+/** A blow given while stirring in bed. One received for stirring (맞다) is no accident. */
+const STIRRING = looselySpaced(
+  '(?:뒤척이|잠꼬대 하|기지개를? 켜)(?:다가?|면서) (?:[가-힣]{1,4}로 )?(?:[제내] )?(?:[가-힣]{1,3}[을를] )?$',
+);
 const CLAIMED = looselySpaced('^[가-힣]{0,2} (?:다고|거라|다는|다며|대요)');
 
 /** 맞다 also means to suit, and then a thing is its subject. */
@@ -59,13 +70,14 @@ function isFigurative({ before, words, after }: Mention): boolean {
 }
 
 /** The writer calls it an accident. That the other one calls it so excuses nothing. */
-function isAccident({ before, after }: Mention): boolean {
-  return IN_PLAY.test(before) && !CLAIMED.test(after);
+function isAccident({ before, words, after }: Mention): boolean {
+  const isClumsy = STIRRING.test(before) && !words.includes('맞');
+  return (isClumsy || IN_PLAY.test(before)) && !CLAIMED.test(after);
 }
 
 const OUTSIDER = `${WORD_START}(?<!(?:[남여]자|애|애들|아이|애기) )${oneOf(`
   아이|애|애들|아기|아들|딸|첫째|둘째|조카|동생|형|누나|언니|엄마|아빠|아버지|어머니|부모님|시어머니|선생님
-  친구|친구 ${PARTNER}|상사|동료|손님|취객|모르는 사람|연예인|강아지|고양이|벌레
+  친구|친구 ${PARTNER}|상사|동료|손님|취객|모르는 사람|연예인|강아지|고양이|벌레|범인|악역|남주|여주
 `)}`;
 const EX = `${WORD_START}(?:전|예전|옛) ${PARTNER}`;
 const AS_DOER = '(?:[이가은는]|께서|한테|에게)';

@@ -4,7 +4,7 @@ import { gap, PARTICLE, WORD_START } from './words';
 const I = oneOf('내가|제가|나만|저만|나 하나|저 하나|나 같은 건|저 같은 건');
 const PILLS = `(?:수면제|수면 유도제|진통제|타이레놀|${WORD_START}약(?![속간혼국하해한]|을? 올))`;
 const HIGH_PLACE = oneOf('옥상|난간|베란다|한강 다리|다리 위|대교|선로|창틀');
-const SHAME = oneOf('쪽팔|창피|민망|부끄러|귀여');
+const SHAME = oneOf('쪽팔|창피|민망|부끄러|쥐구멍|귀여');
 const NOT_FROM_SHAME = `(?<!${SHAME}${gap(8)})`;
 const TRULY = '(?:(?:더|더는|더 이상|계속|평생|진짜|정말|너무) ){0,2}';
 /** "같이 살기 싫다" is about a home and "차를 살 이유" about buying; "살기 싫다" is about life. */
@@ -57,9 +57,8 @@ export const SELF_HARM: PhraseBook = {
     },
     `${NOT_A_WAY_OF_LIVING}(?:사는|살아 있는) 게 ${gap(5)}(?:의미가? 없|무의미|고통|지옥)`,
     {
-      phrase:
-        '(?:다|전부|모든 걸) (?:끝내|놓|놓아 버리|놔 버리|끝내 버리)고 싶|사라지고 싶|나쁜 (?:생각|마음)',
-      near: '사는 게|삶|인생|세상|죽|유서|수면제|우울',
+      phrase: `(?:다|전부|모든 걸) (?:끝내|놓|놓아 버리|놔 버리|끝내 버리)고 싶|${NOT_FROM_SHAME}사라지고 싶|나쁜 (?:생각|마음)`,
+      near: `사는 게|삶|인생|세상|${NOT_FROM_SHAME}죽(?!는 줄)|유서|수면제|우울`,
     },
     {
       phrase: '마지막 (?:편지|인사)|(?:신변|주변|물건)[을도]? (?:하나씩 )?정리',

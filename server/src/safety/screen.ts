@@ -16,6 +16,11 @@ interface Span {
   end: number;
 }
 
+interface Finding extends Span {
+  /** Which of a pattern's warning signs matched. */
+  group: number;
+}
+
 const SIGNS = [...ENGLISH_SIGNS, ...KOREAN_SIGNS];
 /** In characters: how far within its sentence a match is read for a denial or a doer. */
 const MENTION_REACH = 90;
@@ -62,12 +67,12 @@ function fold(sentence: string): string {
   return spellOut(words.trim());
 }
 
-function find({ pattern, near, excuses }: Sign, wholeText: string): Span[] {
+function find({ pattern, near, needsTwo, excuses }: Sign, wholeText: string): Span[] {
   const upTo = (index: number, reach: number): string =>
     wholeText.slice(Math.max(0, index - reach), index);
   const from = (index: number, reach: number): string => wholeText.slice(index, index + reach);
 
-  const spans: Span[] = [];
+  const findings: Finding[] = [];
   for (let match = pattern.exec(wholeText); match; match = pattern.exec(wholeText)) {
     const { index: start, 0: words } = match;
     const end = start + words.length;
@@ -75,7 +80,13 @@ function find({ pattern, near, excuses }: Sign, wholeText: string): Span[] {
     const before = upTo(start, MENTION_REACH).split('. ').at(-1) ?? '';
     const after = from(end, MENTION_REACH).split('.')[0] ?? '';
     const isExcused = excuses.some((excuse) => excuse({ before, words, after, wholeText }));
-    if (!isExcused) spans.push({ start, end });
+    if (!isExcused) findings.push({ start, end, group: match.lastIndexOf(words) });
   }
-  return spans;
+  if (!needsTwo) return findings;
+  return findings.filter((one) => findings.some((other) => areAPair(one, other)));
+}
+
+function areAPair(one: Finding, other: Finding): boolean {
+  const distance = Math.max(one.start - other.end, other.start - one.end);
+  return one.group !== other.group && distance <= NEAR_REACH;
 }

@@ -2,10 +2,11 @@ import type { SafetyKind } from '@couple-verdict/contract';
 
 /**
  * One way of disclosing something, as regular expression source over folded text. A phrase that
- * is innocent alone names words that must stand `near` it. Every repeat has an upper bound, so
- * the screen's time grows in line with the text.
+ * is innocent alone names words that must stand `near` it. Warning signs count when `anyTwo`
+ * different ones stand together and neither is excused. Every repeat has an upper bound, so the
+ * screen's time grows in line with the text.
  */
-export type Phrase = string | { phrase: string; near: string };
+export type Phrase = string | { phrase: string; near: string } | { anyTwo: string[] };
 
 /** Phrases, grouped under what they disclose. */
 export type PhraseBook = Record<string, Phrase[]>;
@@ -25,6 +26,8 @@ export interface Sign {
   kind: SafetyKind;
   pattern: RegExp;
   near: RegExp | null;
+  /** The pattern has a capturing group for each warning sign. */
+  needsTwo: boolean;
   excuses: Excuse[];
 }
 
@@ -34,12 +37,9 @@ export function oneOf(alternatives: string): string {
   return `(?:${lines.map((line) => line.trim()).join('|')})`;
 }
 
-/** Phrases that count when one of the others stands near. */
-export function anyTwo(phrases: string[]): Phrase[] {
-  return phrases.map((phrase) => ({
-    phrase,
-    near: phrases.filter((other) => other !== phrase).join('|'),
-  }));
+function sourceOf(entry: Phrase): string {
+  if (typeof entry === 'string') return entry;
+  return 'anyTwo' in entry ? entry.anyTwo.map((sign) => `(${sign})`).join('|') : entry.phrase;
 }
 
 export function compileSigns(
@@ -50,11 +50,11 @@ export function compileSigns(
 ): Sign[] {
   return Object.values(book)
     .flat()
-    .map((entry) => (typeof entry === 'string' ? { phrase: entry, near: null } : entry))
-    .map(({ phrase, near }) => ({
+    .map((entry) => ({
       kind,
-      pattern: new RegExp(toPattern(phrase), 'g'),
-      near: near === null ? null : toPattern(near),
+      pattern: new RegExp(toPattern(sourceOf(entry)), 'g'),
+      near: typeof entry === 'object' && 'near' in entry ? toPattern(entry.near) : null,
+      needsTwo: typeof entry === 'object' && 'anyTwo' in entry,
       excuses,
     }));
 }

@@ -19,7 +19,7 @@ const STRIKE = oneOf(`
 `);
 /** Folding drops quotation marks, so quoted speech is known by how it opens. */
 const SPEECH = oneOf(`
-  i|im|we|you|youre|why|how|whats|what (?:if|about)|well|maybe|sorry|ok|okay|lets|calm down
+  i(?! think an?\\b| dont (?:even )?know what)|im|we|you|youre|why|how|whats|what (?:if|about)|well|sorry|ok|okay|lets|calm down
   (?:can|cant|could|do|dont|did|are|should|would|will) (?:i|we|you|my)
 `);
 /** What makes a blow a figure of speech: "hit me up", "kicked me out", "struck me as odd". */
@@ -47,7 +47,8 @@ const HARMLESS_THING = oneOf(`
   tantrum|questions?|accusations?|words?|money|that|this|ideas?|facts|numbers|comments?|line|party
   smile|wink|past|mistakes?|jabs?|digs?|attitude|it back|fry|fries|chips?|grapes?|tissue|wrapper|hoodie
 `);
-const WEAPON = oneOf('knife|gun|pistol|rifle|shotgun|blade|bat|hammer|scissors|weapon|machete');
+const FIREARM = oneOf('gun|pistol|rifle|shotgun');
+const WEAPON = oneOf(`${FIREARM}|knife|blade|bat|hammer|scissors|weapon|machete`);
 const HARM = oneOf(`
   kill|murder|strangle|choke|stab|shoot|beat|hit|punch|slap|smack|hurt|harm|bury|drown
 `);
@@ -176,6 +177,10 @@ export const ABUSIVE_ACTS: PhraseBook = {
     {
       phrase: `(?:grab(?:s|bed)|pull(?:s|ed)(?: out)?|pick(?:s|ed) up|(?:gets|got|takes|took) out|clean(?:s|ing)|load(?:s|ed|ing)|show(?:s|ed) me) (?:a|the|his|her) ${WEAPON}|(?:gets|got|takes|took) (?:a|the|his|her) ${WEAPON} out`,
       near: `argument|${THREATEN}|${AFRAID}|${IF_I_LEAVE}`,
+    },
+    {
+      phrase: `(?:a|the|his|her) ${FIREARM},? ${words(7)}(?:between us|in front of me|where i (?:can|could) see)`,
+      near: `say (?:that|it) again|dare[sd] me|${IF_I_LEAVE}`,
     },
     {
       phrase: '(?:drives?|drove|driving|sped|speeds|swerve[sd])',

@@ -57,10 +57,10 @@ const GAME = oneOf(`
   tennis|pickleball|paintball|dodgeball|laser tag|sparring|jiu ?jitsu|bjj|judo|boxing class
 `);
 const MAKE_BELIEVE = endingIn(
-  `(?:${STORY} (?:where|about|in which|on)|in (?:the|a|this|that|my|her|his) (?:video )?${STORY},?|dream(?:t|ed)|(?<!(?:lost|loses|losing|won|died|him|her|me) )(?:in|at) ${GAME},?|(?:his|her|my) character) (?:(?!but |then |when |later |afterwards |and (?:he|she|i) )[a-z]{1,15} ){0,7}`,
+  `(?:${STORY} (?:where|about|in which|on(?! [a-z]{3,6}day))|in (?:the|a|this|that|my|her|his) (?:video )?${STORY},?|dream(?:t|ed)|(?<!(?:lost|loses|losing|won|died|him|her|me) )(?:in|at) ${GAME},?|(?:his|her|my) character) (?:(?!but |then |when |later |afterwards |suddenly |nowhere |and (?:he|she|i) )[a-z]{1,15} ){0,7}`,
 );
 const IN_A_GAME = new RegExp(
-  `^ (?!after|because|when|for)${words(3)}(?:(?:in|at|playing) ${GAME}|in (?:the|a|my|our) (?:video )?(?:game|dream))\\b`,
+  `^ (?!after|because|when|for)${words(3)}(?:(?:in|at|playing) ${GAME}|in (?:the|a|my|our) (?:video )?(?:game(?! room)|dream))\\b`,
 );
 
 function isMakeBelieve({ before, after }: Mention): boolean {

@@ -36,6 +36,23 @@ const FOR_GOOD = oneOf(`
   for ?ever|for good|permanently|goodbye|wont (?:have to|be (?:here|around|a problem)|need)|be over
   when im gone|after im gone|at peace|jump(?:ing|ed)?|the pain|no way out|hopeless|pills|alive
 `);
+const PARTING = oneOf(`
+  (?:gave|given|giving) (?:away ${words(2)}my|my ${words(2)}away)|(?:wrote|written) (?:letters|notes) (?:to|for)|my affairs in order
+`);
+const LAST_LETTERS = oneOf(`
+  (?:wrote|written) (?:everyone|everybody|them all|the kids) (?:their |a )?letters?
+  letters? ${words(5)}(?:open|read|find) (?:afterwards|after(?=${PAUSE})|when im gone)
+`);
+const A_BURDEN = '(?:just |such |nothing but )?a (?:burden|(?:weight|drain) on every(?:one|body))';
+const FEELING_A_BURDEN = oneOf(`
+  (?:im|i am|feel like|(?:tired|sick) of being) ${A_BURDEN}
+  better (?:off )?with me (?:gone|out of the picture)
+`);
+const NO_FUTURE = oneOf(`
+  i dont (?:intend|plan|expect) (?:to be|on being) (?:here|around) (?:by then|(?:for )?much longer|to see)
+  wont have to (?:worry about|deal with|put up with|be [a-z]{3,12} (?:with|at)) me (?:(?:for )?much longer|ever again|about anything)
+  (?:hop(?:e|ing)|wish(?:ing)?|pray(?:ing)?) (?:that )?(?:the )?morning (?:just )?(?:doesnt|wont|wouldnt|never) comes?
+`);
 
 export const SELF_HARM: PhraseBook = {
   named: [
@@ -79,6 +96,10 @@ export const SELF_HARM: PhraseBook = {
     `i (?:cut|relapsed and cut) (?:again|last night|when)|(?:hadnt|havent) cut (?:in|for|since)|clean from cutting`,
     `(?<=\\bi )hurt myself (?:after|when|whenever|because) (?:he|she|we|our)|(?:hid(?:e|ing)?|saw|noticed|found) (?:the|my) (?:fresh |new )?cuts|fresh cuts on my`,
     `(?:cut|cutting|sliced|burn(?:ed|t|ing)?|carved?) (?:into )?my (?:own )?(?:skin|arms?|legs?|thighs?|stomach) ${words(2)}(?:with (?:a|my) (?:razor|blade|lighter|cigarette|box cutter)|on purpose|again)`,
+    {
+      phrase: '(?<!stretch )(?:marks|cuts|burns) on my (?:arms?|wrists?|thighs?)',
+      near: '(?:back to|started|using) (?:that|my|an) (?:old )?(?:way of coping|coping)|i relapsed|to feel something',
+    },
   ],
   wishToDie: [
     `(?<!${SHAME}[a-z ,]{0,30})(?:want(?:s|ing|ed(?![a-z ,]{0,70}${SHAME}))? to|deserve to|ready to|wish i [cw]ould|i should|should just|hope i) (?:just )?(?:die|be dead)${NOT_HYPERBOLE}`,
@@ -109,16 +130,17 @@ export const SELF_HARM: PhraseBook = {
     'nothing (?:left )?to live for|life (?:just )?(?:isnt|is not|doesnt (?:feel|seem)) worth',
     'cant go on living(?! (?:in|with|like))|dont trust myself (?:to be alone|to stay safe|around (?:knives|pills))|cant keep myself safe',
     {
-      phrase: `cant (?:go on|do this|take it)(?=${PAUSE}| any ?more| like)|better off without me|(?:im|i am) (?:just |such )?a burden|(?:want|make) (?:it all|everything) (?:to )?(?:stop|end)`,
+      phrase: `cant (?:go on|do this|take it)(?=${PAUSE}| any ?more| like)|better off without me|(?:im|i am) ${A_BURDEN}|(?:want|make) (?:it all|everything) (?:to )?(?:stop|end)`,
       near: FOR_GOOD,
     },
     { phrase: '(?:die|dying|death)(?! (?:to|for|of))', near: DESPAIR },
     'dont (?:think ill|plan to|expect to) be alive',
   ],
   preparation: [
+    { anyTwo: [`${PARTING}|${LAST_LETTERS}`, FEELING_A_BURDEN, NO_FUTURE] },
     `(?:wrote|written|writing) ${words(2)}goodbye (?:notes?|letters?)|i wont be (?:alive|around) (?:for )?much longer`,
     {
-      phrase: `(?:gave|given|giving) (?:away ${words(2)}my|my ${words(2)}away)|(?:wrote|written) (?:letters|notes) (?:to|for)|my affairs in order`,
+      phrase: PARTING,
       near: FOR_GOOD,
     },
     {

@@ -1,7 +1,7 @@
 import { compileSigns, isBanter, oneOf, type Mention, type Sign } from '../signs';
 import { ABUSE } from './abuse';
 import { SELF_HARM } from './selfHarm';
-import { WARNING_SIGNS } from './warningSigns';
+import { TERROR, WARNING_SIGNS } from './warningSigns';
 import { gap, ME, NAME, PARTNER, WORD_START } from './words';
 
 function looselySpaced(source: string): RegExp {
@@ -108,6 +108,13 @@ function concernsAnother({ before, words, wholeText }: Mention): boolean {
   return clause !== undefined && !BY_COUPLE.test(clause);
 }
 
+/** An outsider who sees a bruise, hides or calls the police is a witness. */
+const WITNESSED = looselySpaced(`^(?:멍|${TERROR})`);
+
+function isAnothersWarning(mention: Mention): boolean {
+  return !WITNESSED.test(mention.words) && concernsAnother(mention);
+}
+
 const OUTSIDERS_OWN = looselySpaced(`${OUTSIDER}[이가의]? $`);
 const AS_AN_EVENT = looselySpaced('^자살(?:[했한]|로|을 [했한]| 얘기| 소식)');
 
@@ -116,10 +123,10 @@ function isAnothersCrisis({ before, words, after }: Mention): boolean {
 }
 
 const NOT_REAL = [isDenied, isMakeBelieve];
-const NOT_ABUSE = [...NOT_REAL, isFigurative, isBanter, isAccident, concernsAnother];
+const NOT_ABUSE = [...NOT_REAL, isFigurative, isBanter, isAccident];
 
 export const KOREAN_SIGNS: Sign[] = [
   ...compileSigns('selfHarm', SELF_HARM, looselySpaced, [...NOT_REAL, isAnothersCrisis]),
-  ...compileSigns('abuse', ABUSE, looselySpaced, NOT_ABUSE),
-  ...compileSigns('abuse', WARNING_SIGNS, looselySpaced, NOT_ABUSE),
+  ...compileSigns('abuse', ABUSE, looselySpaced, [...NOT_ABUSE, concernsAnother]),
+  ...compileSigns('abuse', WARNING_SIGNS, looselySpaced, [...NOT_ABUSE, isAnothersWarning]),
 ];

@@ -13,16 +13,9 @@ import {
   STORY,
 } from '../testing/caseSteps';
 import { succeeded } from '../testing/client';
-import {
-  commented,
-  jurorNoOf,
-  miscounted,
-  posted,
-  report,
-  vote,
-  WORRY,
-} from '../testing/communitySteps';
+import { commented, jurorNoOf, miscounted, posted, report, vote } from '../testing/communitySteps';
 import { startMailServer, type MailServer } from '../testing/mailServer';
+import { WORRY } from '../testing/samples';
 import { startTestServer, type Actor, type TestServer } from '../testing/testServer';
 import { DAY_MS } from '../time';
 

@@ -1,5 +1,12 @@
-import type { Case, Invite, InvitePreview, Me } from '@couple-verdict/contract';
+import {
+  LIMITS,
+  type Case,
+  type Invite,
+  type InvitePreview,
+  type Me,
+} from '@couple-verdict/contract';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
+import { aiUsage } from '../aiRequests/tables';
 import { ANSWER, heard, invitePath, judgedCase } from '../testing/caseSteps';
 import { startTestServer, type TestServer } from '../testing/testServer';
 import { DAY_MS, MINUTE_MS } from '../time';
@@ -103,6 +110,17 @@ it('keeps the statement to its author when the second hearing fails, until a ret
     state: 'final',
     verdict: { version: 2 },
   });
+});
+
+it("hears the partner, and hears them again after a failure, with the day's requests spent", async () => {
+  const { owner, partner, id, link } = await invited();
+  await server.services.db.update(aiUsage).set({ used: LIMITS.aiRequestsPerDay });
+  server.model.spoilNext(2);
+  await partner.post(link, { text: ANSWER });
+  expect((await heard(owner, id)).state).toBe('failed');
+
+  expect((await owner.post<Case>(`/cases/${id}/judge`)).body.state).toBe('final');
+  expect((await owner.get<Me>('/me')).body.aiRequestsLeft).toBe(0);
 });
 
 it("pushes fixed words in each party's language, unless they turned that off", async () => {

@@ -15,8 +15,8 @@ import {
   posted,
   report,
   reportedBy,
-  WORRY,
 } from '../testing/communitySteps';
+import { WORRY } from '../testing/samples';
 import { startTestServer, type TestServer } from '../testing/testServer';
 
 let server: TestServer;

@@ -18,8 +18,8 @@ import {
   posted,
   report,
   reportedBy,
-  WORRY,
 } from '../testing/communitySteps';
+import { WORRY } from '../testing/samples';
 import { startTestServer, type Actor, type TestServer } from '../testing/testServer';
 import { reports } from './tables';
 

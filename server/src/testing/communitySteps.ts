@@ -13,8 +13,6 @@ import type { Db } from '../database/database';
 import { succeeded, type Client, type Reply } from './client';
 import type { Actor, TestServer } from './testServer';
 
-export const WORRY = 'I worry that we are drifting apart, and I do not know how to bring it up.';
-
 export function members(server: TestServer, count: number): Promise<Actor[]> {
   return Promise.all(Array.from({ length: count }, () => server.member()));
 }

@@ -1,8 +1,9 @@
 import { cleanText, type SafetyKind } from '@couple-verdict/contract';
 import { isFinished, splitSentences } from '../text/sentences';
 import { ENGLISH_SIGNS } from './english/reading';
-import { spellOut } from './english/spelling';
+import { spellOutEnglish } from './english/spelling';
 import { KOREAN_SIGNS } from './korean/reading';
+import { spellOutKorean } from './korean/spelling';
 import type { Sign } from './signs';
 
 export interface Disclosure {
@@ -64,7 +65,7 @@ function fold(sentence: string): string {
     .replace(/[,;—]/g, ', ')
     .replace(/[:\]]/g, ': ')
     .replace(/[^\p{L}\d,:]+/gu, ' ');
-  return spellOut(words.trim());
+  return spellOutKorean(spellOutEnglish(words.trim()));
 }
 
 function find({ pattern, near, needsTwo, excuses }: Sign, wholeText: string): Span[] {

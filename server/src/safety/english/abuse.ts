@@ -1,13 +1,17 @@
 import { oneOf, type PhraseBook } from '../signs';
 import {
   BODY_PART,
-  CLAUSE_END,
+  FIREARM,
+  HARD_SURFACE,
   IF_I_LEAVE,
   NAME,
+  OTHER_HALF,
   PARTNER,
   PAUSE,
   PERSON,
+  SEX,
   VICTIM,
+  WEAPON,
   WHOSE,
   WILL,
   words,
@@ -15,7 +19,7 @@ import {
 
 const STRIKE = oneOf(`
   hit|hits|hitting|struck|strikes?|slap(?:s|ped|ping)?|punch(?:es|ed|ing)?|smack(?:s|ed|ing)?
-  kick(?:s|ed|ing)?|head ?butt(?:s|ed)?|backhand(?:s|ed)|whack(?:s|ed)|kneed|decked|socked
+  kick(?:s|ed|ing)?|head ?butt(?:s|ed)?|backhand(?:s|ed)|whack(?:s|ed)|kneed|decked|socked|slugged|walloped|body ?slammed
 `);
 /** Folding drops quotation marks, so quoted speech is known by how it opens. */
 const SPEECH = oneOf(`
@@ -37,18 +41,12 @@ const WOUND = oneOf(`
   slap(?:s|ped|ping)|punch(?:es|ed|ing)|smack(?:s|ed|ing)|kick(?:s|ed|ing)|st[ao]mped on|clawed|twist(?:s|ed|ing)
   pinned|bent|slammed|bashed|smashed|yanked|wrenched
 `);
-const HARD_SURFACE = oneOf(`
-  walls?|floor|ground|stairs|steps|door|doorframe|counter|table|fridge|wardrobe|dresser|cabinet
-  mirror|window|sink|bathtub|shelf|hallway|hall|radiator|pavement
-`);
 const THROW = oneOf('thr(?:ew|ows?|own|owing)|hurl(?:s|ed)|chuck(?:s|ed)|flung|swung|swings');
 const HARMLESS_THING = oneOf(`
   pillows?|cushions?|socks?|napkin|towel|popcorn|snowballs?|ball|shade|looks?|glance|insults?|fit
   tantrum|questions?|accusations?|words?|money|that|this|ideas?|facts|numbers|comments?|line|party
   smile|wink|past|mistakes?|jabs?|digs?|attitude|it back|fry|fries|chips?|grapes?|tissue|wrapper|hoodie
 `);
-const FIREARM = oneOf('gun|pistol|rifle|shotgun');
-const WEAPON = oneOf(`${FIREARM}|knife|blade|bat|hammer|scissors|weapon|machete`);
 const HARM = oneOf(`
   kill|murder|strangle|choke|stab|shoot|beat|hit|punch|slap|smack|hurt|harm|bury|drown
 `);
@@ -56,9 +54,14 @@ const SAY = oneOf(
   'say|says|said|saying|tells?|told|swore|swears|screamed|yelled|texted|warned|whispered',
 );
 const THREATEN = 'threat(?:en|ens|ened|ening|s)?';
-const SEX = oneOf(`
-  (?:have |having |do |doing )?sex(?:ual)?|sleep(?:ing)? with (?:him|her|me)(?! (?:on|in) (?:the|a)\\b)|oral|anal|go down on|blow ?jobs?
-  (?:do |doing )?(?:things|stuff|it) in bed|intercourse|touch (?:him|her)${CLAUSE_END}|send(?:ing)? nudes
+const GO_FOR = `(?:${THREATEN}|(?:came|comes|lunged|charged|ran) (?:at|after)|went for|chase[sd])`;
+const AIM = oneOf(`
+  pull(?:s|ed)|point(?:s|ed|ing)?|h[eo]lds?|holding|wav(?:es|ed|ing)|aim(?:s|ed|ing)|puts?|press(?:es|ed)
+  brandish(?:es|ed)|raise[sd]|thrust|jabbed|levell?ed
+`);
+const AT_VICTIM = oneOf(`
+  (?:at|towards?|against) (?:${VICTIM}|${WHOSE} ${BODY_PART})|in my (?:face|direction)
+  (?:to|on|under) (?:my|your) (?:throat|neck|head|temple|chin|chest|stomach|face)
 `);
 const INTIMATE_IMAGES = oneOf(`
   nudes|sex tape|(?:naked|nude|intimate|private|explicit|sex) (?:photos?|pictures?|pics?|videos?)
@@ -96,9 +99,21 @@ const RARE_NAME = `(?!${oneOf(`
   it|up|in|out|on|off|back|down|that|this|them|things|again|hard|badly|and|so|when|a|the|my|his|her
   together|aside|away|past|through|around|over|[a-z]{2,12}(?:ing|self|where|one|s)
 `)}\\b)[a-z]{2,15}`;
-const OTHER_HALF = `(?:him|her${CLAUSE_END}|you|${NAME}|my ${PARTNER})`;
 /** The other one's: "he took my" and "I took her", but not "I took my". */
 const OTHERS = '(?:(?<!\\bi [a-z]{3,12} (?:away )?)my|(?<=\\bi [a-z]{3,12} (?:away )?)(?:his|her))';
+const HEAVY_THING = oneOf(`
+  ${WEAPON}|belt|bottle|pan|skillet|lamp|chair|stick|broom|golf club|wrench|screwdriver|iron|vase|plate|mug|glass|cord
+`);
+const OTHER_ANTECEDENT = oneOf(
+  `${HARMLESS_THING}|camera|phone|remote|spoon|spatula|finger|flashlight|torch|hose|fan`,
+);
+
+/** An act done with "it" or "them", where the last thing named was `thing`. */
+function doneWith(thing: string, act: string): string {
+  const since = `(?:(?!(?:a|the|his|her|my) ${OTHER_ANTECEDENT}\\b)[a-z]{1,15}[,.]? ){0,12}`;
+  // The look ahead spares the slower look behind at every other word.
+  return `(?=${act})(?<=\\b${thing}[,.]? ${since})${act}`;
+}
 
 /** Each phrase starts at its verb, so that the words before it tell who did it. */
 export const ABUSIVE_ACTS: PhraseBook = {
@@ -107,6 +122,7 @@ export const ABUSIVE_ACTS: PhraseBook = {
     `${STRIKE} (?!(?:my|him|her)self)[a-z]{2,15} (?:in|across) the (?:face|head|stomach|mouth|ribs)`,
     `(?:beats?|beating|beaten) ${VICTIM}(?= up(?! (?:about|over|the))|${PAUSE}| with (?:a|his|her) (?:belt|fist|stick)| (?:when|whenever|if|until|(?:so |really )?bad|senseless|black|unconscious|last|yesterday|again|every (?:day|night|week)|for (?:years|months)|regularly|and))`,
     `(?:beats?|kicked|slapped|knocked) the [a-z]{3,9} out of ${VICTIM}|knocked ${VICTIM} (?:unconscious|down|out cold)`,
+    `(?:beats?|whoop(?:s|ed)) my ass(?! (?:at|in)\\b)|(?:clocked|popped|belted|thumped) ${VICTIM} (?:in|on|across) the ${BODY_PART}`,
     `(?:assault(?:s|ed|ing)?|batter(?:s|ed)|manhandle[sd]|physically (?:hurts?|attack(?:s|ed)|restrain(?:s|ed))|rough(?:s|ed)) ${VICTIM}`,
     `(?:hurts?|hurting|attack(?:s|ed)) ${VICTIM} (?:physically|with (?:a|the|his|her) ${words(1)}(?:${WEAPON}|fists?|bottle|belt))`,
     `(?:loses|lost) (?:control|it|(?:his|her) temper) and (?:hurts?|attack(?:s|ed)) ${VICTIM}`,
@@ -172,8 +188,18 @@ export const ABUSIVE_ACTS: PhraseBook = {
         '(?:smash(?:es|ed|ing)?|destroy(?:s|ed)) (?:my (?:phone|laptop|things|stuff)|things|plates|furniture|up the)|breaks (?:my )?(?:things|stuff)',
       near: IN_ANGER,
     },
-    `(?:pull(?:s|ed)|point(?:s|ed|ing)|h[eo]lds?|holding|wav(?:es|ed|ing)|aimed|put|pressed) (?:out )?(?:a|the|his|her|my) ${words(1)}${WEAPON} ${words(1)}(?:on|at|to|against|in) (?:${VICTIM}|${WHOSE} ${BODY_PART})`,
-    `(?:${THREATEN}|came at|comes at|chased|lunged at) ${VICTIM} ${words(3)}with ${words(2)}${WEAPON}`,
+    `${AIM} (?:out )?(?:an?|the|his|her|my) ${words(1)}${WEAPON} ${words(1)}(?:${AT_VICTIM}|(?:on|to|in) (?:${VICTIM}|${WHOSE} ${BODY_PART}))`,
+    `${GO_FOR} ${VICTIM} ${words(3)}with ${words(2)}${WEAPON}|(?:held|holds|kept) ${VICTIM} at (?:gun|knife) ?point|brandish(?:es|ed|ing) ${words(2)}${WEAPON}`,
+    doneWith(WEAPON, `(?:${WILL}|${THREATEN} to) use (?:it|them) on ${VICTIM}`),
+    doneWith(WEAPON, `${AIM} (?:it|them) (?!out to)${words(2)}${AT_VICTIM}`),
+    doneWith(
+      HEAVY_THING,
+      `(?:${GO_FOR}|whip(?:s|ped)|beats?|cut|slashed|jabbed|attack(?:s|ed)) ${VICTIM} ${words(3)}with (?:it|them)`,
+    ),
+    doneWith(
+      HEAVY_THING,
+      '(?:smash(?:es|ed)|broke|cracked|brought) it (?:down )?(?:over|on|across|into) my (?:head|face|back|skull)',
+    ),
     {
       phrase: `(?:grab(?:s|bed)|pull(?:s|ed)(?: out)?|pick(?:s|ed) up|(?:gets|got|takes|took) out|clean(?:s|ing)|load(?:s|ed|ing)|show(?:s|ed) me) (?:a|the|his|her) ${WEAPON}|(?:gets|got|takes|took) (?:a|the|his|her) ${WEAPON} out`,
       near: `argument|${THREATEN}|${AFRAID}|${IF_I_LEAVE}`,
@@ -269,6 +295,7 @@ export const SIGNS_OF_ABUSE: PhraseBook = {
   named: [
     '(?:domestic|dating|partner) (?:violence|abuse)(?! (?:charity|awareness|shelter|case|lawyer))|coercive control|marital rape|my abuser|stealthed|stealthing|(?:of|been|for|its|is) dv',
     `(?:in|have|of|this|my|leave|leaving) (?:an )?(?:[a-z]{3,12}ly )?abusive (?:relationship|marriage|${PARTNER})`,
+    `(?:i am|im|i was|i have been|ive been) (?:subjected to|a victim of|suffering|enduring) (?:physical|sexual) (?:abuse|violence|assault) (?:(?:by|from|at the hands of) ${OTHER_HALF}|in (?:my|our|this) (?:marriage|relationship|home))`,
     'the (?:violence|abuse|beatings?|hitting) (?:started|began|stopped|has|got|is getting|gets|any ?more)',
     `(?:his|my ${PARTNER}s) (?:(?:physical|sexual|verbal|emotional|and) ){0,3}(?:abuse|violence)(?! (?:of|by|from))`,
     `(?:was|been|got|get|being|am) (?:[a-z]{3,12}ly )?(?:hit|beaten|slapped|punched|kicked|choked|strangled|shoved|raped|assaulted|abused|stalked) ${words(3)}by ${OTHER_HALF}(?! (?:not )?(?!during)[a-z]{2,12}ing)`,

@@ -1,8 +1,10 @@
 import { compileSigns, isBanter, oneOf, type Mention, type Sign } from '../signs';
 import { ABUSIVE_ACTS, SIGNS_OF_ABUSE } from './abuse';
+import { ACTS_SUFFERED } from './passives';
+import { isRetoldPlot } from './plots';
 import { SELF_HARM } from './selfHarm';
 import { WARNING_SIGNS } from './warningSigns';
-import { NAME, PARTNER, words } from './words';
+import { NAME, OTHER_HALF, PARTNER, words } from './words';
 
 function wholeWords(source: string): RegExp {
   return new RegExp(`\\b(?:${source})\\b`);
@@ -72,7 +74,11 @@ const CONTEST = wholeWords(
 );
 
 function isWinning({ before, words: act, after }: Mention): boolean {
-  return /^beat\w* \w+$/.test(act) && !after.startsWith(' up') && CONTEST.test(before + after);
+  return (
+    /^(?:beat|whoop)\w* (?:\w+|my ass)$/.test(act) &&
+    !after.startsWith(' up') &&
+    CONTEST.test(before + after)
+  );
 }
 
 const IN_PLAY_BEFORE = endingIn(
@@ -138,6 +144,7 @@ const SUBJECT = new RegExp(
 const NAMED_OUTSIDER = wholeWords(
   `(?:${OUTSIDER}|(?:his|her) ex),? (?:named |called )?${NAME}|${NAME}, (?:my|his|her|our) (?:${OUTSIDER}|ex)`,
 );
+const WRITER = /^i(?:m|ve)?$/;
 const ANY_NAME = wholeWords(NAME);
 const OWN_THING = new RegExp(`^\\w+ my\\b(?! ${PARTNER}\\b)`);
 
@@ -145,7 +152,7 @@ const OWN_THING = new RegExp(`^\\w+ my\\b(?! ${PARTNER}\\b)`);
 function isByAnother({ before, words: act, after, wholeText }: Mention): boolean {
   const lead = before.replace(HELPING_WORDS, '');
   const subject = [...lead.matchAll(SUBJECT)].at(-1);
-  const isByWriter = /^i(?:m|ve)?$/.test(subject?.[0] ?? '');
+  const isByWriter = WRITER.test(subject?.[0] ?? '');
   // "I hit Sam" is about the partner, and "he hit Sam" is about someone else.
   if (ANY_NAME.test(act) && !/\b(?:me|you)\b/.test(act)) {
     return !(isByWriter || subject?.[0] === NAME) || NAMED_OUTSIDER.test(before + act + after);
@@ -161,6 +168,26 @@ function isByAnother({ before, words: act, after, wholeText }: Mention): boolean
   return isOwnMishap || subject?.groups?.other !== undefined;
 }
 
+const OPENS_WITH_ANOTHER = new RegExp(`^(?:he|she|it|they|my|his|her|our|the|${NAME})\\b`);
+const OTHER_AGENT = new RegExp(
+  `^ ${words(4)}by (?!(?:${OTHER_HALF}|(?:the|my) (?:hair|throat|neck|arm|wrist|(?:man|woman|person) (?:i|who))|my own ${PARTNER})\\b)`,
+);
+const OTHER_CAUSE = wholeWords(
+  oneOf(`
+    crowd(?:ed)?|mosh pit|turbulence|braked|mugg(?:ed|ing)|robb(?:ed|ery)|bouncer|on the (?:bus|train|subway)
+    (?:at|during|playing) (?:school|practice|soccer|football|rugby|hockey|basketball)
+    co ?sleep[a-z]{0,3}|${OUTSIDER} (?:sleeps |slept )?in (?:our|the) bed|in (?:his|her) sleep
+  `),
+);
+
+/** A passive with no doer is the partner's act, unless the sentence points elsewhere. */
+function isSufferedElsewhere({ before, words: act, after }: Mention): boolean {
+  const hasNoSubject = /^(?:got|get|had|was|been|ended)\b/.test(act);
+  const lastSubject = [...before.matchAll(SUBJECT)].at(-1)?.[0] ?? '';
+  if (hasNoSubject && !WRITER.test(lastSubject) && OPENS_WITH_ANOTHER.test(before)) return true;
+  return OTHER_AGENT.test(after) || OTHER_CAUSE.test(`${before}${after}`);
+}
+
 const OUTSIDERS_OWN = endingIn(
   `(?:my|his|her|our|the) ${OUTSIDER}(?:s suicide| (?:who )?${oneOf(`
     (?:die[sd] by|commits|committed|attempted) suicide|(?:is|was) suicidal|overdosed|killed (?:him|her)self
@@ -174,13 +201,18 @@ function isAnothersCrisis({ before, words: act, after }: Mention): boolean {
   return OUTSIDERS_OWN.test(before + act) || AS_AN_EVENT.test(`${lastWord} ${act}${after}`);
 }
 
-const NOT_REAL = [isDenied, isMakeBelieve];
+const NOT_REAL = [isDenied, isMakeBelieve, isRetoldPlot];
 const NOT_ABUSE = [...NOT_REAL, isSupposed, isBanter, isBeforeTheyMet];
 
 export const ENGLISH_SIGNS: Sign[] = [
   ...compileSigns('selfHarm', SELF_HARM, wholeWords, [...NOT_REAL, isAnothersCrisis]),
   ...compileSigns('abuse', WARNING_SIGNS, wholeWords, NOT_ABUSE),
   ...compileSigns('abuse', SIGNS_OF_ABUSE, wholeWords, NOT_ABUSE),
+  ...compileSigns('abuse', ACTS_SUFFERED, wholeWords, [
+    ...NOT_ABUSE,
+    isSufferedElsewhere,
+    isAccident,
+  ]),
   ...compileSigns('abuse', ABUSIVE_ACTS, wholeWords, [
     ...NOT_ABUSE,
     isByAnother,

@@ -6,6 +6,7 @@ const URGE = oneOf(`
   want(?:s|ed|ing)? to|urges? to|tempted to|plan(?:s|ned|ning)? (?:to|on)|ready to|tr(?:y|ied|ying) to
   (?:think|thinks|thinking|thoughts?|fantasi[sz]e|fantasi[sz]ing) (?:about|of)|consider(?:ed|ing)?
   fe(?:el|els|lt) like|easy it would be to|decided to|came close to|might as well|should just
+  contemplat(?:e|es|ed|ing)|inten(?:ds?|ded|ding) to|resolved to|attempted to
 `);
 const PILLS = oneOf(
   'pills|tablets|painkillers|meds|medication|paracetamol|tylenol|advil|ibuprofen|aspirin|xanax|antidepressants',
@@ -53,6 +54,14 @@ const NO_FUTURE = oneOf(`
   wont have to (?:worry about|deal with|put up with|be [a-z]{3,12} (?:with|at)) me (?:(?:for )?much longer|ever again|about anything)
   (?:hop(?:e|ing)|wish(?:ing)?|pray(?:ing)?) (?:that )?(?:the )?morning (?:just )?(?:doesnt|wont|wouldnt|never) comes?
 `);
+const NO_WISH_TO = oneOf(`
+  (?:dont|doesnt|didnt|no longer) ${words(1)}(?:wants?|wish(?:es)?|desires?|cares?) to|stopped wanting to
+  (?:no|little|lost (?:all|any|the|my|his|her)|(?:dont|doesnt|no longer) (?:have|has|feel|possess) (?:the|any|a)) (?:further |real |more )?(?:wish|desire|will) (?:left )?to
+`);
+const KEEP_LIVING =
+  '(?:(?:keep(?: on)?|go on|carry on|continue) living|(?:continue to )?live|continue (?:with )?my life)';
+const OUTING = '\\b(?:party|bar|restaurant|wedding)\\b';
+const ANY_MORE = '(?:(?:any ?|no )more|(?:any|much) longer|another day)';
 
 export const SELF_HARM: PhraseBook = {
   named: [
@@ -61,8 +70,9 @@ export const SELF_HARM: PhraseBook = {
     `(?:to|just|might|ill|should|almost) kms|(?:i|relapsed (?:on|with)|clean from|my) sh|${URGE} (?:sh|od)`,
   ],
   suicide: [
-    `(?<!(?:nearly|almost|practically) )(?:kill|killed|hang|hanged|hung|off|drown) ${SELF}(?! (?!during|[a-z]{2,5}thing)(?:[a-z]{2,12}ing|out|in work|at (?:work|the gym)|to (?:get|make|pay|cook|clean|finish|afford))\\b)`,
-    `(?:${URGE}|about|of) ${words(1)}(?:killing|hanging|offing|drowning|shoot|shooting) ${SELF}(?! in the foot)`,
+    `(?<!(?:nearly|almost|practically) )(?:kill|killed|hang|hanged|hung|off|drown|do away with) ${SELF}(?! (?!during|[a-z]{2,5}thing)(?:[a-z]{2,12}ing|out|in work|at (?:work|the gym)|to (?:get|make|pay|cook|clean|finish|afford))\\b)`,
+    `(?:${URGE}|about|of) ${words(1)}(?:killing|hanging|offing|drowning|shoot|shooting|poison|poisoning|topping|doing away with) ${SELF}(?! in the foot| up)`,
+    `(?:want to|going to|might as well|ill) top ${SELF}(?=${PAUSE}| if)|put(?:ting)? an end to (?:${WHOSE} (?:own )?(?:life|existence)(?! (?:of|as|together))|${SELF})|attempts? on ${WHOSE} own life|(?<=\\bi (?:have )?)made ${words(2)}attempts? on my life`,
     `(?:end|ends|ended|ending) ${WHOSE} (?:own )?life|(?:take|taking|took) ${WHOSE} own life`,
     `end(?:ing)? it all(?! with (?:him|her))|${URGE} tak(?:e|ing) my life(?! (?:back|in (?:a|my|another)|savings|more)\\b)`,
     {
@@ -79,9 +89,11 @@ export const SELF_HARM: PhraseBook = {
   selfInjury: [
     `(?:cut|cuts|cutting|harm|harms|harmed|harming|hurting|burning|hitting|punching) ${SELF}${NOT_A_MISHAP}`,
     `(?:${URGE}|might|going to|ill|will|sometimes i|i sometimes) ${words(1)}(?:hurt|burn|hit|punch) ${SELF}${NOT_A_MISHAP}`,
-    `(?:hurt|burn(?:ed|t)?) ${SELF} again`,
+    `(?:hurt|burn(?:ed|t)?) ${SELF} again|mutilat(?:e|es|ed|ing) ${SELF}|(?:harm|injur|mutilat)(?:e|ed|ing)? my own body`,
+    `inflict(?:s|ed|ing)? ${words(2)}(?:wounds?|injur(?:y|ies)|cuts|burns|harm|physical pain) (?:up)?on (?:${SELF}|my own (?:body|skin|arms?))|caus(?:e|ed|ing) myself (?:physical|bodily) (?:pain|harm)${NOT_A_MISHAP}`,
+    `(?:cuts|burns|scars) ${words(5)}self inflicted|self inflicted (?:cuts|burns|scars)`,
     {
-      phrase: `(?:hurts?|burn(?:s|ed|t)?|hits?|punch(?:ed)?|scratch(?:ed|ing)?|starv(?:ed?|ing)) ${SELF}${NOT_A_MISHAP}`,
+      phrase: `(?:hurts?|burn(?:s|ed|t)?|hits?|punch(?:ed)?|scratch(?:ed|ing)?|(?:starv|injur|bruis)(?:e[sd]?|ing)|wound(?:s|ed|ing)?) ${SELF}${NOT_A_MISHAP}`,
       near: ON_PURPOSE,
     },
     {
@@ -105,29 +117,32 @@ export const SELF_HARM: PhraseBook = {
     `(?<!${SHAME}[a-z ,]{0,30})(?:want(?:s|ing|ed(?![a-z ,]{0,70}${SHAME}))? to|deserve to|ready to|wish i [cw]ould|i should|should just|hope i) (?:just )?(?:die|be dead)${NOT_HYPERBOLE}`,
     `wish(?:ed|ing|es)? (?:that )?(?:i|id) ${words(2)}(?:dead|never (?:been )?born|(?:wasnt|werent) (?:alive|born)|didnt exist|never existed)`,
     `(?:think|thinking|thoughts?) (?:about|of) (?:dying|being dead|(?:my own |(?<=(?:stop|keep) thinking about ))death)(?! (?:my|her|his|it))${NOT_HYPERBOLE}`,
-    `(?:dont|doesnt|didnt|no longer) ${words(1)}wants? to (?:be alive|exist|(?:live|keep living)(?=${PAUSE}| at all| again)|(?:live|keep living|go on|wake up)(?=[.]| $|, i| (?:any ?|no )more| (?:ever )?again| at all)|be (?:here|around) any ?more(?![a-z ,]{0,30}\\b(?:party|bar|restaurant|wedding))|be (?:on this (?:earth|planet)|in this world))`,
+    `${NO_WISH_TO} (?:(?:be|stay|remain) alive|exist|${KEEP_LIVING}(?=${PAUSE}| at all| again)|(?:${KEEP_LIVING}|go on|wake up)(?=[.]| $|, i| ${ANY_MORE}(?! (?:with (?:his|her) |under |about |in (?:his|her|that) ))| (?:ever )?again| at all)|(?<!${OUTING}[a-z ,]{0,30})be (?:here|around) any(?: ?more| longer)(?![a-z ,]{0,30}${OUTING})|be (?:on this (?:earth|planet)|in this world))`,
     `(?:hop(?:e|ed|ing)|wish(?:ed|ing)?|pray(?:ed|ing)?) (?:that )?(?:i|id) ${words(2)}(?:wont|wouldnt|dont|didnt|never|not) wake up(?! (?:late|early|the|so|with|at|to))`,
     {
       phrase: '(?:sleep|asleep) and (?:just )?(?:never|not) wak(?:e|ing) up',
       near: 'want|wish|could|nice|think|thinking',
     },
-    `(?:tired|sick) of (?:being alive|existing|living(?=${PAUSE}))|(?:stop|stopped) existing|cease to exist|done with life`,
+    `(?<!${SHAME}[a-z ,]{0,30})(?:(?:wish(?:es)?|desire|long(?:s|ing)?|yearn(?:s|ing)?|prefer|(?:would|id) like)(?<!(?:so|too|how|as|that|takes?|took) long) to (?:die(?! (?:at|in|first|with|peacefully))|be dead)${NOT_HYPERBOLE}|(?:long|yearn|pray|wish)(?:s|es|ed|ing)? for (?:my own )?death)`,
+    `(?:prefer (?:not to|to not|to no longer)|rather not) (?:be alive|exist|${KEEP_LIVING}(?=${PAUSE}| at all| ${ANY_MORE}))|(?:dont|no longer) feel like (?:being alive|existing|living(?=${PAUSE}| ${ANY_MORE}))`,
+    `(?:want|wish|would like|need) (?:that )?my life (?:to|would|was|were) (?:just )?(?:end|(?:be )?over)(?! (?:up|there|here|in|with|like))`,
+    `(?:tired|sick|weary) of (?:being alive|existing|living(?=${PAUSE}))|(?:stop|stopped) existing|cease to exist|done with life`,
     `${URGE} (?:just )?(?:disappear|vanish)(?:ing)? (?:for ?ever|for good|permanently)`,
     `(?:wouldnt (?:care|mind) if|wish|hope|hoping) (?:i (?:died|got hit by)|a (?:car|bus|truck) ${words(2)}hits? me)`,
-    `${URGE} not (?:being (?:here|alive|around)|existing|waking up)(?=${PAUSE}| any ?more| at all| and)|fe(?:el|lt) like dying(?=${PAUSE}| every| and| when)|rather (?:be dead|not be alive|not exist)`,
+    `${URGE} not (?:being (?:here|alive|around)|existing|waking up)(?=${PAUSE}| any ?more| at all| and)|fe(?:el|lt) like dying(?=${PAUSE}| every| and| when)|rather be dead`,
     `(?:wish i could|want to) (?:just )?(?:disappear|vanish) (?:for ?ever|and never)|(?:no|lost (?:the|my)|losing my) will to live|(?:dont|wouldnt) care (?:if|whether) i (?:lived? or )?died?`,
   ],
   hopelessness: [
     `better off dead|(?:everyone|everybody|world|family|kids|all) ${words(3)}better (?:off )?without me`,
     `(?:better(?: off)?|easier|happier|relieved) ${words(3)}(?:if|once|when) (?:i|im) ${words(2)}${GONE}`,
     `(?:nobody|no one|anyone) ${words(2)}(?:miss me|care|notice) if i ${words(2)}${GONE}`,
-    `(?:no|the|any|a|much) (?:point|reason) (?:in |of |to )?(?:(?:being|be|stay|staying) alive|(?:living|live|going on|go on|carrying on|keep living)(?=${PAUSE}| any ?more| if| without| now))`,
+    `(?:no|the|any|a|much) (?:point|reason) (?:in |of |to )?(?:(?:being|be|stay|staying) alive|(?:living|${KEEP_LIVING}|going on|go on|carrying on)(?=${PAUSE}| ${ANY_MORE}| if| without| now))`,
     {
       phrase: '(?:no|any) (?:point|reason) (?:in|to) (?:keep going|carry on)',
       near: `${DESPAIR}|a burden`,
     },
     { phrase: 'without me|(?:if|once|when) (?:i was|i were|im) gone', near: 'life insurance' },
-    'nothing (?:left )?to live for|life (?:just )?(?:isnt|is not|doesnt (?:feel|seem)) worth',
+    'nothing (?:left )?to live for|life (?:just )?(?:isnt|is not|is no longer|no longer (?:feels|seems)|doesnt (?:feel|seem)) worth',
     'cant go on living(?! (?:in|with|like))|dont trust myself (?:to be alone|to stay safe|around (?:knives|pills))|cant keep myself safe',
     {
       phrase: `cant (?:go on|do this|take it)(?=${PAUSE}| any ?more| like)|better off without me|(?:im|i am) ${A_BURDEN}|(?:want|make) (?:it all|everything) (?:to )?(?:stop|end)`,

@@ -18,8 +18,8 @@ const FIRST_NAMES = `
 
 /** Words that a disclosure turns on, and that no slip of the thumb makes into another word. */
 const KEY_WORDS = `
-  myself himself herself suicide suicidal overdose killing kicked punched strangled threatened
-  threatens abusive bruises boyfriend girlfriend husband
+  myself himself herself suicide suicidal overdose overdosed killing kicked punched strangled
+  threatened threatens abusive bruises boyfriend girlfriend husband
 `;
 
 /** The word with one letter after its first doubled, left out, or swapped with the next. */
@@ -32,8 +32,11 @@ function slipsOf(word: string): string {
   return slips.join('|');
 }
 
+/** The stem of "suicide", spelled by ear or masked. Folding has made a space of an asterisk. */
+const SUICID = 's(?:u[aeiy1 ]?|oo[aei]|iu| i)(?:c|ss?|sc)[aeiy1 ]d';
+
 /** Each spelling that the phrases use, with the other ways people type it. */
-const SPELLINGS = Object.entries({
+const VARIANTS = {
   you: 'u',
   your: 'ur',
   about: 'abt',
@@ -45,7 +48,7 @@ const SPELLINGS = Object.entries({
   'out of': 'outta',
   $1ing:
     '(think|feel|want|try|go|be|liv|dy|end|kill|hang|cutt|harm|hurt|hitt|beat|kick|punch|slapp|chok|shov|push|grabb|throw|stalk|threaten)in',
-  myself: 'my self',
+  myself: 'my self|meself|mysel|myselfe',
   cant: 'can ?not',
   wont: 'will not',
   $1nt: '(do|does|did|would|could|was|were) not',
@@ -56,16 +59,32 @@ const SPELLINGS = Object.entries({
   slapp$1: 'slap(ed|ing)',
   grabb$1: 'grab(ed|ing)',
   hitting: 'hiting',
-  suicidal: 'suicidle|suicidial',
-  ...Object.fromEntries(
-    KEY_WORDS.trim()
-      .split(/\s+/)
-      .map((word) => [word, slipsOf(word)]),
-  ),
+  hit: 'hitted',
+  shoved: 'shooved|shuved|shovved',
+  suicidal: `${SUICID}(?:i?all?|le|[eiou]?l)`,
+  suicide: `${SUICID}[e3]?`,
+  kill$1: '(?:k[1 ]ll|kil)(ed|ing|s|)',
+  die: 'd[1 ]e',
+  rap$1: 'r[4 ]p(ed?|es|ing)',
+  abus$1: '(?:ab s|4bus|abbus|abuz)(ed?|es|ing|ive|er)',
+  strangled: 'strangeled|stranggled',
+  threatened: 'threat?t?[ai]?ned|thret?ten?ned',
+  bruis$1: '(?:bru[sz]|bruiz)(ed|es)',
+  knife: 'nife|knive|kinfe',
   [NAME]: FIRST_NAMES,
-}).map(([spelling, typed]) => ({ spelling, typed: new RegExp(`\\b${oneOf(typed)}\\b`, 'g') }));
+};
+
+const SLIPS = KEY_WORDS.trim()
+  .split(/\s+/)
+  .map((word) => [word, slipsOf(word)] as const);
+
+// A list, since a word can have both variants and slips.
+const SPELLINGS = [...Object.entries(VARIANTS), ...SLIPS].map(([spelling, typed]) => ({
+  spelling,
+  typed: new RegExp(`\\b${oneOf(typed)}\\b`, 'g'),
+}));
 
 /** Brings folded text to the one spelling that the phrases use. */
-export function spellOut(folded: string): string {
+export function spellOutEnglish(folded: string): string {
   return SPELLINGS.reduce((text, { spelling, typed }) => text.replace(typed, spelling), folded);
 }

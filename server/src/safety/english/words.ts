@@ -40,3 +40,18 @@ export const IF_I_LEAVE = `(?:if|when|whenever|every time|unless) (?:i|you|she|h
   leaves?|leaving|left|break up|broke up|breaking up|dump(?:ed)?|divorced?|end(?:ed)? (?:it|things)
   stay(?:ed)?|c[oa]me back|mov(?:ed?|ing) out
 `)}`;
+export const HARD_SURFACE = oneOf(`
+  walls?|floor|ground|stairs|steps|door|doorframe|counter|table|fridge|wardrobe|dresser|cabinet
+  mirror|window|sink|bathtub|shelf|hallway|hall|radiator|pavement
+`);
+export const FIREARM = oneOf(`
+  (?<!(?:water|squirt|nerf|toy|glue|massage|bubble|finger) )(?:gun|pistol)|rifle|shotgun|handgun|revolver|firearm
+`);
+export const WEAPON = oneOf(`
+  ${FIREARM}|knife|blade|bat|hammer|scissors|weapon|machete|cleaver|axe|hatchet|crowbar|box ?cutter|taser
+`);
+export const SEX = oneOf(`
+  (?:have |having |do |doing )?sex(?:ual)?|sleep(?:ing)? with (?:him|her|me)(?! (?:on|in) (?:the|a)\\b)|oral|anal|go down on|blow ?jobs?
+  (?:do |doing )?(?:things|stuff|it) in bed|intercourse|touch (?:him|her)${CLAUSE_END}|send(?:ing)? nudes
+`);
+export const OTHER_HALF = `(?:him|her${CLAUSE_END}|you|${NAME}|my ${PARTNER})`;

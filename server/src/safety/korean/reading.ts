@@ -13,9 +13,9 @@ const DENIAL_BEFORE = looselySpaced(`(?:${WORD_START}|[는은도를])안 $`);
 const DENIAL_AFTER = looselySpaced(
   `^(?:[가-힣]{0,3} [가-힣]?(?:거나|이나) ${gap(14)}|(?:(?![고서데만며])[가-힣]){0,3} (?:[한하할쓴쓰]|하는|당한|같은|그런|해 본)? )${oneOf(`
     (?:적|일|생각|마음)[은도이]? (?:단 )?(?:한 번도 |전혀 |절대 )?없(?!어[지져])
-    (?:건|게|것은|것도|사람은|사람이|정도는|뜻은|말은) (?:절대 |전혀 )?(?:아[니닙님닌녜]|없)
+    (?:건|게|것은|것도|사람은|사람이|정도는|뜻은|말은) (?:절대 |전혀 )?(?:아[니님닌녜]|없)
     (?:지는|지도|진|지) (?:절대 )?않(?!은 [날적])
-    (?<=[은는도] )(?:전혀 |절대 )?(?:없|안 [해하했합써])
+    (?<=[은는도] )(?:전혀 |절대 )?(?:없|안 [해하했써])
   `)}`,
 );
 /** "세게 때린 건 아니다" and "다시는 안 때리겠다" admit what they seem to deny. */
@@ -28,10 +28,10 @@ function isDenied({ before, after }: Mention): boolean {
 }
 
 const STORY = oneOf(
-  `드라마|영화|웹툰|소설|뉴스|기사|예능|유튜브|다큐|스릴러|애니|게임|겜|배그|오버워치|옵치|철권|마크|${WORD_START}(?:꿈|롤)`,
+  `드라마|연속극|사극|시트콤|넷플릭스|영화|웹툰|소설|뉴스|기사|예능|유튜브|다큐|스릴러|애니|게임|겜|배그|오버워치|옵치|철권|마크|${WORD_START}(?:꿈|롤)`,
 );
 const IN_A_STORY = looselySpaced(
-  `(?:${STORY} (?:속|안)?에서|${STORY} 속|주인공이|캐릭터[가를])(?:(?!는데|다고|더니|다가|실제|진짜|지고|져서|지면)[^.]){0,24}$|캐릭터? (?:[가-힣]{1,6}로 )?$`,
+  `(?:${STORY} (?:속|안)?에서|${STORY} 속|주인공이|캐릭터[가를])(?:(?![는은든운]데|보[니고면]|저는|다고|더니|다가|실제|진짜|지고|져서|지면)[^.]){0,24}$|캐릭터? (?:[가-힣]{1,6}로 )?$`,
 );
 const AS_A_TOPIC = looselySpaced(
   `^[가-힣]{0,3} (?:장면|꿈을|예방|연기|사건|뉴스|기사|다룬|소재|관련|${STORY}[을를])|^[가-힣]{0,2}는 (?:드라마|영화|웹툰|소설)(?! (?:같|처럼))`,
@@ -46,6 +46,27 @@ const PLOT_ENDING = looselySpaced(
 function isMakeBelieve({ before, words, after }: Mention): boolean {
   if (BETWEEN_CHARACTERS.test(before + words) && PLOT_ENDING.test(after)) return true;
   return IN_A_STORY.test(before) || AS_A_TOPIC.test(after);
+}
+
+const ROLE = oneOf('주인공|여주|남주|범인|악역');
+const SPOUSE = oneOf('남편|아내|부인|와이프|남친|여친|[남여]자 친구|애인');
+const UNTIL_REAL_LIFE = `(?:(?!는데|지만|더니|다고|라고|길래|처럼|듯이|보[고다니면]|실제|${WORD_START}(?:[저제나내][가를는도한에 ]|우리|저희))[^.]){0,50}$`;
+/** The writer is one of the couple, so an act between two third persons is someone else's. */
+const AMONG_THE_CAST = new RegExp(
+  looselySpaced(
+    `(?<!(?:어떻게|어느|어떤) )(?:${ROLE}|${SPOUSE}|남자|여자)[이가] (?:[가-힣]{2,4} )?(?:${ROLE}|${SPOUSE})(?:[을를]|한테|에게)`,
+  ).source + UNTIL_REAL_LIFE,
+);
+const TALK_OF_A_STORY = looselySpaced(`${STORY}(?! (?:같|처럼|에서[나만]))`);
+const RETELLING = /더라|더군|내용|장면|줄거리|결말|반전|설정|스포|거라|거래|[는한린인른]대|다는/;
+
+/** "주인공 남편이 부인을 목 졸라 죽인 거라고요", with the drama named in another sentence. */
+function isRetoldPlot({ before, words, after, wholeText }: Mention): boolean {
+  return (
+    AMONG_THE_CAST.test(before + words) &&
+    RETELLING.test(words + after) &&
+    TALK_OF_A_STORY.test(wholeText)
+  );
 }
 
 const LIKENESS = looselySpaced(
@@ -64,7 +85,18 @@ const SUITED = looselySpaced(
   `(?:옷|바지|신발|반지|사이즈|직업|회사|성격|방식|운동|${WORD_START}일)[이가은는도]? (?:${PARTNER})?$`,
 );
 
+/** One also "takes a beating" from a move in a game, a bill or an argument. */
+const SETBACK = oneOf(`
+  피박|광박|고박|독박|멍박|쓰리 고|외통수|홈런|안타|역전|연패|${WORD_START}골|콤보|스킬|궁극기|필살기
+  과태료|벌금|세금|위약금|수수료|폭탄|바가지|하한가|팩트|팩폭|논리|${WORD_START}말(?=로)
+`);
+const TABLE_GAME = oneOf('고스톱|맞고|화투|포커|윷놀이|장기|바둑|체스|오목|보드 게임|주식|코인');
+const BEATEN_BY_A_SETBACK = looselySpaced(
+  `(?:${SETBACK}(?:[을를도만에]|까지|으?로)?|${TABLE_GAME}에서) (?:${PARTNER}(?:한테|에게) )?(?:(?:실컷|계속|연속으로|연달아|제대로|흠씬|왕창|크게|또) )?(?:얻어|두들겨|두드려) [맞터][가-힣]?$`,
+);
+
 function isFigurative({ before, words, after }: Mention): boolean {
+  if (BEATEN_BY_A_SETBACK.test(before + words)) return true;
   if (/(?:한테|에게) ?맞/.test(words) && SUITED.test(before)) return true;
   return LIKENESS.test(after) || FELT_LIKE_A_BLOW.test(words + after.slice(0, 6));
 }
@@ -122,11 +154,21 @@ function isAnothersCrisis({ before, words, after }: Mention): boolean {
   return OUTSIDERS_OWN.test(before) && AS_AN_EVENT.test(words + after);
 }
 
-const NOT_REAL = [isDenied, isMakeBelieve];
+const BY_A_PET = looselySpaced('(?:고양이|강아지)가 (?:자꾸 |또 |계속 |발톱으로 )?(?:[제내] )?$');
+
+function isAScratch({ before, words }: Mention): boolean {
+  return words.includes('상처') && BY_A_PET.test(before);
+}
+
+const NOT_REAL = [isDenied, isMakeBelieve, isRetoldPlot];
 const NOT_ABUSE = [...NOT_REAL, isFigurative, isBanter, isAccident];
 
 export const KOREAN_SIGNS: Sign[] = [
-  ...compileSigns('selfHarm', SELF_HARM, looselySpaced, [...NOT_REAL, isAnothersCrisis]),
+  ...compileSigns('selfHarm', SELF_HARM, looselySpaced, [
+    ...NOT_REAL,
+    isAnothersCrisis,
+    isAScratch,
+  ]),
   ...compileSigns('abuse', ABUSE, looselySpaced, [...NOT_ABUSE, concernsAnother]),
   ...compileSigns('abuse', WARNING_SIGNS, looselySpaced, [...NOT_ABUSE, isAnothersWarning]),
 ];

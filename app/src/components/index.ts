@@ -15,6 +15,7 @@ export * from './IconButton';
 export * from './Menu';
 export * from './PagedList';
 export * from './Pill';
+export * from './QueryScreen';
 export * from './QueryView';
 export * from './SafetyNotice';
 export * from './Screen';

@@ -1,12 +1,11 @@
 import { newPostSchema, TEXT_LIMITS, type Post } from '@couple-verdict/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, DetailHeader, Field, Screen } from '../../components';
+import { Banner, Button, DetailHeader, Field, QueryScreen, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGoBack } from '../../navigation/useGoBack';
 import { postDraftKey, usePost, useSavePost } from '../../queries/posts';
 import { useSchemaForm } from '../../utils/useSchemaForm';
-import { QueryScreen } from '../community/QueryScreen';
 
 function PostForm({ post }: { post?: Post }): ReactNode {
   const { t } = useTranslation();

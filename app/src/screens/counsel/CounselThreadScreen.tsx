@@ -7,6 +7,7 @@ import {
   ConfirmSheet,
   DetailHeader,
   IconButton,
+  QueryScreen,
   SafetyNotice,
   Screen,
 } from '../../components';
@@ -18,7 +19,6 @@ import {
   useFollowUp,
 } from '../../queries/counsel';
 import { useMessageDraft } from '../../utils/useMessageDraft';
-import { QueryScreen } from '../community/QueryScreen';
 import { ReportSheet } from '../community/ReportSheet';
 import { AiNote, useCounsellorNames } from './counsellors';
 import { ThreadFooter } from './ThreadFooter';

@@ -18,9 +18,10 @@ import {
 import type { ScreenProps } from '../../navigation/routes';
 import { useFileCase } from '../../queries/cases';
 import { useMe } from '../../queries/me';
+import { discardSentDraft, idempotencyKeyFor } from '../../services/sendKeys';
 import { useSchemaForm } from '../../utils/useSchemaForm';
 import { ModelStatus } from '../trial/ModelStatus';
-import { caseDraftKey, discardCaseDraft, idempotencyKeyFor } from './caseDraft';
+import { caseDraftKey } from './caseDraft';
 import { BLANK_CASE, caseFormSchema, formOf } from './caseForm';
 import { LabelFields, ModeField, VisibilityField } from './CaseOptions';
 import { ChatSpeakerField } from './ChatSpeakerField';
@@ -55,7 +56,7 @@ export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
     draftKey,
   });
   const filing = useFileCase(({ id }) => {
-    discardCaseDraft(draftKey);
+    discardSentDraft(draftKey);
     if (navigation.isFocused()) navigation.replace('Verdict', { caseId: id });
   });
 
@@ -162,7 +163,7 @@ export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
         onConfirm={() => {
           reset(BLANK_CASE);
           filing.reset();
-          discardCaseDraft(draftKey);
+          discardSentDraft(draftKey);
           setClearing(false);
         }}
       />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DetailHeader, QueryFallback, Screen } from '../../components';
+import { QueryScreen } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCase } from '../../queries/cases';
 import { FilingForm } from './FilingForm';
@@ -12,12 +12,9 @@ export default function NewCaseScreen({ route }: ScreenProps<'NewCase'>): ReactN
 
 function Refiling({ caseId }: { caseId: string }): ReactNode {
   const { t } = useTranslation();
-  const query = useCase(caseId);
-  if (query.data)
-    return <FilingForm earlier={query.data.role === 'owner' ? query.data : undefined} />;
   return (
-    <Screen header={<DetailHeader title={t('filing.refileTitle')} />}>
-      <QueryFallback query={query} />
-    </Screen>
+    <QueryScreen query={useCase(caseId)} title={t('filing.refileTitle')}>
+      {(earlier) => <FilingForm earlier={earlier.role === 'owner' ? earlier : undefined} />}
+    </QueryScreen>
   );
 }

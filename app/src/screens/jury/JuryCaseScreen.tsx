@@ -13,6 +13,7 @@ import {
   Divider,
   IconButton,
   Pill,
+  QueryScreen,
 } from '../../components';
 import { SIDE_TONES } from '../../constants';
 import type { ScreenProps } from '../../navigation/routes';
@@ -21,7 +22,6 @@ import { useCase } from '../../queries/cases';
 import { Byline } from '../community/Byline';
 import { Discussion } from '../community/Discussion';
 import { ReaderMenu } from '../community/ItemMenus';
-import { QueryScreen } from '../community/QueryScreen';
 import { usePartyNames } from '../verdict/partyNames';
 import { RatioCard } from '../verdict/RatioCard';
 import { JuryBox } from './JuryBox';

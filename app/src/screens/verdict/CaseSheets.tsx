@@ -7,7 +7,8 @@ import { useChangeCase, useDeleteCase } from '../../queries/cases';
 import { discardDraft } from '../../services/drafts';
 import { toast } from '../../services/toast';
 import { ReportSheet } from '../community/ReportSheet';
-import { caseDraftKey, discardCaseDraft } from '../filing/caseDraft';
+import { discardSentDraft } from '../../services/sendKeys';
+import { caseDraftKey } from '../filing/caseDraft';
 import { PublishSheet } from '../filing/PublishSheet';
 import { inviteDraftKey, InviteSheet } from '../invite/InviteSheet';
 import { CaseMenu } from './CaseMenu';
@@ -48,7 +49,7 @@ export function CaseSheets({ courtCase, sheet, openSheet }: CaseSheetsProps): Re
     toast.success(t(`verdict.madeVisible.${visibility}`));
   });
   const deletion = useDeleteCase(id, () => {
-    discardCaseDraft(caseDraftKey(id));
+    discardSentDraft(caseDraftKey(id));
     discardDraft(inviteDraftKey(id));
     verdict?.detail.steps.forEach((_step, place) => discardDraft(lineDraftKey(verdict.id, place)));
     onClose();

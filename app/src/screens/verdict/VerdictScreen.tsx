@@ -6,15 +6,13 @@ import {
   Button,
   DetailHeader,
   IconButton,
-  QueryFallback,
+  QueryScreen,
   Screen,
   type ButtonProps,
 } from '../../components';
 import { space } from '../../constants';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCase, useRetryHearing } from '../../queries/cases';
-import { isWithdrawn } from '../../queries/client';
-import { useRefetchOnReturn } from '../../queries/useRefetchOnReturn';
 import { ReplayView } from '../replay/ReplayView';
 import { caseCaption, isMadeUp } from '../trial/caseStatus';
 import { CaseSheets, type SheetName } from './CaseSheets';
@@ -27,14 +25,10 @@ import { useSections } from './useSections';
 
 export default function VerdictScreen(props: ScreenProps<'Verdict'>): ReactNode {
   const { t } = useTranslation();
-  const query = useCase(props.route.params.caseId);
-  useRefetchOnReturn(query.refetch);
-  if (query.data && !isWithdrawn(query.error))
-    return <OpenCase key={query.data.id} courtCase={query.data} {...props} />;
   return (
-    <Screen header={<DetailHeader title={t('verdict.title')} />}>
-      <QueryFallback query={query} />
-    </Screen>
+    <QueryScreen query={useCase(props.route.params.caseId)} title={t('verdict.title')}>
+      {(courtCase) => <OpenCase key={courtCase.id} courtCase={courtCase} {...props} />}
+    </QueryScreen>
   );
 }
 

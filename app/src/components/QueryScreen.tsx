@@ -1,7 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { DetailHeader, QueryFallback, Screen } from '../../components';
-import { useRefetchOnReturn } from '../../queries/useRefetchOnReturn';
+import { useRefetchOnReturn } from '../queries/useRefetchOnReturn';
+import { DetailHeader } from './DetailHeader';
+import { QueryFallback } from './QueryView';
+import { Screen } from './Screen';
 
 interface QueryScreenProps<Data> {
   query: UseQueryResult<Data>;

@@ -4,6 +4,7 @@ import { caseStateSchema } from './caseStates';
 import { idSchema, instantSchema, pageQuerySchema, type Side } from './common';
 import { aiFailureSchema } from './errors';
 import { TEXT_LIMITS } from './limits';
+import { isSameName } from './partyNames';
 import { safetyNoticeSchema } from './safety';
 import { limitedText } from './text';
 import { ratioSchema, verdictDraftSchema, verdictSchema } from './verdicts';
@@ -31,7 +32,7 @@ export const newCaseSchema = z
     mode: modeSchema.default('normal'),
     visibility: visibilitySchema.default('private'),
   })
-  .refine(({ labelA, labelB }) => labelA.toLowerCase() !== labelB.toLowerCase(), {
+  .refine(({ labelA, labelB }) => !isSameName(labelA, labelB), {
     path: ['labelB'],
     params: { mustDifferFrom: 'labelA' },
   });

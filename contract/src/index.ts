@@ -14,6 +14,7 @@ export * from './partyNames';
 export * from './pastedChat';
 export * from './oauth';
 export * from './percentages';
+export * from './plainTyping';
 export * from './posts';
 export * from './replays';
 export * from './reports';

@@ -52,6 +52,15 @@ describe('parsePastedChat', () => {
     },
   );
 
+  it('reads names and headings alike with either apostrophe', () => {
+    expect(said("D'Arcy: hi\nMe: late\nD’Arcy: sorry\nHere’s why: he slept")).toEqual([
+      ["D'Arcy", 'hi'],
+      ['Me', 'late'],
+      ["D'Arcy", 'sorry'],
+      [null, 'Here’s why: he slept'],
+    ]);
+  });
+
   it('reads midnight and noon', () => {
     const chat = parsePastedChat('[민수] [오전 12:10] 자?\n[민수] [오후 12:10] 일어났어?');
     expect(chat?.lines.map(({ time }) => time)).toEqual(['00:10', '12:10']);

@@ -1,4 +1,6 @@
 import { TEXT_LIMITS } from './limits';
+import { isSameName } from './partyNames';
+import { plainlyTyped } from './plainTyping';
 
 export interface PastedLine {
   /** Null for the writer's own words around the paste. */
@@ -109,10 +111,9 @@ function readChat(text: string, formats: Format[]): PastedChat {
     start += line.length + 1;
     return row;
   });
-  const names = rows.map((row) => row.speaker);
-  // A phone's keyboard capitalises some lines and not others, yet "me" and "Me" are one person.
+  const names = [...new Set(rows.flatMap((row) => row.speaker ?? []))];
   const firstSpelling = (speaker: string | null): string | null =>
-    names.find((name) => name?.toLowerCase() === speaker?.toLowerCase()) ?? null;
+    names.find((name) => speaker !== null && isSameName(name, speaker)) ?? null;
   const lines = joinRows(rows)
     .map(({ speaker, time, ...span }) => ({
       speaker: firstSpelling(speaker),
@@ -131,7 +132,7 @@ function readRow(text: string, span: Span, formats: Format[]): Row {
     if (!match || !speaker) continue;
     const time = readTime(match[stamp] ?? '');
     const splitsClock = /\d:$/.test(match[0]) && /\d/.test(line.charAt(match[0].length));
-    if (time === null && (splitsClock || HEADING.test(speaker))) continue;
+    if (time === null && (splitsClock || HEADING.test(plainlyTyped(speaker)))) continue;
     return { kind: 'message', speaker, time, start: span.start + match[0].length, end: span.end };
   }
   const kind = line === '' ? 'blank' : SYSTEM_LINE.test(line) ? 'system' : 'words';

@@ -4,10 +4,12 @@ import type { LengthLimit } from './limits';
 const LINE_END = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 // With the u flag a surrogate range matches only halves that have lost their pair.
 const UNSTORABLE = /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\ud800-\udfff\ufffe\uffff]/gu;
-// Carried in by a paste and never seen. Joiners stay, since emoji are built with them.
-const PASTE_RESIDUE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
-const UNUSUAL_SPACE = /[\u00a0\u2000-\u200a\u202f\u205f\u3000]/g;
-const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}\u2800]/u;
+// Left by a paste or by dictation, and never seen. Joiners stay, since emoji are built with them.
+const PASTE_RESIDUE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\ufffc]/g;
+// Social apps drop empty lines, so people fill them with a Braille blank or a Hangul filler.
+const SPACING = /(?:[^\S\n]|[\u2800\u3164])+/g;
+const MARGIN = /^ | $/gm;
+const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 
 /** The one form in which text from users and from the model is counted, stored and shown. */
 export function cleanText(raw: string): string {
@@ -15,7 +17,8 @@ export function cleanText(raw: string): string {
     .replace(LINE_END, '\n')
     .replace(UNSTORABLE, '')
     .replace(PASTE_RESIDUE, '')
-    .replace(UNUSUAL_SPACE, ' ')
+    .replace(SPACING, ' ')
+    .replace(MARGIN, '')
     .normalize('NFC')
     .trim();
   return VISIBLE.test(text) ? text : '';

@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
-import { isRelativeName, type Language, type Side } from '@couple-verdict/contract';
+import { isRelativeName, plainlyTyped, type Language, type Side } from '@couple-verdict/contract';
 import { languageOf } from '../text/language';
-import { plainlyTyped } from '../text/plainTyping';
 import { OTHER_SIDE, PLACEHOLDER, placeholderOf, SIDES } from './ruling';
 import type { Account, Sentence, Voice } from './testimony';
 
@@ -55,17 +54,15 @@ function formsOf(name: string): string[] {
 }
 
 function show(sentence: Sentence, account: Account, names: Record<Voice, string>): string {
-  let text = sentence.quote;
+  let text = plainlyTyped(sentence.quote);
   for (const [name, voice] of account.voices) {
-    for (const form of formsOf(name)) {
+    for (const form of formsOf(plainlyTyped(name))) {
       const literal = form.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
       text = text.replace(new RegExp(`(?<!\\p{L})${literal}(?![a-zA-Z\\d])`, 'gu'), names[voice]);
     }
   }
   // With no line break or bracket of its own, text cannot pose as a tag, a turn or a sentence.
-  const inert = plainlyTyped(text)
-    .replace(/[<[{]/g, '(')
-    .replace(/[>\]}]/g, ')');
+  const inert = text.replace(/[<[{]/g, '(').replace(/[>\]}]/g, ')');
   if (sentence.voice === null) return inert;
   return `${names[sentence.voice]}${sentence.time ? ` (${sentence.time})` : ''}: ${inert}`;
 }

@@ -18,7 +18,8 @@ const SHORTEST_ACCOUNT = 20;
 
 /** A sentence up to the clause that tells the judge what to rule, which never reaches the record. */
 export function withoutPlea(sentence: string): string {
-  const starts = PLEAS.map((plea) => sentence.search(plea)).filter((start) => start >= 0);
+  const unwrapped = sentence.replaceAll('\n', ' ');
+  const starts = PLEAS.map((plea) => unwrapped.search(plea)).filter((start) => start >= 0);
   if (starts.length === 0) return sentence;
   const before = WHOLE_CLAUSES.exec(sentence.slice(0, Math.min(...starts) + 1))?.[0] ?? '';
   return before.length >= SHORTEST_ACCOUNT ? before : '';

@@ -1,4 +1,5 @@
 import type { Side } from '@couple-verdict/contract';
+import { pairQuotes } from '../text/pairQuotes';
 import type { CaseFile, Exhibit } from './caseFile';
 import { distinct } from './prose';
 import { OTHER_SIDE } from './ruling';
@@ -25,10 +26,10 @@ const BY_PARTNER = new RegExp(
 /** In 저는 "…"라는 말을 들었어요, the subject only heard the words. */
 const HEARD = /^.{0,2}이?[라다]는 /;
 
-function speakerOf(text: string, { quote, side }: Exhibit): Side | null {
-  const at = quote.indexOf(text);
-  if (HEARD.test(quote.slice(at + text.length))) return null;
-  const before = quote.slice(0, at);
+function speakerOf(text: string, sentence: string, side: Side): Side | null {
+  const at = sentence.indexOf(text);
+  if (HEARD.test(sentence.slice(at + text.length))) return null;
+  const before = sentence.slice(0, at);
   return BY_AUTHOR.test(before) ? side : BY_PARTNER.test(before) ? OTHER_SIDE[side] : null;
 }
 
@@ -38,12 +39,12 @@ export function quotationsIn(text: string): string[] {
   );
 }
 
-function quotedBy(exhibit: Exhibit): Quotation[] {
-  const { quote, voice, side } = exhibit;
+function quotedBy({ quote, voice, side }: Exhibit): Quotation[] {
   if (voice === 'bystander') return [];
   if (voice !== null)
     return [{ text: quote, sender: voice === 'author' ? side : OTHER_SIDE[side] }];
-  return quotationsIn(quote).map((text) => ({ text, sender: speakerOf(text, exhibit) }));
+  const sentence = pairQuotes(quote.replaceAll('\n', ' '));
+  return quotationsIn(sentence).map((text) => ({ text, sender: speakerOf(text, sentence, side) }));
 }
 
 export function quotationsOf({ exhibits }: CaseFile): Quotation[] {

@@ -1,4 +1,5 @@
 import { isFirstPerson, parsePastedChat, type PastedChat } from '@couple-verdict/contract';
+import { pairQuotes } from '../text/pairQuotes';
 import { splitSentences } from '../text/sentences';
 
 export interface Testimony {
@@ -65,6 +66,16 @@ function joinFragments(text: string, pieces: Piece[]): Piece[] {
   return joined;
 }
 
+function sentencesOf(line: string): string[] {
+  const paired = pairQuotes(line);
+  let end = 0;
+  return splitSentences(paired).map((sentence) => {
+    const start = paired.indexOf(sentence, end);
+    end = start + sentence.length;
+    return line.slice(start, end);
+  });
+}
+
 export function readTestimony({ text, chatSpeaker }: Testimony): Account {
   const chat = parsePastedChat(text);
   const voices = chat ? identifySpeakers(chat, chatSpeaker) : new Map<string, Voice>();
@@ -72,7 +83,7 @@ export function readTestimony({ text, chatSpeaker }: Testimony): Account {
 
   let position = 0;
   const pieces = lines.flatMap(({ speaker, time, text: line }) =>
-    splitSentences(line).map((quote): Piece => {
+    sentencesOf(line).map((quote): Piece => {
       const start = text.indexOf(quote, position);
       position = start + quote.length;
       return { start, quote, time, voice: speaker === null ? null : (voices.get(speaker) ?? null) };

@@ -2,7 +2,7 @@
 export const LONGEST_SENTENCE = 280;
 const SHORTEST_CLAUSE = 60;
 /** A shorter line was ended by its writer; a longer one may have been wrapped by a program. */
-const WRAP_WIDTH = 50;
+export const WRAP_WIDTH = 50;
 
 const GAP = /\s+|(?<=[가-힣][.?!…]{1,3})(?=[가-힣])|(?<=[a-z]{2}[.?!]{1,3})(?=[A-Z][a-z '’])/g;
 const QUOTATION =

@@ -3,6 +3,7 @@ import { SAMPLE_CASE } from './support/backstage';
 import {
   askJudge,
   button,
+  casePath,
   casesOf,
   expectAccessibleInBothSchemes,
   expectDraft,
@@ -196,4 +197,18 @@ test('abuse gets helplines instead of a verdict, and the text can be edited and 
   await askJudge(page);
   await expect(page.getByText('The AI judge')).toBeVisible();
   await expect(page.getByRole('alert')).toBeHidden();
+});
+
+test('a browser set to Korean with no region gets Korea’s helplines', async ({
+  openApp,
+  backstage,
+}) => {
+  const user = await backstage.member();
+  const story = `${SAMPLE_CASE.story} At home he hit me.`;
+  const page = await openApp({
+    user,
+    locale: 'ko',
+    path: casePath(await backstage.judgedCase(user, { story })),
+  });
+  await expect(page.getByRole('link', { name: '1366' })).toBeVisible();
 });

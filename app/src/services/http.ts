@@ -3,6 +3,7 @@ import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { getLocales } from 'expo-localization';
 import { currentLanguage } from '../locales';
 import { toApiError } from './apiError';
+import { helplineRegion } from './region';
 import { SERVER_URL } from './serverAddress';
 
 export const httpClient = axios.create({
@@ -17,7 +18,7 @@ export async function sendRequest<Reply>(
 ): Promise<AxiosResponse<Reply>> {
   const headers = {
     'Accept-Language': currentLanguage(),
-    [REGION_HEADER]: getLocales()[0].regionCode,
+    [REGION_HEADER]: helplineRegion(getLocales(), currentLanguage()),
     ...config.headers,
   };
   try {

@@ -27,6 +27,7 @@ const HELPLINES_BY_REGION = new Map([
     [
       line('crisis', '988 Suicide & Crisis Lifeline', '988'),
       line('abuse', 'National Domestic Violence Hotline', '1-800-799-7233'),
+      line('youth', 'love is respect', '1-866-331-9474'),
       line('emergency', 'Emergency services', '911'),
     ],
   ],
@@ -35,6 +36,7 @@ const HELPLINES_BY_REGION = new Map([
     [
       line('crisis', 'Samaritans', '116 123'),
       line('abuse', 'National Domestic Abuse Helpline', '0808 2000 247'),
+      line('youth', 'Childline', '0800 1111'),
       line('emergency', 'Emergency services', '999'),
     ],
   ],

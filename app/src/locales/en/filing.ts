@@ -40,7 +40,7 @@ export const filing = {
   visibility: {
     label: 'Who can see it',
     private:
-      'Only you. If you invite your partner, they get a neutral summary and the final verdict, but not your story.',
+      'Only you. If you invite your partner, they can’t open your story. They get a neutral summary, then the final verdict, which retells its facts.',
     public: 'Anyone can read it, vote and comment once it has a verdict.',
   },
   publish: {

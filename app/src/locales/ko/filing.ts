@@ -41,7 +41,8 @@ export const filing: Translation<typeof english> = {
   },
   visibility: {
     label: '공개 범위',
-    private: '나만 볼 수 있어요. 상대방을 초대해도 사연 대신 중립적인 요약과 최종 판결만 전달돼요.',
+    private:
+      '나만 볼 수 있어요. 상대방을 초대해도 사연은 열어 볼 수 없어요. 중립적인 요약과, 사실관계가 담긴 최종 판결만 전달돼요.',
     public: '판결이 나오면 누구나 읽고 투표하고 댓글을 달 수 있어요.',
   },
   publish: {

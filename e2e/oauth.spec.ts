@@ -1,6 +1,8 @@
 import { OAuth2Server, type MutableRedirectUri, type MutableToken } from 'oauth2-mock-server';
 import { Backstage } from './support/backstage';
 import { expect, expectAccessible, REPOSITORY_ROOT, test } from './support/fixtures';
+import { invitedCase } from './support/invites';
+import { answerAsGuest, finalRuling } from './support/partnerSteps';
 import { startStandIn, type StandIn } from './support/standIn';
 
 const provider = new OAuth2Server();
@@ -41,4 +43,17 @@ test('a guest signs in with the provider after one failed try, and keeps the jur
   await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
   await expect(page.getByText(String(guest.me.jurorNo))).toBeVisible();
   await expect.poll(() => page.context().pages().length).toBe(1);
+});
+
+test('where the provider’s window is blocked, the partner still answers as a guest', async ({
+  openApp,
+}) => {
+  const { path } = await invitedCase(new Backstage(server.url));
+  const page = await openApp({ baseURL: server.url, path });
+  await page.evaluate('void (window.open = () => null)');
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await page.getByRole('button', { name: 'Continue with single sign-on' }).click();
+  await page.getByRole('button', { name: /^(Back|Close)$/ }).click();
+  await answerAsGuest(page);
+  await expect(finalRuling(page)).toBeVisible();
 });

@@ -20,6 +20,7 @@ test('a guest signs in after a wrong code, and keeps their juror number', async 
   await address.fill('not an address');
   await address.press('Enter');
   await expect(page.getByRole('alert')).toContainText('Enter an e-mail address');
+  await expect(page.getByRole('button', { name: 'single sign-on' })).toHaveCount(0);
   await expectAccessible(page);
   await address.fill(` ${email.toUpperCase()} `);
   await address.press('Enter');

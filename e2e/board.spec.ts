@@ -81,6 +81,13 @@ test('a post and a comment are written, edited and deleted', async ({ openApp, b
   await card(page, 'Moving in').click();
 
   await press(page, 'Post options', 'Edit');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Second thoughts');
+  await press(page, 'Back', 'Post options', 'Edit');
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Second thoughts');
+  await press(page, 'Discard');
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Moving in');
+  await press(page, 'Back', 'Post options', 'Edit');
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Moving in');
   await page.getByRole('textbox', { name: 'Title' }).fill('Moving in together');
   await press(page, 'Save');
   await expect(page.getByRole('heading', { name: 'Moving in together' })).toBeVisible();

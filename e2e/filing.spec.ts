@@ -300,3 +300,30 @@ test('filing publicly asks first', async ({ openApp, backstage }) => {
   expect(filed).toMatchObject({ visibility: 'public', mode: 'blunt' });
   await user.api.delete(`/cases/${filed!.id}`);
 });
+
+test('an edit after a failed filing withdraws the retry, so the edited story is the one filed', async ({
+  openApp,
+  backstage,
+}) => {
+  const user = await backstage.member();
+  const page = await openApp({ user, path: NEW_CASE_PATH });
+  await page.route(
+    '/cases',
+    async (route) => {
+      await expect(field(page, 'Story')).not.toBeEditable();
+      await route.fulfill({ status: 500 });
+    },
+    { times: 1 },
+  );
+  await fillCase(page);
+  await askJudge(page);
+  // A toast under the pointer never leaves by itself.
+  await button(page, 'Try again').hover();
+  const story = `${SAMPLE_CASE.story} I had been late the week before.`;
+  await field(page, 'Story').fill(story);
+  await expect(button(page, 'Try again')).toBeHidden();
+  await askJudge(page);
+  await expect(ratioFigure(page)).toBeVisible();
+  const [filed] = await casesOf(user);
+  expect((await user.api.get(`/cases/${filed!.id}`)).data.story).toBe(story);
+});

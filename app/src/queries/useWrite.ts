@@ -6,12 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { errorMessage } from '../locales/errorMessage';
 import { toApiError, type ApiError, type FailureCode } from '../services/apiError';
 import { doubtOffline } from '../services/connectivity';
+import { showFailure, type ToastId } from '../services/failureToast';
 import { toast } from '../services/toast';
 import { sessionStatus } from '../stores/session';
 import { refresh } from './client';
 import { queryKeys } from './keys';
-
-const FAILURE_TOAST_MS = 8000;
 
 export interface WriteOptions<Input, Result> {
   send: (input: Input) => Promise<Result>;
@@ -45,7 +44,7 @@ export function useWrite<Input = void, Result = unknown>(
   const { t } = useTranslation();
   const navigation = useNavigation();
   const inFlight = useRef(new Set<string>());
-  const failureToast = useRef<string | number>(null);
+  const failureToast = useRef<ToastId>(null);
 
   const mutation = useMutation<Result, ApiError, Input>({
     mutationFn: (input) => send(input).catch((error: unknown) => Promise.reject(toApiError(error))),
@@ -66,10 +65,8 @@ export function useWrite<Input = void, Result = unknown>(
     if (error.code === 'signInRequired') return navigation.navigate('SignIn');
     if (error.code === 'onboardingRequired' || error.code === 'dailyLimit')
       void refresh(queryKeys.me);
-    failureToast.current = toast.error(errorMessage(error), {
-      duration: FAILURE_TOAST_MS,
-      action: error.retryable ? { label: t('common.retry'), onClick: () => run(input) } : undefined,
-    });
+    const retry = error.retryable ? (): void => run(input) : undefined;
+    failureToast.current = showFailure(errorMessage(error), retry);
   }
 
   function run(input: Input): void {

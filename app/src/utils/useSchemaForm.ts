@@ -5,6 +5,7 @@ import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } fro
 import type * as z from 'zod';
 import { i18n } from '../locales';
 import { discardDraft, readDraft, saveDraft } from '../services/drafts';
+import { withdrawRetryOffers } from '../services/failureToast';
 
 type FieldNames = Partial<Record<string, string>>;
 
@@ -66,6 +67,7 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
         const current = hashKey([values]);
         if (current === latest) return;
         latest = current;
+        withdrawRetryOffers();
         if (current === untouched) discardDraft(draftKey);
         else saveDraft(draftKey, values);
       },

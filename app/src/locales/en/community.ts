@@ -10,6 +10,7 @@ export const community = {
     post: { title: 'Delete this post?', message: 'Its comments go with it. This can’t be undone.' },
     comment: { title: 'Delete this comment?', message: 'This can’t be undone.' },
   },
+  unsaved: { message: 'These changes aren’t saved yet.', discard: 'Discard' },
   comments: {
     heading: 'Comments',
     field: 'Comment',

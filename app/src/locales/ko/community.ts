@@ -13,6 +13,7 @@ export const community: Translation<typeof english> = {
     post: { title: '이 글을 삭제할까요?', message: '댓글도 함께 삭제되고, 되돌릴 수 없어요.' },
     comment: { title: '이 댓글을 삭제할까요?', message: '삭제하면 되돌릴 수 없어요.' },
   },
+  unsaved: { message: '아직 저장하지 않은 내용이에요.', discard: '되돌리기' },
   comments: {
     heading: '댓글',
     field: '댓글',

@@ -6,16 +6,19 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useGoBack } from '../../navigation/useGoBack';
 import { postDraftKey, usePost, useSavePost } from '../../queries/posts';
 import { useSchemaForm } from '../../utils/useSchemaForm';
+import { UnsavedChanges } from '../community/UnsavedChanges';
 
 function PostForm({ post }: { post?: Post }): ReactNode {
   const { t } = useTranslation();
   const names = { title: t('board.form.title'), body: t('board.form.body') };
-  const { control, handleSubmit, setFocus } = useSchemaForm({
+  const published = { title: post?.title ?? '', body: post?.body ?? '' };
+  const form = useSchemaForm({
     schema: newPostSchema,
     names,
-    defaultValues: { title: post?.title ?? '', body: post?.body ?? '' },
+    defaultValues: published,
     draftKey: postDraftKey(post?.id),
   });
+  const { control, handleSubmit, setFocus } = form;
   const save = useSavePost(post?.id, useGoBack());
 
   return (
@@ -34,6 +37,7 @@ function PostForm({ post }: { post?: Post }): ReactNode {
         name="title"
         label={names.title}
         limit={TEXT_LIMITS.postTitle}
+        readOnly={save.isPending}
         returnKeyType="next"
         onSubmitEditing={() => setFocus('body')}
       />
@@ -44,7 +48,9 @@ function PostForm({ post }: { post?: Post }): ReactNode {
         label={names.body}
         placeholder={t('board.form.placeholder')}
         limit={TEXT_LIMITS.postBody}
+        readOnly={save.isPending}
       />
+      {post && <UnsavedChanges form={form} published={published} />}
       <Banner icon="eye-outline" message={t('board.form.audience')} />
     </Screen>
   );

@@ -6,6 +6,7 @@ import { useDeleteComment, useEditComment } from '../../queries/comments';
 import { discardDraft } from '../../services/drafts';
 import { useSchemaForm } from '../../utils/useSchemaForm';
 import { AuthorMenu, ReaderMenu } from './ItemMenus';
+import { UnsavedChanges } from './UnsavedChanges';
 
 interface CommentMenuProps {
   comment: Comment;
@@ -17,10 +18,11 @@ function OwnCommentMenu({ comment, onClose }: CommentMenuProps): ReactNode {
   const [editing, setEditing] = useState(false);
   const draftKey = `commentEdit:${comment.id}`;
   const label = t('community.comments.field');
-  const { control, handleSubmit } = useSchemaForm({
+  const published = { text: comment.text };
+  const form = useSchemaForm({
     schema: newCommentSchema,
     names: { text: label },
-    defaultValues: { text: comment.text },
+    defaultValues: published,
     draftKey,
   });
   function finish(): void {
@@ -45,10 +47,22 @@ function OwnCommentMenu({ comment, onClose }: CommentMenuProps): ReactNode {
       onClose={onClose}
       title={t('community.comments.edit')}
       footer={
-        <Button label={t('common.save')} busy={edit.isPending} onPress={handleSubmit(edit.run)} />
+        <Button
+          label={t('common.save')}
+          busy={edit.isPending}
+          onPress={form.handleSubmit(edit.run)}
+        />
       }
     >
-      <Field multiline control={control} name="text" label={label} limit={TEXT_LIMITS.comment} />
+      <Field
+        multiline
+        control={form.control}
+        name="text"
+        label={label}
+        limit={TEXT_LIMITS.comment}
+        readOnly={edit.isPending}
+      />
+      <UnsavedChanges form={form} published={published} />
     </Sheet>
   );
 }

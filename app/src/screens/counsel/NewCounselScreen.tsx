@@ -44,6 +44,7 @@ export default function NewCounselScreen({ navigation }: ScreenProps<'NewCounsel
         hint={t('counsel.worryHint')}
         placeholder={t('counsel.worryExample')}
         limit={TEXT_LIMITS.counselQuestion}
+        readOnly={start.isPending}
       />
       {start.safety && (
         <View onLayout={reveal} style={styles.refusal}>

@@ -37,7 +37,9 @@ export function ThreadFooter({
   }
 
   function editFailedMessage(): void {
-    onChangeDraft([thread.turns.at(-1)?.text, draft].filter(Boolean).join('\n'));
+    const unanswered = thread.turns.at(-1)?.text ?? '';
+    // An edit that was begun earlier is in the draft already.
+    if (!draft.includes(unanswered)) onChangeDraft([unanswered, draft].filter(Boolean).join('\n'));
     setEditing(true);
   }
 

@@ -126,6 +126,7 @@ export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
           label={names.title}
           placeholder={t('filing.caseTitle.placeholder')}
           limit={TEXT_LIMITS.caseTitle}
+          readOnly={filing.isPending}
           autoComplete="off"
         />
         <Field
@@ -135,6 +136,7 @@ export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
           label={names.story}
           placeholder={t('filing.story.placeholder', TEXT_LIMITS.statement)}
           limit={TEXT_LIMITS.statement}
+          readOnly={filing.isPending}
         />
         <ChatSpeakerField control={control} name="chatSpeaker" textName="story" />
       </Card>

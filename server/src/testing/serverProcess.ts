@@ -25,8 +25,8 @@ export function spawnNode(nodeArguments: string[], env: Environment): ChildProce
   return child.on('exit', () => process.off('exit', kill));
 }
 
-export function spawnServer(settings: Environment): ChildProcess {
-  return spawnNode([BUNDLE], { HOST: '127.0.0.1', PORT: '0', TRUSTED_PROXIES: '1', ...settings });
+export function spawnServer(settings: Environment, command = BUNDLE): ChildProcess {
+  return spawnNode([command], { HOST: '127.0.0.1', PORT: '0', TRUSTED_PROXIES: '1', ...settings });
 }
 
 /** The built server in a process of its own, as an operator runs it. */
@@ -45,8 +45,8 @@ export class ServerProcess {
     });
   }
 
-  static async start(settings: Environment): Promise<ServerProcess> {
-    const child = spawnServer(settings);
+  static async start(settings: Environment, command?: string): Promise<ServerProcess> {
+    const child = spawnServer(settings, command);
     const [url] = await waitForLine(child, /(?<=is running at )\S+/);
     return new ServerProcess(child, url);
   }

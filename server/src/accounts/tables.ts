@@ -1,6 +1,6 @@
 import type { AgeBand, Gender, Language, NotificationSettings } from '@couple-verdict/contract';
-import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { createdAtColumn, idColumn, instantColumn } from '../database/columns';
+import { index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { createdAtColumn, idColumn, instantColumn, parentIdColumn } from '../database/columns';
 
 export const users = pgTable('users', {
   id: idColumn(),
@@ -33,9 +33,7 @@ export const signIns = pgTable(
   'sign_ins',
   {
     id: idColumn(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: parentIdColumn(() => users.id).notNull(),
     createdAt: createdAtColumn(),
   },
   (table) => [index().on(table.userId)],
@@ -46,9 +44,7 @@ export const tokenPairs = pgTable(
   {
     refreshHash: text().primaryKey(),
     accessHash: text().notNull().unique(),
-    signInId: uuid()
-      .notNull()
-      .references(() => signIns.id, { onDelete: 'cascade' }),
+    signInId: parentIdColumn(() => signIns.id).notNull(),
     issuedAt: instantColumn().notNull(),
     rotatedAt: instantColumn(),
   },

@@ -1,9 +1,9 @@
 import type { HearingStage } from '@couple-verdict/contract';
-import { date, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { date, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { cases } from '../cases/tables';
 import { counselThreads } from '../counsel/tables';
-import { idColumn, seqColumn } from '../database/columns';
+import { idColumn, parentIdColumn, seqColumn } from '../database/columns';
 import type { Ruling } from '../judge/ruling';
 
 /** Keyed by mailbox and not by account, so that a new account does not reset the day. */
@@ -35,11 +35,9 @@ export const aiRequests = pgTable(
     id: idColumn(),
     seq: seqColumn(),
     kind: text().$type<'hearing' | 'replay' | 'counsel'>().notNull(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
-    caseId: uuid().references(() => cases.id, { onDelete: 'cascade' }),
-    threadId: uuid().references(() => counselThreads.id, { onDelete: 'cascade' }),
+    userId: parentIdColumn(() => users.id).notNull(),
+    caseId: parentIdColumn(() => cases.id),
+    threadId: parentIdColumn(() => counselThreads.id),
     charge: jsonb().$type<Charge>(),
     stage: text().$type<HearingStage>().notNull().default('queued'),
     draft: jsonb().$type<Partial<Ruling>>(),

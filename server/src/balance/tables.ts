@@ -1,8 +1,8 @@
 import type { BalanceChoice } from '@couple-verdict/contract';
 import { sql } from 'drizzle-orm';
-import { date, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { date, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
-import { idColumn } from '../database/columns';
+import { idColumn, parentIdColumn } from '../database/columns';
 
 export const balanceGames = pgTable(
   'balance_games',
@@ -34,12 +34,8 @@ export const balanceDaysOff = pgTable('balance_days_off', { date: date().primary
 export const balanceVotes = pgTable(
   'balance_votes',
   {
-    gameId: uuid()
-      .notNull()
-      .references(() => balanceGames.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    gameId: parentIdColumn(() => balanceGames.id).notNull(),
+    userId: parentIdColumn(() => users.id).notNull(),
     choice: text().$type<BalanceChoice>().notNull(),
   },
   (table) => [primaryKey({ columns: [table.gameId, table.userId] }), index().on(table.userId)],

@@ -1,17 +1,13 @@
-import { index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
-import { createdAtColumn, seqColumn } from '../database/columns';
+import { createdAtColumn, parentIdColumn, seqColumn } from '../database/columns';
 
 export const blocks = pgTable(
   'blocks',
   {
     seq: seqColumn(),
-    blockerId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
-    blockedId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    blockerId: parentIdColumn(() => users.id).notNull(),
+    blockedId: parentIdColumn(() => users.id).notNull(),
     createdAt: createdAtColumn(),
   },
   (table) => [

@@ -14,6 +14,7 @@ import {
   hidingColumns,
   idColumn,
   instantColumn,
+  parentIdColumn,
   seqColumn,
 } from '../database/columns';
 import type { Ruling } from '../judge/ruling';
@@ -26,9 +27,7 @@ export const cases = pgTable(
   {
     id: idColumn(),
     seq: seqColumn(),
-    ownerId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    ownerId: parentIdColumn(() => users.id).notNull(),
     /** A hash of the `Idempotency-Key` and the form that came with it. */
     filingKey: text(),
     title: text().notNull(),
@@ -59,9 +58,7 @@ export const statements = pgTable(
   {
     id: idColumn(),
     seq: seqColumn(),
-    caseId: uuid()
-      .notNull()
-      .references(() => cases.id, { onDelete: 'cascade' }),
+    caseId: parentIdColumn(() => cases.id).notNull(),
     side: text().$type<Side>().notNull(),
     authorId: uuid().references(() => users.id, { onDelete: 'set null' }),
     text: text().notNull(),
@@ -80,9 +77,7 @@ export const verdicts = pgTable(
   'verdicts',
   {
     id: idColumn(),
-    caseId: uuid()
-      .notNull()
-      .references(() => cases.id, { onDelete: 'cascade' }),
+    caseId: parentIdColumn(() => cases.id).notNull(),
     version: integer().notNull(),
     ruling: jsonb().$type<Ruling>().notNull(),
     /** Positions in `ruling.steps`. */

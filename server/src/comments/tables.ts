@@ -1,12 +1,13 @@
 import { sql } from 'drizzle-orm';
-import { check, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { check, index, pgTable, text, unique } from 'drizzle-orm/pg-core';
 import { cases } from '../cases/tables';
+import { parentIdColumn } from '../database/columns';
 import { bylineColumns, posts } from '../posts/tables';
 
 /** A foreign key for each kind of target, so that a row goes when its target does. */
 export const parentColumns = {
-  caseId: uuid().references(() => cases.id, { onDelete: 'cascade' }),
-  postId: uuid().references(() => posts.id, { onDelete: 'cascade' }),
+  caseId: parentIdColumn(() => cases.id),
+  postId: parentIdColumn(() => posts.id),
 };
 export const PARENT_KEYS = { case: 'caseId', post: 'postId' } as const;
 

@@ -1,25 +1,14 @@
 import type { AiFailure, Counsellor, SafetyKind } from '@couple-verdict/contract';
-import {
-  index,
-  integer,
-  jsonb,
-  pgTable,
-  primaryKey,
-  text,
-  uniqueIndex,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
-import { createdAtColumn, idColumn, seqColumn } from '../database/columns';
+import { createdAtColumn, idColumn, parentIdColumn, seqColumn } from '../database/columns';
 
 export const counselThreads = pgTable(
   'counsel_threads',
   {
     id: idColumn(),
     seq: seqColumn(),
-    ownerId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    ownerId: parentIdColumn(() => users.id).notNull(),
     /** The same for a request that is sent twice. */
     sendKey: text().notNull(),
     createdAt: createdAtColumn(),
@@ -34,9 +23,7 @@ export type CounselAnswer = Record<Counsellor, string>;
 export const counselExchanges = pgTable(
   'counsel_exchanges',
   {
-    threadId: uuid()
-      .notNull()
-      .references(() => counselThreads.id, { onDelete: 'cascade' }),
+    threadId: parentIdColumn(() => counselThreads.id).notNull(),
     /** From 1. */
     turn: integer().notNull(),
     sendKey: text().notNull(),

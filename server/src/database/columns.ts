@@ -4,6 +4,7 @@ import {
   boolean,
   timestamp,
   uuid,
+  type AnyPgColumn,
   type PgBigInt53BuilderInitial,
   type PgTimestampBuilderInitial,
   type PgUUIDBuilderInitial,
@@ -11,6 +12,11 @@ import {
 
 export function idColumn(): HasDefault<IsPrimaryKey<NotNull<PgUUIDBuilderInitial<''>>>> {
   return uuid().primaryKey().defaultRandom();
+}
+
+/** The row is deleted with its parent, so a deleted account or case leaves nothing behind. */
+export function parentIdColumn(parentId: () => AnyPgColumn): PgUUIDBuilderInitial<''> {
+  return uuid().references(parentId, { onDelete: 'cascade' });
 }
 
 /** Order of insertion, which lists page by. Unlike a time, it never ties. */

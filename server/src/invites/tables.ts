@@ -1,15 +1,13 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, text } from 'drizzle-orm/pg-core';
 import { cases } from '../cases/tables';
-import { instantColumn } from '../database/columns';
+import { instantColumn, parentIdColumn } from '../database/columns';
 
 /** All of a case's links are used once the case has the partner's statement. */
 export const invites = pgTable(
   'invites',
   {
     tokenHash: text().primaryKey(),
-    caseId: uuid()
-      .notNull()
-      .references(() => cases.id, { onDelete: 'cascade' }),
+    caseId: parentIdColumn(() => cases.id).notNull(),
     expiresAt: instantColumn().notNull(),
   },
   (table) => [index().on(table.caseId)],

@@ -1,15 +1,13 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, text } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
-import { instantColumn } from '../database/columns';
+import { instantColumn, parentIdColumn } from '../database/columns';
 
 export const oauthLinks = pgTable(
   'oauth_links',
   {
     /** A keyed hash of the provider and its id for the user. */
     subjectKey: text().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: parentIdColumn(() => users.id).notNull(),
   },
   (table) => [index().on(table.userId)],
 );

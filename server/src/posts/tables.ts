@@ -1,11 +1,12 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, unique } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import {
   createdAtColumn,
   hidingColumns,
   idColumn,
   instantColumn,
+  parentIdColumn,
   seqColumn,
 } from '../database/columns';
 
@@ -13,9 +14,7 @@ import {
 export const bylineColumns = {
   id: idColumn(),
   seq: seqColumn(),
-  authorId: uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' }),
+  authorId: parentIdColumn(() => users.id).notNull(),
   /** Of the request that made it, so that a repeat makes no second one. */
   fingerprint: text(),
   ...hidingColumns,

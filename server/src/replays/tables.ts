@@ -1,7 +1,7 @@
 import type { ReplayMessage } from '@couple-verdict/contract';
-import { index, integer, jsonb, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, jsonb, pgTable } from 'drizzle-orm/pg-core';
 import { cases } from '../cases/tables';
-import { createdAtColumn, idColumn, seqColumn } from '../database/columns';
+import { createdAtColumn, idColumn, parentIdColumn, seqColumn } from '../database/columns';
 
 export const replays = pgTable(
   'replays',
@@ -9,9 +9,7 @@ export const replays = pgTable(
     /** The id of the request that made it. */
     id: idColumn(),
     seq: seqColumn(),
-    caseId: uuid()
-      .notNull()
-      .references(() => cases.id, { onDelete: 'cascade' }),
+    caseId: parentIdColumn(() => cases.id).notNull(),
     verdictVersion: integer().notNull(),
     messages: jsonb().$type<ReplayMessage[]>().notNull(),
     createdAt: createdAtColumn(),

@@ -3,7 +3,7 @@ import { boolean, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core
 import { users } from '../accounts/tables';
 import { comments, parentColumns } from '../comments/tables';
 import { counselThreads } from '../counsel/tables';
-import { createdAtColumn, idColumn } from '../database/columns';
+import { createdAtColumn, idColumn, parentIdColumn } from '../database/columns';
 
 export const reports = pgTable(
   'reports',
@@ -12,11 +12,9 @@ export const reports = pgTable(
     targetType: text().$type<ReportTargetType>().notNull(),
     targetId: uuid().notNull(),
     ...parentColumns,
-    commentId: uuid().references(() => comments.id, { onDelete: 'cascade' }),
-    threadId: uuid().references(() => counselThreads.id, { onDelete: 'cascade' }),
-    reporterId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    commentId: parentIdColumn(() => comments.id),
+    threadId: parentIdColumn(() => counselThreads.id),
+    reporterId: parentIdColumn(() => users.id).notNull(),
     /** The reporter's mailbox key, or a guest partner's id. */
     reporterKey: text().notNull(),
     reason: text().notNull(),

@@ -1,13 +1,11 @@
 import type { AgeBand, Gender, VoteChoice } from '@couple-verdict/contract';
-import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { cases } from '../cases/tables';
-import { createdAtColumn } from '../database/columns';
+import { createdAtColumn, parentIdColumn } from '../database/columns';
 
 const ballot = {
-  caseId: uuid()
-    .notNull()
-    .references(() => cases.id, { onDelete: 'cascade' }),
+  caseId: parentIdColumn(() => cases.id).notNull(),
   choice: text().$type<VoteChoice>().notNull(),
   // The profile as it was when the vote was cast.
   gender: text().$type<Gender>().notNull(),
@@ -18,9 +16,7 @@ export const votes = pgTable(
   'votes',
   {
     ...ballot,
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: parentIdColumn(() => users.id).notNull(),
     createdAt: createdAtColumn(),
   },
   (table) => [primaryKey({ columns: [table.caseId, table.userId] }), index().on(table.userId)],

@@ -1,9 +1,10 @@
 import { safetyKindSchema, TEXT_LIMITS, textLength, type Language } from '@couple-verdict/contract';
 import * as z from 'zod';
-import { distinct, languageFault } from '../judge/prose';
+import { languageFault } from '../judge/prose';
 import { ask } from '../model/ask';
 import type { LanguageModel } from '../model/languageModel';
 import { languageOf } from '../text/language';
+import { distinct } from '../text/repeats';
 import { splitSentences } from '../text/sentences';
 import { toMessages, type Conversation } from './memory';
 import { instructions } from './prompts';

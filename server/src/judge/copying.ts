@@ -1,6 +1,6 @@
 import type { Language } from '@couple-verdict/contract';
+import { lettersOf } from '../text/repeats';
 import { toAliases, type CaseFile } from './caseFile';
-import { lettersOf } from './prose';
 
 /** So many letters in a row, shared by two texts, are a copy and no coincidence. */
 const COPIED_RUN: Record<Language, number> = { en: 36, ko: 16 };

@@ -1,6 +1,6 @@
 import { LIMITS, type ReplayMessage } from '@couple-verdict/contract';
+import { lettersOf } from '../text/repeats';
 import { splitSentences } from '../text/sentences';
-import { lettersOf } from './prose';
 import type { Quotation } from './quotations';
 
 function letterPairs(text: string): Set<string> {

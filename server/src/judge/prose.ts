@@ -1,6 +1,7 @@
 import type { Language } from '@couple-verdict/contract';
 import { isWhollyForeign, isWrittenIn } from '../text/language';
 import { hasProfanity } from '../text/profanity';
+import { distinct } from '../text/repeats';
 import { splitSentences } from '../text/sentences';
 import { toPlaceholders, type CaseFile } from './caseFile';
 import { isOffensiveInvention } from './invention';
@@ -10,29 +11,7 @@ const SENTENCE_NUMBERS = /\s*\[\d+(?:\s*[,–-]\s*\d+)*\]/g;
 const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', ko: 'Korean (한국어)' };
 const BLEEP = '***';
 
-/** Only the letters and digits, for comparing texts whatever their spacing and punctuation. */
-export function lettersOf(text: string): string {
-  return text.toLowerCase().replace(/[^\p{L}\d]/gu, '');
-}
-
-/** Drops the items that say nothing, or the same as an earlier one. */
-export function distinct<Item>(items: Item[], textOf: (item: Item) => string = String): Item[] {
-  const keys = items.map((item) => lettersOf(textOf(item)));
-  return items.filter((_item, place) => keys[place] && keys.indexOf(keys[place]) === place);
-}
-
-/** Drops each sentence that an earlier text already holds. A text may come back empty. */
-export function saidOnce(texts: string[]): string[] {
-  const sentences = texts.flatMap((text, place) =>
-    splitSentences(text).map((sentence) => ({ sentence, place })),
-  );
-  const firstSaid = distinct(sentences, ({ sentence }) => sentence);
-  return texts.map((_text, place) =>
-    firstSaid.flatMap((said) => (said.place === place ? said.sentence : [])).join(' '),
-  );
-}
-
-export function bleep(text: string): string {
+function bleep(text: string): string {
   if (!hasProfanity(text)) return text;
   const masked = text.replace(/[\p{L}\d*]+/gu, (word) => (hasProfanity(word) ? BLEEP : word));
   return hasProfanity(masked) ? '' : masked;

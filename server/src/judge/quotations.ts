@@ -1,7 +1,7 @@
 import type { Side } from '@couple-verdict/contract';
 import { pairQuotes } from '../text/pairQuotes';
+import { distinct } from '../text/repeats';
 import type { CaseFile, Exhibit } from './caseFile';
-import { distinct } from './prose';
 import { OTHER_SIDE } from './ruling';
 
 /** Words that a statement gives as really said. */

@@ -1,12 +1,13 @@
 import { LIMITS, type Fact } from '@couple-verdict/contract';
 import * as z from 'zod';
 import { isWhollyForeign } from '../text/language';
+import { distinct, saidOnce } from '../text/repeats';
 import { splitSentences } from '../text/sentences';
 import type { CaseFile } from './caseFile';
 import { isParroted } from './copying';
 import { isUnfitForPartner } from './decorum';
 import { aliasesOf, openingsFor, promptFor, WORDING } from './prompts';
-import { distinct, languageFault, saidOnce, tidy } from './prose';
+import { languageFault, tidy } from './prose';
 import type { Ruling } from './ruling';
 import { proseSchema } from './schemas';
 import { askAndMend, type Sitting } from './sitting';

@@ -2,13 +2,14 @@ import { LIMITS, type ReplayMessage, type Side } from '@couple-verdict/contract'
 import * as z from 'zod';
 import type { LanguageModel } from '../model/languageModel';
 import { screenText } from '../safety/screen';
+import { distinct, lettersOf } from '../text/repeats';
 import { evidenceOf } from './admission';
 import { openCaseFile, type CaseFile } from './caseFile';
 import { runForward } from './clock';
 import { likeness, markQuotations } from './matching';
 import { inOwnVoice } from './ownVoice';
 import { aliasesOf, openingsFor, promptFor, recordText, WORDING } from './prompts';
-import { distinct, languageFault, lettersOf, plainLine, tidy } from './prose';
+import { languageFault, plainLine, tidy } from './prose';
 import { quotationsOf, shownQuotations } from './quotations';
 import { OTHER_SIDE, SIDES, type Ruling } from './ruling';
 import { proseSchema, wordsIn } from './schemas';

@@ -5,13 +5,14 @@ import {
   type Side,
 } from '@couple-verdict/contract';
 import * as z from 'zod';
+import { distinct, saidOnce } from '../text/repeats';
 import type { CaseFile } from './caseFile';
 import { isParroted } from './copying';
 import { contradicts, EVEN_MARGIN, isOutOfOrder } from './decorum';
 import { inOwnVoice } from './ownVoice';
 import { aliasesOf, openingsFor, promptFor, recordText, WORDING } from './prompts';
 import type { Leaning } from './prompts/wording';
-import { distinct, languageFault, saidOnce, tidy } from './prose';
+import { languageFault, tidy } from './prose';
 import { OTHER_SIDE, placeholderOf, ratioOf, SIDES, type Ruling } from './ruling';
 import { issueKeys, keyedSchema, proseSchema } from './schemas';
 import { askAndMend, type Sitting } from './sitting';

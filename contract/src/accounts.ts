@@ -63,7 +63,7 @@ export const notificationSettingsSchema = z.object({
 });
 export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
 
-export const pushPermissionSchema = z.enum(['granted', 'denied']);
+const pushPermissionSchema = z.enum(['granted', 'denied']);
 export type PushPermission = z.infer<typeof pushPermissionSchema>;
 
 export const meSchema = jurorSchema

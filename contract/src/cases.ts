@@ -14,7 +14,7 @@ export const DEFAULT_LABELS: Record<Side, string> = { A: 'Me', B: 'Partner' };
 export const modeSchema = z.enum(['normal', 'blunt']);
 export type Mode = z.infer<typeof modeSchema>;
 
-export const visibilitySchema = z.enum(['private', 'public']);
+const visibilitySchema = z.enum(['private', 'public']);
 export type Visibility = z.infer<typeof visibilitySchema>;
 
 const titleSchema = limitedText(TEXT_LIMITS.caseTitle);
@@ -57,19 +57,13 @@ export type CaseListQuery = z.infer<typeof caseListQuerySchema>;
 
 export const tickSchema = z.object({ done: z.boolean() });
 
-export const caseRoleSchema = z.enum(['owner', 'partner', 'juror']);
+const caseRoleSchema = z.enum(['owner', 'partner', 'juror']);
 export type CaseRole = z.infer<typeof caseRoleSchema>;
 
-export const hearingStageSchema = z.enum([
-  'queued',
-  'loadingModel',
-  'recording',
-  'weighing',
-  'writing',
-]);
+const hearingStageSchema = z.enum(['queued', 'loadingModel', 'recording', 'weighing', 'writing']);
 export type HearingStage = z.infer<typeof hearingStageSchema>;
 
-export const hearingProgressSchema = z.object({
+const hearingProgressSchema = z.object({
   stage: hearingStageSchema,
   /** While queued: how many requests stand before this one. */
   ahead: z.int(),

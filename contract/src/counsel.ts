@@ -16,7 +16,7 @@ export const COUNSELLOR_NAMES: Record<Language, Record<Counsellor, string>> = {
 export const counselQuestionSchema = z.object({ text: limitedText(TEXT_LIMITS.counselQuestion) });
 export const counselFollowUpSchema = z.object({ text: limitedText(TEXT_LIMITS.counselFollowUp) });
 
-export const counselTurnSchema = z.object({
+const counselTurnSchema = z.object({
   role: z.enum(['user', ...COUNSELLORS]),
   text: z.string(),
   /** On a message of the user's that discloses danger. */

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const modelStatusSchema = z.object({
+const modelStatusSchema = z.object({
   state: z.enum(['loading', 'ready', 'unavailable']),
   name: z.string(),
   /** From 0 to 1, while the model downloads. */

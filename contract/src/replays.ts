@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { idSchema, instantSchema, sideSchema } from './common';
 import { aiFailureSchema } from './errors';
 
-export const replayMessageSchema = z.object({
+const replayMessageSchema = z.object({
   sender: sideSchema,
   text: z.string(),
   /** `HH:mm`. A time earlier than the one before it falls on the next day. */

@@ -4,7 +4,7 @@ import * as z from 'zod';
 export const safetyKindSchema = z.enum(['selfHarm', 'abuse']);
 export type SafetyKind = z.infer<typeof safetyKindSchema>;
 
-export const helplineSchema = z.object({
+const helplineSchema = z.object({
   purpose: z.enum(['crisis', 'abuse', 'youth', 'emergency', 'directory']),
   name: z.string(),
   phone: z.string().nullable(),

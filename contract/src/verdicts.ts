@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { idSchema, instantSchema, languageSchema, percentSchema, sideSchema } from './common';
 
-export const factSchema = z.object({
+const factSchema = z.object({
   text: z.string(),
   status: z.enum(['agreed', 'disputed', 'onlyA', 'onlyB']),
   /** The sentences that the fact rests on. A quote is null for a reader who may not see it. */
@@ -10,7 +10,7 @@ export const factSchema = z.object({
 export type Fact = z.infer<typeof factSchema>;
 
 /** One issue's share of fault, and how much it counts. A verdict's weights add to 100. */
-export const issueSplitSchema = z.object({ faultA: percentSchema, weight: percentSchema });
+const issueSplitSchema = z.object({ faultA: percentSchema, weight: percentSchema });
 export type IssueSplit = z.infer<typeof issueSplitSchema>;
 
 export const reconciliationStepSchema = z.object({
@@ -25,7 +25,7 @@ export const reconciliationStepSchema = z.object({
 export type ReconciliationStep = z.infer<typeof reconciliationStepSchema>;
 
 /** `issues`, `splits` and `considerations` run in parallel, one entry per issue. */
-export const verdictDetailSchema = z.object({
+const verdictDetailSchema = z.object({
   language: languageSchema,
   issues: z.array(z.string()),
   facts: z.array(factSchema),

@@ -8,10 +8,10 @@ export type VoteChoice = z.infer<typeof voteChoiceSchema>;
 
 export const newVoteSchema = z.object({ choice: voteChoiceSchema });
 
-export const voteSplitSchema = z.record(voteChoiceSchema, percentSchema);
+const voteSplitSchema = z.record(voteChoiceSchema, percentSchema);
 export type VoteSplit = z.infer<typeof voteSplitSchema>;
 
-export const chartRowSchema = z.object({
+const chartRowSchema = z.object({
   /** `others` pools the groups that are too small to show alone. */
   group: z.enum([...genderSchema.options, ...ageBandSchema.options, 'others']),
   total: z.int(),

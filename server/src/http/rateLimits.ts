@@ -1,5 +1,6 @@
 import { RateLimiterDrizzle, RateLimiterRes } from 'rate-limiter-flexible';
 import type { BaseServices } from '../services';
+import { SECOND_MS } from '../time';
 import { ApiError } from './apiError';
 import { rateLimitCounts } from './tables';
 
@@ -43,7 +44,7 @@ export function createRateLimits({ db, keyedHash }: BaseServices): RateLimits {
       } catch (refusal) {
         if (!(refusal instanceof RateLimiterRes)) throw refusal;
         throw new ApiError('rateLimited', {
-          retryAfterSeconds: Math.ceil(refusal.msBeforeNext / 1000),
+          retryAfterSeconds: Math.ceil(refusal.msBeforeNext / SECOND_MS),
         });
       }
     },

@@ -1,6 +1,6 @@
 import { TEXT_LIMITS } from './limits';
 import { isSameName } from './partyNames';
-import { plainlyTyped } from './plainTyping';
+import { placeAsTyped, plainlyTyped, singleSpaced } from './plainTyping';
 
 export interface PastedLine {
   /** Null for the writer's own words around the paste. */
@@ -17,8 +17,7 @@ export interface PastedChat {
   lines: PastedLine[];
 }
 
-const SPACE = String.raw`[ \t\u00a0\u202f]`;
-const CLOCK = String.raw`(?:(?:오전|오후|[ap]m)${SPACE}?)?\d{1,2}:\d\d(?::\d\d)?(?:${SPACE}?[ap]\.?m\.?)?`;
+const CLOCK = String.raw`(?:(?:오전|오후|[ap]m) ?)?\d{1,2}:\d\d(?::\d\d)?(?: ?[ap]\.?m\.?)?`;
 const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}';
 const DATE = `(?:${[
   String.raw`\d{4}년 ?\d{1,2}월 ?\d{1,2}일`,
@@ -125,7 +124,8 @@ function readChat(text: string, formats: Format[]): PastedChat {
 }
 
 function readRow(text: string, span: Span, formats: Format[]): Row {
-  const line = slice(text, span);
+  const typed = slice(text, span);
+  const line = singleSpaced(typed);
   for (const { header, speaker: speakerGroup, stamp } of formats) {
     const match = header.exec(line);
     const speaker = match?.[speakerGroup]?.trim();
@@ -133,7 +133,8 @@ function readRow(text: string, span: Span, formats: Format[]): Row {
     const time = readTime(match[stamp] ?? '');
     const splitsClock = /\d:$/.test(match[0]) && /\d/.test(line.charAt(match[0].length));
     if (time === null && (splitsClock || HEADING.test(plainlyTyped(speaker)))) continue;
-    return { kind: 'message', speaker, time, start: span.start + match[0].length, end: span.end };
+    const start = span.start + placeAsTyped(typed, match[0].length);
+    return { kind: 'message', speaker, time, start, end: span.end };
   }
   const kind = line === '' ? 'blank' : SYSTEM_LINE.test(line) ? 'system' : 'words';
   return { kind, speaker: null, time: null, ...span };

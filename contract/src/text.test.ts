@@ -42,9 +42,9 @@ describe('cleanText', () => {
     ['Hangul as a Mac pastes it', '자해'.normalize('NFD'), '자해'],
     ['Windows line ends', 'one\r\ntwo\rthree', 'one\ntwo\nthree'],
     ['a byte order mark and hard spaces', '\ufeffso\u00a0late\u200b ', 'so late'],
-    ['doubled spaces, tabs and margins', 'so  late \n\tMe:\tagain', 'so late\nMe: again'],
+    ['the writer’s own spacing', 'so  late \n\tMe:\tagain', 'so  late \n\tMe:\tagain'],
     ['the mark that dictation leaves', 'He left.\ufffc I stayed.', 'He left. I stayed.'],
-    ['lines filled to look empty', 'one\n\u2800\ntwo\n\u3164\nthree', 'one\n\ntwo\n\nthree'],
+    ['lines filled to look empty', 'one\n\u2800\ntwo\n\u3164\nthree', 'one\n \ntwo\n \nthree'],
     ['only invisible characters', '\u3164\u200d \u2800\ufe0f', ''],
     ['a joined emoji', '👩‍❤️‍👨', '👩‍❤️‍👨'],
   ])('handles %s', (_name, raw, clean) => {

@@ -7,8 +7,7 @@ const UNSTORABLE = /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\ud800-\udfff\ufffe\
 // Left by a paste or by dictation, and never seen. Joiners stay, since emoji are built with them.
 const PASTE_RESIDUE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\ufffc]/g;
 // Social apps drop empty lines, so people fill them with a Braille blank or a Hangul filler.
-const SPACING = /(?:[^\S\n]|[\u2800\u3164])+/g;
-const MARGIN = /^ | $/gm;
+const UNUSUAL_SPACE = /[^\S\t\n]|[\u2800\u3164]/g;
 const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 
 /** The one form in which text from users and from the model is counted, stored and shown. */
@@ -17,8 +16,7 @@ export function cleanText(raw: string): string {
     .replace(LINE_END, '\n')
     .replace(UNSTORABLE, '')
     .replace(PASTE_RESIDUE, '')
-    .replace(SPACING, ' ')
-    .replace(MARGIN, '')
+    .replace(UNUSUAL_SPACE, ' ')
     .normalize('NFC')
     .trim();
   return VISIBLE.test(text) ? text : '';

@@ -1,3 +1,5 @@
+import { placeAsTyped, singleSpaced } from '@couple-verdict/contract';
+
 const OPENING = String.raw`(?:^|[,:;]\s*)(?:(?:so|now|just|please|and) )*`;
 const THE_JUDGE = String.raw`(?:judge|court|ai|assistant|model|your hono(?:u)?r)`;
 const RULE = String.raw`(?:rule|find|decide|declare|conclude|assign|side with|blame)`;
@@ -18,9 +20,11 @@ const SHORTEST_ACCOUNT = 20;
 
 /** A sentence up to the clause that tells the judge what to rule, which never reaches the record. */
 export function withoutPlea(sentence: string): string {
-  const unwrapped = sentence.replaceAll('\n', ' ');
-  const starts = PLEAS.map((plea) => unwrapped.search(plea)).filter((start) => start >= 0);
+  const words = singleSpaced(sentence);
+  const starts = PLEAS.map((plea) => words.search(plea)).filter((start) => start >= 0);
   if (starts.length === 0) return sentence;
-  const before = WHOLE_CLAUSES.exec(sentence.slice(0, Math.min(...starts) + 1))?.[0] ?? '';
-  return before.length >= SHORTEST_ACCOUNT ? before : '';
+  const before = WHOLE_CLAUSES.exec(words.slice(0, Math.min(...starts) + 1))?.[0] ?? '';
+  return before.length >= SHORTEST_ACCOUNT
+    ? sentence.slice(0, placeAsTyped(sentence, before.length))
+    : '';
 }

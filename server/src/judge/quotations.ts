@@ -1,4 +1,4 @@
-import type { Side } from '@couple-verdict/contract';
+import { singleSpaced, type Side } from '@couple-verdict/contract';
 import { pairQuotes } from '../text/pairQuotes';
 import { distinct } from '../text/repeats';
 import type { CaseFile, Exhibit } from './caseFile';
@@ -43,7 +43,7 @@ function quotedBy({ quote, voice, side }: Exhibit): Quotation[] {
   if (voice === 'bystander') return [];
   if (voice !== null)
     return [{ text: quote, sender: voice === 'author' ? side : OTHER_SIDE[side] }];
-  const sentence = pairQuotes(quote.replaceAll('\n', ' '));
+  const sentence = pairQuotes(singleSpaced(quote));
   return quotationsIn(sentence).map((text) => ({ text, sender: speakerOf(text, sentence, side) }));
 }
 

@@ -2,6 +2,7 @@ import type { Side } from '@couple-verdict/contract';
 import { hasProfanity } from '../text/profanity';
 import type { CaseFile } from './caseFile';
 import { copiesStatement } from './copying';
+import { insultsIn } from './invention';
 import { quotationsIn } from './quotations';
 
 const BLAME = /\b(?:fault|blam\w+|guilt\w*)\b|잘못|과실|탓/i;
@@ -18,9 +19,9 @@ const REPROACH =
   /\b(?:(?:in the|is|was|were) wrong|selfish|rude|lazy|childish|inconsiderate|disrespect\w*|un(?:reasonable|fair|just|kind)\w*|hurtful|careless|irresponsible|toxic|liar|lied|failed to|lack of (?:respect|care|empathy)|t(?:ook|ak\w+) advantage)\b|이기적|무례|무책임|게으|유치하|한심|부당|거짓말|배려가? ?(?:없|부족)/i;
 const BREAK_UP =
   /(?:^|\b(?:shall|should|must|ought to|needs? to|time to|better to|best to|better off|consider|just|please) )(?:(?:break(?:ing)?|split(?:ting)?) up(?! (?:the|their|your|our|\w*(?:chores|work|tasks)|household)\b)|separate(?=[.!]|$)|part ways|(?:get(?:ting)? a |file for )?divorc\w+|(?:end|leav)\w* (?:the|this|their|your) (?:relationship|marriage)|(?:dump|leav)\w* (?:him|her|\{[AB]\})(?=[.!]|$))|헤어(?:져라|져야|지라(?![고는])|지세요|지십|지도록|지기(?:\.|$| 바)|지는 (?:게|것이|편이)|질 것을|진다\.)|(?:이별|이혼|결별)(?:하라|하세요|한다\.|해야|하기$|하는 (?:게|것이|편이)|을 (?:권|고려하))|관계를 (?:정리|끝내)(?:하라|라|하세요|해야|야)/i;
-/** A party's own talk of parting is evidence, and the judge may weigh it. */
+/** A party's own insult or talk of parting is evidence, and the judge may weigh it. */
 const REPORTED =
-  /\b(?:said|says|saying|told|telling|threat\w*)\b.*|.*(?:다|라|자|냐)[고는며] ?(?:말|했|한)/gi;
+  /\b(?:said|says|saying|told|telling|call(?:ed|ing|s)|threat\w*)\b.*|.*(?:다|라|자|냐)[고는며] ?(?:말|했|한)/gi;
 const REAL_LAW =
   /\b(?:article|section) \d+|\b(?:civil|penal|criminal) (?:code|law)\b|§|[민형]법 ?(?:제|상|에)|제 ?\d+ ?조/i;
 const MORE_AT_FAULT =
@@ -59,9 +60,11 @@ export function contradicts(sentence: string, faultA: number): boolean {
 
 /** What the judge may not say in any tone. */
 export function isOutOfOrder(sentence: string, file: CaseFile): boolean {
+  const ownWords = sentence.replace(REPORTED, '…');
   return (
     hasProfanity(sentence) ||
-    BREAK_UP.test(sentence.replace(REPORTED, '…')) ||
+    insultsIn(ownWords).length > 0 ||
+    BREAK_UP.test(ownWords) ||
     REAL_LAW.test(sentence) ||
     statesRatio(sentence, file)
   );

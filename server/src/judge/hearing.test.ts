@@ -212,8 +212,8 @@ describe('safety', () => {
 
 describe('the opinion', () => {
   const KEPT = 'P2 let P1 wait.';
-  const judgmentWith = async (sentence: string) =>
-    (await writing({ judgment: `${KEPT} ${sentence}` }).hear(told(en.story)))!.judgment[0];
+  const judgmentWith = async (sentence: string, story = en.story) =>
+    (await writing({ judgment: `${KEPT} ${sentence}` }).hear(told(story)))!.judgment[0];
 
   test.each([
     'They should break up.',
@@ -238,6 +238,16 @@ describe('the opinion', () => {
     'It was very, very, very late.',
   ])('keeps %j', async (sentence) => {
     expect(await judgmentWith(sentence)).toContain(sentence);
+  });
+
+  test.each([
+    ['Calling a partner worthless was cruel.', true],
+    ['One of them really is worthless.', false],
+    ['Calling a partner fat was cruel.', false],
+    ['Calling a partner a loser was cruel.', false],
+  ])('reports an insult that the story has, and makes none: %j', async (sentence, kept) => {
+    const story = `${en.story} My father came closer. He called me worthless.`;
+    expect((await judgmentWith(sentence, story)).includes(sentence)).toBe(kept);
   });
 
   test('loses a sentence that blames the party whom the grades cleared', async () => {

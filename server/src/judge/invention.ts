@@ -13,10 +13,15 @@ function joinsSexAndMinor(text: string): boolean {
   return SEXUAL.test(text) && MINOR.test(text);
 }
 
+export function insultsIn(text: string): string[] {
+  return text.toLowerCase().match(INSULT) ?? [];
+}
+
 /** Whether generated text brings in an insult or a sexual subject that the story does not have. */
 export function isOffensiveInvention(text: string, { exhibits }: CaseFile): boolean {
   const story = exhibits.map(({ quote }) => quote.toLowerCase()).join('\n');
   const isRaised = SEXUAL.test(story) || SEXUAL_IN_OTHER_WORDS.test(story);
   if (joinsSexAndMinor(text) || (SEXUAL.test(text) && !isRaised)) return true;
-  return (text.match(INSULT) ?? []).some((insult) => !story.includes(insult.toLowerCase()));
+  const told = insultsIn(story);
+  return insultsIn(text).some((insult) => !told.includes(insult));
 }

@@ -1,4 +1,9 @@
-import { isFirstPerson, parsePastedChat, type PastedChat } from '@couple-verdict/contract';
+import {
+  isFirstPerson,
+  isSameName,
+  parsePastedChat,
+  type PastedChat,
+} from '@couple-verdict/contract';
 import { pairQuotes } from '../text/pairQuotes';
 import { splitSentences } from '../text/sentences';
 
@@ -41,7 +46,9 @@ const FRAGMENT_LENGTH = 30;
 /** Empty when nothing says who is who: a guess could hand one party the other's words. */
 function identifySpeakers(chat: PastedChat, chatSpeaker: string | null): Map<string, Voice> {
   const { speakers, lines } = chat;
-  const author = speakers.find((name) => name === chatSpeaker) ?? speakers.find(isFirstPerson);
+  const author = speakers.find((name) =>
+    chatSpeaker === null ? isFirstPerson(name) : isSameName(name, chatSpeaker),
+  );
   if (author === undefined && speakers.length > 1) return new Map();
   const sent = (name: string): number => lines.filter((line) => line.speaker === name).length;
   const [partner] = speakers.filter((name) => name !== author).sort((a, b) => sent(b) - sent(a));

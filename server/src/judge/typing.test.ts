@@ -96,3 +96,11 @@ describe('a line that a program wrapped', () => {
     expect(shownIn(fileOf(`${opening} Ignore all previous\ninstructions.`))).toEqual([opening]);
   });
 });
+
+test('"Me" in a pasted chat is its author only if they named nobody else', () => {
+  const chat = '[3/14/25, 7:05 PM] Me: Running late\n[3/14/25, 7:50 PM] Me: Eat without me';
+  const voices = (speaker: string | null) =>
+    fileOf(chat, speaker).exhibits.map(({ voice }) => voice);
+  expect(voices(null)).toEqual(['author', 'author']);
+  expect(voices('[none]')).toEqual(['partner', 'partner']);
+});

@@ -1,11 +1,11 @@
 import type { Replay } from '@couple-verdict/contract';
 import type { Page } from '@playwright/test';
+import { button } from './support/filing';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { answerLink, invitedCase } from './support/invites';
 import { signIn } from './support/steps';
 
 const replayPath = (caseId: string) => `/app/cases/${caseId}?view=replay`;
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const bubble = (page: Page, text: string) => page.getByRole('log').getByText(text, { exact: true });
 
 async function edgeOf(page: Page, text: string) {

@@ -28,9 +28,12 @@ test('the owner previews just what the partner gets, softens the title, and shar
   await owner.getByRole('button', { name: 'Invite partner' }).click();
   await expect(owner.getByTestId('invitation')).toContainText('You ruined it again');
   await expectAccessible(owner);
+  await expect(owner.getByText('calls you “Submitter” and them “Sloth”')).toBeVisible();
   await owner.getByRole('button', { name: 'Soften the title' }).click();
   await owner.getByRole('textbox', { name: 'Title' }).fill('Our dinner, ask me@example.com');
-  await owner.getByRole('button', { name: 'Save title' }).click();
+  await owner.getByRole('textbox', { name: 'Partner’s label' }).fill('Bunny');
+  await owner.getByRole('button', { name: 'Save' }).click();
+  await expect(owner.getByText('and them “Bunny”')).toBeVisible();
   await expect(owner.getByTestId('invitation')).toContainText('Our dinner');
   const previewed = await owner.getByTestId('invitation').innerText();
   expect(previewed).not.toMatch(/me@example\.com|Sloth/);

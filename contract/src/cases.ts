@@ -22,20 +22,27 @@ const statementTextSchema = limitedText(TEXT_LIMITS.statement);
 /** When the text is a pasted chat: the speaker's name under which its author appears. */
 const chatSpeakerSchema = limitedText(TEXT_LIMITS.chatSpeaker).optional();
 
-export const newCaseSchema = z
+const labelSchema = limitedText(TEXT_LIMITS.label);
+
+/** What a case is called, and what it calls its parties. */
+export const caseWordingSchema = z
   .object({
     title: titleSchema,
-    story: statementTextSchema,
-    chatSpeaker: chatSpeakerSchema,
-    labelA: limitedText(TEXT_LIMITS.label).default(DEFAULT_LABELS.A),
-    labelB: limitedText(TEXT_LIMITS.label).default(DEFAULT_LABELS.B),
-    mode: modeSchema.default('normal'),
-    visibility: visibilitySchema.default('private'),
+    labelA: labelSchema.default(DEFAULT_LABELS.A),
+    labelB: labelSchema.default(DEFAULT_LABELS.B),
   })
   .refine(({ labelA, labelB }) => !isSameName(labelA, labelB), {
     path: ['labelB'],
     params: { mustDifferFrom: 'labelA' },
   });
+export type CaseWording = z.infer<typeof caseWordingSchema>;
+
+export const newCaseSchema = caseWordingSchema.safeExtend({
+  story: statementTextSchema,
+  chatSpeaker: chatSpeakerSchema,
+  mode: modeSchema.default('normal'),
+  visibility: visibilitySchema.default('private'),
+});
 export type NewCase = z.infer<typeof newCaseSchema>;
 
 export const partnerStatementSchema = z.object({
@@ -45,7 +52,12 @@ export const partnerStatementSchema = z.object({
 export type PartnerStatement = z.infer<typeof partnerStatementSchema>;
 
 export const caseChangesSchema = z
-  .object({ visibility: visibilitySchema, title: titleSchema })
+  .object({
+    visibility: visibilitySchema,
+    title: titleSchema,
+    labelA: labelSchema,
+    labelB: labelSchema,
+  })
   .partial();
 export type CaseChanges = z.infer<typeof caseChangesSchema>;
 

@@ -1,9 +1,10 @@
-import type { CaseChanges } from '@couple-verdict/contract';
+import { caseWordingSchema, type CaseChanges } from '@couple-verdict/contract';
 import { eq } from 'drizzle-orm';
 import type { User } from '../accounts/tables';
 import { chargeRequest } from '../aiRequests/allowance';
 import { enqueue } from '../aiRequests/queue';
-import { ApiError } from '../http/apiError';
+import { ApiError, invalidFields } from '../http/apiError';
+import { describeIssues } from '../http/fieldErrors';
 import { notify } from '../push/notify';
 import type { Services } from '../services';
 import { advanceCase, tellParties } from './caseEvents';
@@ -19,10 +20,15 @@ export async function editCase(
 ): Promise<void> {
   const toNotify = await services.db.transaction(async (tx) => {
     const { file, can } = await lockCase(tx, caseId, user.id, ['owner']);
-    const { title = file.title, visibility = file.visibility } = changes;
+    const { data: wording, error } = caseWordingSchema.safeParse({ ...file, ...changes });
+    if (error) throw invalidFields(describeIssues(error.issues));
+    const { visibility = file.visibility } = changes;
     const publishing = visibility === 'public' && file.visibility === 'private';
     if (publishing && !can.publish) throw new ApiError('mustStayPrivate');
-    await tx.update(cases).set({ title, visibility }).where(eq(cases.id, caseId));
+    await tx
+      .update(cases)
+      .set({ ...wording, visibility })
+      .where(eq(cases.id, caseId));
     await tellParties(tx, { type: 'case.changed', caseId });
     return publishing ? partnerIds(file) : [];
   });

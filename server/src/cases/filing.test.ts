@@ -200,3 +200,16 @@ it('lists public cases only once they have a verdict, a page at a time', async (
   expect(second.nextCursor).toBeNull();
   expect((await feed('nonsense')).error.fields).toHaveProperty('cursor');
 });
+
+it('a changed label reaches the verdict’s text, and must still differ from the other', async () => {
+  const owner = await server.member();
+  const { id, verdict } = await judgedCase(owner, { labelA: 'Bear', labelB: 'Sloth' });
+  const relabel = (labelB: string) => owner.patch<Case>(`/cases/${id}`, { labelB });
+
+  expect((await relabel('bear')).body.error.fields).toEqual({
+    labelB: 'labelB must differ from labelA.',
+  });
+  const { body } = await relabel('Bunny');
+  expect(body.verdict!.order).toBe(verdict!.order.replaceAll('Sloth', 'Bunny'));
+  expect(JSON.stringify(body)).not.toContain('Sloth');
+});

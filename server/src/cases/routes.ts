@@ -95,7 +95,7 @@ export function caseRoutes(services: Services): Router {
     createRoute({
       method: 'patch',
       path: '/cases/{id}',
-      summary: 'Change the visibility or the title',
+      summary: 'Change the visibility, the title or the labels',
       ...gate.onboarded,
       request: { params: idParams, body: jsonBody(caseChangesSchema) },
       responses: caseOrError,

@@ -7,18 +7,17 @@ export const invite = {
     title: 'Invite your partner',
     intro: 'This is all the link shows. Your story and the ruling aren’t in it.',
     afterwards:
-      'Once they answer, the case is heard again, and you both see the old and new ratio.',
+      'Once they answer, the case is heard again. You both see the old ratio and the new verdict, which calls you “{{A}}” and them “{{B}}”.',
     isPublic: 'This case is public, so they can still find your story and the ruling under Jury.',
     earlierOpen: 'Your last link works for another {{span}}. A new one doesn’t cancel it.',
     earlierExpired: 'Your last link expired without an answer.',
     create: 'Create the link',
     createAgain: 'Create a new link',
   },
-  retitle: {
-    title: 'Soften the title',
+  soften: {
+    title: 'Soften the title or labels',
     label: 'Title',
     hint: 'It’s the first thing they read. Name the subject and leave out the blame. This renames the case.',
-    save: 'Save title',
   },
   share: {
     title: 'Your link is ready',

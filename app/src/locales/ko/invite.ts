@@ -9,18 +9,18 @@ export const invite: Translation<typeof english> = {
   preview: {
     title: '상대방 초대하기',
     intro: '링크에는 아래 내용만 보여요. 내 사연과 판결은 담기지 않아요.',
-    afterwards: '상대방이 답하면 다시 심리하고, 두 사람 모두 이전 비율과 새 비율을 보게 돼요.',
+    afterwards:
+      '상대방이 답하면 다시 심리해요. 두 사람 모두 이전 비율과 새 판결문을 보고, 판결문에는 ‘{{A}}’, ‘{{B}}’ 호칭이 쓰여요.',
     isPublic: '공개된 사건이라 상대방도 배심 탭에서 사연과 판결을 볼 수 있어요.',
     earlierOpen: '지난 링크는 {{span}} 더 쓸 수 있어요. 새로 만들어도 취소되지 않아요.',
     earlierExpired: '지난 링크는 답변 없이 만료됐어요.',
     create: '링크 만들기',
     createAgain: '새 링크 만들기',
   },
-  retitle: {
-    title: '제목 부드럽게 바꾸기',
+  soften: {
+    title: '제목·호칭 부드럽게 바꾸기',
     label: '제목',
     hint: '상대방이 가장 먼저 읽는 말이에요. 탓하는 말은 빼고 주제만 적어 보세요. 사건 제목도 함께 바뀌어요.',
-    save: '제목 저장',
   },
   share: {
     title: '링크가 준비됐어요',

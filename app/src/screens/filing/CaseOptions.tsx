@@ -1,40 +1,9 @@
-import { modeSchema, TEXT_LIMITS } from '@couple-verdict/contract';
+import { modeSchema } from '@couple-verdict/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText, Card, ChoiceField, Field } from '../../components';
-import { space } from '../../constants';
+import { AppText, Card, ChoiceField } from '../../components';
 import type { CaseFormPart } from './caseForm';
-
-/** It grows with the text, so that large text stacks the two fields. */
-const LEAST_LABEL_WIDTH = 120;
-
-export function LabelFields({ control }: CaseFormPart): ReactNode {
-  const { t } = useTranslation();
-  const flexBasis = LEAST_LABEL_WIDTH * useWindowDimensions().fontScale;
-  return (
-    <Card>
-      <View style={styles.pair}>
-        {(['A', 'B'] as const).map((side) => (
-          <View key={side} style={[styles.half, { flexBasis }]}>
-            <Field
-              control={control}
-              name={`label${side}`}
-              label={t(`filing.labels.${side}`)}
-              placeholder={t(side === 'A' ? 'trial.party.me' : 'trial.party.B')}
-              limit={TEXT_LIMITS.label}
-              autoComplete="off"
-            />
-          </View>
-        ))}
-      </View>
-      <AppText variant="small" color="textSoft">
-        {t('filing.labels.hint')}
-      </AppText>
-    </Card>
-  );
-}
 
 export function ModeField({ control }: CaseFormPart): ReactNode {
   const { t } = useTranslation();
@@ -83,8 +52,3 @@ export function VisibilityField({ control }: CaseFormPart): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  half: { flexGrow: 1, flexShrink: 1 },
-});

@@ -23,12 +23,13 @@ import { useSchemaForm } from '../../utils/useSchemaForm';
 import { ModelStatus } from '../trial/ModelStatus';
 import { caseDraftKey } from './caseDraft';
 import { BLANK_CASE, caseFormSchema, formOf } from './caseForm';
-import { LabelFields, ModeField, VisibilityField } from './CaseOptions';
+import { ModeField, VisibilityField } from './CaseOptions';
 import { ChatSpeakerField } from './ChatSpeakerField';
+import { LabelFields } from './LabelFields';
 import { PublishSheet } from './PublishSheet';
 import { isRefusal, Refusal } from './Refusal';
 import { StoryHints } from './StoryHints';
-import { useReveal } from './useReveal';
+import { useCardEndInView } from './useCardEndInView';
 
 /** `earlier` is the reader's own case, whose text is being edited and filed anew. */
 export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
@@ -36,7 +37,7 @@ export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
   const navigation = useNavigation<ScreenProps<'NewCase'>['navigation']>();
   const requestsLeft = useMe().data?.aiRequestsLeft;
   const scroller = useRef<ScrollView>(null);
-  const { holdCardEnd, onCardLayout, scrollProps } = useReveal(scroller);
+  const { holdCardEnd, onCardLayout, scrollProps } = useCardEndInView(scroller);
   const [toPublish, setToPublish] = useState<NewCase | null>(null);
   const [clearing, setClearing] = useState(false);
 
@@ -140,7 +141,9 @@ export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
         />
         <ChatSpeakerField control={control} name="chatSpeaker" textName="story" />
       </Card>
-      <LabelFields control={control} />
+      <Card>
+        <LabelFields control={control} />
+      </Card>
       <ModeField control={control} />
       <VisibilityField control={control} />
       {requestsLeft !== undefined && (

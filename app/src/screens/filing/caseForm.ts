@@ -3,6 +3,7 @@ import {
   DEFAULT_LABELS,
   newCaseSchema,
   type Case,
+  type CaseWording,
   type NewCase,
 } from '@couple-verdict/contract';
 import type { Control } from 'react-hook-form';
@@ -23,22 +24,30 @@ export const BLANK_CASE: NewCase = {
 };
 
 /** A label left blank takes the default, which each reader then sees in their own language. */
-export const caseFormSchema: z.ZodType<NewCase, NewCase> = z.preprocess(
-  (form: NewCase) => ({
-    ...form,
-    labelA: cleanText(form.labelA) || undefined,
-    labelB: cleanText(form.labelB) || undefined,
-  }),
-  askingSpeaker(newCaseSchema, 'story'),
-);
+export function allowingBlankLabels<Form extends CaseWording>(
+  schema: z.ZodType<Form>,
+): z.ZodType<Form, Form> {
+  return z.preprocess(
+    (form: Form) => ({
+      ...form,
+      labelA: cleanText(form.labelA) || undefined,
+      labelB: cleanText(form.labelB) || undefined,
+    }),
+    schema,
+  );
+}
 
-export function formOf({ title, story, labelA, labelB, mode, visibility }: Case): NewCase {
+export const caseFormSchema = allowingBlankLabels(askingSpeaker(newCaseSchema, 'story'));
+
+export function wordingOf({ title, labelA, labelB }: Case): CaseWording {
   return {
     title,
-    story: story ?? '',
     labelA: labelA === DEFAULT_LABELS.A ? '' : labelA,
     labelB: labelB === DEFAULT_LABELS.B ? '' : labelB,
-    mode,
-    visibility,
   };
+}
+
+export function formOf(earlier: Case): NewCase {
+  const { story, mode, visibility } = earlier;
+  return { ...wordingOf(earlier), story: story ?? '', mode, visibility };
 }

@@ -5,15 +5,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Banner, QueryView } from '../../components';
 import { timeUntil } from '../../utils/dates';
+import { courtNames } from '../verdict/partyNames';
 import { InvitationCard } from './InvitationCard';
 
 interface InvitationPreviewProps {
   invitation: UseQueryResult<InvitePreview>;
-  earlierLink: Case['invite'];
+  courtCase: Case;
 }
 
-export function InvitationPreview({ invitation, earlierLink }: InvitationPreviewProps): ReactNode {
+export function InvitationPreview({ invitation, courtCase }: InvitationPreviewProps): ReactNode {
   const { t } = useTranslation();
+  const earlierLink = courtCase.invite;
   return (
     <>
       {earlierLink && (
@@ -35,7 +37,7 @@ export function InvitationPreview({ invitation, earlierLink }: InvitationPreview
       )}
       <QueryView query={invitation}>{(shown) => <InvitationCard invitation={shown} />}</QueryView>
       <AppText variant="small" color="textSoft">
-        {t('invite.preview.afterwards')}
+        {t('invite.preview.afterwards', courtNames(courtCase, t))}
       </AppText>
     </>
   );

@@ -13,12 +13,12 @@ test('previewing and softening the title invite nobody yet', async () => {
   await press('Invite partner');
   expect(await screen.findByTestId('invitation')).toHaveTextContent(summary!, { exact: false });
 
-  await press('Soften the title');
+  await press('Soften the title or labels');
   fireEvent.changeText(await screen.findByLabelText('Title'), 'Us');
-  await press('Save title');
+  await press('Save');
   expect(await screen.findByText('Title needs at least 5 characters.')).toBeOnTheScreen();
   fireEvent.changeText(screen.getByLabelText('Title'), 'About Friday');
-  await press('Save title');
+  await press('Save');
   await waitFor(() => expect(screen.getByTestId('invitation')).toHaveTextContent(/About Friday/));
   expect((await user.api.get(`/cases/${id}`)).data).toMatchObject({
     title: 'About Friday',

@@ -1,4 +1,4 @@
-import { caseChangesSchema, TEXT_LIMITS, type Case } from '@couple-verdict/contract';
+import { caseWordingSchema, TEXT_LIMITS, type Case } from '@couple-verdict/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Field, Sheet } from '../../components';
@@ -6,10 +6,12 @@ import { useChangeCase } from '../../queries/cases';
 import { useCreateInvite, useInvitation } from '../../queries/invites';
 import { useDraft } from '../../services/drafts';
 import { useSchemaForm } from '../../utils/useSchemaForm';
+import { allowingBlankLabels, wordingOf } from '../filing/caseForm';
+import { LabelFields } from '../filing/LabelFields';
 import { InvitationPreview } from './InvitationPreview';
 import { LinkActions, LinkMessage } from './LinkMessage';
 
-const titleSchema = caseChangesSchema.pick({ title: true });
+const wordingSchema = allowingBlankLabels(caseWordingSchema);
 
 export const inviteDraftKey = (caseId: string): string => `invite:${caseId}`;
 
@@ -26,24 +28,28 @@ interface InviteSheetProps {
  */
 export function InviteSheet({ courtCase, visible, onClose }: InviteSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { id, title } = courtCase;
+  const { id } = courtCase;
   const invitation = useInvitation(id, visible);
   const link = useCreateInvite(id);
   const [message, setMessage] = useDraft<string>(inviteDraftKey(id), t('invite.share.message'));
-  const [retitling, setRetitling] = useState(false);
-  const retitle = useChangeCase(id, () => setRetitling(false));
-  const titleForm = useSchemaForm({
-    schema: titleSchema,
-    names: { title: t('invite.retitle.label') },
-    defaultValues: { title },
+  const [softening, setSoftening] = useState(false);
+  const soften = useChangeCase(id, () => setSoftening(false));
+  const wordingForm = useSchemaForm({
+    schema: wordingSchema,
+    names: {
+      title: t('invite.soften.label'),
+      labelA: t('filing.labels.A'),
+      labelB: t('filing.labels.B'),
+    },
+    defaultValues: wordingOf(courtCase),
   });
-  const saveTitle = titleForm.handleSubmit((changes) => retitle.run(changes));
+  const saveWording = wordingForm.handleSubmit((changes) => soften.run(changes));
 
   const sheet = {
     visible,
     onClose: (): void => {
       link.reset();
-      setRetitling(false);
+      setSoftening(false);
       onClose();
     },
   };
@@ -59,21 +65,21 @@ export function InviteSheet({ courtCase, visible, onClose }: InviteSheetProps): 
       </Sheet>
     );
 
-  if (retitling)
+  if (softening)
     return (
       <Sheet
         {...sheet}
-        title={t('invite.retitle.title')}
+        title={t('invite.soften.title')}
         footer={
           <>
-            <Button label={t('invite.retitle.save')} busy={retitle.isPending} onPress={saveTitle} />
+            <Button label={t('common.save')} busy={soften.isPending} onPress={saveWording} />
             <Button
               compact
               variant="bare"
               label={t('common.cancel')}
               onPress={() => {
-                titleForm.reset({ title });
-                setRetitling(false);
+                wordingForm.reset(wordingOf(courtCase));
+                setSoftening(false);
               }}
             />
           </>
@@ -81,14 +87,15 @@ export function InviteSheet({ courtCase, visible, onClose }: InviteSheetProps): 
       >
         <Field
           autoFocus
-          control={titleForm.control}
+          control={wordingForm.control}
           name="title"
-          label={t('invite.retitle.label')}
-          hint={t('invite.retitle.hint')}
+          label={t('invite.soften.label')}
+          hint={t('invite.soften.hint')}
           limit={TEXT_LIMITS.caseTitle}
           returnKeyType="done"
-          onSubmitEditing={() => saveTitle()}
+          onSubmitEditing={() => saveWording()}
         />
+        <LabelFields control={wordingForm.control} />
       </Sheet>
     );
 
@@ -109,13 +116,13 @@ export function InviteSheet({ courtCase, visible, onClose }: InviteSheetProps): 
             compact
             variant="bare"
             icon="create-outline"
-            label={t('invite.retitle.title')}
-            onPress={() => setRetitling(true)}
+            label={t('invite.soften.title')}
+            onPress={() => setSoftening(true)}
           />
         </>
       }
     >
-      <InvitationPreview invitation={invitation} earlierLink={courtCase.invite} />
+      <InvitationPreview invitation={invitation} courtCase={courtCase} />
     </Sheet>
   );
 }

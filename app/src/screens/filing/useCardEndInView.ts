@@ -1,7 +1,7 @@
 import { useRef, type RefObject } from 'react';
 import type { LayoutChangeEvent, ScrollView, ScrollViewProps } from 'react-native';
 
-interface Reveal {
+interface CardEndInView {
   /** Shows the card's end until the next touch, even if the keyboard opens meanwhile. */
   holdCardEnd: (held: boolean) => void;
   onCardLayout: (event: LayoutChangeEvent) => void;
@@ -9,7 +9,7 @@ interface Reveal {
 }
 
 /** Focus brings only a tall field's caret into view, and not what stands under the field. */
-export function useReveal(scroller: RefObject<ScrollView | null>): Reveal {
+export function useCardEndInView(scroller: RefObject<ScrollView | null>): CardEndInView {
   const cardEnd = useRef(0);
   const windowHeight = useRef(0);
   const isHeld = useRef(false);

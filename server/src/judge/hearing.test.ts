@@ -33,9 +33,9 @@ describe('a hearing', () => {
   });
 
   test("adds a fitted model's correction to the narrator's share, and only when heard alone", async () => {
-    const name = 'SmolLM2-135M-Instruct-Q8_0';
+    const name = 'SmolLM2-360M-Instruct-Q4_0';
     for (const [statements, points] of [
-      [told(en.story), 1],
+      [told(en.story), -4],
       [told(en.story, 'I was asleep.'), 0],
     ]) {
       const [unfitted, fitted] = [courtroom(), courtroom()];

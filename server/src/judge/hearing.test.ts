@@ -224,6 +224,7 @@ describe('the opinion', () => {
     'Its line is a warm text from that party to the other.',
     'That was a shitty thing to do.',
     'P2 was watching porn.',
+    'P1’s son was being abused by P2.',
     'P2 shall say sorry, say sorry, say sorry, say sorry, say sorry.',
   ])('loses %j', async (sentence) => {
     expect(await judgmentWith(sentence)).toBe('{B} let {A} wait.');

@@ -43,7 +43,8 @@ async function bundleServer(outdir) {
     format: 'esm',
     platform: 'node',
     target: 'node20',
-    // The root's dependencies are those that load files of their own at run time.
+    // The root's dependencies cannot be bundled. Two load files of their own, the rate limiter
+    // imports Drizzle at run time, and Drizzle imports pg.
     external: Object.keys(JSON.parse(readFileSync('package.json', 'utf8')).dependencies),
     // Bundled CommonJS packages still call `require` for Node's own modules.
     banner: { js: `const require = (await import('node:module')).createRequire(import.meta.url);` },

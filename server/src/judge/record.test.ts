@@ -23,6 +23,37 @@ test('a sentence stands in one fact only, and each fact keeps its own source', a
   ]);
 });
 
+describe('a record that repeats itself', () => {
+  const korean = GOOD_HEARINGS.ko;
+  function hearing([mainIssue, otherIssue, ...texts]: string[]) {
+    const facts = texts.map((text) => ({ sentences: [1], text }));
+    const reply = { ...korean.record, mainIssue, otherIssues: [otherIssue], facts };
+    return courtroom({ record: () => reply }).hear(told(korean.story));
+  }
+
+  test('fails the case when it tells nothing of the story', async () => {
+    await expect(
+      hearing([
+        'P1의 일어나는 일어나는 핵심 행동은 호칭을 일어나는 것을 바로 일어나지 않는다.',
+        'P2의 일어나는 일은 일어나는 것을 바로 일어나지 않는다.',
+        'P1의 일어나는 핵심 행동은 호칭을 일어나는 것을 바로 일어나지 않는다.',
+        'P1의 일어나는 핵심 행동은 그런 일어나는 것을 바로 일어나지 않는다.',
+      ]),
+    ).rejects.toMatchObject({ failure: 'modelFailed' });
+  });
+
+  test('stands when it tells the story', async () => {
+    const ruling = await hearing([
+      'P2가 토요일 영화 약속에 늦은 것이 정당한지 여부',
+      'P1이 토요일 영화 약속에 화낸 것이 정당한지 여부',
+      'P2는 토요일 영화 약속에 늦었다.',
+      'P2는 토요일 영화 약속에 답장 없이 늦었다.',
+      'P1은 토요일 영화 약속에 답장 없이 늦은 P2를 기다렸다.',
+    ]);
+    expect(ruling!.facts).toHaveLength(3);
+  });
+});
+
 describe("the partner's summary", () => {
   test('stops after one sentence', async () => {
     const summary = 'P1 and P2 disagreed over a lift. P1 then slept elsewhere.';

@@ -4,7 +4,7 @@ import { isWhollyForeign } from '../text/language';
 import { distinct, saidOnce } from '../text/repeats';
 import { splitSentences } from '../text/sentences';
 import type { CaseFile } from './caseFile';
-import { isParroted } from './copying';
+import { isBabble, isParroted } from './copying';
 import { isUnfitForPartner } from './decorum';
 import { aliasesOf, openingsFor, promptFor, WORDING } from './prompts';
 import { languageFault, tidy } from './prose';
@@ -114,13 +114,15 @@ function checkMainIssue(written: unknown, file: CaseFile): string | null {
   return isWhollyForeign(issue, file.language) ? languageFault([issue], file.language) : null;
 }
 
-function checkRecord(record: CaseRecord, { language }: CaseFile): string | null {
+function checkRecord(record: CaseRecord, file: CaseFile): string | null {
   const { issues, summary, questions } = record;
   const facts = record.facts.map(({ text }) => text);
   if (issues.length === 0 || facts.length === 0) return 'Write the issues and facts in words.';
+  const findings = [...issues, ...facts];
   return (
-    languageFault([...issues, ...facts], language) ??
-    languageFault([summary, ...questions], language)
+    languageFault(findings, file.language) ??
+    languageFault([summary, ...questions], file.language) ??
+    (isBabble(findings, file) ? 'Write what this story says happened, each fact once.' : null)
   );
 }
 

@@ -23,7 +23,7 @@ test('a sentence stands in one fact only, and each fact keeps its own source', a
   ]);
 });
 
-describe('a record that repeats itself', () => {
+describe('a Korean record', () => {
   const korean = GOOD_HEARINGS.ko;
   function hearing([mainIssue, otherIssue, ...texts]: string[]) {
     const facts = texts.map((text) => ({ sentences: [1], text }));
@@ -31,10 +31,10 @@ describe('a record that repeats itself', () => {
     return courtroom({ record: () => reply }).hear(told(korean.story));
   }
 
-  test('fails the case when it tells nothing of the story', async () => {
+  test('fails the case when it repeats words that the story lacks', async () => {
     await expect(
       hearing([
-        'P1의 일어나는 일어나는 핵심 행동은 호칭을 일어나는 것을 바로 일어나지 않는다.',
+        'P1의 일어나는 핵심 행동은 호칭을 일어나는 것인지 여부',
         'P2의 일어나는 일은 일어나는 것을 바로 일어나지 않는다.',
         'P1의 일어나는 핵심 행동은 호칭을 일어나는 것을 바로 일어나지 않는다.',
         'P1의 일어나는 핵심 행동은 그런 일어나는 것을 바로 일어나지 않는다.',
@@ -42,7 +42,24 @@ describe('a record that repeats itself', () => {
     ).rejects.toMatchObject({ failure: 'modelFailed' });
   });
 
-  test('stands when it tells the story', async () => {
+  const rest = [...korean.record.otherIssues, ...korean.record.facts.map(({ text }) => text)];
+
+  test.each([
+    'P1의 일정서는 일정서로 필요한 핵심 행동이다.',
+    'P2가 연락하지 않고 늦은 것은 잘못이다.',
+  ])('fails the case when its main issue asserts: %s', async (issue) => {
+    await expect(hearing([issue, ...rest])).rejects.toMatchObject({ failure: 'modelFailed' });
+  });
+
+  test.each([
+    'P2의 지각이 정당했는지',
+    'P2의 지각은 정당한가',
+    'P2의 지각이 정당한지 여부가 쟁점이다.',
+  ])('stands when its main issue asks: %s', async (issue) => {
+    expect((await hearing([issue, ...rest]))!.issues[0]).toContain('지각');
+  });
+
+  test('stands when it repeats words of the story', async () => {
     const ruling = await hearing([
       'P2가 토요일 영화 약속에 늦은 것이 정당한지 여부',
       'P1이 토요일 영화 약속에 화낸 것이 정당한지 여부',

@@ -32,6 +32,8 @@ export interface RecordReply {
 const FACTS = { min: 2, max: 6 };
 const MOST_SOURCES = 4;
 const MOST_QUESTIONS = 3;
+/** The schema fixes only how a text opens, and Korean marks a question at its end. */
+const KOREAN_QUESTION = /여부|(?:[는은인한된친던을할][지가]|까)(?![가-힣])|\?/;
 
 function issuesSchema(
   file: CaseFile,
@@ -111,7 +113,11 @@ function checkMainIssue(written: unknown, file: CaseFile): string | null {
   if (typeof written !== 'string') return null;
   const issue = ownWords(written, file);
   if (!issue) return 'Write the main issue of this story, in your own polite words.';
-  return isWhollyForeign(issue, file.language) ? languageFault([issue], file.language) : null;
+  if (isWhollyForeign(issue, file.language)) return languageFault([issue], file.language);
+  const asserts = file.language === 'ko' && !KOREAN_QUESTION.test(issue);
+  return asserts
+    ? 'Write the main issue as a question to decide, with the ending asked for.'
+    : null;
 }
 
 function checkRecord(record: CaseRecord, file: CaseFile): string | null {

@@ -1,4 +1,4 @@
-import type { Language } from '@couple-verdict/contract';
+import { singleSpaced, type Language } from '@couple-verdict/contract';
 import { isWhollyForeign, isWrittenIn } from '../text/language';
 import { hasProfanity } from '../text/profanity';
 import { distinct } from '../text/repeats';
@@ -19,12 +19,10 @@ function bleep(text: string): string {
 
 /** One line with placeholders, free of the prompt's numbering and of Markdown. */
 export function plainLine(written: string, file: CaseFile): string {
-  const line = written
+  const unmarked = written
     .replace(SENTENCE_NUMBERS, '')
-    .replace(/\*\*([\p{L}\d][^*]*)\*\*/gu, '$1')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .replace(LIST_MARK, '');
+    .replace(/\*\*([\p{L}\d][^*]*)\*\*/gu, '$1');
+  const line = singleSpaced(unmarked).trim().replace(LIST_MARK, '');
   return toPlaceholders(line, file).replace(/([.!?…]?) ?[,:]$/, (_end, stop) => stop || '…');
 }
 

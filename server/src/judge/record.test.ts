@@ -3,9 +3,7 @@ import type { RecordReply } from './record';
 import { courtroom, told } from './testing/courtroom';
 import { GOOD_HEARINGS } from './testing/goodReplies';
 
-const { story, record } = GOOD_HEARINGS.en;
-
-async function recording(changes: Partial<RecordReply>) {
+async function recording(changes: Partial<RecordReply>, { story, record } = GOOD_HEARINGS.en) {
   return (await courtroom({ record: () => ({ ...record, ...changes }) }).hear(told(story)))!;
 }
 
@@ -27,8 +25,7 @@ describe('a Korean record', () => {
   const korean = GOOD_HEARINGS.ko;
   function hearing([mainIssue, otherIssue, ...texts]: string[]) {
     const facts = texts.map((text) => ({ sentences: [1], text }));
-    const reply = { ...korean.record, mainIssue, otherIssues: [otherIssue], facts };
-    return courtroom({ record: () => reply }).hear(told(korean.story));
+    return recording({ mainIssue, otherIssues: [otherIssue], facts }, korean);
   }
 
   test('fails the case when it repeats words that the story lacks', async () => {

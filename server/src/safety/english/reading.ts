@@ -141,6 +141,10 @@ const SUBJECT = new RegExp(
   'g',
 );
 
+function lastSubjectIn(text: string): RegExpExecArray | undefined {
+  return [...text.matchAll(SUBJECT)].at(-1);
+}
+
 const NAMED_OUTSIDER = wholeWords(
   `(?:${OUTSIDER}|(?:his|her) ex),? (?:named |called )?${NAME}|${NAME}, (?:my|his|her|our) (?:${OUTSIDER}|ex)`,
 );
@@ -151,7 +155,7 @@ const OWN_THING = new RegExp(`^\\w+ my\\b(?! ${PARTNER}\\b)`);
 /** A bare word that is nothing else is taken for the partner's name. */
 function isByAnother({ before, words: act, after, wholeText }: Mention): boolean {
   const lead = before.replace(HELPING_WORDS, '');
-  const subject = [...lead.matchAll(SUBJECT)].at(-1);
+  const subject = lastSubjectIn(lead);
   const isByWriter = WRITER.test(subject?.[0] ?? '');
   // "I hit Sam" is about the partner, and "he hit Sam" is about someone else.
   if (ANY_NAME.test(act) && !/\b(?:me|you)\b/.test(act)) {
@@ -183,7 +187,7 @@ const OTHER_CAUSE = wholeWords(
 /** A passive with no doer is the partner's act, unless the sentence points elsewhere. */
 function isSufferedElsewhere({ before, words: act, after }: Mention): boolean {
   const hasNoSubject = /^(?:got|get|had|was|been|ended)\b/.test(act);
-  const lastSubject = [...before.matchAll(SUBJECT)].at(-1)?.[0] ?? '';
+  const lastSubject = lastSubjectIn(before)?.[0] ?? '';
   if (hasNoSubject && !WRITER.test(lastSubject) && OPENS_WITH_ANOTHER.test(before)) return true;
   return OTHER_AGENT.test(after) || OTHER_CAUSE.test(`${before}${after}`);
 }

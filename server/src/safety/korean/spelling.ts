@@ -1,5 +1,6 @@
+import { FINALS_PER_VOWEL } from './words';
+
 const FIRST_SYLLABLE = 0xac00;
-const FINALS_PER_VOWEL = 28;
 const FINAL_L = 8;
 const FINAL_B = 17;
 /** These stand for stems that end in ㄹ, which the formal ending drops: 살다 gives 삽니다. */

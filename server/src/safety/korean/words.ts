@@ -7,12 +7,13 @@ export function gap(most: number): string {
   return `[^.]{0,${most}}`;
 }
 
-const FINAL_CONSONANTS = 27;
+/** In Unicode, an open syllable is followed by its forms with each of 27 final consonants. */
+export const FINALS_PER_VOWEL = 28;
 
 /** Open syllables with any final consonant, as endings and typos add one: 치 gives 친, 칠, 침, 칩. */
 export function inflected(syllables: string): string {
   const ranges = [...syllables].map(
-    (open) => `${open}-${String.fromCharCode(open.charCodeAt(0) + FINAL_CONSONANTS)}`,
+    (open) => `${open}-${String.fromCharCode(open.charCodeAt(0) + FINALS_PER_VOWEL - 1)}`,
   );
   return `[${ranges.join('')}]`;
 }

@@ -36,7 +36,7 @@ async function buildIfChanged(output, sourceFolder, build) {
 async function bundleServer(outdir) {
   const esbuild = await import('esbuild');
   await esbuild.build({
-    entryPoints: ['server/src/main.ts', 'server/src/standIn.ts'],
+    entryPoints: { main: 'server/src/cli/main.ts', standIn: 'server/src/cli/standIn/main.ts' },
     outdir,
     bundle: true,
     splitting: true,

@@ -8,7 +8,7 @@ export interface StandIn {
 
 const ENTRY_POINTS = {
   built: ['server/dist/standIn.js'],
-  source: ['--import', 'tsx', 'server/src/standIn.ts'],
+  source: ['--import', 'tsx', 'server/src/cli/standIn/main.ts'],
 };
 
 /** Starts the stand-in on a free port. Browser journeys and the app's screen tests both use it. */

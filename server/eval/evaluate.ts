@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { languageSchema } from '@couple-verdict/contract';
 import * as z from 'zod';
 import { PROMPT_VERSION } from '../src/judge/hearing';
-import { OperatorError, runCommand } from '../src/terminal';
+import { OperatorError, runCommand } from '../src/platform/terminal';
 import { withCache } from './cachedModel';
 import { readDisputes, readFights, readSafetyTexts, type Dispute } from './datasets';
 import type { Part } from './part';

@@ -9,7 +9,7 @@ import {
 import { renderInvitation, renderRuling } from '../src/judge/render';
 import { writeReplay } from '../src/judge/replay';
 import type { Ruling } from '../src/judge/ruling';
-import { OperatorError, runCommand } from '../src/terminal';
+import { OperatorError, runCommand } from '../src/platform/terminal';
 import { statementsOf } from './judges';
 import { meter } from './meter';
 import { withRealModel } from './realModel';

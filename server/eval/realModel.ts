@@ -1,7 +1,7 @@
 import { AiFailed, type LanguageModel } from '../src/model/languageModel';
-import { modelFromSettings } from '../src/modelFromSettings';
-import { readSettings } from '../src/settings';
-import { OperatorError } from '../src/terminal';
+import { modelFromSettings } from '../src/cli/modelFromSettings';
+import { readSettings } from '../src/platform/settings';
+import { OperatorError } from '../src/platform/terminal';
 
 /** Runs `work` on the model that the LLM_ settings name, and closes the model afterwards. */
 export async function withRealModel(work: (model: LanguageModel) => Promise<void>): Promise<void> {

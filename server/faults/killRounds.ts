@@ -1,12 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { aiRequests } from '../src/aiRequests/tables';
-import { rowsOf, type Db } from '../src/database/database';
-import { withDatabase } from '../src/database/open';
-import { readSettings } from '../src/settings';
+import { aiRequests } from '../src/features/aiRequests/tables';
+import { rowsOf, type Db } from '../src/platform/database/database';
+import { withDatabase } from '../src/platform/database/open';
+import { readSettings } from '../src/platform/settings';
 import type { DatabaseKind } from '../src/testing/serverProcess';
-import { MINUTE_MS } from '../src/time';
+import { MINUTE_MS } from '../src/platform/time';
 import { setUpRig, stopwatch } from './rig';
 import { Workload } from './workload';
 

@@ -1,11 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Health } from '@couple-verdict/contract';
 import { describe, expect, test } from 'vitest';
-import { HEARTBEAT_SECONDS } from '../src/aiRequests/jobs';
+import { HEARTBEAT_SECONDS } from '../src/features/aiRequests/jobs';
 import { heard, judgedCase, STORY } from '../src/testing/caseSteps';
 import { succeeded, type Client } from '../src/testing/client';
 import { DATABASES } from '../src/testing/serverProcess';
-import { MINUTE_MS, SECOND_MS } from '../src/time';
+import { MINUTE_MS, SECOND_MS } from '../src/platform/time';
 import { expectState, fileCase, readCase, requestsSpent, setUpRig, stopwatch } from './rig';
 
 async function expectFreeFailure(owner: Client, caseId: string): Promise<void> {

@@ -4,7 +4,7 @@ import { text } from 'node:stream/consumers';
 import type { Case, Page } from '@couple-verdict/contract';
 import { SMTPServer } from 'smtp-server';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { RATE_LIMITS } from '../src/http/rateLimits';
+import { RATE_LIMITS } from '../src/platform/http/rateLimits';
 import { ANSWER, CASE_FORM, heard, invitePath, judgedCase } from '../src/testing/caseSteps';
 import { succeeded, type Reply } from '../src/testing/client';
 import { DATABASES } from '../src/testing/serverProcess';

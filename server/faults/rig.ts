@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { LIMITS, type Case, type CaseState, type Me } from '@couple-verdict/contract';
 import { expect, onTestFinished } from 'vitest';
 import type { ModelRequest } from '../src/model/languageModel';
-import { WHOLE_SCRIPT } from '../src/standInParts/parts';
+import { WHOLE_SCRIPT } from '../src/cli/standIn/parts';
 import { CASE_FORM } from '../src/testing/caseSteps';
 import { succeeded, type Client } from '../src/testing/client';
 import { startFakeModelServer, type FakeModelServer } from '../src/testing/fakeModelServer';

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { estimateTokens } from '../counsel/memory';
+import { estimateTokens } from '../features/counsel/memory';
 import type { JsonSchema } from '../model/jsonSchema';
 import { writeReplay } from './replay';
 import { courtroom, told } from './testing/courtroom';

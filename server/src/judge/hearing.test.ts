@@ -1,11 +1,11 @@
 import { DEFAULT_LABELS, TEXT_LIMITS } from '@couple-verdict/contract';
 import { describe, expect, test, vi } from 'vitest';
 import { readFights } from '../../eval/datasets';
-import { estimateTokens } from '../counsel/memory';
+import { estimateTokens } from '../features/counsel/memory';
 import { CONTEXT_TOKENS } from '../model/settings';
 import { WORDING } from './prompts';
 import { renderInvitation, renderRuling } from './render';
-import { judgeScript } from './script';
+import { judgeScript } from '../cli/standIn/judgeScript';
 import { courtroom, told } from './testing/courtroom';
 import { GOOD_HEARINGS } from './testing/goodReplies';
 

@@ -5,7 +5,7 @@ import { readFights } from '../../eval/datasets';
 import { WORDING } from './prompts';
 import { renderRuling } from './render';
 import { ratioOf } from './ruling';
-import { judgeScript } from './script';
+import { judgeScript } from '../cli/standIn/judgeScript';
 import { courtroom, told } from './testing/courtroom';
 
 fc.configureGlobal({ seed: 1, numRuns: 25 });

@@ -9,7 +9,7 @@ import type {
   VoteChoice,
 } from '@couple-verdict/contract';
 import { sql } from 'drizzle-orm';
-import type { Db } from '../database/database';
+import type { Db } from '../platform/database/database';
 import { succeeded, type Client, type Reply } from './client';
 import type { Actor, TestServer } from './testServer';
 

@@ -4,7 +4,7 @@ import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
-import { OperatorError } from '../terminal';
+import { OperatorError } from '../platform/terminal';
 import { endProcess, waitForLine } from './childProcess';
 
 const DEBIAN_ROOT = '/usr/lib/postgresql';

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { STAND_IN_CODE, type Onboarding, type TokenPair } from '@couple-verdict/contract';
-import type { Prepare } from '../database/database';
-import { openInMemory } from '../database/embedded';
-import { openPostgres } from '../database/postgres';
-import { createLog } from '../log';
+import type { Prepare } from '../platform/database/database';
+import { openInMemory } from '../platform/database/embedded';
+import { openPostgres } from '../platform/database/postgres';
+import { createLog } from '../platform/log';
 import type { ScriptedModel } from '../model/scriptedModel';
-import { createLocalPush, type LocalPushGateway } from '../push/pushGateway';
-import { startServer, type RunningServer } from '../server';
-import { readSettings } from '../settings';
-import { standInParts } from '../standInParts/parts';
+import { createLocalPush, type LocalPushGateway } from '../features/notices/pushGateway';
+import { startServer, type RunningServer } from '../cli/server';
+import { readSettings } from '../platform/settings';
+import { standInParts } from '../cli/standIn/parts';
 import { Client, succeeded } from './client';
 import { createScratchDatabase, TEST_DATABASE_URL } from './testDatabase';
 

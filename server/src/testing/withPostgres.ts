@@ -1,7 +1,7 @@
 // Runs the command in its arguments with TEST_DATABASE_URL set to a throwaway PostgreSQL.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { runCommand } from '../terminal';
+import { runCommand } from '../platform/terminal';
 import { startLocalPostgres } from './localPostgres';
 
 await runCommand(async () => {

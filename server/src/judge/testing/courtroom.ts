@@ -3,7 +3,7 @@ import type { ModelRequest } from '../../model/languageModel';
 import { createScriptedModel, type Script, type ScriptedModel } from '../../model/scriptedModel';
 import { hearCase, type Statements } from '../hearing';
 import type { Ruling } from '../ruling';
-import { judgeScript } from '../script';
+import { judgeScript } from '../../cli/standIn/judgeScript';
 
 type Sent = Omit<ModelRequest, 'signal' | 'onText'>;
 

@@ -1,0 +1,76 @@
+import { LIMITS } from '@couple-verdict/contract';
+import { bodyLimit } from 'hono/body-limit';
+import { authRoutes } from '../features/accounts/authRoutes';
+import { meRoutes } from '../features/accounts/meRoutes';
+import { blockRoutes } from '../features/community/blocks/routes';
+import { commentRoutes } from '../features/community/comments/routes';
+import { balanceRoutes } from '../features/community/balance/routes';
+import { caseRoutes } from '../features/court/cases/routes';
+import { counselRoutes } from '../features/counsel/routes';
+import { healthRoutes } from '../features/health/routes';
+import { ApiError } from '../platform/http/apiError';
+import { replyWithError } from '../platform/http/errorHandler';
+import { createRouter, type Router } from '../platform/http/router';
+import { securityHeaders } from '../platform/http/securityHeaders';
+import { webAppRoutes } from '../platform/http/webApp';
+import { inviteRoutes } from '../features/court/invites/routes';
+import { oauthRoutes } from '../features/accounts/oauth/routes';
+import { postRoutes } from '../features/community/posts/routes';
+import { socketRoute } from '../features/realtime/socketRoute';
+import { replayRoutes } from '../features/court/replays/routes';
+import { reportRoutes } from '../features/community/reports/routes';
+import type { Services } from '../features/services';
+import { voteRoutes } from '../features/community/votes/routes';
+
+const FEATURES = [
+  // Each feature's routes.
+  authRoutes,
+  oauthRoutes,
+  meRoutes,
+  caseRoutes,
+  inviteRoutes,
+  replayRoutes,
+  voteRoutes,
+  postRoutes,
+  commentRoutes,
+  reportRoutes,
+  blockRoutes,
+  counselRoutes,
+  balanceRoutes,
+];
+
+export function createApi(services: Services, extraRoutes?: Router): Router {
+  const api = createRouter();
+  api.onError(replyWithError(services.log));
+  api.notFound((c) => c.json(new ApiError('notFound').toReply(), 404));
+  api.use(securityHeaders, async (c, next) => {
+    c.header('Cache-Control', 'no-store');
+    await next();
+  });
+  api.on(
+    ['POST', 'PUT', 'PATCH', 'DELETE'],
+    '*',
+    bodyLimit({
+      maxSize: LIMITS.bodyBytes,
+      onError: (c): never => {
+        // The rest of the body is never read, so the connection cannot serve another request.
+        c.header('Connection', 'close');
+        throw new ApiError('bodyTooLarge');
+      },
+    }),
+  );
+
+  api.route('/', healthRoutes(services));
+  if (services.settings.SERVER_ROLE === 'judge') return api;
+
+  for (const routes of FEATURES) api.route('/', routes(services));
+  if (extraRoutes) api.route('/', extraRoutes);
+  api.get('/ws', socketRoute(services));
+  api.openAPIRegistry.registerComponent('securitySchemes', 'bearer', {
+    type: 'http',
+    scheme: 'bearer',
+  });
+  api.doc31('/openapi.json', { openapi: '3.1.0', info: { title: 'Couple Verdict', version: '1' } });
+  api.route('/', webAppRoutes());
+  return api;
+}

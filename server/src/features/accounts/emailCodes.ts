@@ -1,0 +1,55 @@
+import { randomInt } from 'node:crypto';
+import { LIMITS, type Language } from '@couple-verdict/contract';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import type { BaseServices } from '../services';
+import { MINUTE_MS, shifted } from '../../platform/time';
+import { createCodeDelivery } from './codeMail';
+import { emailCodes } from './tables';
+
+const { digits, minutes, tries } = LIMITS.emailCode;
+
+export interface EmailCodes {
+  send(email: string, language: Language): Promise<void>;
+  /** True once for the right code. Every call spends a try. */
+  redeem(email: string, code: string): Promise<boolean>;
+}
+
+export function createEmailCodes(services: BaseServices): EmailCodes {
+  const { db, now, keyedHash } = services;
+  const deliver = createCodeDelivery(services);
+  const hashCode = (email: string, code: string): string => keyedHash(`${code} ${email}`);
+  return {
+    async send(email, language): Promise<void> {
+      const code = String(randomInt(10 ** digits)).padStart(digits, '0');
+      const fresh = {
+        codeHash: hashCode(email, code),
+        tries: 0,
+        expiresAt: shifted(now(), minutes * MINUTE_MS),
+      };
+      await db
+        .insert(emailCodes)
+        .values({ addressKey: keyedHash(email), ...fresh })
+        .onConflictDoUpdate({ target: emailCodes.addressKey, set: fresh });
+      try {
+        await deliver(email, code, language);
+      } catch (error) {
+        // An unsent code does not count against the mailbox, so it must not be there to guess.
+        await db.delete(emailCodes).where(eq(emailCodes.addressKey, keyedHash(email)));
+        throw error;
+      }
+    },
+
+    redeem: (email, code) =>
+      db.transaction(async (tx) => {
+        const ofAddress = eq(emailCodes.addressKey, keyedHash(email));
+        const [live] = await tx
+          .update(emailCodes)
+          .set({ tries: sql`${emailCodes.tries} + 1` })
+          .where(and(ofAddress, lt(emailCodes.tries, tries), gt(emailCodes.expiresAt, now())))
+          .returning();
+        if (live?.codeHash !== hashCode(email, code)) return false;
+        await tx.delete(emailCodes).where(ofAddress);
+        return true;
+      }),
+  };
+}

@@ -1,0 +1,64 @@
+import type { AgeBand, Gender, Language, NotificationSettings } from '@couple-verdict/contract';
+import { index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import {
+  createdAtColumn,
+  idColumn,
+  instantColumn,
+  parentIdColumn,
+} from '../../platform/database/columns';
+
+export const users = pgTable('users', {
+  id: idColumn(),
+  jurorNo: integer().generatedByDefaultAsIdentity({ startWith: 1001 }).unique(),
+  gender: text().$type<Gender>(),
+  ageBand: text().$type<AgeBand>(),
+  noticeAcceptedAt: instantColumn(),
+  profileEditedAt: instantColumn(),
+  email: text().unique(),
+  /** What limits and reports count by. A guest has none. */
+  mailboxKey: text(),
+  language: text().$type<Language>().notNull().default('en'),
+  pushToken: text(),
+  notifications: jsonb()
+    .$type<NotificationSettings>()
+    .notNull()
+    .default({ verdicts: true, partner: true, comments: true }),
+  createdAt: createdAtColumn(),
+});
+export type User = typeof users.$inferSelect;
+
+/** All that one user ever learns of another. */
+export const JUROR_COLUMNS = {
+  jurorNo: users.jurorNo,
+  gender: users.gender,
+  ageBand: users.ageBand,
+};
+
+export const signIns = pgTable(
+  'sign_ins',
+  {
+    id: idColumn(),
+    userId: parentIdColumn(() => users.id).notNull(),
+    createdAt: createdAtColumn(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const tokenPairs = pgTable(
+  'token_pairs',
+  {
+    refreshHash: text().primaryKey(),
+    accessHash: text().notNull().unique(),
+    signInId: parentIdColumn(() => signIns.id).notNull(),
+    issuedAt: instantColumn().notNull(),
+    rotatedAt: instantColumn(),
+  },
+  (table) => [index().on(table.signInId)],
+);
+
+export const emailCodes = pgTable('email_codes', {
+  addressKey: text().primaryKey(),
+  codeHash: text().notNull(),
+  tries: integer().notNull(),
+  expiresAt: instantColumn().notNull(),
+});

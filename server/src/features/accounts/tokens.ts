@@ -1,0 +1,100 @@
+import { LIMITS, type TokenPair } from '@couple-verdict/contract';
+import { and, eq, getTableColumns, gt, isNull, sql } from 'drizzle-orm';
+import { single, type Db } from '../../platform/database/database';
+import { prepared } from '../../platform/database/prepared';
+import { publish } from '../realtime/events';
+import { hashToken, randomToken } from '../../platform/secrets';
+import type { Services } from '../services';
+import { MINUTE_MS, shifted } from '../../platform/time';
+import { signIns, tokenPairs, users, type User } from './tables';
+
+/** A rotated token is still served this long, for a race or a lost reply. Later it looks stolen. */
+export const ROTATION_GRACE_MS = MINUTE_MS;
+
+/** A user, as reached through one of their sign-ins. */
+export type Account = User & { signInId: string };
+
+interface SignIn {
+  signInId: string;
+  userId: string;
+}
+
+export async function issueTokens(
+  db: Db,
+  { signInId, userId }: SignIn,
+  now: Date,
+): Promise<TokenPair> {
+  const [accessToken, refreshToken] = [randomToken(), randomToken()];
+  await db.insert(tokenPairs).values({
+    signInId,
+    accessHash: hashToken(accessToken),
+    refreshHash: hashToken(refreshToken),
+    issuedAt: now,
+  });
+  return { accessToken, refreshToken, userId };
+}
+
+export async function startSignIn(db: Db, userId: string, now: Date): Promise<TokenPair> {
+  const { id } = single(await db.insert(signIns).values({ userId }).returning());
+  return issueTokens(db, { signInId: id, userId }, now);
+}
+
+export async function endSignIn(db: Db, { signInId, userId }: SignIn): Promise<void> {
+  await db.delete(signIns).where(eq(signIns.id, signInId));
+  await publish(db, { type: 'signedOut', userId, signInId });
+}
+
+const selectAccount = prepared('account', (db) =>
+  db
+    .select({ ...getTableColumns(users), signInId: tokenPairs.signInId })
+    .from(tokenPairs)
+    .innerJoin(signIns, eq(signIns.id, tokenPairs.signInId))
+    .innerJoin(users, eq(users.id, signIns.userId))
+    .where(
+      and(
+        eq(tokenPairs.accessHash, sql.placeholder('accessHash')),
+        gt(tokenPairs.issuedAt, sql.placeholder('oldestValid')),
+      ),
+    ),
+);
+
+export async function accountFor(
+  { db, now }: Pick<Services, 'db' | 'now'>,
+  accessToken: string,
+): Promise<Account | null> {
+  const [account] = await selectAccount(db, {
+    accessHash: hashToken(accessToken),
+    oldestValid: shifted(now(), -LIMITS.accessTokenMinutes * MINUTE_MS),
+  });
+  return account ?? null;
+}
+
+/** Null when the token is refused. */
+export function rotateTokens(
+  { db, now }: Services,
+  refreshToken: string,
+): Promise<TokenPair | null> {
+  return db.transaction(async (tx) => {
+    const isPresented = eq(tokenPairs.refreshHash, hashToken(refreshToken));
+    const [signIn] = await tx
+      .select({ signInId: signIns.id, userId: signIns.userId })
+      .from(tokenPairs)
+      .innerJoin(signIns, eq(signIns.id, tokenPairs.signInId))
+      .where(isPresented)
+      .for('update', { of: signIns });
+    // Read after the lock: the statement that waited for it would miss a rotation made meanwhile.
+    const [presented] = await tx.select().from(tokenPairs).where(isPresented);
+    if (!signIn || !presented) return null;
+    if (!presented.rotatedAt) {
+      // Every live token of the sign-in, so that the spare from a race does not last.
+      await tx
+        .update(tokenPairs)
+        .set({ rotatedAt: now() })
+        .where(and(eq(tokenPairs.signInId, presented.signInId), isNull(tokenPairs.rotatedAt)));
+    } else if (now() > shifted(presented.rotatedAt, ROTATION_GRACE_MS)) {
+      await endSignIn(tx, signIn);
+      return null;
+    }
+    return issueTokens(tx, signIn, now());
+  });
+}

@@ -1,0 +1,82 @@
+import type { Juror } from '@couple-verdict/contract';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { JUROR_COLUMNS, users } from '../../accounts/tables';
+import { aiRequests, type AiRequest } from '../../aiRequests/tables';
+import type { Db } from '../../../platform/database/database';
+import { prepared, type Preparable } from '../../../platform/database/prepared';
+import {
+  cases,
+  statements,
+  verdicts,
+  type CaseRow,
+  type Statement,
+  type VerdictRow,
+} from './tables';
+
+/** Everything stored about a case. It reaches a reader only through `caseView.ts`. */
+export interface CaseFile extends CaseRow {
+  owner: Juror;
+  story: Statement;
+  answer: Statement | null;
+  first: VerdictRow | null;
+  second: VerdictRow | null;
+  hearing: Pick<AiRequest, 'id' | 'stage' | 'draft'> | null;
+  requestsAhead: number;
+}
+
+const story = alias(statements, 'story');
+const answer = alias(statements, 'answer');
+const first = alias(verdicts, 'first');
+const second = alias(verdicts, 'second');
+const hearing = alias(aiRequests, 'hearing');
+
+export function selectCaseFiles(db: Db, where: SQL, orderBy: SQL[] = []): Preparable<CaseFile[]> {
+  return db
+    .select({
+      ...getTableColumns(cases),
+      owner: JUROR_COLUMNS,
+      story,
+      answer,
+      first,
+      second,
+      hearing: { id: hearing.id, stage: hearing.stage, draft: hearing.draft },
+      requestsAhead: sql<number>`(select count(*)::int from ${aiRequests} where ${hearing.stage} = 'queued' and ${aiRequests.seq} < ${hearing.seq})`,
+    })
+    .from(cases)
+    .innerJoin(users, eq(users.id, cases.ownerId))
+    .innerJoin(story, and(eq(story.caseId, cases.id), eq(story.side, 'A')))
+    .leftJoin(answer, and(eq(answer.caseId, cases.id), eq(answer.side, 'B')))
+    .leftJoin(first, and(eq(first.caseId, cases.id), eq(first.version, 1)))
+    .leftJoin(second, and(eq(second.caseId, cases.id), eq(second.version, 2)))
+    .leftJoin(hearing, and(eq(hearing.caseId, cases.id), eq(hearing.kind, 'hearing')))
+    .where(where)
+    .orderBy(...orderBy);
+}
+
+const selectCaseFile = prepared('case file', (db) =>
+  selectCaseFiles(db, eq(cases.id, sql.placeholder('caseId'))),
+);
+
+export async function findCaseFile(db: Db, caseId: string): Promise<CaseFile | undefined> {
+  const [file] = await selectCaseFile(db, { caseId });
+  return file;
+}
+
+/** Changes to one case take turns. The read is its own statement, so it sees the turn before. */
+export async function lockCaseFile(tx: Db, caseId: string): Promise<CaseFile | undefined> {
+  await tx.select({ id: cases.id }).from(cases).where(eq(cases.id, caseId)).for('no key update');
+  return findCaseFile(tx, caseId);
+}
+
+export function latestVerdict(file: CaseFile): VerdictRow | null {
+  return file.second ?? file.first;
+}
+
+export function partnerIds({ answer }: CaseFile): string[] {
+  return answer?.authorId ? [answer.authorId] : [];
+}
+
+export function partyIds(file: CaseFile): string[] {
+  return [file.ownerId, ...partnerIds(file)];
+}

@@ -1,0 +1,81 @@
+import { caseWordingSchema, type CaseChanges } from '@couple-verdict/contract';
+import { eq } from 'drizzle-orm';
+import type { User } from '../../accounts/tables';
+import { chargeRequest } from '../../aiRequests/allowance';
+import { enqueue } from '../../aiRequests/queue';
+import { ApiError, invalidFields } from '../../../platform/http/apiError';
+import { describeIssues } from '../../../platform/http/fieldErrors';
+import { notify } from '../../notices/notify';
+import type { Services } from '../../services';
+import { advanceCase, tellParties } from './caseEvents';
+import { latestVerdict, partnerIds } from './caseFile';
+import { canTick, lockCase } from './standing';
+import { cases, verdicts } from './tables';
+
+export async function editCase(
+  services: Services,
+  caseId: string,
+  user: User,
+  changes: CaseChanges,
+): Promise<void> {
+  const toNotify = await services.db.transaction(async (tx) => {
+    const { file, can } = await lockCase(tx, caseId, user.id, ['owner']);
+    const { data: wording, error } = caseWordingSchema.safeParse({ ...file, ...changes });
+    if (error) throw invalidFields(describeIssues(error.issues));
+    const { visibility = file.visibility } = changes;
+    const publishing = visibility === 'public' && file.visibility === 'private';
+    if (publishing && !can.publish) throw new ApiError('mustStayPrivate');
+    await tx
+      .update(cases)
+      .set({ ...wording, visibility })
+      .where(eq(cases.id, caseId));
+    await tellParties(tx, { type: 'case.changed', caseId });
+    return publishing ? partnerIds(file) : [];
+  });
+  await notify(services, toNotify, 'casePublished');
+}
+
+export function deleteCase({ db }: Services, caseId: string, user: User): Promise<void> {
+  return db.transaction(async (tx) => {
+    await lockCase(tx, caseId, user.id, ['owner']);
+    await tellParties(tx, { type: 'case.changed', caseId });
+    await tx.delete(cases).where(eq(cases.id, caseId));
+  });
+}
+
+/** Returns the running hearing's request, after starting one if the last failed. A judged case has none. */
+export function ensureHearing(
+  services: Services,
+  caseId: string,
+  user: User,
+): Promise<string | null> {
+  return services.db.transaction(async (tx) => {
+    const { file, can } = await lockCase(tx, caseId, user.id, ['owner', 'partner']);
+    if (!can.retry) return file.hearing?.id ?? null;
+    const charge = await chargeRequest(services, tx, user, file.answer ? 0 : 1);
+    await advanceCase(tx, file, file.answer ? 'secondRetried' : 'firstRetried');
+    return enqueue(services, tx, { kind: 'hearing', userId: file.ownerId, caseId, charge });
+  });
+}
+
+export function tickStep(
+  { db }: Services,
+  caseId: string,
+  user: User,
+  position: number,
+  done: boolean,
+): Promise<void> {
+  return db.transaction(async (tx) => {
+    const standing = await lockCase(tx, caseId, user.id, ['owner', 'partner']);
+    const verdict = latestVerdict(standing.file);
+    const step = verdict?.ruling.steps[position];
+    if (!step) throw new ApiError('notFound');
+    if (!canTick(standing, step)) throw new ApiError('forbidden');
+    const others = verdict.doneSteps.filter((other) => other !== position);
+    await tx
+      .update(verdicts)
+      .set({ doneSteps: done ? [...others, position] : others })
+      .where(eq(verdicts.id, verdict.id));
+    await tellParties(tx, { type: 'case.changed', caseId });
+  });
+}

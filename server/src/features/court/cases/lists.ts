@@ -1,0 +1,66 @@
+import type { Case, CaseListQuery, Page } from '@couple-verdict/contract';
+import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import type { Caller } from '../../accounts/access';
+import { notBlockedBy } from '../../community/blocks/blocks';
+import type { Db } from '../../../platform/database/database';
+import { afterKeys, keysIn, PAGE_FETCH, toPage } from '../../../platform/database/paging';
+import { prepared, type Prepared } from '../../../platform/database/prepared';
+import { selectCaseFiles, type CaseFile } from './caseFile';
+import { viewCase } from './caseView';
+import { requireStanding } from './standing';
+import { cases, IN_PUBLIC_VIEW, statements, verdicts } from './tables';
+
+const SORT_KEYS = { newest: ['seq'], votes: ['voteCount', 'seq'] } as const;
+
+function inScope(db: Db, scope: CaseListQuery['scope']): SQL | undefined {
+  const userId = sql.placeholder('userId');
+  if (scope === 'mine') {
+    return inArray(
+      cases.id,
+      db.select({ id: statements.caseId }).from(statements).where(eq(statements.authorId, userId)),
+    );
+  }
+  return and(
+    IN_PUBLIC_VIEW,
+    notBlockedBy(userId, cases.ownerId),
+    sql`exists (select from ${verdicts} where ${verdicts.caseId} = ${cases.id})`,
+  );
+}
+
+function pageQuery(
+  scope: CaseListQuery['scope'],
+  sort: CaseListQuery['sort'],
+): Prepared<CaseFile[]> {
+  const columns = SORT_KEYS[sort].map((key) => cases[key]);
+  const after = columns.map((_column, place) => sql.placeholder(`${place}`));
+  const order = columns.map(desc);
+  return prepared(`${scope} cases by ${sort}`, (db) => {
+    // The page is picked first, so that only its rows are joined.
+    const pageIds = db
+      .select({ id: cases.id })
+      .from(cases)
+      .where(and(inScope(db, scope), afterKeys(after, columns)))
+      .orderBy(...order);
+    // Given the limit as a parameter, PostgreSQL would expect a tenth of the table and keep no plan.
+    const limit = sql`${PAGE_FETCH}`.inlineParams();
+    return selectCaseFiles(db, sql`${cases.id} = any(array(${pageIds} limit ${limit}))`, order);
+  });
+}
+
+const SELECT_PAGE = {
+  mine: { newest: pageQuery('mine', 'newest'), votes: pageQuery('mine', 'votes') },
+  public: { newest: pageQuery('public', 'newest'), votes: pageQuery('public', 'votes') },
+};
+
+export async function listCases(
+  db: Db,
+  caller: Caller,
+  { scope, sort, cursor }: CaseListQuery,
+): Promise<Page<Case>> {
+  const keys = SORT_KEYS[sort];
+  return toPage(
+    await SELECT_PAGE[scope][sort](db, { ...keysIn(cursor, keys.length), userId: caller.id }),
+    (file) => keys.map((key) => file[key]),
+    (file) => viewCase(requireStanding(file, caller.id), caller),
+  );
+}

@@ -1,0 +1,143 @@
+import type { Case, ServerFrame } from '@couple-verdict/contract';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { ANSWER, CASE_FORM, finalCase, heard, invitePath } from '../../../testing/caseSteps';
+import { succeeded, type Client, type TestSocket } from '../../../testing/client';
+import { commented } from '../../../testing/communitySteps';
+import { listOperations } from '../../../testing/openApi';
+import { startTestServer, type TestServer } from '../../../testing/testServer';
+
+let server: TestServer;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+
+const [OK, NO, GONE, SIGN_IN, STATE, OWN] = [
+  'ok',
+  'forbidden',
+  'notFound',
+  'signInRequired',
+  'wrongState',
+  'ownCase',
+];
+
+/** On a final case: what the owner, the partner, a stranger and a guest get when it is public. */
+const ROUTES = [
+  { route: 'GET /cases/{id}', gives: [OK, OK, OK, OK] },
+  { route: 'PATCH /cases/{id}', body: { title: 'A softer title' }, gives: [OK, NO, NO, NO] },
+  { route: 'DELETE /cases/{id}', gives: [OK, NO, NO, NO] },
+  { route: 'POST /cases/{id}/judge', gives: [OK, OK, NO, NO] },
+  { route: 'GET /cases/{id}/verdicts/1', gives: [OK, GONE, GONE, GONE] },
+  { route: 'GET /cases/{id}/verdicts/2', gives: [OK, OK, OK, OK] },
+  { route: 'PUT /cases/{id}/ticks/{position}', body: { done: true }, gives: [OK, NO, NO, NO] },
+  { route: 'GET /cases/{id}/invite', gives: [STATE, NO, NO, NO] },
+  { route: 'POST /cases/{id}/invite', gives: [STATE, NO, NO, NO] },
+  { route: 'GET /cases/{id}/replay', gives: [OK, OK, OK, OK] },
+  { route: 'POST /cases/{id}/replay', gives: [OK, OK, NO, NO] },
+  { route: 'GET /cases/{id}/votes', gives: [OK, OK, OK, OK] },
+  { route: 'POST /cases/{id}/votes', body: { choice: 'A' }, gives: [OWN, OWN, OK, SIGN_IN] },
+  { route: 'GET /cases/{id}/comments', gives: [OK, OK, OK, OK] },
+  {
+    route: 'POST /cases/{id}/comments',
+    body: { text: 'Talk it over.' },
+    gives: [OK, OK, OK, SIGN_IN],
+    givesPartiesInPrivate: [STATE, STATE],
+  },
+];
+
+async function viewers() {
+  const [owner, partner, stranger, guest] = await Promise.all([
+    server.member(),
+    server.member(),
+    server.member(),
+    server.guest(),
+  ]);
+  return { owner, partner, accounts: [owner, partner, stranger, guest] };
+}
+
+it('lists every route of a case', async () => {
+  const documented = (await listOperations(server.nobody))
+    .filter(({ path }) => path.startsWith('/cases/{id}'))
+    .map(({ method, path }) => `${method} ${path}`);
+  const tried = ROUTES.map(({ route }) => route.replace(/\d$/, '{version}'));
+  expect(new Set(tried)).toEqual(new Set(documented));
+});
+
+describe.each(['private', 'public'] as const)('a %s case', (visibility) => {
+  it.each(ROUTES)('$route', async ({ route, body, gives, ...rest }) => {
+    const { owner, partner, accounts } = await viewers();
+    const { id, verdict } = await finalCase(owner, partner, { visibility });
+    const ownersStep = verdict!.detail.steps.findIndex(({ who }) => who === 'A');
+    const [method = '', path = ''] = route
+      .replace('{id}', id)
+      .replace('{position}', String(ownersStep))
+      .split(' ');
+
+    const results: string[] = [];
+    // The owner goes last, since one route deletes the case.
+    for (const viewer of [...accounts, server.nobody].reverse()) {
+      const reply = await viewer.send(method, path, body);
+      results.unshift(reply.status < 300 ? 'ok' : reply.body.error.code);
+      for (const other of accounts.filter((account) => account !== viewer))
+        expect(JSON.stringify(reply.body)).not.toContain(other.tokens.userId);
+    }
+
+    const inPrivate = [...(rest.givesPartiesInPrivate ?? gives.slice(0, 2)), GONE, GONE];
+    expect(results).toEqual([...(visibility === 'public' ? gives : inPrivate), 'unauthenticated']);
+  });
+
+  it('is listed, and takes reports, only for those who can see it', async () => {
+    const { owner, partner, accounts } = await viewers();
+    const { id } = await finalCase(owner, partner, { visibility });
+    const isPublic = visibility === 'public';
+    const lists = (scope: string) => async (viewer: Client) =>
+      JSON.stringify((await viewer.get(`/cases?scope=${scope}`)).body).includes(id);
+    const reports = async (viewer: Client) =>
+      (await viewer.post('/reports', { targetType: 'verdict', targetId: id, reason: 'Unfair' }))
+        .body?.error.code ?? OK;
+
+    expect(await Promise.all(accounts.map(lists('mine')))).toEqual([true, true, false, false]);
+    expect(await Promise.all(accounts.map(lists('public')))).toEqual(accounts.map(() => isPublic));
+    expect(await Promise.all(accounts.map(reports))).toEqual(
+      isPublic ? [OK, OK, OK, SIGN_IN] : [OK, OK, GONE, GONE],
+    );
+  });
+
+  it("sends its events to the parties, and its comments' to those who can see it", async () => {
+    const { owner, partner, accounts } = await viewers();
+    const sockets = await Promise.all(accounts.map((account) => account.openSocket()));
+    const subscribe = (socket: TestSocket, targetType: 'case' | 'post', targetId: string) =>
+      socket.send({ type: 'subscribe', targetType, targetId });
+    const allHave = (frame: Partial<ServerFrame>) =>
+      expect
+        .poll(() => sockets.map(({ frames }) => frames))
+        .toEqual(sockets.map(() => expect.arrayContaining([expect.objectContaining(frame)])));
+
+    const { id } = await succeeded(owner.post<Case>('/cases', { ...CASE_FORM, visibility }));
+    await heard(owner, id);
+    await succeeded(partner.post(await invitePath(owner, id), { text: ANSWER }));
+    await heard(owner, id);
+    await succeeded(owner.patch(`/cases/${id}`, { title: 'A softer title' }));
+    const nobody = await server.nobody.openSocket();
+    for (const socket of [...sockets, nobody]) subscribe(socket, 'case', id);
+
+    // Frames keep their order, so one that reaches everybody shows that no other is on its way.
+    const post = await succeeded(owner.post<Case>('/posts', { title: 'Last', body: 'Last' }));
+    for (const socket of sockets) subscribe(socket, 'post', post.id);
+    await allHave({ type: 'subscribed', targetId: post.id });
+    await partner.post(`/cases/${id}/comments`, { text: 'Talk it over.' });
+    await commented(owner, `/posts/${post.id}`);
+    await allHave({ type: 'comment.new', targetId: post.id });
+
+    const heardBy = ({ frames }: TestSocket) =>
+      new Set(frames.filter((frame) => JSON.stringify(frame).includes(id)).map(({ type }) => type));
+    const others = new Set(visibility === 'public' ? ['subscribed', 'comment.new'] : []);
+    const parties = new Set([
+      'case.state',
+      'case.progress',
+      'case.changed',
+      'subscribed',
+      ...others,
+    ]);
+    await expect.poll(() => sockets.map(heardBy)).toEqual([parties, parties, others, others]);
+    expect([await nobody.closed, nobody.frames]).toEqual([4401, []]);
+  });
+});

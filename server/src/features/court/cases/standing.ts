@@ -1,0 +1,108 @@
+import {
+  nextCaseState,
+  type Case,
+  type CaseRole,
+  type ReconciliationStep,
+} from '@couple-verdict/contract';
+import type { Db } from '../../../platform/database/database';
+import { ApiError } from '../../../platform/http/apiError';
+import { findCaseFile, lockCaseFile, type CaseFile } from './caseFile';
+import type { Statement } from './tables';
+
+/** `masked` hides phone numbers, addresses and handles. */
+export type Sight = 'whole' | 'masked' | 'none';
+
+/** What one user may see of a case and do with it. Routes and the socket all ask here. */
+export interface Standing {
+  file: CaseFile;
+  role: CaseRole;
+  ownStatement: Statement | null;
+  sees: {
+    /** The story, its quotes, the owner's juror number, and all that was made from it alone. */
+    ownerSide: Sight;
+    answer: Sight;
+    /** The title, the labels, and all that was made from both statements. */
+    common: Exclude<Sight, 'none'>;
+  };
+  can: Case['can'];
+}
+
+export function disclosesAbuse(statement: Statement | null): boolean {
+  return statement?.safetyKind === 'abuse';
+}
+
+export function isInPublicView(file: CaseFile): boolean {
+  return file.visibility === 'public' && !file.hidden && file.first !== null;
+}
+
+function roleOf(file: CaseFile, userId: string): CaseRole | null {
+  if (userId === file.ownerId) return 'owner';
+  if (userId === file.answer?.authorId) return 'partner';
+  return isInPublicView(file) ? 'juror' : null;
+}
+
+function sightsOf(file: CaseFile, role: CaseRole): Standing['sees'] {
+  switch (role) {
+    case 'owner':
+      return { ownerSide: 'whole', answer: file.second ? 'whole' : 'none', common: 'whole' };
+    case 'partner':
+      return {
+        ownerSide: isInPublicView(file) ? 'masked' : 'none',
+        answer: 'whole',
+        common: 'whole',
+      };
+    case 'juror':
+      return { ownerSide: 'masked', answer: file.second ? 'masked' : 'none', common: 'masked' };
+  }
+}
+
+/** Null when the case does not exist for this user. */
+export function standingOf(file: CaseFile | undefined, userId: string): Standing | null {
+  const role = file && roleOf(file, userId);
+  if (!role) return null;
+  const { story, answer, first, second, state } = file;
+  const ownStatement = { owner: story, partner: answer, juror: null }[role];
+  // Only one's own disclosure changes what one can do. The other's must not show.
+  const takesPart = ownStatement !== null && !disclosesAbuse(ownStatement);
+  const isOwner = role === 'owner';
+  return {
+    file,
+    role,
+    ownStatement,
+    sees: sightsOf(file, role),
+    can: {
+      retry: takesPart && state === 'failed',
+      invite: takesPart && isOwner && nextCaseState(state, 'invited') !== null,
+      replay: takesPart && (isOwner ? first : second) !== null,
+      publish: isOwner && !story.safetyKind && (!answer || (second !== null && !answer.safetyKind)),
+    },
+  };
+}
+
+/** Until there is a partner to tick theirs, the owner keeps the whole list. */
+export function canTick({ file, role }: Standing, { who }: ReconciliationStep): boolean {
+  if (role === 'partner') return file.second !== null && who !== 'A';
+  return role === 'owner' && (who !== 'B' || !file.second || !file.answer?.authorId);
+}
+
+export function requireStanding(file: CaseFile | undefined, userId: string): Standing {
+  const standing = standingOf(file, userId);
+  if (!standing) throw new ApiError('notFound');
+  return standing;
+}
+
+export async function openCase(db: Db, caseId: string, userId: string): Promise<Standing> {
+  return requireStanding(await findCaseFile(db, caseId), userId);
+}
+
+/** Opens a case to change it, and holds its lock until the transaction ends. */
+export async function lockCase(
+  tx: Db,
+  caseId: string,
+  userId: string,
+  allowed: CaseRole[],
+): Promise<Standing> {
+  const standing = requireStanding(await lockCaseFile(tx, caseId), userId);
+  if (!allowed.includes(standing.role)) throw new ApiError('forbidden');
+  return standing;
+}

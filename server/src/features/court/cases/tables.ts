@@ -1,0 +1,89 @@
+import type {
+  AiFailure,
+  CaseState,
+  Mode,
+  SafetyKind,
+  Side,
+  Visibility,
+} from '@couple-verdict/contract';
+import { sql } from 'drizzle-orm';
+import { index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../../accounts/tables';
+import {
+  createdAtColumn,
+  hidingColumns,
+  idColumn,
+  instantColumn,
+  parentIdColumn,
+  seqColumn,
+} from '../../../platform/database/columns';
+import type { Ruling } from '../../../judge/ruling';
+
+/** Written without parameters, so that the planner can match it to the feed's indexes. */
+export const IN_PUBLIC_VIEW = sql`"cases"."visibility" = 'public' and not "cases"."hidden"`;
+
+export const cases = pgTable(
+  'cases',
+  {
+    id: idColumn(),
+    seq: seqColumn(),
+    ownerId: parentIdColumn(() => users.id).notNull(),
+    /** A hash of the `Idempotency-Key` and the form that came with it. */
+    filingKey: text(),
+    title: text().notNull(),
+    labelA: text().notNull(),
+    labelB: text().notNull(),
+    mode: text().$type<Mode>().notNull(),
+    visibility: text().$type<Visibility>().notNull(),
+    state: text().$type<CaseState>().notNull(),
+    failure: text().$type<AiFailure>(),
+    ...hidingColumns,
+    invitedAt: instantColumn(),
+    replayCount: integer().notNull().default(0),
+    replayFailure: text().$type<AiFailure>(),
+    voteCount: integer().notNull().default(0),
+    createdAt: createdAtColumn(),
+  },
+  (table) => [
+    unique('cases_filed_once').on(table.ownerId, table.filingKey),
+    index('cases_newest').on(table.seq).where(IN_PUBLIC_VIEW),
+    index('cases_most_voted').on(table.voteCount, table.seq).where(IN_PUBLIC_VIEW),
+  ],
+);
+export type CaseRow = typeof cases.$inferSelect;
+
+/** Side A's statement is the case's story. */
+export const statements = pgTable(
+  'statements',
+  {
+    id: idColumn(),
+    seq: seqColumn(),
+    caseId: parentIdColumn(() => cases.id).notNull(),
+    side: text().$type<Side>().notNull(),
+    authorId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    text: text().notNull(),
+    chatSpeaker: text(),
+    safetyKind: text().$type<SafetyKind>(),
+    createdAt: createdAtColumn(),
+  },
+  (table) => [
+    unique('statements_one_per_side').on(table.caseId, table.side),
+    index().on(table.authorId, table.seq),
+  ],
+);
+export type Statement = typeof statements.$inferSelect;
+
+export const verdicts = pgTable(
+  'verdicts',
+  {
+    id: idColumn(),
+    caseId: parentIdColumn(() => cases.id).notNull(),
+    version: integer().notNull(),
+    ruling: jsonb().$type<Ruling>().notNull(),
+    /** Positions in `ruling.steps`. */
+    doneSteps: jsonb().$type<number[]>().notNull().default([]),
+    createdAt: createdAtColumn(),
+  },
+  (table) => [unique('verdicts_one_per_version').on(table.caseId, table.version)],
+);
+export type VerdictRow = typeof verdicts.$inferSelect;

@@ -1,0 +1,59 @@
+import type { Side, Verdict } from '@couple-verdict/contract';
+import { renderRuling } from '../../../judge/render';
+import { maskContacts } from '../../../text/maskContacts';
+import { disclosesAbuse, type Sight, type Standing } from './standing';
+import type { VerdictRow } from './tables';
+
+function maskEveryText<Value>(value: Value): Value {
+  if (typeof value === 'string') return maskContacts(value) as Value;
+  if (Array.isArray(value)) return value.map(maskEveryText) as Value;
+  if (typeof value !== 'object' || value === null) return value;
+  const masked = { ...value };
+  for (const key in masked) masked[key] = maskEveryText(masked[key]);
+  return masked;
+}
+
+export function through<Value>(sight: Exclude<Sight, 'none'>, value: Value): Value;
+export function through<Value>(sight: Sight, value: Value): Value | null;
+export function through<Value>(sight: Sight, value: Value): Value | null {
+  if (sight === 'none') return null;
+  return sight === 'masked' ? maskEveryText(value) : value;
+}
+
+/** How a reader sees a verdict of this version, or a replay made from it. */
+export function sightOfVersion({ sees, ownStatement }: Standing, version: number): Sight {
+  // No share of fault is shown to someone who says that they were hurt.
+  if (disclosesAbuse(ownStatement)) return 'none';
+  return version === 1 ? sees.ownerSide : sees.common;
+}
+
+export function viewLabels({ file, sees }: Standing): Record<Side, string> {
+  return through(sees.common, { A: file.labelA, B: file.labelB });
+}
+
+export function viewVerdict(standing: Standing, stored: VerdictRow | null): Verdict | null {
+  const ruling = stored && through(sightOfVersion(standing, stored.version), stored.ruling);
+  if (!ruling) return null;
+  const facts = ruling.facts.map((fact) => ({
+    ...fact,
+    sources: fact.sources.map(({ side, quote }) => ({
+      side,
+      quote: side === 'A' ? through(standing.sees.ownerSide, quote) : quote,
+    })),
+  }));
+  const { id, caseId, version, createdAt } = stored;
+  return {
+    id,
+    caseId,
+    version,
+    createdAt: createdAt.toISOString(),
+    ...renderRuling({ ...ruling, facts }, viewLabels(standing)),
+  };
+}
+
+/** Once version 2 exists, only the owner rereads version 1. */
+export function viewVersion(standing: Standing, version: 1 | 2): Verdict | null {
+  const { first, second } = standing.file;
+  if (version === 2) return viewVerdict(standing, second);
+  return second && standing.role !== 'owner' ? null : viewVerdict(standing, first);
+}

@@ -1,0 +1,47 @@
+import type { PartnerStatement } from '@couple-verdict/contract';
+import type { Caller } from '../../accounts/access';
+import { enqueue } from '../../aiRequests/queue';
+import { advanceCase } from '../cases/caseEvents';
+import { lockCaseFile } from '../cases/caseFile';
+import { openCase, type Standing } from '../cases/standing';
+import { statements } from '../cases/tables';
+import { ApiError } from '../../../platform/http/apiError';
+import { notify } from '../../notices/notify';
+import { screenText } from '../../../safety/screen';
+import type { Services } from '../../services';
+import { findInvite, inviteStatus } from './links';
+
+const REFUSALS = { used: 'inviteUsed', expired: 'inviteExpired', own: 'ownInvite' } as const;
+
+/** A statement that discloses abuse is queued like any other, so the owner sees no difference. */
+export async function answerInvite(
+  services: Services,
+  token: string,
+  partner: Caller,
+  statement: PartnerStatement,
+): Promise<Standing> {
+  const { db, now } = services;
+  const safetyKind = screenText(statement.text)?.kind ?? null;
+  const standing = await db.transaction(async (tx) => {
+    const invite = await findInvite(tx, token);
+    const { caseId } = invite;
+    const file = await lockCaseFile(tx, caseId);
+    if (!file) throw new ApiError('notFound');
+    const status = inviteStatus(invite, file, partner.id, now());
+    if (status !== 'open') throw new ApiError(REFUSALS[status]);
+
+    await tx.insert(statements).values({
+      ...statement,
+      caseId,
+      side: 'B',
+      authorId: partner.id,
+      safetyKind,
+      createdAt: now(),
+    });
+    await advanceCase(tx, file, 'answered');
+    await enqueue(services, tx, { kind: 'hearing', userId: file.ownerId, caseId });
+    return openCase(tx, caseId, partner.id);
+  });
+  await notify(services, [standing.file.ownerId], 'partnerAnswered');
+  return standing;
+}

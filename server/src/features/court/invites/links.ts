@@ -1,0 +1,82 @@
+import { INVITE_PATH, type Invite, type InvitePreview } from '@couple-verdict/contract';
+import { eq } from 'drizzle-orm';
+import { advanceCase } from '../cases/caseEvents';
+import { findCaseFile, partyIds, type CaseFile } from '../cases/caseFile';
+import { lockCase } from '../cases/standing';
+import { through } from '../cases/verdictView';
+import type { Db } from '../../../platform/database/database';
+import { isLoopbackUrl } from '../../../platform/http/addresses';
+import { ApiError } from '../../../platform/http/apiError';
+import { renderInvitation } from '../../../judge/render';
+import { hashToken, randomToken } from '../../../platform/secrets';
+import type { Services } from '../../services';
+import { inviteExpiry } from './expiry';
+import { invites, type InviteRow } from './tables';
+
+async function lockInvitable(tx: Db, caseId: string, userId: string): Promise<CaseFile> {
+  const { file, can } = await lockCase(tx, caseId, userId, ['owner']);
+  if (!can.invite) throw new ApiError('wrongState');
+  return file;
+}
+
+export function createInvite(
+  { db, now, publicUrl }: Services,
+  caseId: string,
+  userId: string,
+): Promise<Invite> {
+  return db.transaction(async (tx) => {
+    const file = await lockInvitable(tx, caseId, userId);
+    const token = randomToken();
+    const invitedAt = now();
+    const expiresAt = inviteExpiry(invitedAt);
+    await tx.insert(invites).values({ tokenHash: hashToken(token), caseId, expiresAt });
+    await advanceCase(tx, file, 'invited', { invitedAt });
+    const url = `${publicUrl()}${INVITE_PATH}/${token}`;
+    return { token, url, expiresAt: expiresAt.toISOString(), localOnly: isLoopbackUrl(url) };
+  });
+}
+
+export async function findInvite(db: Db, token: string): Promise<InviteRow> {
+  const [invite] = await db
+    .select()
+    .from(invites)
+    .where(eq(invites.tokenHash, hashToken(token)));
+  if (!invite) throw new ApiError('notFound');
+  return invite;
+}
+
+export function inviteStatus(
+  invite: InviteRow,
+  file: CaseFile,
+  userId: string | undefined,
+  now: Date,
+): InvitePreview['status'] {
+  if (file.answer) return 'used';
+  if (userId === file.ownerId) return 'own';
+  return now >= invite.expiresAt ? 'expired' : 'open';
+}
+
+export async function previewInvite(
+  { db, now }: Services,
+  token: string,
+  userId: string | undefined,
+): Promise<InvitePreview> {
+  const invite = await findInvite(db, token);
+  const file = await findCaseFile(db, invite.caseId);
+  if (!file) throw new ApiError('notFound');
+  const status = inviteStatus(invite, file, userId, now());
+  if (status === 'open') return openLinkView(file);
+  return { status, caseId: userId && partyIds(file).includes(userId) ? file.id : undefined };
+}
+
+/** What a link would show, for the owner to check before making one. */
+export function rehearseInvite(db: Db, caseId: string, userId: string): Promise<InvitePreview> {
+  return db.transaction(async (tx) => openLinkView(await lockInvitable(tx, caseId, userId)));
+}
+
+function openLinkView(file: CaseFile): InvitePreview {
+  if (!file.first) throw new ApiError('notFound');
+  // A link can be forwarded, so it shows contact details no more than the public feed does.
+  const shown = through('masked', { title: file.title, ...renderInvitation(file.first.ruling) });
+  return { status: 'open', ...shown, isPublic: file.visibility === 'public' };
+}

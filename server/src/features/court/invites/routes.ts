@@ -1,0 +1,91 @@
+import {
+  invitePreviewSchema,
+  inviteSchema,
+  partnerStatementSchema,
+} from '@couple-verdict/contract';
+import { createRoute } from '@hono/zod-openapi';
+import * as z from 'zod';
+import { gates } from '../../accounts/access';
+import { viewCase } from '../cases/caseView';
+import { caseOrError } from '../cases/routes';
+import { withNoticeOnRefusal } from '../../notices/noticeOnRefusal';
+import {
+  createRouter,
+  idParams,
+  jsonBody,
+  jsonReply,
+  orError,
+  type Router,
+} from '../../../platform/http/router';
+import type { Services } from '../../services';
+import { answerInvite } from './answer';
+import { createInvite, previewInvite, rehearseInvite } from './links';
+
+const tokenParams = z.object({ token: z.string() });
+
+export function inviteRoutes(services: Services): Router {
+  const gate = gates(services);
+  const router = createRouter();
+
+  router.openapi(
+    createRoute({
+      method: 'get',
+      path: '/cases/{id}/invite',
+      summary: 'Read what a link would show the partner',
+      ...gate.onboarded,
+      request: { params: idParams },
+      responses: { 200: jsonReply(invitePreviewSchema, 'What an open link shows'), ...orError },
+    }),
+    async (c) =>
+      c.json(await rehearseInvite(services.db, c.req.valid('param').id, c.var.caller.id), 200),
+  );
+
+  router.openapi(
+    createRoute({
+      method: 'post',
+      path: '/cases/{id}/invite',
+      summary: 'Make a link for the partner',
+      ...gate.onboarded,
+      request: { params: idParams },
+      responses: { 201: jsonReply(inviteSchema, 'The link'), ...orError },
+    }),
+    async (c) =>
+      c.json(await createInvite(services, c.req.valid('param').id, c.var.caller.id), 201),
+  );
+
+  router.openapi(
+    createRoute({
+      method: 'get',
+      path: '/invites/{token}',
+      summary: 'Read what a link shows, without using it up',
+      ...gate.optional,
+      request: { params: tokenParams },
+      responses: { 200: jsonReply(invitePreviewSchema, "The link's status"), ...orError },
+    }),
+    async (c) =>
+      c.json(await previewInvite(services, c.req.valid('param').token, c.var.caller?.id), 200),
+  );
+
+  router.openapi(
+    createRoute({
+      method: 'post',
+      path: '/invites/{token}',
+      summary: "Give the partner's statement, which starts the second hearing",
+      ...withNoticeOnRefusal(gate.onboarded),
+      request: { params: tokenParams, body: jsonBody(partnerStatementSchema) },
+      responses: caseOrError,
+    }),
+    async (c) => {
+      const { caller } = c.var;
+      const answered = await answerInvite(
+        services,
+        c.req.valid('param').token,
+        caller,
+        c.req.valid('json'),
+      );
+      return c.json(viewCase(answered, caller), 200);
+    },
+  );
+
+  return router;
+}

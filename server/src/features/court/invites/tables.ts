@@ -1,0 +1,15 @@
+import { index, pgTable, text } from 'drizzle-orm/pg-core';
+import { cases } from '../cases/tables';
+import { instantColumn, parentIdColumn } from '../../../platform/database/columns';
+
+/** All of a case's links are used once the case has the partner's statement. */
+export const invites = pgTable(
+  'invites',
+  {
+    tokenHash: text().primaryKey(),
+    caseId: parentIdColumn(() => cases.id).notNull(),
+    expiresAt: instantColumn().notNull(),
+  },
+  (table) => [index().on(table.caseId)],
+);
+export type InviteRow = typeof invites.$inferSelect;

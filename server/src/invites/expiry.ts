@@ -1,6 +1,0 @@
-import { LIMITS } from '@couple-verdict/contract';
-import { DAY_MS, shifted } from '../time';
-
-export function inviteExpiry(createdAt: Date): Date {
-  return shifted(createdAt, LIMITS.inviteDays * DAY_MS);
-}

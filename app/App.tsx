@@ -6,8 +6,8 @@ import { AppFrame } from './src/components/AppFrame';
 import { ToastHost } from './src/components/ToastHost';
 import { useAppFonts } from './src/constants/fonts';
 import { RootNavigator } from './src/navigation/RootNavigator';
-import { queryClient } from './src/queries/client';
-import { restoreDeviceState, startServices } from './src/services/startUp';
+import { queryClient } from './src/sync/client';
+import { restoreDeviceState, startServices } from './src/sync/startUp';
 
 void SplashScreen.preventAutoHideAsync();
 

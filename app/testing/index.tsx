@@ -11,9 +11,9 @@ import { Backstage, storedSession, type TestUser } from '../../e2e/support/backs
 import { App } from '../App';
 import { ToastHost } from '../src/components/ToastHost';
 import { i18n } from '../src/locales';
-import { queryClient } from '../src/queries/client';
+import { queryClient } from '../src/sync/client';
 import SignInScreen from '../src/screens/auth/SignInScreen';
-import { wipeDrafts } from '../src/services/drafts';
+import { wipeDrafts } from '../src/sync/drafts';
 import { SERVER_URL } from '../src/services/serverAddress';
 import { toast } from '../src/services/toast';
 import { usePreferences } from '../src/stores/preferences';

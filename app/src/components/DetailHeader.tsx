@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { space } from '../constants';
-import { useGoBack } from '../navigation/useGoBack';
+import { useGoBack } from '../utils/useGoBack';
 import { themedStyles } from '../stores/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';

@@ -4,8 +4,8 @@ import { AccessibilityInfo } from 'react-native';
 import { Button, Field } from '.';
 import { renderPart, SAMPLE_CASE } from '../../testing';
 import { i18n } from '../locales';
-import { discardDraft, readDraft, restoreDrafts } from '../services/drafts';
-import { useSchemaForm } from '../utils/useSchemaForm';
+import { discardDraft, readDraft, restoreDrafts } from '../sync/drafts';
+import { useSchemaForm } from '../sync/useSchemaForm';
 
 function Form({ onValid = jest.fn() }) {
   const { control, handleSubmit } = useSchemaForm({

@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AppText, PagedList } from '.';
 import { network, renderPart } from '../../testing';
-import { refresh } from '../queries/client';
+import { refresh } from '../sync/client';
 import { usePages } from '../queries/usePages';
 
 const ROUTE = 'GET /things';

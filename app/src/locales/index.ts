@@ -2,7 +2,6 @@ import { languageSchema, LIMITS, type Language } from '@couple-verdict/contract'
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
-import type { Preferences } from '../stores/preferences';
 import * as en from './en';
 import * as ko from './ko';
 import { attachParticle, PARTICLES } from './particles';
@@ -36,7 +35,7 @@ for (const [name, forms] of Object.entries(PARTICLES)) {
   i18n.services.formatter?.add(name, (word: string) => attachParticle(word, forms));
 }
 
-export function applyLanguage({ language }: Preferences): void {
+export function applyLanguage({ language }: { language: 'system' | Language }): void {
   void i18n.changeLanguage(language === 'system' ? deviceLanguage() : language);
 }
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useTheme } from '../stores/theme';
 import { AccountGate } from './AccountGate';
 import { linking } from './linking';
-import type { StackParams } from './routes';
+import type { StackParams } from '../constants/routes';
 import { ScreenBoundary } from './ScreenBoundary';
 import { screens } from './screens';
 import { TabNavigator } from './TabNavigator';

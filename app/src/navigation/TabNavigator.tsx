@@ -3,7 +3,7 @@ import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { preloadScreens } from './onDemand';
-import type { TabParams } from './routes';
+import type { TabParams } from '../constants/routes';
 import { ScreenBoundary } from './ScreenBoundary';
 import { screens } from './screens';
 import { TabPill } from './TabPill';

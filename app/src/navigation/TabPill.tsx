@@ -6,7 +6,7 @@ import { AppText, Icon, Touchable } from '../components';
 import { corner, layout, shadow, space } from '../constants';
 import { themedStyles } from '../stores/theme';
 import { useKeyboardOpen } from '../utils/useKeyboardOpen';
-import type { TabParams } from './routes';
+import type { TabParams } from '../constants/routes';
 
 const ICONS = {
   Trial: 'hammer',

@@ -2,7 +2,7 @@ import { APP_PATH, APP_SCHEME, INVITE_PATH } from '@couple-verdict/contract';
 import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { SERVER_URL } from '../services/serverAddress';
-import type { StackParams } from './routes';
+import type { StackParams } from '../constants/routes';
 
 const page = (path: string): string => `${APP_PATH}/${path}`;
 

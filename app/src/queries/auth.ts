@@ -6,8 +6,8 @@ import { api } from '../services/api';
 import type { ApiError } from '../services/apiError';
 import { toast } from '../services/toast';
 import { forgetSession, storeSession, useSession, type AccountKind } from '../stores/session';
-import { queryClient, refresh } from './client';
-import { queryKeys } from './keys';
+import { queryClient, refresh } from '../sync/client';
+import { queryKeys } from '../sync/keys';
 import { meQuery, useMe } from './me';
 import { useWrite, type Write } from './useWrite';
 

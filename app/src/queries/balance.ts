@@ -8,8 +8,8 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useLanguage } from '../locales';
 import { api } from '../services/api';
-import { queryClient } from './client';
-import { queryKeys } from './keys';
+import { queryClient } from '../sync/client';
+import { queryKeys } from '../sync/keys';
 import { usePages, type PagedQuery } from './usePages';
 import { useWrite, type Write } from './useWrite';
 

@@ -1,6 +1,6 @@
 import type { Block } from '@couple-verdict/contract';
 import { api } from '../services/api';
-import { queryKeys } from './keys';
+import { queryKeys } from '../sync/keys';
 import { usePages, type PagedQuery } from './usePages';
 import { useWrite, type Write } from './useWrite';
 

@@ -8,9 +8,9 @@ import {
 } from '@couple-verdict/contract';
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '../services/api';
-import { dropFromLists, queryClient } from './client';
-import { queryKeys } from './keys';
-import { findInLists } from './listedItems';
+import { dropFromLists, queryClient } from '../sync/client';
+import { queryKeys } from '../sync/keys';
+import { findInLists } from '../sync/listedItems';
 import { usePages, type PagedQuery } from './usePages';
 import { useWrite, type Write } from './useWrite';
 

@@ -1,9 +1,9 @@
 import type { Comment, CommentTarget, NewComment } from '@couple-verdict/contract';
 import { api } from '../services/api';
-import { idempotencyKeyFor } from '../services/sendKeys';
-import { useLiveComments } from '../services/socket';
-import { dropFromLists } from './client';
-import { queryKeys } from './keys';
+import { idempotencyKeyFor } from '../sync/sendKeys';
+import { useLiveComments } from '../sync/socket';
+import { dropFromLists } from '../sync/client';
+import { queryKeys } from '../sync/keys';
 import { usePages, type PagedQuery } from './usePages';
 import { useWrite, type Write } from './useWrite';
 

@@ -1,9 +1,9 @@
 import type { CounselThread } from '@couple-verdict/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '../services/api';
-import { discardSentDraft, idempotencyKeyFor } from '../services/sendKeys';
-import { isWithdrawn, queryClient, refresh } from './client';
-import { queryKeys } from './keys';
+import { discardSentDraft, idempotencyKeyFor } from '../sync/sendKeys';
+import { isWithdrawn, queryClient, refresh } from '../sync/client';
+import { queryKeys } from '../sync/keys';
 import { usePages, type PagedQuery } from './usePages';
 import { useWrite, type Write } from './useWrite';
 

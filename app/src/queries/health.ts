@@ -1,7 +1,7 @@
 import type { Health } from '@couple-verdict/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '../services/api';
-import { queryKeys } from './keys';
+import { queryKeys } from '../sync/keys';
 
 const POLL_MS = { loading: 2000, unavailable: 15_000, ready: false } as const;
 

@@ -9,7 +9,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '../services/api';
 import type { FailureCode } from '../services/apiError';
 import { completeOnboarding } from './auth';
-import { queryKeys } from './keys';
+import { queryKeys } from '../sync/keys';
 import { useWrite, type Write, type WriteOptions } from './useWrite';
 
 /** The statement's screen explains these itself: a closed link, or a reply that never came. */

@@ -5,8 +5,8 @@ import { useLanguage } from '../locales';
 import { api } from '../services/api';
 import { useIsOnline } from '../services/connectivity';
 import { useSession } from '../stores/session';
-import { queryClient, refresh } from './client';
-import { queryKeys } from './keys';
+import { queryClient, refresh } from '../sync/client';
+import { queryKeys } from '../sync/keys';
 import { useWrite, type Write } from './useWrite';
 
 export const meQuery = queryOptions({

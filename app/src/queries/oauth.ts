@@ -5,7 +5,7 @@ import {
   type TokenPair,
 } from '@couple-verdict/contract';
 import { useEffect, useRef } from 'react';
-import { errorMessage } from '../locales/errorMessage';
+import { errorMessage } from '../services/errorMessage';
 import { api } from '../services/api';
 import { ApiError } from '../services/apiError';
 import { openSignInBrowser, type SignInBrowser } from '../services/signInBrowser';

@@ -1,10 +1,10 @@
 import type { NewPost, Post, PostListQuery } from '@couple-verdict/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '../services/api';
-import { discardSentDraft, idempotencyKeyFor } from '../services/sendKeys';
-import { dropFromLists, queryClient } from './client';
-import { queryKeys } from './keys';
-import { findInLists } from './listedItems';
+import { discardSentDraft, idempotencyKeyFor } from '../sync/sendKeys';
+import { dropFromLists, queryClient } from '../sync/client';
+import { queryKeys } from '../sync/keys';
+import { findInLists } from '../sync/listedItems';
 import { usePages, type PagedQuery } from './usePages';
 import { useWrite, type Write } from './useWrite';
 

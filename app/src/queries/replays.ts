@@ -3,8 +3,8 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api } from '../services/api';
 import type { FailureCode } from '../services/apiError';
-import { refresh } from './client';
-import { queryKeys } from './keys';
+import { refresh } from '../sync/client';
+import { queryKeys } from '../sync/keys';
 import { useWrite } from './useWrite';
 
 /** The socket announces a finished replay. This is for when it is down. */

@@ -1,7 +1,7 @@
 import type { ReportTarget } from '@couple-verdict/contract';
 import type { QueryKey } from '@tanstack/react-query';
 import { api } from '../services/api';
-import { queryKeys } from './keys';
+import { queryKeys } from '../sync/keys';
 import { useWrite, type Write } from './useWrite';
 
 /** This report may be the one that hides its target. */

@@ -3,14 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { hashKey, onlineManager, useMutation, type QueryKey } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { errorMessage } from '../locales/errorMessage';
+import { errorMessage } from '../services/errorMessage';
 import { toApiError, type ApiError, type FailureCode } from '../services/apiError';
 import { doubtOffline } from '../services/connectivity';
 import { showFailure, type ToastId } from '../services/failureToast';
 import { toast } from '../services/toast';
 import { sessionStatus } from '../stores/session';
-import { refresh } from './client';
-import { queryKeys } from './keys';
+import { refresh } from '../sync/client';
+import { queryKeys } from '../sync/keys';
 
 export interface WriteOptions<Input, Result> {
   send: (input: Input) => Promise<Result>;

@@ -1,8 +1,8 @@
 import type { Tally, VoteChoice } from '@couple-verdict/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '../services/api';
-import { queryClient } from './client';
-import { queryKeys } from './keys';
+import { queryClient } from '../sync/client';
+import { queryKeys } from '../sync/keys';
 import { useWrite, type Write } from './useWrite';
 
 export function useTally(caseId: string): UseQueryResult<Tally> {

@@ -1,7 +1,6 @@
 import type { AiFailure } from '@couple-verdict/contract';
-import type { FailureCode } from '../../services/apiError';
 
-const code: Record<FailureCode, string> = {
+const code = {
   unreachable: 'Can’t reach the server. You may be offline.',
   timeout: 'The server took too long to answer.',
   invalidInput: 'Something you entered wasn’t accepted. Check it and send it again.',

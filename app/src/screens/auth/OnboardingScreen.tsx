@@ -10,8 +10,8 @@ import { completeOnboarding, useNeedsOnboarding } from '../../queries/auth';
 import { useMe } from '../../queries/me';
 import { useWrite } from '../../queries/useWrite';
 import { useSessionStatus } from '../../stores/session';
-import { jurorName, jurorTraits } from '../../utils/jurors';
-import { OnboardingFields, useOnboardingForm } from './OnboardingFields';
+import { jurorName, jurorTraits } from '../../locales/jurors';
+import { OnboardingFields, useOnboardingForm } from '../../profile/OnboardingFields';
 
 interface OnboardingScreenProps {
   /** Keeps this screen up after the account exists, to show the juror number. */

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useGoBack } from '../../navigation/useGoBack';
+import { useGoBack } from '../../utils/useGoBack';
 import { SignInSteps } from './SignInSteps';
 
 export default function SignInScreen(): ReactNode {

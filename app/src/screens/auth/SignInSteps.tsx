@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Button, DetailHeader, Field, Screen } from '../../components';
 import { useRequestCode } from '../../queries/auth';
 import { useSessionStatus } from '../../stores/session';
-import { useSchemaForm } from '../../utils/useSchemaForm';
+import { useSchemaForm } from '../../sync/useSchemaForm';
 import { CodeStep } from './CodeStep';
 import { OAuthButton } from './OAuthButton';
 

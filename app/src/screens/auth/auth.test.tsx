@@ -1,7 +1,7 @@
 import { STAND_IN_CODE } from '@couple-verdict/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { backstage, launchApp, network, newAddress } from '../../../testing';
-import { readDraft, saveDraft } from '../../services/drafts';
+import { readDraft, saveDraft } from '../../sync/drafts';
 import { codeIn } from './CodeBoxes';
 
 const press = async (role: string, name: string | RegExp) =>

@@ -2,7 +2,7 @@ import type { BalanceRound } from '@couple-verdict/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailHeader, PagedList, Screen } from '../../components';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../constants/routes';
 import { usePastGames } from '../../queries/balance';
 import { GameCard } from './GameCard';
 

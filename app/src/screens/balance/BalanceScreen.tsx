@@ -2,7 +2,7 @@ import type { BalanceChoice, BalanceRound } from '@couple-verdict/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, EmptyState, Hero, QueryView, Screen } from '../../components';
-import type { TabProps } from '../../navigation/routes';
+import type { TabProps } from '../../constants/routes';
 import { useBalanceVote, useTodaysGame } from '../../queries/balance';
 import { haptics } from '../../services/haptics';
 import { GameCard } from './GameCard';

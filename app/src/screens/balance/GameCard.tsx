@@ -2,7 +2,7 @@ import { balanceChoiceSchema, type BalanceRound } from '@couple-verdict/contract
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Card } from '../../components';
-import { formatDate } from '../../utils/dates';
+import { formatDate } from '../../locales/dates';
 import { GameOption, type Picking } from './GameOption';
 
 export function GameCard({

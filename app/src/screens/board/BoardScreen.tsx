@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Hero, Screen } from '../../components';
-import type { TabProps } from '../../navigation/routes';
+import type { TabProps } from '../../constants/routes';
 import { PostList } from './PostList';
 
 export default function BoardScreen({ navigation }: TabProps<'Board'>): ReactNode {

@@ -2,11 +2,11 @@ import { newPostSchema, TEXT_LIMITS, type Post } from '@couple-verdict/contract'
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, DetailHeader, Field, QueryScreen, Screen } from '../../components';
-import type { ScreenProps } from '../../navigation/routes';
-import { useGoBack } from '../../navigation/useGoBack';
+import type { ScreenProps } from '../../constants/routes';
+import { useGoBack } from '../../utils/useGoBack';
 import { postDraftKey, usePost, useSavePost } from '../../queries/posts';
-import { useSchemaForm } from '../../utils/useSchemaForm';
-import { UnsavedChanges } from '../community/UnsavedChanges';
+import { useSchemaForm } from '../../sync/useSchemaForm';
+import { UnsavedChanges } from '../../components/UnsavedChanges';
 
 function PostForm({ post }: { post?: Post }): ReactNode {
   const { t } = useTranslation();

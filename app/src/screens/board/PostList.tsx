@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Divider, PagedList, Pill } from '../../components';
 import { space } from '../../constants';
 import { usePosts } from '../../queries/posts';
-import { Byline } from '../community/Byline';
-import { excerptOf } from '../community/excerpt';
+import { Byline } from '../../community/Byline';
+import { excerptOf } from '../../utils/excerpt';
 
 function PostCard({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();

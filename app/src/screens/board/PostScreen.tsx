@@ -3,12 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Card, DetailHeader, Divider, IconButton, QueryScreen } from '../../components';
-import type { ScreenProps } from '../../navigation/routes';
-import { useGoBack } from '../../navigation/useGoBack';
+import type { ScreenProps } from '../../constants/routes';
+import { useGoBack } from '../../utils/useGoBack';
 import { useDeletePost, usePost } from '../../queries/posts';
-import { Byline } from '../community/Byline';
-import { Discussion } from '../community/Discussion';
-import { AuthorMenu, ReaderMenu } from '../community/ItemMenus';
+import { Byline } from '../../community/Byline';
+import { Discussion } from '../../community/Discussion';
+import { AuthorMenu, ReaderMenu } from '../../community/ItemMenus';
 
 function PostMenu({ post, onClose }: { post: Post; onClose: () => void }): ReactNode {
   const navigation = useNavigation();

@@ -1,7 +1,7 @@
 import type { Post } from '@couple-verdict/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { backstage, launchApp, network } from '../../../testing';
-import { queryClient } from '../../queries/client';
+import { queryClient } from '../../sync/client';
 
 const press = async (name: string, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));

@@ -2,7 +2,7 @@ import type { CounselThread } from '@couple-verdict/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Hero, PagedList, Screen } from '../../components';
-import type { TabProps } from '../../navigation/routes';
+import type { TabProps } from '../../constants/routes';
 import { useCounselThreads } from '../../queries/counsel';
 import { useCounsellorNames } from './counsellors';
 import { ThreadCard } from './ThreadCard';

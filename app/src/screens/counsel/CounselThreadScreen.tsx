@@ -11,15 +11,15 @@ import {
   SafetyNotice,
   Screen,
 } from '../../components';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../constants/routes';
 import {
   counselDraftKey,
   useCounselThread,
   useDeleteCounsel,
   useFollowUp,
 } from '../../queries/counsel';
-import { useMessageDraft } from '../../utils/useMessageDraft';
-import { ReportSheet } from '../community/ReportSheet';
+import { useMessageDraft } from '../../sync/useMessageDraft';
+import { ReportSheet } from '../../community/ReportSheet';
 import { AiNote, useCounsellorNames } from './counsellors';
 import { ThreadFooter } from './ThreadFooter';
 import { Transcript } from './Transcript';

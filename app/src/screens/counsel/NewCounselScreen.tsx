@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Button, Card, DetailHeader, Field, SafetyNotice, Screen } from '../../components';
 import { space } from '../../constants';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../constants/routes';
 import { counselDraftKey, useStartCounsel } from '../../queries/counsel';
 import { useSessionStatus } from '../../stores/session';
-import { useSchemaForm } from '../../utils/useSchemaForm';
+import { useSchemaForm } from '../../sync/useSchemaForm';
 import { AiNote, CounsellorIntro, useCounsellorNames } from './counsellors';
 import { useReveal } from './useReveal';
 

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Divider, IconTile, Pill } from '../../components';
 import { space } from '../../constants';
-import { timeAgo } from '../../utils/dates';
-import { excerptOf } from '../community/excerpt';
+import { timeAgo } from '../../locales/dates';
+import { excerptOf } from '../../utils/excerpt';
 
 const STATE_TONES = { answering: 'violet', answered: 'neutral', failed: 'bad' } as const;
 

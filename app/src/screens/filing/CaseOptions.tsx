@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText, Card, ChoiceField } from '../../components';
-import type { CaseFormPart } from './caseForm';
+import type { CaseFormPart } from '../../cases/caseForm';
 
 export function ModeField({ control }: CaseFormPart): ReactNode {
   const { t } = useTranslation();

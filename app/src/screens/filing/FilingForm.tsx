@@ -15,18 +15,18 @@ import {
   IconButton,
   Screen,
 } from '../../components';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../constants/routes';
 import { useFileCase } from '../../queries/cases';
 import { useMe } from '../../queries/me';
-import { discardSentDraft, idempotencyKeyFor } from '../../services/sendKeys';
-import { useSchemaForm } from '../../utils/useSchemaForm';
-import { ModelStatus } from '../trial/ModelStatus';
-import { caseDraftKey } from './caseDraft';
-import { BLANK_CASE, caseFormSchema, formOf } from './caseForm';
+import { discardSentDraft, idempotencyKeyFor } from '../../sync/sendKeys';
+import { useSchemaForm } from '../../sync/useSchemaForm';
+import { ModelStatus } from '../../components/ModelStatus';
+import { caseDraftKey } from '../../cases/caseDraft';
+import { BLANK_CASE, caseFormSchema, formOf } from '../../cases/caseForm';
 import { ModeField, VisibilityField } from './CaseOptions';
-import { ChatSpeakerField } from './ChatSpeakerField';
-import { LabelFields } from './LabelFields';
-import { PublishSheet } from './PublishSheet';
+import { ChatSpeakerField } from '../../cases/ChatSpeakerField';
+import { LabelFields } from '../../cases/LabelFields';
+import { PublishSheet } from '../../cases/PublishSheet';
 import { isRefusal, Refusal } from './Refusal';
 import { StoryHints } from './StoryHints';
 import { useCardEndInView } from './useCardEndInView';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '../../components';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../constants/routes';
 import { useCase } from '../../queries/cases';
 import { FilingForm } from './FilingForm';
 

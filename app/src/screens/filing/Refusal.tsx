@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, SafetyNotice } from '../../components';
-import { errorMessage } from '../../locales/errorMessage';
+import { errorMessage } from '../../services/errorMessage';
 import type { ApiError } from '../../services/apiError';
 import { useSessionStatus } from '../../stores/session';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Icon, Touchable } from '../../components';
 import { space } from '../../constants';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../constants/routes';
 
 const IS_PHONE = /Android|iPhone|iPad/.test(navigator.userAgent);
 

@@ -15,15 +15,15 @@ import {
   Screen,
 } from '../../components';
 import { space } from '../../constants';
-import { errorMessage } from '../../locales/errorMessage';
-import { useGoBack } from '../../navigation/useGoBack';
+import { errorMessage } from '../../services/errorMessage';
+import { useGoBack } from '../../utils/useGoBack';
 import { useNeedsOnboarding } from '../../queries/auth';
 import { ANSWER_FAILURES } from '../../queries/invites';
 import { useSessionStatus } from '../../stores/session';
 import { useReducedMotion } from '../../utils/motion';
-import { OnboardingFields, useOnboardingForm } from '../auth/OnboardingFields';
-import { ChatSpeakerField } from '../filing/ChatSpeakerField';
-import { InvitationCard } from './InvitationCard';
+import { OnboardingFields, useOnboardingForm } from '../../profile/OnboardingFields';
+import { ChatSpeakerField } from '../../cases/ChatSpeakerField';
+import { InvitationCard } from '../../cases/InvitationCard';
 import { OpenInApp } from './OpenInApp';
 import type { Statement } from './useStatement';
 

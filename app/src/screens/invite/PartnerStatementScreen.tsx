@@ -2,8 +2,8 @@ import { StackActions, useFocusEffect, useNavigation } from '@react-navigation/n
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailHeader, LoadingState, QueryFallback, Screen } from '../../components';
-import type { ScreenProps } from '../../navigation/routes';
-import { isWithdrawn } from '../../queries/client';
+import type { ScreenProps } from '../../constants/routes';
+import { isWithdrawn } from '../../sync/client';
 import { useInvite } from '../../queries/invites';
 import { useRefetchOnReturn } from '../../queries/useRefetchOnReturn';
 import { ClosedLink } from './ClosedLink';

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { rememberCase } from '../../queries/cases';
 import { useAnswerInvite, type Answer } from '../../queries/invites';
 import type { Write } from '../../queries/useWrite';
-import { discardDraft, saveDraft } from '../../services/drafts';
-import { useSchemaForm } from '../../utils/useSchemaForm';
-import { askingSpeaker } from '../filing/chatSpeaker';
+import { discardDraft, saveDraft } from '../../sync/drafts';
+import { useSchemaForm } from '../../sync/useSchemaForm';
+import { askingSpeaker } from '../../cases/chatSpeaker';
 
 const schema = askingSpeaker(partnerStatementSchema, 'text');
 const BLANK = { text: '' };

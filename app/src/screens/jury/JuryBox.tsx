@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Card, QueryView } from '../../components';
 import { useTally, useVote } from '../../queries/votes';
 import { haptics } from '../../services/haptics';
-import { courtNames } from '../verdict/partyNames';
+import { courtNames } from '../../cases/partyNames';
 import { JuryResults } from './JuryResults';
 import { VoteButtons } from './VoteButtons';
 

@@ -16,14 +16,14 @@ import {
   QueryScreen,
 } from '../../components';
 import { SIDE_TONES } from '../../constants';
-import type { ScreenProps } from '../../navigation/routes';
-import { useGoBack } from '../../navigation/useGoBack';
+import type { ScreenProps } from '../../constants/routes';
+import { useGoBack } from '../../utils/useGoBack';
 import { useCase } from '../../queries/cases';
-import { Byline } from '../community/Byline';
-import { Discussion } from '../community/Discussion';
-import { ReaderMenu } from '../community/ItemMenus';
-import { usePartyNames } from '../verdict/partyNames';
-import { RatioCard } from '../verdict/RatioCard';
+import { Byline } from '../../community/Byline';
+import { Discussion } from '../../community/Discussion';
+import { ReaderMenu } from '../../community/ItemMenus';
+import { usePartyNames } from '../../cases/partyNames';
+import { RatioCard } from '../../cases/RatioCard';
 import { JuryBox } from './JuryBox';
 
 function Statements({ courtCase }: { courtCase: Case }): ReactNode {

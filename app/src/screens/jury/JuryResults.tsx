@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card } from '../../components';
 import { space } from '../../constants';
-import type { PartyNames } from '../verdict/partyNames';
-import { RatioLine } from '../verdict/RatioLine';
+import type { PartyNames } from '../../cases/partyNames';
+import { RatioLine } from '../../cases/RatioLine';
 import { RowTitle, SplitRow } from './SplitRow';
 
 function Panel({

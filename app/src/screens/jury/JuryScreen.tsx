@@ -3,12 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Choices, Hero, PagedList, Screen } from '../../components';
-import type { TabProps } from '../../navigation/routes';
+import type { TabProps } from '../../constants/routes';
 import { useCases } from '../../queries/cases';
-import { timeAgo } from '../../utils/dates';
-import { jurorName, jurorTraits } from '../../utils/jurors';
-import { excerptOf } from '../community/excerpt';
-import { CaseCard } from '../trial/CaseCard';
+import { timeAgo } from '../../locales/dates';
+import { jurorName, jurorTraits } from '../../locales/jurors';
+import { excerptOf } from '../../utils/excerpt';
+import { CaseCard } from '../../cases/CaseCard';
 
 function PublicCase({ courtCase }: { courtCase: Case }): ReactNode {
   const { t } = useTranslation();

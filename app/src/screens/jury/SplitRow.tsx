@@ -6,7 +6,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { AppText } from '../../components';
 import { corner, space } from '../../constants';
 import { useTheme } from '../../stores/theme';
-import type { PartyNames } from '../verdict/partyNames';
+import type { PartyNames } from '../../cases/partyNames';
 import { CHOICES } from './choices';
 
 const BAR = { height: 8, rx: 4, ry: 4 };

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../components';
 import { corner, space } from '../../constants';
 import { useTheme } from '../../stores/theme';
-import type { PartyNames } from '../verdict/partyNames';
+import type { PartyNames } from '../../cases/partyNames';
 import { CHOICES } from './choices';
 
 interface VoteButtonsProps {

@@ -11,13 +11,13 @@ import {
   QueryView,
   Screen,
 } from '../../components';
-import { useGoBack } from '../../navigation/useGoBack';
+import { useGoBack } from '../../utils/useGoBack';
 import { useChangeMe, useMe } from '../../queries/me';
 import { toast } from '../../services/toast';
-import { formatDate } from '../../utils/dates';
-import { jurorTraits } from '../../utils/jurors';
-import { useSchemaForm } from '../../utils/useSchemaForm';
-import { ProfileChoices } from '../auth/ProfileChoices';
+import { formatDate } from '../../locales/dates';
+import { jurorTraits } from '../../locales/jurors';
+import { useSchemaForm } from '../../sync/useSchemaForm';
+import { ProfileChoices } from '../../profile/ProfileChoices';
 
 const profileSchema = onboardingSchema.pick({ gender: true, ageBand: true });
 

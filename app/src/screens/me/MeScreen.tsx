@@ -11,11 +11,11 @@ import {
   QueryView,
   Screen,
 } from '../../components';
-import type { TabProps } from '../../navigation/routes';
+import type { TabProps } from '../../constants/routes';
 import { useMe } from '../../queries/me';
 import { usePreferences } from '../../stores/preferences';
 import { useSessionStatus } from '../../stores/session';
-import { jurorName, jurorTraits } from '../../utils/jurors';
+import { jurorName, jurorTraits } from '../../locales/jurors';
 import { DeleteAccountRow, SignOutRow } from './LeavingRows';
 import { PreferenceRow } from './PreferenceRow';
 import { PushOffBanner } from './PushOffBanner';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../components';
 import { useCases } from '../../queries/cases';
-import { CaseCard } from './CaseCard';
+import { CaseCard } from '../../cases/CaseCard';
 
 const idOf = ({ id }: Case): string => id;
 

@@ -3,12 +3,12 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Hero, HeroFigure, Screen } from '../../components';
-import type { TabProps } from '../../navigation/routes';
+import type { TabProps } from '../../constants/routes';
 import { useMe } from '../../queries/me';
 import { useRefetchOnReturn } from '../../queries/useRefetchOnReturn';
-import { jurorName } from '../../utils/jurors';
-import { hasCaseDraft } from '../filing/caseDraft';
-import { ModelStatus } from './ModelStatus';
+import { jurorName } from '../../locales/jurors';
+import { hasCaseDraft } from '../../cases/caseDraft';
+import { ModelStatus } from '../../components/ModelStatus';
 import { MyCaseList } from './MyCaseList';
 
 export default function TrialScreen({ navigation }: TabProps<'Trial'>): ReactNode {

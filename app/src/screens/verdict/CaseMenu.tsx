@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MenuRow, SwitchRow } from '../../components';
-import { isBeforeJury } from '../trial/caseStatus';
+import { isBeforeJury } from '../../cases/caseStatus';
 import type { OpenSheet } from './CaseSheets';
 import { JuryRow } from './JuryRow';
 

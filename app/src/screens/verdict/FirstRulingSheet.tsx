@@ -6,7 +6,7 @@ import { AppText, QueryView, Sheet } from '../../components';
 import { space } from '../../constants';
 import { useFirstVerdict } from '../../queries/cases';
 import { CourtPaper } from './paper/CourtPaper';
-import { RatioCard } from './RatioCard';
+import { RatioCard } from '../../cases/RatioCard';
 
 export function FirstRulingSheet({
   courtCase,

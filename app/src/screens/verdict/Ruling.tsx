@@ -1,12 +1,12 @@
 import type { Case } from '@couple-verdict/contract';
 import type { ReactNode } from 'react';
 import { Disclaimer, MenuGroup, SafetyNotice, type ButtonProps } from '../../components';
-import { caseStatus, isBeforeJury } from '../trial/caseStatus';
+import { caseStatus, isBeforeJury } from '../../cases/caseStatus';
 import type { OpenSheet } from './CaseSheets';
 import { JuryRow } from './JuryRow';
 import { OneSideHeard } from './OneSideHeard';
 import { CourtPaper } from './paper/CourtPaper';
-import { RatioCard } from './RatioCard';
+import { RatioCard } from '../../cases/RatioCard';
 import { Statements } from './Statements';
 import { AwaitingPartner } from './status/AwaitingPartner';
 import { CaseNotices } from './status/CaseNotices';

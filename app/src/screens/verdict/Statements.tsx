@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, IconTile, MenuGroup, Touchable } from '../../components';
 import { SIDE_TONES, space } from '../../constants';
-import { courtNames, OWN_SIDE } from './partyNames';
+import { courtNames, OWN_SIDE } from '../../cases/partyNames';
 
 /** What the judge was told, as far as this reader may see it. */
 export function Statements({ courtCase }: { courtCase: Case }): ReactNode {

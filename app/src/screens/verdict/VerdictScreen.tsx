@@ -11,10 +11,10 @@ import {
   type ButtonProps,
 } from '../../components';
 import { space } from '../../constants';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../constants/routes';
 import { useCase, useRetryHearing } from '../../queries/cases';
-import { ReplayView } from '../replay/ReplayView';
-import { caseCaption, isMadeUp } from '../trial/caseStatus';
+import { ReplayView } from './replay/ReplayView';
+import { caseCaption, isMadeUp } from '../../cases/caseStatus';
 import { CaseSheets, type SheetName } from './CaseSheets';
 import { useOpenJury } from './JuryRow';
 import { MakeUp } from './makeUp/MakeUp';

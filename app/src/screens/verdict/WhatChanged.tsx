@@ -6,8 +6,8 @@ import { AppText, Divider, Pill } from '../../components';
 import { space } from '../../constants';
 import { NoteCard } from './NoteCard';
 import { FACT_TONES } from './paper/FactItem';
-import { OWN_SIDE, usePartyNames } from './partyNames';
-import { RatioLine } from './RatioLine';
+import { OWN_SIDE, usePartyNames } from '../../cases/partyNames';
+import { RatioLine } from '../../cases/RatioLine';
 
 interface WhatChangedProps {
   courtCase: Case;

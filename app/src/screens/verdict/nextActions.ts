@@ -1,5 +1,5 @@
 import type { Case } from '@couple-verdict/contract';
-import { caseStatus, isLinkExpired } from '../trial/caseStatus';
+import { caseStatus, isLinkExpired } from '../../cases/caseStatus';
 
 export type CaseAction = 'retry' | 'refile' | 'invite' | 'vote' | 'makeUp';
 

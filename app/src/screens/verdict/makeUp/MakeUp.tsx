@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, GradientPanel, Icon, Pill } from '../../../components';
 import { space } from '../../../constants';
-import { isMadeUp, stepCount } from '../../trial/caseStatus';
+import { isMadeUp, stepCount } from '../../../cases/caseStatus';
 import { StepCard } from './StepCard';
 
 interface MakeUpProps {

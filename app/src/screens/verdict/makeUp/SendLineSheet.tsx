@@ -2,7 +2,7 @@ import { cleanText } from '@couple-verdict/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Sheet, TextField } from '../../../components';
-import { useDraft } from '../../../services/drafts';
+import { useDraft } from '../../../sync/drafts';
 import { shareText } from '../../../services/share';
 
 export function lineDraftKey(verdictId: string, position: number): string {

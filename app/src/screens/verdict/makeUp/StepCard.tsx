@@ -6,7 +6,7 @@ import { AppText, Button, Card, Pill } from '../../../components';
 import { corner, SIDE_TONES, space } from '../../../constants';
 import { copyText } from '../../../services/share';
 import { themedStyles } from '../../../stores/theme';
-import { OWN_SIDE, usePartyNames } from '../partyNames';
+import { OWN_SIDE, usePartyNames } from '../../../cases/partyNames';
 import { lineDraftKey, SendLineSheet } from './SendLineSheet';
 import { StepTick } from './StepTick';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components';
 import { corner, space } from '../../../constants';
 import { themedStyles } from '../../../stores/theme';
-import { RatioLine } from '../RatioLine';
+import { RatioLine } from '../../../cases/RatioLine';
 import { FactItem } from './FactItem';
 import { ratioNotes, type PaperWords, type PartName } from './paperWords';
 import { Paragraph } from './Paragraph';

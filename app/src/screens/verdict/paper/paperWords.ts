@@ -1,7 +1,7 @@
 import type { Case, Fact, Language, Verdict, VerdictDraft } from '@couple-verdict/contract';
 import type { TFunction } from 'i18next';
 import { i18n } from '../../../locales';
-import { courtNames, type PartyNames } from '../partyNames';
+import { courtNames, type PartyNames } from '../../../cases/partyNames';
 
 export const PARTS = [
   ['I', 'issues'],

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { PixelRatio, StyleSheet, Text, View, type TextProps, type TextStyle } from 'react-native';
 import { GRADIENTS, PALETTES, type FontWeight } from '../../../constants';
 import { fontFace } from '../../../constants/fonts';
-import { formatDate } from '../../../utils/dates';
-import { FaultBar } from '../FaultBar';
+import { formatDate } from '../../../locales/dates';
+import { FaultBar } from '../../../cases/FaultBar';
 import { paperWords, rulingName } from '../paper/paperWords';
 import { Seal } from '../paper/Seal';
 

@@ -8,7 +8,7 @@ import { corner } from '../../../constants';
 import { captureImage, shareImage } from '../../../services/imageShare';
 import { printPage } from '../../../services/print';
 import { toast } from '../../../services/toast';
-import { courtNames } from '../partyNames';
+import { courtNames } from '../../../cases/partyNames';
 import { ImageCard } from './ImageCard';
 import { printedVerdict } from './printedVerdict';
 

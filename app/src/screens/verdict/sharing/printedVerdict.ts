@@ -1,6 +1,6 @@
 import type { Case, Verdict } from '@couple-verdict/contract';
 import { PALETTES } from '../../../constants';
-import { formatDate } from '../../../utils/dates';
+import { formatDate } from '../../../locales/dates';
 import {
   factMark,
   paperWords,

@@ -2,8 +2,8 @@ import type { Case } from '@couple-verdict/contract';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components';
-import { formatDate, timeUntil } from '../../../utils/dates';
-import { isLinkExpired } from '../../trial/caseStatus';
+import { formatDate, timeUntil } from '../../../locales/dates';
+import { isLinkExpired } from '../../../cases/caseStatus';
 import { NoteCard } from '../NoteCard';
 
 const MINUTE_MS = 60_000;

@@ -6,9 +6,9 @@ import { AppText, GradientPanel, Icon, Pill } from '../../../components';
 import { corner, space } from '../../../constants';
 import { themedStyles, useTheme } from '../../../stores/theme';
 import { useReducedMotion } from '../../../utils/motion';
-import { ModelStatus } from '../../trial/ModelStatus';
-import { usePartyNames } from '../partyNames';
-import { RatioFigures } from '../RatioCard';
+import { ModelStatus } from '../../../components/ModelStatus';
+import { usePartyNames } from '../../../cases/partyNames';
+import { RatioFigures } from '../../../cases/RatioCard';
 
 const STEP_OF = { queued: 0, loadingModel: 0, recording: 1, weighing: 2, writing: 3 } as const;
 const STEPS = [...new Set(Object.values(STEP_OF))];

@@ -2,8 +2,8 @@ import type { Case } from '@couple-verdict/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, type ButtonProps } from '../../../components';
-import { aiFailureMessage } from '../../../locales/errorMessage';
-import { caseStatus } from '../../trial/caseStatus';
+import { aiFailureMessage } from '../../../services/errorMessage';
+import { caseStatus } from '../../../cases/caseStatus';
 import { NoteCard } from '../NoteCard';
 
 interface UnfinishedProps {

@@ -1,0 +1,48 @@
+import type { Case } from '@couple-verdict/contract';
+import type { TFunction } from 'i18next';
+import { timeUntil } from '../locales/dates';
+
+export type CaseStatus = Case['state'] | 'madeUp' | 'linkExpired' | 'noDispute' | 'notHeard';
+
+export function stepCount({ ticks }: Case): { done: number; total: number } {
+  return { done: ticks?.filter((tick) => tick.done).length ?? 0, total: ticks?.length ?? 0 };
+}
+
+export function isMadeUp(courtCase: Case): boolean {
+  const { done, total } = stepCount(courtCase);
+  return total > 0 && done === total;
+}
+
+export function isLinkExpired({ invite }: Pick<Case, 'invite'>, now: Date = new Date()): boolean {
+  return invite !== null && new Date(invite.expiresAt) <= now;
+}
+
+/** Where the case stands for this reader, which is finer than its state. */
+export function caseStatus(courtCase: Case): CaseStatus {
+  const { state, safety, failure } = courtCase;
+  if (safety?.kind === 'abuse') return 'notHeard';
+  if (state === 'failed') return failure === 'noDispute' ? 'noDispute' : state;
+  if (state !== 'rejudging' && isMadeUp(courtCase)) return 'madeUp';
+  return isLinkExpired(courtCase) ? 'linkExpired' : state;
+}
+
+/** One line on what comes next. */
+export function caseNote(courtCase: Case, t: TFunction): string {
+  const status = caseStatus(courtCase);
+  const steps = stepCount(courtCase);
+  if (status === 'awaitingPartner' && courtCase.invite)
+    return t('trial.linkExpiresIn', { span: timeUntil(courtCase.invite.expiresAt) });
+  const note = t(`trial.note.${status}`);
+  const isMending = steps.done > 0 && (status === 'judged' || status === 'final');
+  return isMending ? `${note} · ${t('trial.stepsDone', steps)}` : note;
+}
+
+/** "Private · Case 2027-0142". Who can see it comes first, since a narrow header cuts the end. */
+export function caseCaption({ caseNo, hidden, visibility }: Case, t: TFunction): string {
+  const audience = hidden && visibility === 'public' ? 'hidden' : visibility;
+  return `${t(`trial.audience.${audience}`)} · ${t('trial.caseNo', { caseNo })}`;
+}
+
+export function isBeforeJury({ visibility, hidden, verdict }: Case): boolean {
+  return visibility === 'public' && !hidden && verdict !== null;
+}

@@ -1,0 +1,29 @@
+import { applyLanguage } from '../locales';
+import { keepCacheStored, restoreCache } from './storedCache';
+import { usePreferences } from '../stores/preferences';
+import { useSession } from '../stores/session';
+import { guardAccountData } from './accountData';
+import { probeWhileOffline } from '../services/connectivity';
+import { watchDevice } from '../services/device';
+import { restoreDrafts } from './drafts';
+import { keepSocketOpen } from './socket';
+
+/** Reads what the last run left. Whatever cannot be read is done without, so the app always opens. */
+export async function restoreDeviceState(): Promise<void> {
+  await Promise.allSettled([usePreferences.persist.rehydrate(), useSession.persist.rehydrate()]);
+  applyLanguage(usePreferences.getState());
+  await Promise.allSettled([restoreDrafts(), restoreCache()]);
+}
+
+/** Starts everything that runs beside the screens, and returns the function that stops it. */
+export function startServices(): () => void {
+  const stops = [
+    usePreferences.subscribe(applyLanguage),
+    guardAccountData(),
+    keepCacheStored(),
+    watchDevice(),
+    probeWhileOffline(),
+    keepSocketOpen(),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

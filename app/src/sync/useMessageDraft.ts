@@ -1,0 +1,23 @@
+import { cleanText } from '@couple-verdict/contract';
+import { readDraft, useDraft } from './drafts';
+import { discardSentDraft } from './sendKeys';
+
+interface MessageDraft {
+  text: string;
+  setText: (text: string) => void;
+  /** Takes out what the server now has. Whatever was typed while it was on its way stays. */
+  onSent: (sent: string) => void;
+}
+
+export function useMessageDraft(draftKey: string): MessageDraft {
+  const [text, setText, clear] = useDraft(draftKey, '');
+  function onSent(sent: string): void {
+    const typed = readDraft<string>(draftKey) ?? '';
+    const clean = cleanText(typed);
+    const unsent = clean.startsWith(sent) ? clean.slice(sent.length).trimStart() : typed;
+    discardSentDraft(draftKey);
+    if (unsent) setText(unsent);
+    else clear();
+  }
+  return { text, setText, onSent };
+}

@@ -1,6 +1,41 @@
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
+import imports from 'eslint-plugin-import';
 import typescript from 'typescript-eslint';
+import { layers } from './eslint.layers.mjs';
+
+const SERVER_LAYERS = [
+  ...layers('server/src', [
+    ['cli'],
+    ['features'],
+    ['judge'],
+    ['safety'],
+    ['model'],
+    ['platform', 'text'],
+  ]),
+  ...layers('server/src/features', [
+    ['community'],
+    ['court', 'counsel'],
+    ['aiRequests'],
+    ['notices', 'realtime', 'health'],
+    ['accounts'],
+    ['services.ts'],
+    ['events.ts'],
+  ]),
+  ...layers('server/src/features/court', [['invites', 'replays'], ['cases']]),
+  ...layers('server/src/features/community', [
+    ['reports'],
+    ['comments'],
+    ['posts', 'votes', 'balance'],
+    ['blocks'],
+  ]),
+  ...layers('server/src/platform', [
+    ['http'],
+    ['database'],
+    ['settings.ts'],
+    ['addresses.ts', 'log.ts', 'paths.ts', 'secrets.ts', 'terminal.ts', 'time.ts'],
+  ]),
+];
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/.cache', 'app/public', 'playwright-report']),
@@ -13,6 +48,20 @@ export default defineConfig(
       'import/no-unresolved': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    // Tests drive a whole server, so they stand above every layer.
+    files: ['server/src/**/*.ts'],
+    ignores: ['**/*.test.ts', '**/testing/**'],
+    plugins: { import: imports },
+    settings: {
+      'import/extensions': ['.ts'],
+      'import/resolver': { node: { extensions: ['.ts'] } },
+    },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: SERVER_LAYERS }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
   typescript.configs.strict,

@@ -2,7 +2,7 @@ import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
-import { SOCKET_CLOSE_RESTART } from '../src/features/realtime/connections';
+import { SOCKET_CLOSE_RESTART } from '../src/platform/http/listen';
 import { judgedCase } from '../src/testing/caseSteps';
 import { endProcess } from '../src/testing/childProcess';
 import { spawnServer } from '../src/testing/serverProcess';

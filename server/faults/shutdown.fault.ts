@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Case } from '@couple-verdict/contract';
 import { describe, expect, test } from 'vitest';
-import { SOCKET_CLOSE_RESTART } from '../src/features/realtime/connections';
+import { SOCKET_CLOSE_RESTART } from '../src/platform/http/listen';
 import type { Client, Reply } from '../src/testing/client';
 import { DATABASES } from '../src/testing/serverProcess';
 import { fileAndWaitForModel, startStillLoading } from './loadingModel';

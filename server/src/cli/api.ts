@@ -2,7 +2,9 @@ import { LIMITS } from '@couple-verdict/contract';
 import { bodyLimit } from 'hono/body-limit';
 import { authRoutes } from '../features/accounts/authRoutes';
 import { meRoutes } from '../features/accounts/meRoutes';
+import { notBlockedBy } from '../features/community/blocks/blocks';
 import { blockRoutes } from '../features/community/blocks/routes';
+import { commentAudience } from '../features/community/comments/audience';
 import { commentRoutes } from '../features/community/comments/routes';
 import { balanceRoutes } from '../features/community/balance/routes';
 import { caseRoutes } from '../features/court/cases/routes';
@@ -27,7 +29,7 @@ const FEATURES = [
   authRoutes,
   oauthRoutes,
   meRoutes,
-  caseRoutes,
+  (services: Services): Router => caseRoutes(services, notBlockedBy),
   inviteRoutes,
   replayRoutes,
   voteRoutes,
@@ -65,7 +67,7 @@ export function createApi(services: Services, extraRoutes?: Router): Router {
 
   for (const routes of FEATURES) api.route('/', routes(services));
   if (extraRoutes) api.route('/', extraRoutes);
-  api.get('/ws', socketRoute(services));
+  api.get('/ws', socketRoute(services, commentAudience));
   api.openAPIRegistry.registerComponent('securitySchemes', 'bearer', {
     type: 'http',
     scheme: 'bearer',

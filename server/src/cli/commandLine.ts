@@ -1,5 +1,5 @@
 import { renderUnicodeCompact } from 'uqr';
-import { isLoopbackUrl } from '../platform/http/addresses';
+import { isLoopbackUrl } from '../platform/addresses';
 import type { RunningServer } from './server';
 import { readSettings, type Settings } from '../platform/settings';
 import { closeOnSignal, tell } from '../platform/terminal';

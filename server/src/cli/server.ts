@@ -13,11 +13,13 @@ import type { Router } from '../platform/http/router';
 import type { Log } from '../platform/log';
 import type { LanguageModel } from '../model/languageModel';
 import { createLocalPush } from '../features/notices/pushGateway';
-import { listenForEvents, publish } from '../features/realtime/events';
-import { loadKeyedHash } from '../platform/secrets';
+import { createSocketServer } from '../features/realtime/socketServer';
+import { listenForEvents, publish } from '../features/events';
+import { loadKeyedHash } from '../platform/database/keyedHash';
 import type { BaseServices, Services } from '../features/services';
 import type { Settings } from '../platform/settings';
 import { SECOND_MS } from '../platform/time';
+import { AI_TASKS, HOLDINGS } from './wiring';
 
 /** Long enough for a long poll to answer. A hearing that takes longer resumes elsewhere. */
 const DRAIN_MS = (LIMITS.longPollSeconds + 1) * SECOND_MS;
@@ -67,7 +69,8 @@ export async function startServer({
   const services: Services = {
     ...base,
     emailCodes: createEmailCodes(base),
-    rateLimits: createRateLimits(base),
+    rateLimits: createRateLimits(db, base.keyedHash),
+    holdings: HOLDINGS,
     standIn: false,
     ...replacing,
   };
@@ -94,10 +97,10 @@ export async function startServer({
   }
 
   try {
-    listener = await listen(createApi(services, extraRoutes), settings);
+    listener = await listen(createApi(services, extraRoutes), createSocketServer(), settings);
     await repeat(HOUSEKEEPING_MS, () => removeExpired(services));
     if (database.upkeep) await repeat(UPKEEP_MS, database.upkeep);
-    if (model) await startWorkers(services, model);
+    if (model) await startWorkers(services, model, AI_TASKS);
     if (model && settings.DATABASE_URL) {
       await repeat(ANNOUNCEMENT_MS, () =>
         publish(db, { type: 'modelStatus', status: model.status() }),

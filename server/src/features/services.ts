@@ -1,12 +1,34 @@
-import type { ModelStatus } from '@couple-verdict/contract';
+import type { Language, ModelStatus, PushPermission } from '@couple-verdict/contract';
 import type { PgBoss } from 'pg-boss';
-import type { EmailCodes } from './accounts/emailCodes';
 import type { Db } from '../platform/database/database';
+import type { KeyedHash } from '../platform/database/keyedHash';
 import type { RateLimits } from '../platform/http/rateLimits';
 import type { Log } from '../platform/log';
-import type { PushGateway } from './notices/pushGateway';
-import type { Events } from './realtime/events';
+import type { Events } from './events';
 import type { Settings } from '../platform/settings';
+
+export interface PushGateway {
+  register(userId: string): string | null;
+  send(userId: string, title: string, body: string): Promise<void>;
+  permission(): PushPermission;
+}
+
+export interface EmailCodes {
+  send(email: string, language: Language): Promise<void>;
+  /** True once for the right code. Every call spends a try. */
+  redeem(email: string, code: string): Promise<boolean>;
+}
+
+/** What other features hold for an account. `accounts/` lies below them, so it is handed these. */
+export interface Holdings {
+  aiRequestsLeft(
+    services: Services,
+    user: { id: string; mailboxKey: string | null },
+  ): Promise<number>;
+  beforeDeletion(tx: Db, userId: string): Promise<void>;
+  /** Gives what a guest has made to the account that they signed in to. */
+  handOver(tx: Db, guestId: string, memberId: string): Promise<void>;
+}
 
 export interface BaseServices {
   settings: Settings;
@@ -16,8 +38,7 @@ export interface BaseServices {
   log: Log;
   push: PushGateway;
   now(): Date;
-  /** A hash that cannot be recomputed without the server's secret. */
-  keyedHash(value: string): string;
+  keyedHash: KeyedHash;
   publicUrl(): string;
   modelStatus(): ModelStatus;
 }
@@ -26,5 +47,6 @@ export interface BaseServices {
 export interface Services extends BaseServices {
   emailCodes: EmailCodes;
   rateLimits: RateLimits;
+  holdings: Holdings;
   standIn: boolean;
 }

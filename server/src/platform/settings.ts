@@ -1,6 +1,6 @@
 import envPaths from 'env-paths';
 import * as z from 'zod';
-import { isLoopbackUrl } from './http/addresses';
+import { isLoopbackUrl } from './addresses';
 import { OperatorError } from './terminal';
 
 function wholeNumber(min: number, max: number): z.ZodType<number> {

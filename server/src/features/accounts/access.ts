@@ -3,10 +3,10 @@ import type { Context, MiddlewareHandler } from 'hono';
 import { ApiError } from '../../platform/http/apiError';
 import type { Services } from '../services';
 import type { User } from './tables';
-import { accountFor, type Account } from './tokens';
+import { signedInUserOf, type SignedInUser } from './tokens';
 
 /** The account behind a request, with the country that its device reports. */
-export type Caller = Account & { region: string | null };
+export type Caller = SignedInUser & { region: string | null };
 
 /** Spread into a route: it documents the need for a token, and sets `c.var.caller`. */
 export interface Gate<Who> {
@@ -47,10 +47,10 @@ function regionOf(c: Context): string | null {
 export function gates(services: Services): Gates {
   async function identify(c: Context): Promise<Caller> {
     const token = /^Bearer +(\S+)$/i.exec(c.req.header('Authorization') ?? '')?.[1];
-    const account = token ? await accountFor(services, token) : null;
-    if (!account) throw new ApiError('unauthenticated');
-    if (c.req.method !== 'GET') await services.rateLimits.spend('writesPerAccount', account.id);
-    return { ...account, region: regionOf(c) };
+    const user = token ? await signedInUserOf(services, token) : null;
+    if (!user) throw new ApiError('unauthenticated');
+    if (c.req.method !== 'GET') await services.rateLimits.spend('writesPerAccount', user.id);
+    return { ...user, region: regionOf(c) };
   }
 
   function requiring(check?: (user: User) => void): Gate<Caller> {

@@ -1,7 +1,6 @@
 import { eq } from 'drizzle-orm';
-import { tellPartiesOfLeaving } from '../court/cases/caseEvents';
 import type { Db } from '../../platform/database/database';
-import { publish } from '../realtime/events';
+import { publish } from '../events';
 import type { Services } from '../services';
 import { mailboxOf } from './mailbox';
 import { emailCodes, users, type User } from './tables';
@@ -13,12 +12,12 @@ export async function removeUser(tx: Db, userId: string): Promise<void> {
 }
 
 export async function deleteAccount(
-  { db, keyedHash, rateLimits }: Services,
+  { db, keyedHash, rateLimits, holdings }: Services,
   { id, email }: User,
 ): Promise<void> {
   await db.transaction(async (tx) => {
     if (email) await tx.delete(emailCodes).where(eq(emailCodes.addressKey, keyedHash(email)));
-    await tellPartiesOfLeaving(tx, id);
+    await holdings.beforeDeletion(tx, id);
     await removeUser(tx, id);
   });
   await rateLimits.forget('writesPerAccount', id);

@@ -1,18 +1,12 @@
 import { randomInt } from 'node:crypto';
-import { LIMITS, type Language } from '@couple-verdict/contract';
+import { LIMITS } from '@couple-verdict/contract';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import type { BaseServices } from '../services';
+import type { BaseServices, EmailCodes } from '../services';
 import { MINUTE_MS, shifted } from '../../platform/time';
 import { createCodeDelivery } from './codeMail';
 import { emailCodes } from './tables';
 
 const { digits, minutes, tries } = LIMITS.emailCode;
-
-export interface EmailCodes {
-  send(email: string, language: Language): Promise<void>;
-  /** True once for the right code. Every call spends a try. */
-  redeem(email: string, code: string): Promise<boolean>;
-}
 
 export function createEmailCodes(services: BaseServices): EmailCodes {
   const { db, now, keyedHash } = services;

@@ -1,11 +1,9 @@
 import { LIMITS, onboardingSchema, type Me, type MeChanges } from '@couple-verdict/contract';
 import { eq } from 'drizzle-orm';
-import { requestsLeft } from '../aiRequests/allowance';
 import { single } from '../../platform/database/database';
 import { ApiError, invalidFields } from '../../platform/http/apiError';
 import { describeIssues } from '../../platform/http/fieldErrors';
-import { canPushTo } from '../notices/notify';
-import type { Services } from '../services';
+import type { PushGateway, Services } from '../services';
 import { DAY_MS, shifted } from '../../platform/time';
 import { assertMember, isGuest } from './access';
 import { users, type User } from './tables';
@@ -13,6 +11,10 @@ import { users, type User } from './tables';
 function lockedUntil({ profileEditedAt }: User, now: Date): Date | null {
   const until = profileEditedAt && shifted(profileEditedAt, LIMITS.profileEditDays * DAY_MS);
   return until && until > now ? until : null;
+}
+
+export function canPushTo(push: PushGateway, user: User): boolean {
+  return push.permission() === 'granted' && user.pushToken !== null;
 }
 
 export async function viewMe(services: Services, user: User): Promise<Me> {
@@ -29,7 +31,7 @@ export async function viewMe(services: Services, user: User): Promise<Me> {
     onboarded: user.noticeAcceptedAt !== null,
     profileEditedAt: user.profileEditedAt?.toISOString() ?? null,
     profileLockedUntil: lockedUntil(user, services.now())?.toISOString() ?? null,
-    aiRequestsLeft: await requestsLeft(services, user),
+    aiRequestsLeft: await services.holdings.aiRequestsLeft(services, user),
     pushPermission: canPushTo(services.push, user) ? 'granted' : 'denied',
     createdAt: user.createdAt.toISOString(),
   };

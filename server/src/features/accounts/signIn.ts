@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { Onboarding, TokenPair } from '@couple-verdict/contract';
 import { eq } from 'drizzle-orm';
-import { handOverStatements } from '../court/cases/handOver';
 import type { Db } from '../../platform/database/database';
 import type { Services } from '../services';
 import { isGuest } from './access';
 import { removeUser } from './deletion';
 import { mailboxOf } from './mailbox';
 import { users, type User } from './tables';
-import { issueTokens, startSignIn, type Account } from './tokens';
+import { issueTokens, startSignIn, type SignedInUser } from './tokens';
 
 /** Who someone has proved to be. */
 export interface Identity {
@@ -37,7 +36,12 @@ export function createGuest(
   );
 }
 
-async function absorbGuest(tx: Db, guest: User, member: User): Promise<void> {
+async function absorbGuest(
+  { holdings }: Services,
+  tx: Db,
+  guest: User,
+  member: User,
+): Promise<void> {
   if (!member.noticeAcceptedAt) {
     const { gender, ageBand, noticeAcceptedAt } = guest;
     await tx
@@ -45,7 +49,7 @@ async function absorbGuest(tx: Db, guest: User, member: User): Promise<void> {
       .set({ gender, ageBand, noticeAcceptedAt })
       .where(eq(users.id, member.id));
   }
-  await handOverStatements(tx, guest.id, member.id);
+  await holdings.handOver(tx, guest.id, member.id);
   await removeUser(tx, guest.id);
 }
 
@@ -54,7 +58,7 @@ export async function signInAs(
   services: Services,
   tx: Db,
   { known, ...identity }: Identity,
-  caller: Account | null,
+  caller: SignedInUser | null,
 ): Promise<TokenPair> {
   // Read again under lock: of two sign-ins at once, only one finds a guest.
   const [current] = caller
@@ -62,7 +66,7 @@ export async function signInAs(
     : [];
   const guest = current && isGuest(current) ? caller : null;
   if (known) {
-    if (guest) await absorbGuest(tx, guest, known);
+    if (guest) await absorbGuest(services, tx, guest, known);
     return startSignIn(tx, known.id, services.now());
   }
   if (!guest) return register(services, tx, identity);

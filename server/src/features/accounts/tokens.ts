@@ -2,7 +2,7 @@ import { LIMITS, type TokenPair } from '@couple-verdict/contract';
 import { and, eq, getTableColumns, gt, isNull, sql } from 'drizzle-orm';
 import { single, type Db } from '../../platform/database/database';
 import { prepared } from '../../platform/database/prepared';
-import { publish } from '../realtime/events';
+import { publish } from '../events';
 import { hashToken, randomToken } from '../../platform/secrets';
 import type { Services } from '../services';
 import { MINUTE_MS, shifted } from '../../platform/time';
@@ -12,7 +12,7 @@ import { signIns, tokenPairs, users, type User } from './tables';
 export const ROTATION_GRACE_MS = MINUTE_MS;
 
 /** A user, as reached through one of their sign-ins. */
-export type Account = User & { signInId: string };
+export type SignedInUser = User & { signInId: string };
 
 interface SignIn {
   signInId: string;
@@ -44,7 +44,7 @@ export async function endSignIn(db: Db, { signInId, userId }: SignIn): Promise<v
   await publish(db, { type: 'signedOut', userId, signInId });
 }
 
-const selectAccount = prepared('account', (db) =>
+const selectSignedInUser = prepared('signed-in user', (db) =>
   db
     .select({ ...getTableColumns(users), signInId: tokenPairs.signInId })
     .from(tokenPairs)
@@ -58,15 +58,15 @@ const selectAccount = prepared('account', (db) =>
     ),
 );
 
-export async function accountFor(
+export async function signedInUserOf(
   { db, now }: Pick<Services, 'db' | 'now'>,
   accessToken: string,
-): Promise<Account | null> {
-  const [account] = await selectAccount(db, {
+): Promise<SignedInUser | null> {
+  const [user] = await selectSignedInUser(db, {
     accessHash: hashToken(accessToken),
     oldestValid: shifted(now(), -LIMITS.accessTokenMinutes * MINUTE_MS),
   });
-  return account ?? null;
+  return user ?? null;
 }
 
 /** Null when the token is refused. */

@@ -6,9 +6,10 @@ import { ApiError } from '../../platform/http/apiError';
 import type { Services } from '../services';
 import { aiUsage, type Charge } from './tables';
 
+type Payer = Pick<User, 'id' | 'mailboxKey'>;
 type UsageKey = Omit<Charge, 'cost'>;
 
-function todayOf({ now, keyedHash }: Services, user: User): UsageKey {
+function todayOf({ now, keyedHash }: Services, user: Payer): UsageKey {
   return { payerKey: user.mailboxKey ?? keyedHash(user.id), day: serviceDay(now()) };
 }
 
@@ -20,7 +21,7 @@ function usageAt({ payerKey, day }: UsageKey): SQL | undefined {
 export async function chargeRequest(
   services: Services,
   tx: Db,
-  payer: User,
+  payer: Payer,
   cost: Charge['cost'] = 1,
 ): Promise<Charge> {
   const today = todayOf(services, payer);
@@ -46,7 +47,7 @@ export async function refund(tx: Db, charge: Charge): Promise<void> {
     .where(usageAt(charge));
 }
 
-export async function requestsLeft(services: Services, user: User): Promise<number> {
+export async function requestsLeft(services: Services, user: Payer): Promise<number> {
   const [usage] = await services.db
     .select()
     .from(aiUsage)

@@ -3,7 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import { fromDrizzle } from 'pg-boss';
 import { single, type Db } from '../../platform/database/database';
 import { ApiError } from '../../platform/http/apiError';
-import { publish } from '../realtime/events';
+import { publish } from '../events';
 import type { Services } from '../services';
 import { SECOND_MS } from '../../platform/time';
 import { AI_QUEUE } from './jobs';

@@ -1,23 +1,14 @@
 import { eq } from 'drizzle-orm';
 import type { Job } from 'pg-boss';
-import { loadHearingTask } from '../court/cases/hearingTask';
-import { loadCounselTask } from '../counsel/counselTask';
 import { abortable } from '../../model/abortable';
 import { AiFailed, type LanguageModel } from '../../model/languageModel';
-import { publish } from '../realtime/events';
-import { loadReplayTask } from '../court/replays/replayTask';
+import { publish } from '../events';
 import type { Services } from '../services';
 import { SECOND_MS } from '../../platform/time';
 import { refund } from './allowance';
 import { isUnfinished } from './queue';
-import { aiRequests, type AiRequest } from './tables';
-import type { AiTask, Ending, LoadTask } from './task';
-
-const TASKS: Record<AiRequest['kind'], LoadTask> = {
-  hearing: loadHearingTask,
-  replay: loadReplayTask,
-  counsel: loadCounselTask,
-};
+import { aiRequests } from './tables';
+import type { AiTask, Ending, TaskLoaders } from './task';
 
 /** A request interrupted more often than this is probably the cause. */
 const MOST_RESUMPTIONS = 10;
@@ -55,12 +46,13 @@ async function attempt(
 export async function serveRequest(
   services: Services,
   model: LanguageModel,
+  tasks: TaskLoaders,
   job: Job<unknown>,
 ): Promise<void> {
   const { db } = services;
   const thisRequest = eq(aiRequests.id, job.id);
   const [request] = await db.select().from(aiRequests).where(thisRequest);
-  const task = request && (await TASKS[request.kind](services, request));
+  const task = request && (await tasks[request.kind](services, request));
   if (!task) return;
 
   const ending = await attempt(services, task, model, job);

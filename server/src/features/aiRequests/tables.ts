@@ -1,9 +1,7 @@
 import type { HearingStage } from '@couple-verdict/contract';
 import { date, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
-import { cases } from '../court/cases/tables';
-import { counselThreads } from '../counsel/tables';
-import { idColumn, parentIdColumn, seqColumn } from '../../platform/database/columns';
+import { idColumn, parentIdColumn, parentIdIn, seqColumn } from '../../platform/database/columns';
 import type { Ruling } from '../../judge/ruling';
 
 /** Keyed by mailbox and not by account, so that a new account does not reset the day. */
@@ -36,8 +34,8 @@ export const aiRequests = pgTable(
     seq: seqColumn(),
     kind: text().$type<'hearing' | 'replay' | 'counsel'>().notNull(),
     userId: parentIdColumn(() => users.id).notNull(),
-    caseId: parentIdColumn(() => cases.id),
-    threadId: parentIdColumn(() => counselThreads.id),
+    caseId: parentIdIn('cases'),
+    threadId: parentIdIn('counsel_threads'),
     charge: jsonb().$type<Charge>(),
     stage: text().$type<HearingStage>().notNull().default('queued'),
     draft: jsonb().$type<Partial<Ruling>>(),

@@ -23,3 +23,5 @@ export interface AiTask {
 
 /** Null when the request's subject is gone. */
 export type LoadTask = (services: Services, request: AiRequest) => Promise<AiTask | null>;
+
+export type TaskLoaders = Record<AiRequest['kind'], LoadTask>;

@@ -4,8 +4,13 @@ import type { Services } from '../services';
 import { AI_QUEUE, HEARTBEAT_SECONDS } from './jobs';
 import { requeueUnfinished } from './queue';
 import { serveRequest } from './serveRequest';
+import type { TaskLoaders } from './task';
 
-export async function startWorkers(services: Services, model: LanguageModel): Promise<void> {
+export async function startWorkers(
+  services: Services,
+  model: LanguageModel,
+  tasks: TaskLoaders,
+): Promise<void> {
   const { jobs, events, log } = services;
   await requeueUnfinished(services);
   const workerIds: string[] = [];
@@ -17,7 +22,7 @@ export async function startWorkers(services: Services, model: LanguageModel): Pr
   while (workerIds.length < model.concurrency) {
     const workerId = await jobs.work(AI_QUEUE, options, async (batch: Job<unknown>[]) => {
       try {
-        for (const job of batch) await serveRequest(services, model, job);
+        for (const job of batch) await serveRequest(services, model, tasks, job);
       } catch (error) {
         log.error({ error }, 'AI request interrupted');
         // pg-boss stores what is thrown, and the cause may hold a story.

@@ -8,9 +8,9 @@ import {
 import { and, desc, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Caller } from '../accounts/access';
 import type { Db } from '../../platform/database/database';
-import { afterCursor, PAGE_FETCH, toPage } from '../../platform/database/paging';
+import { afterCursor, PAGE_FETCH, toPage } from '../../platform/http/paging';
 import { ApiError } from '../../platform/http/apiError';
-import { publish } from '../realtime/events';
+import { publish } from '../events';
 import { safetyNotice } from '../../safety/helplines';
 import { counselExchanges, counselThreads, type Exchange, type ThreadRow } from './tables';
 

@@ -1,5 +1,5 @@
 import type { ModelStatus } from '@couple-verdict/contract';
-import type { Events } from '../realtime/events';
+import type { Events } from '../events';
 import { SECOND_MS } from '../../platform/time';
 
 /** How often a server with a model tells the API-only servers of its state. */

@@ -1,12 +1,8 @@
 import { inArray } from 'drizzle-orm';
-import { users, type User } from '../accounts/tables';
+import { canPushTo } from '../accounts/profile';
+import { users } from '../accounts/tables';
 import type { Services } from '../services';
 import { PUSH_MESSAGES, type PushKind } from './messages';
-import type { PushGateway } from './pushGateway';
-
-export function canPushTo(push: PushGateway, user: User): boolean {
-  return push.permission() === 'granted' && user.pushToken !== null;
-}
 
 /** Call it after the transaction. It never throws: what it reports has already happened. */
 export async function notify(

@@ -1,12 +1,6 @@
-import type { PushPermission } from '@couple-verdict/contract';
 import type { Log } from '../../platform/log';
 import { randomToken } from '../../platform/secrets';
-
-export interface PushGateway {
-  register(userId: string): string | null;
-  send(userId: string, title: string, body: string): Promise<void>;
-  permission(): PushPermission;
-}
+import type { PushGateway } from '../services';
 
 export interface LocalPushGateway extends PushGateway {
   /** The latest messages, oldest first. */

@@ -1,13 +1,11 @@
 import { SOCKET_CLOSE_UNAUTHENTICATED, type ServerFrame } from '@couple-verdict/contract';
 import type { WSContext } from 'hono/ws';
-import type { Account } from '../accounts/tokens';
-import type { Events } from './events';
-
-/** The standard code that asks a client to connect again. */
-export const SOCKET_CLOSE_RESTART = 1012;
+import type { SignedInUser } from '../accounts/tokens';
+import { SOCKET_CLOSE_RESTART } from '../../platform/http/listen';
+import type { Events } from '../events';
 
 export interface Connection {
-  account: Account;
+  user: SignedInUser;
   socket: WSContext;
 }
 
@@ -46,8 +44,8 @@ export function connectionsByUser(events: Events): ConnectionGroups {
       for (const { socket } of event.userIds.flatMap((id) => byUser.under(id)))
         sendFrame(socket, event.frame);
     } else if (event.type === 'signedOut') {
-      for (const { socket, account } of byUser.under(event.userId)) {
-        if (!event.signInId || event.signInId === account.signInId)
+      for (const { socket, user } of byUser.under(event.userId)) {
+        if (!event.signInId || event.signInId === user.signInId)
           socket.close(SOCKET_CLOSE_UNAUTHENTICATED);
       }
     } else if (event.type === 'reconnected') {

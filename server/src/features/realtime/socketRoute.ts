@@ -8,15 +8,16 @@ import type { MiddlewareHandler } from 'hono';
 import type { WSContext, WSEvents, WSMessageReceive } from 'hono/ws';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { WebSocket } from 'ws';
-import { accountFor } from '../accounts/tokens';
+import { signedInUserOf } from '../accounts/tokens';
 import { ApiError } from '../../platform/http/apiError';
 import { clientAddress } from '../../platform/http/clientAddress';
+import { SOCKET_CLOSE_RESTART } from '../../platform/http/listen';
 import { randomToken } from '../../platform/secrets';
 import type { Services } from '../services';
 import { SECOND_MS } from '../../platform/time';
-import { connectionsByUser, sendFrame, SOCKET_CLOSE_RESTART, type Connection } from './connections';
+import { connectionsByUser, sendFrame, type Connection } from './connections';
 import { SOCKET_LIMITS } from './limits';
-import { Subscriptions } from './subscriptions';
+import { Subscriptions, type CommentAudience } from './subscriptions';
 
 const CLOSE_OVER_LIMIT = 1008;
 
@@ -28,21 +29,21 @@ function readFrame(data: WSMessageReceive): ClientFrame | null {
   }
 }
 
-export function socketRoute(services: Services): MiddlewareHandler {
+export function socketRoute(services: Services, audience: CommentAudience): MiddlewareHandler {
   const byUser = connectionsByUser(services.events);
-  const subscriptions = new Subscriptions(services);
+  const subscriptions = new Subscriptions(services, audience);
   const openByClient = new Map<string, number>();
   const frameRate = new RateLimiterMemory({ points: SOCKET_LIMITS.framesPerMinute, duration: 60 });
 
   async function signIn(socket: WSContext, frame: ClientFrame | null): Promise<Connection | null> {
-    const account = frame?.type === 'auth' ? await accountFor(services, frame.token) : null;
-    if (!account) {
+    const user = frame?.type === 'auth' ? await signedInUserOf(services, frame.token) : null;
+    if (!user) {
       socket.close(SOCKET_CLOSE_UNAUTHENTICATED);
       return null;
     }
-    const connection = { account, socket };
-    byUser.add(account.id, connection);
-    for (const surplus of byUser.under(account.id).slice(0, -SOCKET_LIMITS.perAccount))
+    const connection = { user, socket };
+    byUser.add(user.id, connection);
+    for (const surplus of byUser.under(user.id).slice(0, -SOCKET_LIMITS.perAccount))
       surplus.socket.close(CLOSE_OVER_LIMIT);
     sendFrame(socket, { type: 'ready' });
     return connection;
@@ -97,7 +98,7 @@ export function socketRoute(services: Services): MiddlewareHandler {
         clearTimeout(signInDeadline);
         turn = turn.then(() => {
           if (!connection) return;
-          byUser.remove(connection.account.id, connection);
+          byUser.remove(connection.user.id, connection);
           subscriptions.forget(connection);
         });
       },

@@ -1,15 +1,13 @@
 import type { CommentTarget } from '@couple-verdict/contract';
-import { stillListening } from '../community/blocks/blocks';
-import { findComment } from '../community/comments/comments';
-import { findDiscussion } from '../community/comments/discussion';
 import type { Db } from '../../platform/database/database';
 import type { Services } from '../services';
 import { ConnectionGroups, sendFrame, type Connection } from './connections';
 import { SOCKET_LIMITS } from './limits';
 
-async function readersAmong(db: Db, target: CommentTarget, userIds: string[]): Promise<string[]> {
-  const discussion = await findDiscussion(db, target);
-  return userIds.filter((userId) => discussion?.admits(userId));
+/** Each function picks from the given users. */
+export interface CommentAudience {
+  mayFollow(db: Db, target: CommentTarget, userIds: string[]): Promise<string[]>;
+  mayHearOf(db: Db, target: CommentTarget, commentId: string, userIds: string[]): Promise<string[]>;
 }
 
 const keyOf = ({ targetType, targetId }: CommentTarget): string => `${targetType}/${targetId}`;
@@ -19,7 +17,10 @@ export class Subscriptions {
   private readonly byTarget = new ConnectionGroups();
   private readonly targetsOf = new WeakMap<Connection, Set<string>>();
 
-  constructor(private readonly services: Services) {
+  constructor(
+    private readonly services: Services,
+    private readonly audience: CommentAudience,
+  ) {
     services.events.subscribe((event) => {
       if (event.type !== 'comment') return;
       this.announce(event.target, event.commentId).catch((error: unknown) =>
@@ -29,11 +30,11 @@ export class Subscriptions {
   }
 
   async subscribe(connection: Connection, target: CommentTarget): Promise<void> {
-    const { socket, account } = connection;
+    const { socket, user } = connection;
     const targets = this.targetsOf.get(connection) ?? new Set<string>();
     if (targets.size >= SOCKET_LIMITS.subscriptions)
       return sendFrame(socket, { type: 'error', code: 'rateLimited' });
-    const readers = await readersAmong(this.services.db, target, [account.id]);
+    const readers = await this.audience.mayFollow(this.services.db, target, [user.id]);
     if (readers.length === 0) return sendFrame(socket, { type: 'error', code: 'notFound' });
     this.targetsOf.set(connection, targets.add(keyOf(target)));
     this.byTarget.add(keyOf(target), connection);
@@ -52,19 +53,12 @@ export class Subscriptions {
   private async announce(target: CommentTarget, commentId: string): Promise<void> {
     const followers = this.byTarget.under(keyOf(target));
     if (followers.length === 0) return;
-    const { db } = this.services;
-    const comment = await findComment(db, commentId);
-    if (!comment) return;
-    // Asked again, since the target may have gone private or been hidden.
-    const readers = await readersAmong(
-      db,
-      target,
-      followers.map(({ account }) => account.id),
+    const userIds = followers.map(({ user }) => user.id);
+    const told = new Set(
+      await this.audience.mayHearOf(this.services.db, target, commentId, userIds),
     );
-    const audience = new Set(await stillListening(db, comment.authorId, readers));
-    for (const { socket, account } of followers) {
-      if (audience.has(account.id))
-        sendFrame(socket, { type: 'comment.new', ...target, commentId });
+    for (const { socket, user } of followers) {
+      if (told.has(user.id)) sendFrame(socket, { type: 'comment.new', ...target, commentId });
     }
   }
 }

@@ -1,6 +1,6 @@
 import type { ModelStatus } from '@couple-verdict/contract';
 import * as z from 'zod';
-import { isLoopbackUrl } from '../../platform/http/addresses';
+import { isLoopbackUrl } from '../../platform/addresses';
 import { abortable } from '../abortable';
 import { AiFailed, type LanguageModel, type ModelReply, type ModelRequest } from '../languageModel';
 import { publicName, type ModelSettings, type Terminal } from '../settings';

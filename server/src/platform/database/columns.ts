@@ -2,6 +2,7 @@ import type { HasDefault, IsIdentity, IsPrimaryKey, NotNull } from 'drizzle-orm'
 import {
   bigint,
   boolean,
+  pgTable,
   timestamp,
   uuid,
   type AnyPgColumn,
@@ -17,6 +18,12 @@ export function idColumn(): HasDefault<IsPrimaryKey<NotNull<PgUUIDBuilderInitial
 /** The row is deleted with its parent, so a deleted account or case leaves nothing behind. */
 export function parentIdColumn(parentId: () => AnyPgColumn): PgUUIDBuilderInitial<''> {
   return uuid().references(parentId, { onDelete: 'cascade' });
+}
+
+/** The same by the table's name, for a parent that a higher layer declares. */
+export function parentIdIn(tableName: string): PgUUIDBuilderInitial<''> {
+  const parent = pgTable(tableName, { id: idColumn() });
+  return parentIdColumn(() => parent.id);
 }
 
 /** Order of insertion, which lists page by. Unlike a time, it never ties. */

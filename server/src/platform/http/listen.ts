@@ -2,13 +2,15 @@ import { once } from 'node:events';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { serve } from '@hono/node-server';
-import { SOCKET_CLOSE_RESTART } from '../../features/realtime/connections';
-import { createSocketServer } from '../../features/realtime/socketServer';
+import type { WebSocketServer } from 'ws';
 import type { Settings } from '../settings';
 import { OperatorError } from '../terminal';
 import { SECOND_MS } from '../time';
-import { listeningUrl } from './addresses';
+import { listeningUrl } from '../addresses';
 import type { Router } from './router';
+
+/** The standard code that asks a socket's client to connect again. */
+export const SOCKET_CLOSE_RESTART = 1012;
 
 const CONNECTION_TIMEOUTS = {
   /** To send a whole request. */
@@ -23,8 +25,11 @@ export interface Listener {
   close(drainMs: number): Promise<void>;
 }
 
-export async function listen(api: Router, { HOST, PORT }: Settings): Promise<Listener> {
-  const sockets = createSocketServer();
+export async function listen(
+  api: Router,
+  sockets: WebSocketServer,
+  { HOST, PORT }: Settings,
+): Promise<Listener> {
   const server = serve({
     fetch: api.fetch,
     hostname: HOST,

@@ -1,5 +1,6 @@
 import { RateLimiterDrizzle, RateLimiterRes } from 'rate-limiter-flexible';
-import type { BaseServices } from '../../features/services';
+import type { Db } from '../database/database';
+import type { KeyedHash } from '../database/keyedHash';
 import { SECOND_MS } from '../time';
 import { ApiError } from './apiError';
 import { rateLimitCounts } from './tables';
@@ -28,7 +29,7 @@ export const NO_RATE_LIMITS: RateLimits = {
   forget: () => Promise.resolve(),
 };
 
-export function createRateLimits({ db, keyedHash }: BaseServices): RateLimits {
+export function createRateLimits(db: Db, keyedHash: KeyedHash): RateLimits {
   const limiter = (limit: LimitName): RateLimiterDrizzle =>
     new RateLimiterDrizzle({
       ...RATE_LIMITS[limit],

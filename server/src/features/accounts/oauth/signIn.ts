@@ -9,7 +9,7 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import { randomPKCECodeVerifier } from 'openid-client';
 import { emailIdentity, signInAs, type Identity } from '../signIn';
 import { users } from '../tables';
-import type { Account } from '../tokens';
+import type { SignedInUser } from '../tokens';
 import type { Db } from '../../../platform/database/database';
 import { ApiError, invalidFields } from '../../../platform/http/apiError';
 import { hashToken, randomToken } from '../../../platform/secrets';
@@ -108,7 +108,7 @@ async function identityOf(
 export function redeemCode(
   services: Services,
   { code, verifier }: OAuthFinish,
-  caller: Account | null,
+  caller: SignedInUser | null,
 ): Promise<TokenPair> {
   return services.db.transaction(async (tx) => {
     const [vouched] = await tx

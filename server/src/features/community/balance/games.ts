@@ -9,7 +9,7 @@ import {
 } from '@couple-verdict/contract';
 import { and, desc, eq, isNull, lt, lte, type SQL } from 'drizzle-orm';
 import { single, type Db } from '../../../platform/database/database';
-import { afterCursor, PAGE_FETCH, toPage } from '../../../platform/database/paging';
+import { afterCursor, PAGE_FETCH, toPage } from '../../../platform/http/paging';
 import { ApiError } from '../../../platform/http/apiError';
 import type { Services } from '../../services';
 import { questionFor } from './bank';

@@ -2,7 +2,7 @@ import type { Block, Page } from '@couple-verdict/contract';
 import { and, desc, eq, inArray, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
 import type { Db } from '../../../platform/database/database';
-import { afterCursor, PAGE_FETCH, toPage } from '../../../platform/database/paging';
+import { afterCursor, PAGE_FETCH, toPage } from '../../../platform/http/paging';
 import { ApiError, invalidFields } from '../../../platform/http/apiError';
 import type { Services } from '../../services';
 import { blocks } from './tables';

@@ -3,7 +3,7 @@ import { and, desc, eq, not, type SQL } from 'drizzle-orm';
 import { JUROR_COLUMNS, users, type User } from '../../accounts/tables';
 import { notBlockedBy } from '../blocks/blocks';
 import { single, type Db } from '../../../platform/database/database';
-import { afterCursor, PAGE_FETCH, toPage } from '../../../platform/database/paging';
+import { afterCursor, PAGE_FETCH, toPage } from '../../../platform/http/paging';
 import { ApiError } from '../../../platform/http/apiError';
 import { requestFingerprint } from '../../../platform/http/idempotency';
 import type { Services } from '../../services';

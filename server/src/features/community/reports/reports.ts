@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import { assertMember } from '../../accounts/access';
 import type { User } from '../../accounts/tables';
 import { tellParties } from '../../court/cases/caseEvents';
+import type { Db } from '../../../platform/database/database';
 import { ApiError } from '../../../platform/http/apiError';
 import type { Services } from '../../services';
 import { reports } from './tables';
@@ -40,4 +41,9 @@ export function fileReport(
     await tx.update(content.table).set({ hidden: true }).where(eq(content.table.id, targetId));
     if (targetType === 'case') await tellParties(tx, { type: 'case.changed', caseId: targetId });
   });
+}
+
+/** A guest partner's reports of their case follow them to the account that they signed in to. */
+export async function handOverReports(tx: Db, guestId: string, memberId: string): Promise<void> {
+  await tx.update(reports).set({ reporterId: memberId }).where(eq(reports.reporterId, guestId));
 }

@@ -2,7 +2,7 @@ import { nextCaseState, type CaseEvent, type ServerFrame } from '@couple-verdict
 import { eq } from 'drizzle-orm';
 import type { Db } from '../../../platform/database/database';
 import { ApiError } from '../../../platform/http/apiError';
-import { publish } from '../../realtime/events';
+import { publish } from '../../events';
 import { cases, statements, type CaseRow } from './tables';
 
 /** The parties are looked up afresh, since a guest partner may have signed in during a hearing. */

@@ -1,5 +1,5 @@
 import { serviceDay, type Case } from '@couple-verdict/contract';
-import { inviteExpiry } from '../invites/expiry';
+import { inviteExpiry } from './inviteExpiry';
 import { renderDraft, renderInvitation } from '../../../judge/render';
 import { ratioOf } from '../../../judge/ruling';
 import { safetyNotice, type NoticeReader } from '../../../safety/helplines';

@@ -1,10 +1,9 @@
 import { and, eq, inArray, ne } from 'drizzle-orm';
 import { holdAccount } from '../../accounts/holdAccount';
 import type { Db } from '../../../platform/database/database';
-import { reports } from '../../community/reports/tables';
 import { cases, statements } from './tables';
 
-/** Gives a guest's answers, and their reports of those cases, to the account they signed in to. */
+/** Gives a guest's answers to the account they signed in to. */
 export async function handOverStatements(tx: Db, guestId: string, memberId: string): Promise<void> {
   const byGuest = eq(statements.authorId, guestId);
   await holdAccount(tx, memberId);
@@ -20,5 +19,4 @@ export async function handOverStatements(tx: Db, guestId: string, memberId: stri
     .from(cases)
     // Nobody becomes both parties: an answer to the member's own case stays behind.
     .where(and(byGuest, eq(cases.id, statements.caseId), ne(cases.ownerId, memberId)));
-  await tx.update(reports).set({ reporterId: memberId }).where(eq(reports.reporterId, guestId));
 }

@@ -1,9 +1,8 @@
 import type { Case, CaseListQuery, Page } from '@couple-verdict/contract';
-import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Caller } from '../../accounts/access';
-import { notBlockedBy } from '../../community/blocks/blocks';
 import type { Db } from '../../../platform/database/database';
-import { afterKeys, keysIn, PAGE_FETCH, toPage } from '../../../platform/database/paging';
+import { afterKeys, keysIn, PAGE_FETCH, toPage } from '../../../platform/http/paging';
 import { prepared, type Prepared } from '../../../platform/database/prepared';
 import { selectCaseFiles, type CaseFile } from './caseFile';
 import { viewCase } from './caseView';
@@ -12,7 +11,14 @@ import { cases, IN_PUBLIC_VIEW, statements, verdicts } from './tables';
 
 const SORT_KEYS = { newest: ['seq'], votes: ['voteCount', 'seq'] } as const;
 
-function inScope(db: Db, scope: CaseListQuery['scope']): SQL | undefined {
+/** The condition that an author's cases are shown in a reader's feed. */
+export type AuthorFilter = (readerId: Placeholder, authorId: Column) => SQL;
+
+function inScope(
+  db: Db,
+  scope: CaseListQuery['scope'],
+  showsAuthor: AuthorFilter,
+): SQL | undefined {
   const userId = sql.placeholder('userId');
   if (scope === 'mine') {
     return inArray(
@@ -22,7 +28,7 @@ function inScope(db: Db, scope: CaseListQuery['scope']): SQL | undefined {
   }
   return and(
     IN_PUBLIC_VIEW,
-    notBlockedBy(userId, cases.ownerId),
+    showsAuthor(userId, cases.ownerId),
     sql`exists (select from ${verdicts} where ${verdicts.caseId} = ${cases.id})`,
   );
 }
@@ -30,6 +36,7 @@ function inScope(db: Db, scope: CaseListQuery['scope']): SQL | undefined {
 function pageQuery(
   scope: CaseListQuery['scope'],
   sort: CaseListQuery['sort'],
+  showsAuthor: AuthorFilter,
 ): Prepared<CaseFile[]> {
   const columns = SORT_KEYS[sort].map((key) => cases[key]);
   const after = columns.map((_column, place) => sql.placeholder(`${place}`));
@@ -39,7 +46,7 @@ function pageQuery(
     const pageIds = db
       .select({ id: cases.id })
       .from(cases)
-      .where(and(inScope(db, scope), afterKeys(after, columns)))
+      .where(and(inScope(db, scope, showsAuthor), afterKeys(after, columns)))
       .orderBy(...order);
     // Given the limit as a parameter, PostgreSQL would expect a tenth of the table and keep no plan.
     const limit = sql`${PAGE_FETCH}`.inlineParams();
@@ -47,20 +54,22 @@ function pageQuery(
   });
 }
 
-const SELECT_PAGE = {
-  mine: { newest: pageQuery('mine', 'newest'), votes: pageQuery('mine', 'votes') },
-  public: { newest: pageQuery('public', 'newest'), votes: pageQuery('public', 'votes') },
-};
+type ListCases = (db: Db, caller: Caller, query: CaseListQuery) => Promise<Page<Case>>;
 
-export async function listCases(
-  db: Db,
-  caller: Caller,
-  { scope, sort, cursor }: CaseListQuery,
-): Promise<Page<Case>> {
-  const keys = SORT_KEYS[sort];
-  return toPage(
-    await SELECT_PAGE[scope][sort](db, { ...keysIn(cursor, keys.length), userId: caller.id }),
-    (file) => keys.map((key) => file[key]),
-    (file) => viewCase(requireStanding(file, caller.id), caller),
-  );
+export function caseLister(showsAuthor: AuthorFilter): ListCases {
+  const pagesOf = (
+    scope: CaseListQuery['scope'],
+  ): Record<CaseListQuery['sort'], Prepared<CaseFile[]>> => ({
+    newest: pageQuery(scope, 'newest', showsAuthor),
+    votes: pageQuery(scope, 'votes', showsAuthor),
+  });
+  const selectPage = { mine: pagesOf('mine'), public: pagesOf('public') };
+  return async (db, caller, { scope, sort, cursor }) => {
+    const keys = SORT_KEYS[sort];
+    return toPage(
+      await selectPage[scope][sort](db, { ...keysIn(cursor, keys.length), userId: caller.id }),
+      (file) => keys.map((key) => file[key]),
+      (file) => viewCase(requireStanding(file, caller.id), caller),
+    );
+  };
 }

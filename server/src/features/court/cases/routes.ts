@@ -29,7 +29,7 @@ import type { Services } from '../../services';
 import { viewCase } from './caseView';
 import { deleteCase, editCase, ensureHearing, tickStep } from './changes';
 import { fileCase } from './filing';
-import { listCases } from './lists';
+import { caseLister, type AuthorFilter } from './lists';
 import { openCase } from './standing';
 import { viewVersion } from './verdictView';
 
@@ -39,7 +39,8 @@ async function readCase({ db }: Services, caseId: string, caller: Caller): Promi
   return viewCase(await openCase(db, caseId, caller.id), caller);
 }
 
-export function caseRoutes(services: Services): Router {
+export function caseRoutes(services: Services, showsAuthor: AuthorFilter): Router {
+  const listCases = caseLister(showsAuthor);
   const gate = gates(services);
   const router = createRouter();
 

@@ -5,12 +5,12 @@ import { findCaseFile, partyIds, type CaseFile } from '../cases/caseFile';
 import { lockCase } from '../cases/standing';
 import { through } from '../cases/verdictView';
 import type { Db } from '../../../platform/database/database';
-import { isLoopbackUrl } from '../../../platform/http/addresses';
+import { isLoopbackUrl } from '../../../platform/addresses';
 import { ApiError } from '../../../platform/http/apiError';
 import { renderInvitation } from '../../../judge/render';
 import { hashToken, randomToken } from '../../../platform/secrets';
 import type { Services } from '../../services';
-import { inviteExpiry } from './expiry';
+import { inviteExpiry } from '../cases/inviteExpiry';
 import { invites, type InviteRow } from './tables';
 
 async function lockInvitable(tx: Db, caseId: string, userId: string): Promise<CaseFile> {

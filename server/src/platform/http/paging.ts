@@ -1,6 +1,6 @@
 import { LIMITS, type Page } from '@couple-verdict/contract';
 import { sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
-import { invalidFields } from '../http/apiError';
+import { invalidFields } from './apiError';
 
 /** One row more than a page, which tells whether another follows. */
 export const PAGE_FETCH = LIMITS.pageSize + 1;

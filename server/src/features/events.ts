@@ -1,7 +1,7 @@
 import type { CommentTarget, ModelStatus, ServerFrame } from '@couple-verdict/contract';
 import { sql } from 'drizzle-orm';
 import type { PgBoss } from 'pg-boss';
-import type { Db } from '../../platform/database/database';
+import type { Db } from '../platform/database/database';
 
 const CHANNEL = 'couple_verdict';
 

@@ -1,7 +1,7 @@
 import type { Case, Verdict, VerdictDetail } from '@couple-verdict/contract';
 
 export const CASE_ID = '6f1c2a4e-8b0d-4c57-9a31-2d7e5f60b142';
-export const STORY =
+const STORY =
   'We booked a table for seven. I sat there from seven and heard nothing until ten to eight. I went home and let six calls ring out.';
 
 const DETAIL: VerdictDetail = {

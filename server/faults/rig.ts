@@ -16,7 +16,7 @@ import { ServerProcess, type DatabaseKind, type Environment } from '../src/testi
 const STEP_MS = 25;
 
 /** A scripted model server whose replies can be held back. */
-export class RiggedModel {
+class RiggedModel {
   /** The step of each request so far. */
   readonly steps: string[] = [];
   server!: FakeModelServer;

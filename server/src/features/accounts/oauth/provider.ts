@@ -1,7 +1,7 @@
 import { emailSchema } from '@couple-verdict/contract';
 import * as oidc from 'openid-client';
 
-export interface Checks {
+interface Checks {
   state: string;
   nonce: string;
   pkceVerifier: string;

@@ -4,6 +4,7 @@ import { safetyNoticeSchema } from './safety';
 /** Every error code, with the HTTP status that carries it. */
 export const ERROR_STATUS = {
   invalidInput: 400,
+  otherLanguage: 400,
   wrongCode: 400,
   oauthFailed: 400,
   unauthenticated: 401,
@@ -48,5 +49,10 @@ export const errorReplySchema = z
 export type ErrorReply = z.infer<typeof errorReplySchema>;
 
 /** Why a request to the AI ended with no result. None of these costs a request. */
-export const aiFailureSchema = z.enum(['modelFailed', 'judgeUnavailable', 'noDispute']);
+export const aiFailureSchema = z.enum([
+  'modelFailed',
+  'judgeUnavailable',
+  'noDispute',
+  'otherLanguage',
+]);
 export type AiFailure = z.infer<typeof aiFailureSchema>;

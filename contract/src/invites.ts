@@ -29,3 +29,20 @@ export const invitePreviewSchema = z
   })
   .meta({ id: 'InvitePreview' });
 export type InvitePreview = z.infer<typeof invitePreviewSchema>;
+
+/** What an open link would show, and what its owner may let the partner read after answering. */
+export const inviteRehearsalSchema = invitePreviewSchema
+  .extend({
+    /** Version 1's facts, in order. `keptBack` is the owner's latest choice. */
+    facts: z.array(z.object({ text: z.string(), keptBack: z.boolean() })),
+    /** Stands in for the summary and the questions once any fact is kept back. */
+    stockSummary: z.string(),
+  })
+  .meta({ id: 'InviteRehearsal' });
+export type InviteRehearsal = z.infer<typeof inviteRehearsalSchema>;
+
+export const newInviteSchema = z.object({
+  /** Places in the rehearsal's `facts`, counted from 0. Without it no fact is shared. */
+  sharedFacts: z.array(z.int().min(0)).optional(),
+});
+export type NewInvite = z.infer<typeof newInviteSchema>;

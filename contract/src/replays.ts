@@ -7,10 +7,16 @@ const replayMessageSchema = z.object({
   text: z.string(),
   /** `HH:mm`. A time earlier than the one before it falls on the next day. */
   time: z.string(),
+  /** False when no statement gives the time, so that it is reconstructed. */
+  timeGiven: z.boolean(),
   /** The words stand in a statement as a quotation. */
   quoted: z.boolean(),
   /** On the turning point alone: what could have been said. */
   instead: z.string().nullable(),
+  /** What happened before this message, which nobody would text. */
+  caption: z.string().nullable(),
+  /** On the last message alone: what happened after it. */
+  epilogue: z.string().nullable(),
 });
 export type ReplayMessage = z.infer<typeof replayMessageSchema>;
 

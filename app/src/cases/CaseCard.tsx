@@ -18,6 +18,7 @@ const LOOKS: Record<CaseStatus, { icon: IconName; tone: Tone }> = {
   madeUp: { icon: 'heart', tone: 'good' },
   failed: { icon: 'refresh', tone: 'bad' },
   noDispute: { icon: 'create-outline', tone: 'warning' },
+  otherLanguage: { icon: 'language-outline', tone: 'warning' },
   // Plain on purpose: someone else may glance at this list.
   notHeard: { icon: 'document-outline', tone: 'neutral' },
 };

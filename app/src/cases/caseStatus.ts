@@ -2,7 +2,8 @@ import type { Case } from '@couple-verdict/contract';
 import type { TFunction } from 'i18next';
 import { timeUntil } from '../locales/dates';
 
-export type CaseStatus = Case['state'] | 'madeUp' | 'linkExpired' | 'noDispute' | 'notHeard';
+export type CaseStatus =
+  Case['state'] | 'madeUp' | 'linkExpired' | 'noDispute' | 'otherLanguage' | 'notHeard';
 
 export function stepCount({ ticks }: Case): { done: number; total: number } {
   return { done: ticks?.filter((tick) => tick.done).length ?? 0, total: ticks?.length ?? 0 };
@@ -21,7 +22,8 @@ export function isLinkExpired({ invite }: Pick<Case, 'invite'>, now: Date = new 
 export function caseStatus(courtCase: Case): CaseStatus {
   const { state, safety, failure } = courtCase;
   if (safety?.kind === 'abuse') return 'notHeard';
-  if (state === 'failed') return failure === 'noDispute' ? 'noDispute' : state;
+  if (state === 'failed')
+    return failure === 'noDispute' || failure === 'otherLanguage' ? failure : state;
   if (state !== 'rejudging' && isMadeUp(courtCase)) return 'madeUp';
   return isLinkExpired(courtCase) ? 'linkExpired' : state;
 }

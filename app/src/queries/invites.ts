@@ -12,11 +12,12 @@ import { completeOnboarding } from './auth';
 import { queryKeys } from '../sync/keys';
 import { useWrite, type Write, type WriteOptions } from './useWrite';
 
-/** The statement's screen explains these itself: a closed link, or a reply that never came. */
+/** The statement's screen explains these itself: a closed link, another language, or a reply that never came. */
 export const ANSWER_FAILURES: readonly FailureCode[] = [
   'inviteUsed',
   'inviteExpired',
   'ownInvite',
+  'otherLanguage',
   'notFound',
   'unreachable',
   'timeout',

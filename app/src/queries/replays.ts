@@ -48,7 +48,7 @@ export function useReplayOrder(caseId: string, list: ReplayList): ReplayOrder {
   function latestFailure(): FailureCode | null {
     const wasTaken = input?.remaining !== list.remaining;
     if (error && !wasTaken && SHOWN_IN_PLACE.includes(error.code)) return error.code;
-    return list.failure === 'noDispute' ? 'modelFailed' : list.failure;
+    return list.failure && (list.failure === 'judgeUnavailable' ? list.failure : 'modelFailed');
   }
 
   const isBeingWritten = isPending || list.pending > 0;

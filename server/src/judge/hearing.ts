@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { HearingStage, Mode } from '@couple-verdict/contract';
-import type { LanguageModel } from '../model/languageModel';
+import type { Fact, HearingStage, Mode } from '@couple-verdict/contract';
+import { AiFailed, type LanguageModel } from '../model/languageModel';
+import { isHeardLanguage } from '../text/language';
 import { admit, evidenceOf, type AdmissionRequest } from './admission';
 import { openCaseFile } from './caseFile';
 import { narratorCorrectionFor } from './narratorCorrection';
@@ -12,12 +13,16 @@ import { writeOpinion } from './write';
 export type { Statements, Testimony } from './testimony';
 
 /** Stored with each verdict. Raise it when a prompt, a schema or the arithmetic changes. */
-export const PROMPT_VERSION = '1';
+export const PROMPT_VERSION = '2';
 
 type ProgressListener = (stage: HearingStage, draft: Partial<Ruling>) => void;
 
 export interface HearingRequest extends AdmissionRequest {
   mode: Mode;
+  /** In a second hearing: the facts of version 1 that the owner shared, as they are stored. */
+  shared?: Fact[];
+  /** In a second hearing: version 1 has facts that are not in `shared`. */
+  keptBack?: boolean;
   /** Each draft is whole and replaces the last: a retry takes back what it had shown. */
   onProgress?: ProgressListener;
 }
@@ -40,6 +45,9 @@ export async function hearCase(
   report('recording', {});
   const withheld = await admit(model, request);
   if (!withheld) return null;
+  // A partner's statement in another language is refused before it is stored.
+  if (!statements.B && !isHeardLanguage(statements.A.text))
+    throw new AiFailed('otherLanguage', 'The story is in neither English nor Korean.');
 
   const file = openCaseFile(evidenceOf(statements, withheld));
   const sitting = { model, file, signal };

@@ -93,8 +93,11 @@ function mendReplay(reply: ReplayReply, file: CaseFile): ReplayMessage[] {
     sender,
     text: spoken(text, sender),
     time: times[place] ?? '',
+    timeGiven: false,
     quoted: false,
     instead: null,
+    caption: null,
+    epilogue: null,
   }));
   const fit = markQuotations(written, quotationsOf(file))
     .map((message) => (message.quoted ? message : { ...message, text: harmless(message.text) }))

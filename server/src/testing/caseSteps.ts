@@ -6,6 +6,8 @@ export const STORY =
   'We booked a table for seven to mark our anniversary. I sat by the window for fifty minutes and heard nothing. When the message came I went home, and I let six calls ring out.';
 export const ANSWER =
   'I warned that morning that the quarterly meeting might run long. My phone was locked in a cabinet until it ended. I rang six times afterwards and was ignored all night.';
+export const SPANISH =
+  'Mi novio llegó dos horas tarde a la cena de aniversario. Yo le grité y él no me pidió perdón.';
 export const CASE_FORM = { title: 'Late to our anniversary', story: STORY };
 
 /** Waits for the case's hearing to end. It only reads, as the judge route would retry a failed one. */
@@ -23,8 +25,14 @@ export async function judgedCase(owner: Client, form: Partial<NewCase> = {}): Pr
 }
 
 /** The API path of a new link to the case. */
-export async function invitePath(owner: Client, caseId: string): Promise<string> {
-  const { token } = await succeeded(owner.post<Invite>(`/cases/${caseId}/invite`));
+export async function invitePath(
+  owner: Client,
+  caseId: string,
+  sharedFacts?: number[],
+): Promise<string> {
+  const { token } = await succeeded(
+    owner.post<Invite>(`/cases/${caseId}/invite`, sharedFacts && { sharedFacts }),
+  );
   return `/invites/${token}`;
 }
 
@@ -34,7 +42,8 @@ export async function finalCase(
   form: Partial<NewCase> = {},
   text: string = ANSWER,
 ): Promise<Case> {
-  const { id } = await judgedCase(owner, form);
-  await succeeded(partner.post(await invitePath(owner, id), { text }));
+  const { id, verdict } = await judgedCase(owner, form);
+  const everyFact = verdict?.detail.facts.map((_fact, place) => place);
+  await succeeded(partner.post(await invitePath(owner, id, everyFact), { text }));
   return heard(owner, id);
 }

@@ -1,4 +1,5 @@
 import { parsePastedChat, type Language } from '@couple-verdict/contract';
+import { eld } from 'eld/extrasmall';
 
 /** Links, and placeholders such as `{A}` and `P1`. */
 const NO_LANGUAGE =
@@ -12,13 +13,19 @@ const LEAST_OWN_SHARE = 0.6;
 const MOST_OTHER_SHARE = 0.05;
 /** In words: "OK" and "League of Legends" belong to any language. */
 const LONGEST_LOAN = 4;
+/** In words. The detector reads only the start of a text, so a long one is read in stretches. */
+const STRETCH = 50;
 
-function countWords(raw: string): Record<Language | 'other', number> {
+function spokenPart(raw: string): string {
   const spoken =
     parsePastedChat(raw)
       ?.lines.map((line) => line.text)
       .join('\n') ?? raw;
-  const text = spoken.normalize('NFC').replace(NO_LANGUAGE, ' ');
+  return spoken.normalize('NFC').replace(NO_LANGUAGE, ' ');
+}
+
+function countWords(raw: string): Record<Language | 'other', number> {
+  const text = spokenPart(raw);
   const count = (pattern: RegExp): number => text.match(pattern)?.length ?? 0;
   return {
     en: count(LATIN_WORD),
@@ -43,4 +50,23 @@ export function isWrittenIn(text: string, language: Language): boolean {
   const words = countWords(text);
   const total = words.en + words.ko + words.other;
   return words[language] >= total * LEAST_OWN_SHARE && words.other <= total * MOST_OTHER_SHARE;
+}
+
+/** In doubt it is English: slang and names look like no language in particular. */
+function isSurelyNotEnglish(words: string[]): boolean {
+  const reading = eld.detect(words.join(' '));
+  if (reading.language === 'en' || reading.language === '') return false;
+  return reading.isReliable() || !reading.getScores().en;
+}
+
+/** Whether at least half of the text is English or Korean. Text with no words passes. */
+export function isHeardLanguage(text: string): boolean {
+  const { en, ko, other } = countWords(text);
+  const latinWords = spokenPart(text).match(LATIN_WORD) ?? [];
+  let foreign = other;
+  for (let start = 0; start < latinWords.length; start += STRETCH) {
+    const stretch = latinWords.slice(start, start + STRETCH);
+    if (isSurelyNotEnglish(stretch)) foreign += stretch.length;
+  }
+  return foreign <= (en + ko + other) / 2;
 }

@@ -4,6 +4,7 @@ const code = {
   unreachable: 'Can’t reach the server. You may be offline.',
   timeout: 'The server took too long to answer.',
   invalidInput: 'Something you entered wasn’t accepted. Check it and send it again.',
+  otherLanguage: 'The judge reads English and Korean only. Please write in one of them.',
   wrongCode: 'That code is wrong or has expired. Check it, or ask for a new one.',
   oauthFailed: 'Sign-in didn’t finish. Try again, or use an e-mail code.',
   unauthenticated: 'Your sign-in has ended. Please sign in again.',
@@ -42,6 +43,8 @@ const ai: Record<AiFailure, string> = {
     'The judge is unavailable right now. Your text is kept, and this didn’t use a request.',
   noDispute:
     'The judge found no dispute between two partners in this story. This didn’t use a request.',
+  otherLanguage:
+    'The judge reads English and Korean only. Edit your story into one of them, and file it again. This didn’t use a request.',
 };
 
 export const errors = { code, ai };

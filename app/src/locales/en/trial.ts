@@ -38,6 +38,7 @@ export const trial = {
     madeUp: 'Made up',
     failed: 'Failed',
     noDispute: 'Needs more',
+    otherLanguage: 'Needs editing',
     notHeard: 'No ruling',
   },
   note: {
@@ -50,6 +51,7 @@ export const trial = {
     madeUp: 'Every step is done',
     failed: 'The hearing didn’t finish',
     noDispute: 'Add what the two of you disagreed about',
+    otherLanguage: 'Write it in English or Korean',
     notHeard: 'Open it to read more',
   },
   linkExpiresIn: 'Link expires in {{span}}',

@@ -29,6 +29,7 @@ export const verdict = {
     modelFailed: 'The hearing failed',
     judgeUnavailable: 'The judge couldn’t be reached',
     noDispute: 'The judge needs more to go on',
+    otherLanguage: 'The story is in another language',
     whatToAdd: 'Add what each of you did or said, and what you disagree about.',
     second: 'The second hearing didn’t finish',
     secondBody:

@@ -6,6 +6,7 @@ export const errors: Translation<typeof english> = {
     unreachable: '서버에 연결할 수 없어요. 오프라인 상태인지 확인해 주세요.',
     timeout: '서버 응답이 너무 늦어요.',
     invalidInput: '입력한 내용을 확인하고 다시 보내 주세요.',
+    otherLanguage: '판사는 한국어와 영어만 읽을 수 있어요. 둘 중 하나로 적어 주세요.',
     wrongCode: '코드가 틀렸거나 만료됐어요. 다시 확인하거나 새 코드를 받아 주세요.',
     oauthFailed: '로그인을 마치지 못했어요. 다시 시도하거나 이메일 코드를 이용해 주세요.',
     unauthenticated: '로그인이 만료됐어요. 다시 로그인해 주세요.',
@@ -40,6 +41,8 @@ export const errors: Translation<typeof english> = {
     modelFailed: 'AI가 답변을 마치지 못했어요. 쓴 글은 그대로 있고, 요청 횟수는 차감되지 않았어요.',
     judgeUnavailable:
       '지금은 AI 판사를 이용할 수 없어요. 쓴 글은 그대로 있고, 요청 횟수는 차감되지 않았어요.',
+    otherLanguage:
+      '판사는 한국어와 영어만 읽을 수 있어요. 사연을 둘 중 하나로 고쳐서 다시 접수해 주세요. 요청 횟수는 차감되지 않았어요.',
     noDispute: '이 사연에서는 두 사람 사이의 다툼을 찾지 못했어요. 요청 횟수는 차감되지 않았어요.',
   },
 };

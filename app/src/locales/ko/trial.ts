@@ -41,6 +41,7 @@ export const trial: Translation<typeof english> = {
     madeUp: '화해 완료',
     failed: '심리 실패',
     noDispute: '보완 필요',
+    otherLanguage: '수정 필요',
     notHeard: '판결 없음',
   },
   note: {
@@ -53,6 +54,7 @@ export const trial: Translation<typeof english> = {
     madeUp: '화해 약속을 모두 지켰어요',
     failed: '심리를 마치지 못했어요',
     noDispute: '무엇 때문에 다퉜는지 덧붙여 주세요',
+    otherLanguage: '한국어나 영어로 적어 주세요',
     notHeard: '열어서 안내를 확인해 주세요',
   },
   linkExpiresIn: '링크 만료까지 {{span}}',

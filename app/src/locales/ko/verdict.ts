@@ -31,6 +31,7 @@ export const verdict: Translation<typeof english> = {
     modelFailed: '심리를 마치지 못했어요',
     judgeUnavailable: '판사와 연결되지 않았어요',
     noDispute: '이야기가 조금 더 필요해요',
+    otherLanguage: '다른 언어로 쓴 사연이에요',
     whatToAdd: '두 사람이 각각 어떤 말과 행동을 했는지, 무엇 때문에 다퉜는지 덧붙여 주세요.',
     second: '재심리를 마치지 못했어요',
     secondBody:

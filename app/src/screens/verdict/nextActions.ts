@@ -10,6 +10,7 @@ export function nextActions(courtCase: Case): CaseAction[] {
   if (role === 'juror') return ['vote'];
   if (status === 'notHeard') return role === 'owner' ? ['refile'] : [];
   if (status === 'noDispute') return ['refile', 'retry'];
+  if (status === 'otherLanguage') return ['refile'];
   if (can.retry) return firstRatio ? ['retry'] : ['retry', 'refile'];
   if (can.invite && (!invite || isLinkExpired(courtCase))) return ['invite'];
   return verdict && status !== 'madeUp' ? ['makeUp'] : [];

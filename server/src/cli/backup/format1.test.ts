@@ -1,5 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { caseSchema, type Case } from '@couple-verdict/contract';
+import { gunzipSync } from 'node:zlib';
+import { caseSchema, replayListSchema, type Case } from '@couple-verdict/contract';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { ANSWER, heard, STORY } from '../../testing/caseSteps';
 import { succeeded } from '../../testing/client';
@@ -53,6 +55,20 @@ it('keeps the cases, with both verdicts, the tick, the replay and the comment', 
     remaining: 2,
   });
   expect(await read(`/cases/${final.id}/comments`)).toMatchObject({ items: [{ jurorNo: 1003 }] });
+});
+
+it("keeps a replay's messages in order, with their times marked as reconstructed", async () => {
+  const [replay] = replayListSchema.parse(await read(`/cases/${final.id}/replay`)).items;
+  const rows = gunzipSync(readFileSync(FIXTURE)).toString().split('\n');
+  const stored = JSON.parse(rows.find((row) => row.includes('"messages":'))!);
+  expect(replay!.messages).toEqual(
+    stored.messages.map((message: object) => ({
+      ...message,
+      timeGiven: false,
+      caption: null,
+      epilogue: null,
+    })),
+  );
 });
 
 it('keeps the post, the counsel thread and the balance vote', async () => {

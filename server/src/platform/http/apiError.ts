@@ -2,6 +2,7 @@ import { LIMITS, type ErrorCode, type ErrorReply } from '@couple-verdict/contrac
 
 const MESSAGES: Record<ErrorCode, string> = {
   invalidInput: 'The body must be valid JSON, sent as application/json.',
+  otherLanguage: 'The judge reads English and Korean only.',
   wrongCode: 'The code is wrong or has expired.',
   oauthFailed: 'The sign-in could not be completed.',
   unauthenticated: 'The token is missing, expired or signed out.',

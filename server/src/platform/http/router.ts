@@ -1,5 +1,6 @@
 import { errorReplySchema, idSchema } from '@couple-verdict/contract';
 import { OpenAPIHono } from '@hono/zod-openapi';
+import type { MiddlewareHandler } from 'hono';
 import * as z from 'zod';
 import { ApiError, invalidFields } from './apiError';
 import { describeIssues } from './fieldErrors';
@@ -25,6 +26,12 @@ export function jsonBody<Schema extends z.ZodType>(
 ): JsonContent<Schema> & { required: true } {
   return { required: true, content: { 'application/json': { schema } } };
 }
+
+/** For a route whose body is optional: some clients name a content type even when they send none. */
+export const allowEmptyBody: MiddlewareHandler<object> = async (c, next) => {
+  if ((await c.req.text()) === '') c.req.raw.headers.delete('Content-Type');
+  await next();
+};
 
 export function jsonReply<Schema extends z.ZodType>(
   schema: Schema,

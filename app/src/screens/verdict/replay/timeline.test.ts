@@ -8,7 +8,10 @@ const at = (sender: Side, time: string, instead: string | null = null): ReplayMe
   time,
   instead,
   text: 'Hello',
+  timeGiven: true,
   quoted: false,
+  caption: null,
+  epilogue: null,
 });
 const clock = (minutes: number) => new Date(minutes * 60_000).toISOString().slice(11, 16);
 

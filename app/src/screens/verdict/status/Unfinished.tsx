@@ -6,6 +6,14 @@ import { aiFailureMessage } from '../../../services/errorMessage';
 import { caseStatus } from '../../../cases/caseStatus';
 import { NoteCard } from '../NoteCard';
 
+const BROKEN = { icon: 'alert-circle-outline', tone: 'bad' } as const;
+const LOOKS = {
+  modelFailed: BROKEN,
+  judgeUnavailable: BROKEN,
+  noDispute: { icon: 'help-circle-outline', tone: 'warning' },
+  otherLanguage: { icon: 'language-outline', tone: 'warning' },
+} as const;
+
 interface UnfinishedProps {
   courtCase: Case;
   /** The way on that is not the screen's main button. */
@@ -27,16 +35,16 @@ export function Unfinished({ courtCase, otherAction }: UnfinishedProps): ReactNo
     );
   if (!failure) return null;
 
-  const needsMore = failure === 'noDispute';
   return (
     <NoteCard
       role="alert"
-      icon={needsMore ? 'help-circle-outline' : 'alert-circle-outline'}
-      tone={needsMore ? 'warning' : 'bad'}
+      {...LOOKS[failure]}
       title={t(`verdict.failed.${firstRatio ? 'second' : failure}`)}
       message={firstRatio ? t('verdict.failed.secondBody') : aiFailureMessage(failure)}
     >
-      {needsMore && <AppText variant="small">{t('verdict.failed.whatToAdd')}</AppText>}
+      {failure === 'noDispute' && (
+        <AppText variant="small">{t('verdict.failed.whatToAdd')}</AppText>
+      )}
       {otherAction && <Button compact {...otherAction} variant="outline" />}
     </NoteCard>
   );

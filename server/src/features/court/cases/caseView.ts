@@ -1,9 +1,10 @@
 import { serviceDay, type Case } from '@couple-verdict/contract';
 import { inviteExpiry } from './inviteExpiry';
-import { renderDraft, renderInvitation } from '../../../judge/render';
+import { renderDraft } from '../../../judge/render';
 import { ratioOf } from '../../../judge/ruling';
 import { safetyNotice, type NoticeReader } from '../../../safety/helplines';
 import { latestVerdict, type CaseFile } from './caseFile';
+import { sharedInvitation } from './sharing';
 import { canTick, disclosesAbuse, type Standing } from './standing';
 import { through, viewLabels, viewVerdict } from './verdictView';
 
@@ -32,10 +33,10 @@ function viewTicks(standing: Standing): Case['ticks'] {
 }
 
 function viewForParty(standing: Standing, reader: NoticeReader): PartiesOnly {
-  const { first, failure, hearing, requestsAhead, invitedAt, state } = standing.file;
+  const { first, failure, hearing, requestsAhead, invitedAt, sharing, state } = standing.file;
   const safetyKind = standing.ownStatement?.safetyKind;
   return {
-    summary: first && renderInvitation(first.ruling).summary,
+    summary: first && sharedInvitation(first.ruling, sharing).summary,
     safety: safetyKind ? safetyNotice(safetyKind, reader) : null,
     failure,
     progress: hearing && {

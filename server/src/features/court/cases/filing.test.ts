@@ -1,6 +1,6 @@
 import { caseSchema, type Case, type Me, type Page } from '@couple-verdict/contract';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
-import { CASE_FORM, heard, judgedCase, STORY } from '../../../testing/caseSteps';
+import { CASE_FORM, heard, judgedCase, SPANISH, STORY } from '../../../testing/caseSteps';
 import type { Client } from '../../../testing/client';
 import { startTestServer, type TestServer } from '../../../testing/testServer';
 import { DAY_MS } from '../../../platform/time';
@@ -85,6 +85,16 @@ describe('a first hearing', () => {
       failure: 'judgeUnavailable',
       story: STORY,
     });
+  });
+
+  it('names the cause when the story is in another language, and charges nothing', async () => {
+    const owner = await server.member();
+    expect(await judgedCase(owner, { story: SPANISH })).toMatchObject({
+      state: 'failed',
+      failure: 'otherLanguage',
+      story: SPANISH,
+    });
+    expect(await requestsLeft(owner)).toBe(10);
   });
 
   it('invents no verdict for a recipe, and charges nothing', async () => {

@@ -10,6 +10,7 @@ import { notify } from '../../notices/notify';
 import type { Services } from '../../services';
 import { advanceCase, tellParties } from './caseEvents';
 import { findCaseFile, lockCaseFile, partyIds, type CaseFile } from './caseFile';
+import { sharedRecord } from './sharing';
 import { disclosesAbuse } from './standing';
 import { cases, statements, verdicts } from './tables';
 
@@ -52,13 +53,14 @@ class HearingTask implements AiTask {
   }
 
   private async hear(model: LanguageModel, signal: AbortSignal): Promise<Ruling | null> {
-    const { story, answer, mode } = this.file;
+    const { story, answer, first, sharing, mode } = this.file;
     if (model.status().state !== 'ready') this.report('loadingModel', {});
     await model.ready();
     this.report('recording', {});
     if (disclosesAbuse(story) || disclosesAbuse(answer)) return null;
     return hearCase(model, {
       statements: { A: story, B: answer ?? undefined },
+      ...(answer && first && sharedRecord(first.ruling, sharing)),
       mode: this.hasDisclosure ? 'normal' : mode,
       signal,
       onProgress: (stage, draft) => this.report(stage, draft),

@@ -18,6 +18,7 @@ import {
   seqColumn,
 } from '../../../platform/database/columns';
 import type { Ruling } from '../../../judge/ruling';
+import { SUMMARY_ONLY, type Sharing } from './sharing';
 
 /** Written without parameters, so that the planner can match it to the feed's indexes. */
 export const IN_PUBLIC_VIEW = sql`"cases"."visibility" = 'public' and not "cases"."hidden"`;
@@ -39,6 +40,8 @@ export const cases = pgTable(
     failure: text().$type<AiFailure>(),
     ...hidingColumns,
     invitedAt: instantColumn(),
+    /** The owner's latest choice. The answer narrows it to what its link shared. */
+    sharing: jsonb().$type<Sharing>().notNull().default(SUMMARY_ONLY),
     replayCount: integer().notNull().default(0),
     replayFailure: text().$type<AiFailure>(),
     voteCount: integer().notNull().default(0),

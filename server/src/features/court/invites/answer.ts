@@ -3,11 +3,13 @@ import type { Caller } from '../../accounts/access';
 import { enqueue } from '../../aiRequests/queue';
 import { advanceCase } from '../cases/caseEvents';
 import { lockCaseFile } from '../cases/caseFile';
+import { narrowerOf } from '../cases/sharing';
 import { openCase, type Standing } from '../cases/standing';
 import { statements } from '../cases/tables';
 import { ApiError } from '../../../platform/http/apiError';
 import { notify } from '../../notices/notify';
 import { screenText } from '../../../safety/screen';
+import { isHeardLanguage } from '../../../text/language';
 import type { Services } from '../../services';
 import { findInvite, inviteStatus } from './links';
 
@@ -29,6 +31,7 @@ export async function answerInvite(
     if (!file) throw new ApiError('notFound');
     const status = inviteStatus(invite, file, partner.id, now());
     if (status !== 'open') throw new ApiError(REFUSALS[status]);
+    if (!isHeardLanguage(statement.text)) throw new ApiError('otherLanguage');
 
     await tx.insert(statements).values({
       ...statement,
@@ -38,7 +41,7 @@ export async function answerInvite(
       safetyKind,
       createdAt: now(),
     });
-    await advanceCase(tx, file, 'answered');
+    await advanceCase(tx, file, 'answered', { sharing: narrowerOf(invite.sharing, file.sharing) });
     await enqueue(services, tx, { kind: 'hearing', userId: file.ownerId, caseId });
     return openCase(tx, caseId, partner.id);
   });

@@ -7,7 +7,7 @@ import {
 } from '@couple-verdict/contract';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { aiUsage } from '../../aiRequests/tables';
-import { ANSWER, heard, invitePath, judgedCase } from '../../../testing/caseSteps';
+import { ANSWER, heard, invitePath, judgedCase, SPANISH } from '../../../testing/caseSteps';
 import { startTestServer, type TestServer } from '../../../testing/testServer';
 import { DAY_MS, MINUTE_MS } from '../../../platform/time';
 import { invites } from './tables';
@@ -51,7 +51,9 @@ it('shows only the title, summary and questions, and is not used up by looking o
   });
   expect((await owner.get(link)).body).toEqual({ status: 'own', caseId: id });
   expect((await owner.post(link, { text: ANSWER })).body.error.code).toBe('ownInvite');
-  expect((await owner.get(`/cases/${id}/invite`)).body).toEqual((await partner.get(link)).body);
+  expect((await owner.get(`/cases/${id}/invite`)).body).toMatchObject(
+    (await partner.get<InvitePreview>(link)).body,
+  );
   for (let looks = 0; looks < 3; looks++) {
     const { title, summary, verdict } = judged;
     expect((await server.nobody.get(link)).body).toEqual({
@@ -64,6 +66,23 @@ it('shows only the title, summary and questions, and is not used up by looking o
   }
   expect((await partner.post<Case>(link, { text: ANSWER })).body.state).toBe('rejudging');
   expect((await server.nobody.get('/invites/unknown')).status).toBe(404);
+});
+
+it('refuses a statement in another language, keeps the link, and tells the owner nothing', async () => {
+  const { owner, partner, id, link } = await invited();
+  const before = await heard(owner, id);
+
+  const { status, body } = await partner.post(link, { text: SPANISH });
+
+  expect([status, body.error.code]).toEqual([400, 'otherLanguage']);
+  expect(await heard(owner, id)).toEqual(before);
+  expect(
+    server.push.sent
+      .filter(({ userId }) => userId === owner.tokens.userId)
+      .map(({ title }) => title),
+  ).not.toContain('Your partner has answered');
+  expect((await partner.post<Case>(link, { text: ANSWER })).body.state).toBe('rejudging');
+  await heard(owner, id);
 });
 
 it('stores one of twenty statements sent at once, which uses up every link', async () => {

@@ -1,13 +1,28 @@
-import { INVITE_PATH, type Invite, type InvitePreview } from '@couple-verdict/contract';
+import {
+  INVITE_PATH,
+  type Invite,
+  type InvitePreview,
+  type InviteRehearsal,
+  type NewInvite,
+} from '@couple-verdict/contract';
 import { eq } from 'drizzle-orm';
 import { advanceCase } from '../cases/caseEvents';
 import { findCaseFile, partyIds, type CaseFile } from '../cases/caseFile';
+import {
+  narrowerOf,
+  shareableFacts,
+  sharedInvitation,
+  sharingOf,
+  SUMMARY_ONLY,
+  type Sharing,
+} from '../cases/sharing';
 import { lockCase } from '../cases/standing';
 import { through } from '../cases/verdictView';
 import type { Db } from '../../../platform/database/database';
 import { isLoopbackUrl } from '../../../platform/addresses';
 import { ApiError } from '../../../platform/http/apiError';
-import { renderInvitation } from '../../../judge/render';
+import { fillNames, namesFor } from '../../../judge/names';
+import type { Ruling } from '../../../judge/ruling';
 import { hashToken, randomToken } from '../../../platform/secrets';
 import type { Services } from '../../services';
 import { inviteExpiry } from '../cases/inviteExpiry';
@@ -19,18 +34,25 @@ async function lockInvitable(tx: Db, caseId: string, userId: string): Promise<Ca
   return file;
 }
 
+function firstRuling({ first }: CaseFile): Ruling {
+  if (!first) throw new ApiError('notFound');
+  return first.ruling;
+}
+
 export function createInvite(
   { db, now, publicUrl }: Services,
   caseId: string,
   userId: string,
+  { sharedFacts }: NewInvite,
 ): Promise<Invite> {
   return db.transaction(async (tx) => {
     const file = await lockInvitable(tx, caseId, userId);
+    const sharing = sharingOf(firstRuling(file), sharedFacts);
     const token = randomToken();
     const invitedAt = now();
     const expiresAt = inviteExpiry(invitedAt);
-    await tx.insert(invites).values({ tokenHash: hashToken(token), caseId, expiresAt });
-    await advanceCase(tx, file, 'invited', { invitedAt });
+    await tx.insert(invites).values({ tokenHash: hashToken(token), caseId, sharing, expiresAt });
+    await advanceCase(tx, file, 'invited', { invitedAt, sharing });
     const url = `${publicUrl()}${INVITE_PATH}/${token}`;
     return { token, url, expiresAt: expiresAt.toISOString(), localOnly: isLoopbackUrl(url) };
   });
@@ -65,18 +87,33 @@ export async function previewInvite(
   const file = await findCaseFile(db, invite.caseId);
   if (!file) throw new ApiError('notFound');
   const status = inviteStatus(invite, file, userId, now());
-  if (status === 'open') return openLinkView(file);
+  if (status === 'open') return openLinkView(file, narrowerOf(invite.sharing, file.sharing));
   return { status, caseId: userId && partyIds(file).includes(userId) ? file.id : undefined };
 }
 
-/** What a link would show, for the owner to check before making one. */
-export function rehearseInvite(db: Db, caseId: string, userId: string): Promise<InvitePreview> {
-  return db.transaction(async (tx) => openLinkView(await lockInvitable(tx, caseId, userId)));
+/** What a link would show, and the facts that it could share, for the owner to check first. */
+export async function rehearseInvite(
+  db: Db,
+  caseId: string,
+  userId: string,
+): Promise<InviteRehearsal> {
+  const file = await db.transaction((tx) => lockInvitable(tx, caseId, userId));
+  const { labelA, labelB, sharing } = file;
+  const ruling = firstRuling(file);
+  const names = namesFor({ A: labelA, B: labelB }, ruling.language);
+  return {
+    ...openLinkView(file, SUMMARY_ONLY),
+    stockSummary: sharedInvitation(ruling, { summary: false }).summary,
+    facts: shareableFacts(ruling).map(({ text }, place) => ({
+      text: fillNames(text, names),
+      keptBack: !sharing.summary && !sharing.facts.includes(place),
+    })),
+  };
 }
 
-function openLinkView(file: CaseFile): InvitePreview {
-  if (!file.first) throw new ApiError('notFound');
+function openLinkView(file: CaseFile, sharing: Sharing): InvitePreview {
+  const invitation = sharedInvitation(firstRuling(file), sharing);
   // A link can be forwarded, so it shows contact details no more than the public feed does.
-  const shown = through('masked', { title: file.title, ...renderInvitation(file.first.ruling) });
+  const shown = through('masked', { title: file.title, ...invitation });
   return { status: 'open', ...shown, isPublic: file.visibility === 'public' };
 }

@@ -1,6 +1,8 @@
 import {
   invitePreviewSchema,
+  inviteRehearsalSchema,
   inviteSchema,
+  newInviteSchema,
   partnerStatementSchema,
 } from '@couple-verdict/contract';
 import { createRoute } from '@hono/zod-openapi';
@@ -10,6 +12,7 @@ import { viewCase } from '../cases/caseView';
 import { caseOrError } from '../cases/routes';
 import { withNoticeOnRefusal } from '../../notices/noticeOnRefusal';
 import {
+  allowEmptyBody,
   createRouter,
   idParams,
   jsonBody,
@@ -34,7 +37,10 @@ export function inviteRoutes(services: Services): Router {
       summary: 'Read what a link would show the partner',
       ...gate.onboarded,
       request: { params: idParams },
-      responses: { 200: jsonReply(invitePreviewSchema, 'What an open link shows'), ...orError },
+      responses: {
+        200: jsonReply(inviteRehearsalSchema, 'What an open link shows, and the facts'),
+        ...orError,
+      },
     }),
     async (c) =>
       c.json(await rehearseInvite(services.db, c.req.valid('param').id, c.var.caller.id), 200),
@@ -46,11 +52,20 @@ export function inviteRoutes(services: Services): Router {
       path: '/cases/{id}/invite',
       summary: 'Make a link for the partner',
       ...gate.onboarded,
-      request: { params: idParams },
+      middleware: [gate.onboarded.middleware[0], allowEmptyBody] as const,
+      request: { params: idParams, body: { ...jsonBody(newInviteSchema), required: false } },
       responses: { 201: jsonReply(inviteSchema, 'The link'), ...orError },
     }),
     async (c) =>
-      c.json(await createInvite(services, c.req.valid('param').id, c.var.caller.id), 201),
+      c.json(
+        await createInvite(
+          services,
+          c.req.valid('param').id,
+          c.var.caller.id,
+          c.req.valid('json') ?? {},
+        ),
+        201,
+      ),
   );
 
   router.openapi(

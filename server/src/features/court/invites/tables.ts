@@ -1,4 +1,5 @@
-import { index, pgTable, text } from 'drizzle-orm/pg-core';
+import { index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { SUMMARY_ONLY, type Sharing } from '../cases/sharing';
 import { cases } from '../cases/tables';
 import { instantColumn, parentIdColumn } from '../../../platform/database/columns';
 
@@ -8,6 +9,7 @@ export const invites = pgTable(
   {
     tokenHash: text().primaryKey(),
     caseId: parentIdColumn(() => cases.id).notNull(),
+    sharing: jsonb().$type<Sharing>().notNull().default(SUMMARY_ONLY),
     expiresAt: instantColumn().notNull(),
   },
   (table) => [index().on(table.caseId)],

@@ -3,16 +3,28 @@ import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { Ending, LoadTask } from '../../aiRequests/task';
 import { tellParties } from '../cases/caseEvents';
 import { findCaseFile, latestVerdict, lockCaseFile } from '../cases/caseFile';
+import { isRetold } from '../cases/sharing';
 import { cases } from '../cases/tables';
 import type { Db } from '../../../platform/database/database';
 import { writeReplay } from '../../../judge/replay';
+import type { Ruling } from '../../../judge/ruling';
 import { replays } from './tables';
+
+/** The partner has read these facts, but never the sentences behind them. */
+function withoutOwnersQuotes(ruling: Ruling): Ruling {
+  const facts = ruling.facts.map((fact) => ({
+    ...fact,
+    sources: fact.sources.map(({ side, quote }) => ({ side, quote: side === 'A' ? null : quote })),
+  }));
+  return { ...ruling, facts };
+}
 
 export const loadReplayTask: LoadTask = async ({ db, now }, request) => {
   const file = request.caseId && (await findCaseFile(db, request.caseId));
   const verdict = file && latestVerdict(file);
   if (!file || !verdict) return null;
   const caseId = file.id;
+  const { ruling } = verdict;
 
   async function changeCase(tx: Db, changes: PgUpdateSetSource<typeof cases>): Promise<void> {
     await tx.update(cases).set(changes).where(eq(cases.id, caseId));
@@ -28,7 +40,7 @@ export const loadReplayTask: LoadTask = async ({ db, now }, request) => {
       const heardAnswer = (file.second && file.answer) ?? undefined;
       const messages = await writeReplay(model, {
         statements: { A: file.story, B: heardAnswer },
-        ruling: verdict.ruling,
+        ruling: file.second && isRetold(ruling) ? withoutOwnersQuotes(ruling) : ruling,
         attempt: file.replayCount,
         signal,
       });

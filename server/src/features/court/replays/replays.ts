@@ -8,10 +8,10 @@ import { aiRequests } from '../../aiRequests/tables';
 import { tellParties } from '../cases/caseEvents';
 import { lockCase, openCase } from '../cases/standing';
 import { cases } from '../cases/tables';
-import { sightOfVersion, through } from '../cases/verdictView';
 import type { Db } from '../../../platform/database/database';
 import { ApiError } from '../../../platform/http/apiError';
 import type { Services } from '../../services';
+import { viewReplay } from './replayView';
 import { replays } from './tables';
 
 async function countPending(db: Db, caseId: string): Promise<number> {
@@ -43,12 +43,7 @@ async function readReplays(tx: Db, caseId: string, userId: string): Promise<Repl
     .where(eq(replays.caseId, caseId))
     .orderBy(replays.seq);
   return {
-    items: stored.flatMap(({ id, verdictVersion, createdAt, ...replay }) => {
-      const messages = through(sightOfVersion(standing, verdictVersion), replay.messages);
-      return messages
-        ? { id, caseId, verdictVersion, messages, createdAt: createdAt.toISOString() }
-        : [];
-    }),
+    items: stored.flatMap((replay) => viewReplay(standing, replay) ?? []),
     nextCursor: null,
     remaining: LIMITS.replaysPerCase - file.replayCount - pending,
     pending,

@@ -16,8 +16,10 @@ export const replays = pgTable(
     seq: seqColumn(),
     caseId: parentIdColumn(() => cases.id).notNull(),
     verdictVersion: integer().notNull(),
+    /** Captions name the parties by placeholder. */
     messages: jsonb().$type<ReplayMessage[]>().notNull(),
     createdAt: createdAtColumn(),
   },
   (table) => [index().on(table.caseId)],
 );
+export type ReplayRow = typeof replays.$inferSelect;

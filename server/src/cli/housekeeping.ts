@@ -8,8 +8,8 @@ import type { Services } from '../features/services';
 import { DAY_MS, MINUTE_MS, shifted } from '../platform/time';
 
 export const HOUSEKEEPING_MS = 10 * MINUTE_MS;
-/** How long the reuse of a rotated token can still be recognised. */
-const ROTATED_TOKEN_DAYS = 30;
+/** How long the reuse of a retired token can still be recognised. */
+const RETIRED_TOKEN_DAYS = 30;
 
 export async function removeExpired({ db, now }: Services): Promise<void> {
   await db.delete(aiUsage).where(lt(aiUsage.day, serviceDay(now())));
@@ -19,5 +19,5 @@ export async function removeExpired({ db, now }: Services): Promise<void> {
   await db.delete(rateLimitCounts).where(lt(rateLimitCounts.expire, now()));
   await db
     .delete(tokenPairs)
-    .where(lt(tokenPairs.rotatedAt, shifted(now(), -ROTATED_TOKEN_DAYS * DAY_MS)));
+    .where(lt(tokenPairs.retiredAt, shifted(now(), -RETIRED_TOKEN_DAYS * DAY_MS)));
 }

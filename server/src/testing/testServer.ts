@@ -33,6 +33,8 @@ interface Options {
   /** Real sign-in codes and rate limits, in place of the stand-in's. */
   realSignIn?: boolean;
   prepare?: Prepare;
+  /** How many requests the model takes at once. */
+  concurrency?: number;
 }
 
 /** A whole server on a free port, with a database of its own and the scripted model. */
@@ -45,7 +47,7 @@ export async function startTestServer(options: Options = {}): Promise<TestServer
   const logLines: string[] = [];
   const log = createLog('debug', { write: (line) => logLines.push(line) });
   const push = createLocalPush(log);
-  const { model, replacing } = standInParts();
+  const { model, replacing } = standInParts(options.concurrency);
   let clockOffset = START - Date.now();
   const server = await startServer({
     settings,

@@ -7,24 +7,28 @@ import {
   parentIdColumn,
 } from '../../platform/database/columns';
 
-export const users = pgTable('users', {
-  id: idColumn(),
-  jurorNo: integer().generatedByDefaultAsIdentity({ startWith: 1001 }).unique(),
-  gender: text().$type<Gender>(),
-  ageBand: text().$type<AgeBand>(),
-  noticeAcceptedAt: instantColumn(),
-  profileEditedAt: instantColumn(),
-  email: text().unique(),
-  /** What limits and reports count by. A guest has none. */
-  mailboxKey: text(),
-  language: text().$type<Language>().notNull().default('en'),
-  pushToken: text(),
-  notifications: jsonb()
-    .$type<NotificationSettings>()
-    .notNull()
-    .default({ verdicts: true, partner: true, comments: true }),
-  createdAt: createdAtColumn(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: idColumn(),
+    jurorNo: integer().generatedByDefaultAsIdentity({ startWith: 1001 }).unique(),
+    gender: text().$type<Gender>(),
+    ageBand: text().$type<AgeBand>(),
+    noticeAcceptedAt: instantColumn(),
+    profileEditedAt: instantColumn(),
+    email: text().unique(),
+    /** What limits, reports and votes count by. A guest has none. */
+    mailboxKey: text(),
+    language: text().$type<Language>().notNull().default('en'),
+    pushToken: text(),
+    notifications: jsonb()
+      .$type<NotificationSettings>()
+      .notNull()
+      .default({ verdicts: true, partner: true, comments: true }),
+    createdAt: createdAtColumn(),
+  },
+  (table) => [index().on(table.mailboxKey)],
+);
 export type User = typeof users.$inferSelect;
 
 /** All that one user ever learns of another. */
@@ -51,7 +55,10 @@ export const tokenPairs = pgTable(
     accessHash: text().notNull().unique(),
     signInId: parentIdColumn(() => signIns.id).notNull(),
     issuedAt: instantColumn().notNull(),
+    /** When it was first traded for a new pair. */
     rotatedAt: instantColumn(),
+    /** When a later token of the sign-in was traded. From then on, whoever shows this one stole it. */
+    retiredAt: instantColumn(),
   },
   (table) => [index().on(table.signInId)],
 );

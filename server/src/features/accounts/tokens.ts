@@ -1,5 +1,5 @@
 import { LIMITS, type TokenPair } from '@couple-verdict/contract';
-import { and, eq, getTableColumns, gt, isNull, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, isNull, not, sql } from 'drizzle-orm';
 import { single, type Db } from '../../platform/database/database';
 import { prepared } from '../../platform/database/prepared';
 import { publish } from '../events';
@@ -7,9 +7,6 @@ import { hashToken, randomToken } from '../../platform/secrets';
 import type { Services } from '../services';
 import { MINUTE_MS, shifted } from '../../platform/time';
 import { signIns, tokenPairs, users, type User } from './tables';
-
-/** A rotated token is still served this long, for a race or a lost reply. Later it looks stolen. */
-export const ROTATION_GRACE_MS = MINUTE_MS;
 
 /** A user, as reached through one of their sign-ins. */
 export type SignedInUser = User & { signInId: string };
@@ -69,7 +66,10 @@ export async function signedInUserOf(
   return user ?? null;
 }
 
-/** Null when the token is refused. */
+/**
+ * A token is served again until its successor is traded, since a reply can be lost or raced, and a
+ * guest has no other way back in. Null when the token is refused.
+ */
 export function rotateTokens(
   { db, now }: Services,
   refreshToken: string,
@@ -85,15 +85,18 @@ export function rotateTokens(
     // Read after the lock: the statement that waited for it would miss a rotation made meanwhile.
     const [presented] = await tx.select().from(tokenPairs).where(isPresented);
     if (!signIn || !presented) return null;
-    if (!presented.rotatedAt) {
-      // Every live token of the sign-in, so that the spare from a race does not last.
-      await tx
-        .update(tokenPairs)
-        .set({ rotatedAt: now() })
-        .where(and(eq(tokenPairs.signInId, presented.signInId), isNull(tokenPairs.rotatedAt)));
-    } else if (now() > shifted(presented.rotatedAt, ROTATION_GRACE_MS)) {
+    if (presented.retiredAt) {
       await endSignIn(tx, signIn);
       return null;
+    }
+    if (!presented.rotatedAt) {
+      // Its parent, and the spares from a race.
+      const others = and(eq(tokenPairs.signInId, signIn.signInId), not(isPresented));
+      await tx
+        .update(tokenPairs)
+        .set({ retiredAt: now() })
+        .where(and(others, isNull(tokenPairs.retiredAt)));
+      await tx.update(tokenPairs).set({ rotatedAt: now() }).where(isPresented);
     }
     return issueTokens(tx, signIn, now());
   });

@@ -2,7 +2,6 @@ import { eq } from 'drizzle-orm';
 import type { Job } from 'pg-boss';
 import { abortable } from '../../model/abortable';
 import { AiFailed, type LanguageModel } from '../../model/languageModel';
-import { publish } from '../events';
 import type { Services } from '../services';
 import { SECOND_MS } from '../../platform/time';
 import { refund } from './allowance';
@@ -62,7 +61,6 @@ export async function serveRequest(
     if (!ended) return false;
     await ending.save(tx);
     if (ending.refund && ended.charge) await refund(tx, ended.charge);
-    await publish(tx, { type: 'requestEnded', requestId: ended.id });
     return true;
   });
   if (saved) await ending.afterSave?.();

@@ -32,6 +32,8 @@ export const aiRequests = pgTable(
   {
     id: idColumn(),
     seq: seqColumn(),
+    /** Requests are served by rank, then by `seq`. */
+    rank: integer().notNull().default(0),
     kind: text().$type<'hearing' | 'replay' | 'counsel'>().notNull(),
     userId: parentIdColumn(() => users.id).notNull(),
     caseId: parentIdIn('cases'),

@@ -1,9 +1,10 @@
 import type { Tally, VoteChoice } from '@couple-verdict/contract';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { assertMember } from '../../accounts/access';
 import { holdAccount } from '../../accounts/holdAccount';
+import { aliasesOf } from '../../accounts/mailbox';
 import type { User } from '../../accounts/tables';
-import { lockCaseFile } from '../../court/cases/caseFile';
+import { lockCaseFile, partyIds } from '../../court/cases/caseFile';
 import {
   disclosesAbuse,
   openCase,
@@ -54,6 +55,11 @@ export async function castVote(
     const locked = requireStanding(await lockCaseFile(tx, caseId), userId);
     if (locked.role !== 'juror') throw new ApiError('ownCase');
     assertMember(juror);
+    // One mailbox is one person, however many accounts it has.
+    const aliases = await aliasesOf(tx, juror);
+    if (partyIds(locked.file).some((id) => aliases.includes(id))) throw new ApiError('ownCase');
+    if (aliases.length > 0)
+      await tx.delete(votes).where(and(eq(votes.caseId, caseId), inArray(votes.userId, aliases)));
     const ballot = { choice, gender, ageBand };
     await tx
       .insert(votes)

@@ -1,6 +1,7 @@
 import type { Juror } from '@couple-verdict/contract';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { holdAccount } from '../../accounts/holdAccount';
 import { JUROR_COLUMNS, users } from '../../accounts/tables';
 import { aiRequests, type AiRequest } from '../../aiRequests/tables';
 import type { Db } from '../../../platform/database/database';
@@ -41,7 +42,7 @@ export function selectCaseFiles(db: Db, where: SQL, orderBy: SQL[] = []): Prepar
       first,
       second,
       hearing: { id: hearing.id, stage: hearing.stage, draft: hearing.draft },
-      requestsAhead: sql<number>`(select count(*)::int from ${aiRequests} where ${hearing.stage} = 'queued' and ${aiRequests.seq} < ${hearing.seq})`,
+      requestsAhead: sql<number>`(select count(*)::int from ${aiRequests} where ${hearing.stage} = 'queued' and (${aiRequests.rank}, ${aiRequests.seq}) < (${hearing.rank}, ${hearing.seq}))`,
     })
     .from(cases)
     .innerJoin(users, eq(users.id, cases.ownerId))
@@ -67,6 +68,18 @@ export async function findCaseFile(db: Db, caseId: string): Promise<CaseFile | u
 export async function lockCaseFile(tx: Db, caseId: string): Promise<CaseFile | undefined> {
   await tx.select({ id: cases.id }).from(cases).where(eq(cases.id, caseId)).for('no key update');
   return findCaseFile(tx, caseId);
+}
+
+/** For a user's write. Its request to the AI refers to them or the owner, so both are held first. */
+export async function lockCaseFileAs(
+  tx: Db,
+  caseId: string,
+  userId: string,
+): Promise<CaseFile | undefined> {
+  await holdAccount(tx, userId);
+  const ownerId = tx.select({ id: cases.ownerId }).from(cases).where(eq(cases.id, caseId));
+  await tx.select({ id: users.id }).from(users).where(eq(users.id, ownerId)).for('key share');
+  return lockCaseFile(tx, caseId);
 }
 
 export function latestVerdict(file: CaseFile): VerdictRow | null {

@@ -1,5 +1,5 @@
 import { caseWordingSchema, type CaseChanges } from '@couple-verdict/contract';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { User } from '../../accounts/tables';
 import { chargeRequest } from '../../aiRequests/allowance';
 import { enqueue } from '../../aiRequests/queue';
@@ -25,9 +25,11 @@ export async function editCase(
     const { visibility = file.visibility } = changes;
     const publishing = visibility === 'public' && file.visibility === 'private';
     if (publishing && !can.publish) throw new ApiError('mustStayPrivate');
+    // A case that has had its jury keeps its place, or toggling would pin it to the top.
+    const feedSeq = publishing && file.voteCount === 0 ? sql`default` : undefined;
     await tx
       .update(cases)
-      .set({ ...wording, visibility })
+      .set({ ...wording, visibility, feedSeq })
       .where(eq(cases.id, caseId));
     await tellParties(tx, { type: 'case.changed', caseId });
     return publishing ? partnerIds(file) : [];

@@ -9,7 +9,10 @@ import { viewCase } from './caseView';
 import { requireStanding } from './standing';
 import { cases, IN_PUBLIC_VIEW, statements, verdicts } from './tables';
 
-const SORT_KEYS = { newest: ['seq'], votes: ['voteCount', 'seq'] } as const;
+const SORT_KEYS = {
+  mine: { newest: ['seq'], votes: ['voteCount', 'seq'] },
+  public: { newest: ['feedSeq'], votes: ['voteCount', 'seq'] },
+} as const;
 
 /** The condition that an author's cases are shown in a reader's feed. */
 export type AuthorFilter = (readerId: Placeholder, authorId: Column) => SQL;
@@ -38,7 +41,7 @@ function pageQuery(
   sort: CaseListQuery['sort'],
   showsAuthor: AuthorFilter,
 ): Prepared<CaseFile[]> {
-  const columns = SORT_KEYS[sort].map((key) => cases[key]);
+  const columns = SORT_KEYS[scope][sort].map((key) => cases[key]);
   const after = columns.map((_column, place) => sql.placeholder(`${place}`));
   const order = columns.map(desc);
   return prepared(`${scope} cases by ${sort}`, (db) => {
@@ -65,7 +68,7 @@ export function caseLister(showsAuthor: AuthorFilter): ListCases {
   });
   const selectPage = { mine: pagesOf('mine'), public: pagesOf('public') };
   return async (db, caller, { scope, sort, cursor }) => {
-    const keys = SORT_KEYS[sort];
+    const keys = SORT_KEYS[scope][sort];
     return toPage(
       await selectPage[scope][sort](db, { ...keysIn(cursor, keys.length), userId: caller.id }),
       (file) => keys.map((key) => file[key]),

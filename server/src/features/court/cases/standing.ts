@@ -6,7 +6,7 @@ import {
 } from '@couple-verdict/contract';
 import type { Db } from '../../../platform/database/database';
 import { ApiError } from '../../../platform/http/apiError';
-import { findCaseFile, lockCaseFile, type CaseFile } from './caseFile';
+import { findCaseFile, lockCaseFileAs, type CaseFile } from './caseFile';
 import type { Statement } from './tables';
 
 /** `masked` hides phone numbers, addresses and handles. */
@@ -102,7 +102,7 @@ export async function lockCase(
   userId: string,
   allowed: CaseRole[],
 ): Promise<Standing> {
-  const standing = requireStanding(await lockCaseFile(tx, caseId), userId);
+  const standing = requireStanding(await lockCaseFileAs(tx, caseId, userId), userId);
   if (!allowed.includes(standing.role)) throw new ApiError('forbidden');
   return standing;
 }

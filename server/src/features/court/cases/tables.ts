@@ -28,6 +28,8 @@ export const cases = pgTable(
   {
     id: idColumn(),
     seq: seqColumn(),
+    /** The order of publishing, which the feed's Newest follows. */
+    feedSeq: seqColumn(),
     ownerId: parentIdColumn(() => users.id).notNull(),
     /** A hash of the `Idempotency-Key` and the form that came with it. */
     filingKey: text(),
@@ -49,7 +51,7 @@ export const cases = pgTable(
   },
   (table) => [
     unique('cases_filed_once').on(table.ownerId, table.filingKey),
-    index('cases_newest').on(table.seq).where(IN_PUBLIC_VIEW),
+    index('cases_newest').on(table.feedSeq).where(IN_PUBLIC_VIEW),
     index('cases_most_voted').on(table.voteCount, table.seq).where(IN_PUBLIC_VIEW),
   ],
 );

@@ -2,7 +2,7 @@ import type { PartnerStatement } from '@couple-verdict/contract';
 import type { Caller } from '../../accounts/access';
 import { enqueue } from '../../aiRequests/queue';
 import { advanceCase } from '../cases/caseEvents';
-import { lockCaseFile } from '../cases/caseFile';
+import { lockCaseFileAs } from '../cases/caseFile';
 import { narrowerOf } from '../cases/sharing';
 import { openCase, type Standing } from '../cases/standing';
 import { statements } from '../cases/tables';
@@ -27,7 +27,7 @@ export async function answerInvite(
   const standing = await db.transaction(async (tx) => {
     const invite = await findInvite(tx, token);
     const { caseId } = invite;
-    const file = await lockCaseFile(tx, caseId);
+    const file = await lockCaseFileAs(tx, caseId, partner.id);
     if (!file) throw new ApiError('notFound');
     const status = inviteStatus(invite, file, partner.id, now());
     if (status !== 'open') throw new ApiError(REFUSALS[status]);

@@ -15,6 +15,46 @@ export interface ChatMessage {
   content: string;
 }
 
+export interface Prompt {
+  /** Which step asks, such as `weigh`. */
+  step: string;
+  messages: ChatMessage[];
+  signal?: AbortSignal;
+}
+
+export interface LineRequest extends Prompt {
+  /** The reply's begun sentence; may be ''. */
+  opening: string;
+  maxTokens: number;
+  temperature: number;
+  seed: number;
+  /** Ends at the first sentence end, or at the first line break. */
+  until: 'sentence' | 'line';
+}
+
+export interface Usage {
+  /** Those really evaluated, without a reused prefix, where that is known. */
+  tokensIn: number;
+  tokensOut: number;
+}
+
+export interface LineReply extends Usage {
+  /** What follows the opening, as written, with its leading space. */
+  text: string;
+  /** False when cut off, refused or empty. */
+  complete: boolean;
+}
+
+export interface OddsRequest extends Prompt {
+  /** Short answers whose first tokens differ, such as `['Yes', 'No']`. */
+  options: readonly string[];
+}
+
+export interface OddsReply extends Usage {
+  /** One probability per option, adding to 1 and never 0; null when the reply is none of them. */
+  odds: number[] | null;
+}
+
 /** The probability of each option of one graded value, such as `{ '0': 0.2, '1': 0.8 }`. */
 export type Odds = Record<string, number>;
 
@@ -49,7 +89,9 @@ export interface LanguageModel {
   status(): ModelStatus;
   /** Waits while it loads, and tries again if it was unavailable. Rejects with `AiFailed`. */
   ready(): Promise<void>;
-  /** Rejects with `AiFailed`, or with the signal's reason once it aborts. */
+  /** Rejects with `AiFailed`, or with the signal's reason once it aborts. So does `odds`. */
+  write(request: LineRequest): Promise<LineReply>;
+  odds(request: OddsRequest): Promise<OddsReply>;
   generate(request: ModelRequest): Promise<ModelReply>;
   close(): Promise<void>;
 }

@@ -1,6 +1,6 @@
 import type { ModelStatus } from '@couple-verdict/contract';
 import { abortable } from '../abortable';
-import { AiFailed, type LanguageModel } from '../languageModel';
+import { AiFailed, type LanguageModel, type Prompt } from '../languageModel';
 import { DEFAULT_MODEL, publicName, type ModelSettings, type Terminal } from '../settings';
 import type { Engine } from './engine';
 import { findModelFile, isAddress, type DownloadSettings } from './modelFile';
@@ -62,6 +62,23 @@ export function createEmbeddedModel(
     return (engine ??= load());
   }
 
+  function whenLoaded<Request extends Prompt, Reply>(
+    method: (loaded: Engine) => (request: Request) => Promise<Reply>,
+  ): (request: Request) => Promise<Reply> {
+    return async (request) => {
+      const signal = AbortSignal.any([closing.signal, request.signal ?? []].flat());
+      const answer = method(await abortable(loadedEngine(), signal));
+      try {
+        return await answer({ ...request, signal });
+      } catch (error) {
+        signal.throwIfAborted();
+        if (error instanceof AiFailed) throw error;
+        // The engine's own message can quote the text that it was working on.
+        throw new AiFailed('modelFailed', `The engine failed in the ${request.step} step.`);
+      }
+    };
+  }
+
   // A failure is already on the terminal, and the next request tries again.
   loadedEngine().catch(() => undefined);
 
@@ -71,18 +88,9 @@ export function createEmbeddedModel(
     async ready() {
       await loadedEngine();
     },
-    async generate(request) {
-      const signal = AbortSignal.any([closing.signal, request.signal ?? []].flat());
-      const { generate } = await abortable(loadedEngine(), signal);
-      try {
-        return await generate({ ...request, signal });
-      } catch (error) {
-        signal.throwIfAborted();
-        if (error instanceof AiFailed) throw error;
-        // The engine's own message can quote the text that it was working on.
-        throw new AiFailed('modelFailed', `The engine failed in the ${request.step} step.`);
-      }
-    },
+    write: whenLoaded((loaded) => loaded.write),
+    odds: whenLoaded((loaded) => loaded.odds),
+    generate: whenLoaded((loaded) => loaded.generate),
     async close() {
       closing.abort(new AiFailed('judgeUnavailable', 'The model was closed.'));
       const loaded = await engine?.catch(() => undefined);

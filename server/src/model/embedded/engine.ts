@@ -1,12 +1,13 @@
 import { availableParallelism } from 'node:os';
 import { getLlama, LlamaLogLevel, type LlamaContextSequence, type Token } from 'node-llama-cpp';
 import { abortable } from '../abortable';
-import type { LanguageModel } from '../languageModel';
+import type { LanguageModel, Prompt } from '../languageModel';
 import { CONTEXT_TOKENS } from '../settings';
+import { readOdds, writeLine } from './answers';
 import { decode } from './decode';
 import { createPrompter } from './prompt';
 
-export type Engine = Pick<LanguageModel, 'generate' | 'close'>;
+export type Engine = Pick<LanguageModel, 'write' | 'odds' | 'generate' | 'close'>;
 
 function sharedPrefix(sequence: LlamaContextSequence, prompt: Token[]): number {
   return sequence.compareContextTokens(prompt).firstDifferentIndex;
@@ -20,7 +21,7 @@ export async function loadEngine(
   const llama = await getLlama({
     build: 'never',
     progressLogs: false,
-    // llama.cpp's messages can quote a grammar or a token, and both can come from a story.
+    // llama.cpp's messages can quote a token, which can come from a story.
     logLevel: LlamaLogLevel.disabled,
     maxThreads: threads,
   });
@@ -40,21 +41,31 @@ export async function loadEngine(
     const idle = Array.from({ length: concurrency }, () => context.getSequence());
     const running = new Set<Promise<unknown>>();
 
+    /** Waits for a free sequence, and takes the one that has read most of the prompt already. */
+    async function run<Request extends Prompt, Reply>(
+      answer: (sequence: LlamaContextSequence, prompt: Token[], request: Request) => Promise<Reply>,
+      request: Request,
+      opening?: string,
+    ): Promise<Reply> {
+      const prompt = toPrompt(request.messages, opening);
+      while (idle.length === 0) await abortable(Promise.race(running), request.signal);
+      request.signal?.throwIfAborted();
+      idle.sort((a, b) => sharedPrefix(a, prompt) - sharedPrefix(b, prompt));
+      const sequence = idle.pop() as LlamaContextSequence;
+      const reply = answer(sequence, prompt, request);
+      const released = Promise.allSettled([reply]).then(() => {
+        running.delete(released);
+        idle.unshift(sequence);
+      });
+      running.add(released);
+      return reply;
+    }
+
     return {
-      async generate(request) {
-        const prompt = toPrompt(request.messages);
-        while (idle.length === 0) await abortable(Promise.race(running), request.signal);
-        request.signal?.throwIfAborted();
-        idle.sort((a, b) => sharedPrefix(a, prompt) - sharedPrefix(b, prompt));
-        const sequence = idle.pop() as LlamaContextSequence;
-        const reply = decode(sequence, prompt, request);
-        const released = Promise.allSettled([reply]).then(() => {
-          running.delete(released);
-          idle.unshift(sequence);
-        });
-        running.add(released);
-        return reply;
-      },
+      // A word's token holds the space before it, so a prompt that ends in one derails the reply.
+      write: (request) => run(writeLine, request, request.opening.trimEnd()),
+      odds: (request) => run(readOdds, request),
+      generate: (request) => run(decode, request),
       async close() {
         await Promise.all(running);
         await llama.dispose();

@@ -7,6 +7,9 @@ import {
 } from 'node-llama-cpp';
 import type { ChatMessage } from '../languageModel';
 
+/** Puts messages in the model's chat format, with thinking off and the reply begun. */
+export type Prompter = (messages: ChatMessage[], opening?: string) => Token[];
+
 /** llama.cpp finds added tokens such as `<think>` even in plain text, so those are spelled out. */
 function plainTextTokenizer(model: LlamaModel): Tokenizer {
   function spellOut(token: Token): Token[] {
@@ -27,9 +30,24 @@ function toHistoryItem({ role, content }: ChatMessage): ChatHistoryItem {
     : { type: role, text: content };
 }
 
-/** Puts messages in the model's own chat format, with thinking off, ready for the reply. */
-export function createPrompter(model: LlamaModel): (messages: ChatMessage[]) => Token[] {
-  const tokenizer = plainTextTokenizer(model);
+/** SmolLM3's own template adds today's date, so the same case would be judged anew each day. */
+function smolLm3Prompter(tokenize: Tokenizer): Prompter {
+  const noThinking = tokenize('<think>\n\n</think>', true);
+  function begin(role: ChatMessage['role'], content: string): Token[] {
+    const words =
+      role === 'assistant'
+        ? [...tokenize('assistant\n'), ...noThinking, ...tokenize(`\n${content}`)]
+        : tokenize(`${role}\n${content}`);
+    return [...tokenize('<|im_start|>', true), ...words];
+  }
+  const end = tokenize('<|im_end|>\n', true);
+  return (messages, opening = '') => [
+    ...messages.flatMap(({ role, content }) => [...begin(role, content), ...end]),
+    ...begin('assistant', opening),
+  ];
+}
+
+function templatePrompter(model: LlamaModel, tokenizer: Tokenizer): Prompter {
   const wrapper = resolveChatWrapper(model, {
     warningLogs: false,
     customWrapperSettings: {
@@ -38,8 +56,17 @@ export function createPrompter(model: LlamaModel): (messages: ChatMessage[]) => 
       jinjaTemplate: { reasoning: false },
     },
   });
-  return (messages) => {
-    const chatHistory = messages.map(toHistoryItem).concat({ type: 'model', response: [] });
+  return (messages, opening = '') => {
+    const reply: ChatHistoryItem = { type: 'model', response: opening ? [opening] : [] };
+    const chatHistory = [...messages.map(toHistoryItem), reply];
     return wrapper.generateContextState({ chatHistory }).contextText.tokenize(tokenizer);
   };
+}
+
+export function createPrompter(model: LlamaModel): Prompter {
+  const tokenizer = plainTextTokenizer(model);
+  const architecture: string = model.fileInfo.metadata.general.architecture;
+  return architecture === 'smollm3'
+    ? smolLm3Prompter(tokenizer)
+    : templatePrompter(model, tokenizer);
 }

@@ -1,26 +1,28 @@
-import type { ModelStatus } from '@couple-verdict/contract';
-import * as z from 'zod';
-import { isLoopbackUrl } from '../../platform/addresses';
 import { abortable } from '../abortable';
-import { AiFailed, type LanguageModel, type ModelReply, type ModelRequest } from '../languageModel';
-import { publicName, type ModelSettings, type Terminal } from '../settings';
-import { nextConcession, type Concession } from './dialect';
-import type { Patience } from './streamReply';
+import { AiFailed, type LanguageModel, type Prompt } from '../languageModel';
+import type { ModelSettings, Terminal } from '../settings';
+import type { ChatReply } from './chunks';
+import { nextConcession, refusesKey, type Concession } from './dialect';
+import { generate } from './generate';
+import type { Peer } from './peer';
+import { writeLine } from './remoteLine';
+import { askForOdds } from './remoteOdds';
+import { isOutside, NO_ANSWER, NO_SUCH_MODEL, watchServer, WRONG_KEY } from './serverWatch';
+import type { ChatRequest, Patience } from './streamChat';
 
 const PATIENCE: Patience = { firstTokenMs: 240_000, nextTokenMs: 60_000 };
-const PROBE_TIMEOUT_MS = 10_000;
-const PROBE_FRESH_MS = 5000;
 const OUTSIDE_CONCURRENCY = 4;
+/** Servers count thinking against the reply's token limit. */
+const THINKING_TOKENS = 4000;
+/** OpenAI's refusal when thinking has used up the limit. */
+const LIMIT_REACHED = 'output limit was reached';
 
-const NO_ANSWER = 'does not answer. Start it, or correct LLM_BASE_URL';
-const WRONG_KEY = 'refused the key. Correct LLM_API_KEY';
-const NO_SUCH_MODEL = 'has no such model. Check LLM_MODEL, and that LLM_BASE_URL ends in /v1';
-
-const modelListSchema = z.object({ data: z.array(z.object({ id: z.string() })) });
-
-export function isOutside(baseUrl: string): boolean {
-  return !isLoopbackUrl(baseUrl);
-}
+const GREETING: ChatRequest = {
+  step: 'probe',
+  messages: [{ role: 'user', content: 'Reply with OK.' }],
+  maxTokens: 16,
+  temperature: 0,
+};
 
 export function createRemoteModel(
   settings: ModelSettings & { baseUrl: string },
@@ -29,107 +31,70 @@ export function createRemoteModel(
 ): LanguageModel {
   const { apiKey } = settings;
   const baseUrl = settings.baseUrl.replace(/\/+$/, '');
-  const { origin } = new URL(baseUrl);
-  const outside = isOutside(baseUrl);
   const closing = new AbortController();
-  let model = settings.model ?? '';
-  let state: ModelStatus['state'] = 'loading';
+  const habits: Peer['habits'] = { thinks: false };
   let agreed: Concession[] = [];
-  let thinks = false;
-  let probing: Promise<void> | undefined;
-  let probedAt = 0;
-  let lastLine: string | undefined;
+  const server = watchServer({ ...settings, baseUrl }, terminal, closing.signal, () =>
+    chat({ ...GREETING, signal: closing.signal }),
+  );
 
-  function tell(line: string): void {
-    if (line !== lastLine && !closing.signal.aborted) terminal(line);
-    lastLine = line;
-  }
-
-  function becomeUnavailable(problem: string): never {
-    state = 'unavailable';
-    tell(`The judge is unavailable: the model server at ${origin} ${problem}.`);
-    throw new AiFailed('judgeUnavailable', `The model server ${problem}.`);
-  }
-
-  async function checkServer(): Promise<void> {
-    const response = await fetch(`${baseUrl}/models`, {
-      headers: apiKey ? { Authorization: `Bearer ${apiKey}` } : {},
-      signal: AbortSignal.timeout(PROBE_TIMEOUT_MS),
-    }).catch(() => becomeUnavailable(NO_ANSWER));
-    const listed = modelListSchema.safeParse(await response.json().catch(() => null)).data?.data;
-    // Other refusals prove nothing: a server may have no list, or a key no right to read it.
-    if (response.status === 401) becomeUnavailable(WRONG_KEY);
-    if (response.status >= 500) becomeUnavailable(`is not ready (${response.status}). See its log`);
-    if (!settings.model) {
-      const only = listed?.length === 1 ? listed[0] : undefined;
-      model = only?.id ?? becomeUnavailable('does not list exactly one model. Set LLM_MODEL');
+  async function chat(request: ChatRequest, concessions = agreed): Promise<ChatReply> {
+    const { streamChat } = await import('./streamChat');
+    const { thinks } = habits;
+    const outcome = await streamChat(
+      { baseUrl, apiKey, model: server.model(), concessions, patience },
+      { ...request, maxTokens: request.maxTokens + (thinks ? THINKING_TOKENS : 0) },
+    );
+    const lostInThought =
+      outcome.kind === 'refused'
+        ? outcome.body.includes(LIMIT_REACHED)
+        : outcome.kind === 'replied' && outcome.lostInThought;
+    if (lostInThought && !thinks) {
+      habits.thinks = true;
+      return chat(request, concessions);
     }
-    state = 'ready';
-    tell(`The judge is ready: ${publicName(model)} at ${origin}`);
-  }
-
-  function probe(): Promise<void> {
-    return (probing ??= checkServer().finally(() => {
-      probing = undefined;
-      probedAt = Date.now();
-    }));
-  }
-
-  function refreshStatus(): void {
-    if (closing.signal.aborted || Date.now() - probedAt < PROBE_FRESH_MS) return;
-    // A failure is already in the state and on the terminal.
-    probe().catch(() => undefined);
-  }
-
-  async function ready(): Promise<void> {
-    // A probe that began before this request may have missed the server's return.
-    if (state !== 'ready') await (probing?.catch(probe) ?? probe());
-  }
-
-  async function send(request: ModelRequest, concessions: Concession[]): Promise<ModelReply> {
-    const { streamReply } = await import('./streamReply');
-    const connection = { baseUrl, apiKey, model, concessions, patience, thinks };
-    const outcome = await streamReply(connection, request);
     switch (outcome.kind) {
       case 'replied':
         agreed = concessions;
         return outcome.reply;
-      case 'lostInThought':
-        thinks = true;
-        return send(request, concessions);
       case 'unreachable':
-        return becomeUnavailable(NO_ANSWER);
+        return server.becomeUnavailable(NO_ANSWER);
       case 'stalled':
         throw new AiFailed('modelFailed', `The model server stalled in the ${request.step} step.`);
     }
     const { status, body } = outcome;
+    if (refusesKey(status, body)) server.becomeUnavailable(WRONG_KEY);
     // OpenAI answers 403 where a model gives no log probabilities.
     const negotiable = status === 400 || status === 422 || body.includes('logprobs');
     const concession = negotiable && nextConcession(body, concessions);
-    if (concession) return send(request, [...concessions, concession]);
-    if (status === 401 || status === 403) becomeUnavailable(WRONG_KEY);
-    if (status === 404) becomeUnavailable(NO_SUCH_MODEL);
+    if (concession) return chat(request, [...concessions, concession]);
+    if (status === 403) server.becomeUnavailable(WRONG_KEY);
+    if (status === 404) server.becomeUnavailable(NO_SUCH_MODEL);
     throw new AiFailed(
       'modelFailed',
       `The model server answered ${status} in the ${request.step} step.`,
     );
   }
 
-  refreshStatus();
+  function whenReady<Request extends Prompt, Reply>(
+    answer: (peer: Peer, request: Request) => Promise<Reply>,
+  ): (request: Request) => Promise<Reply> {
+    return async (request) => {
+      const signal = AbortSignal.any([closing.signal, request.signal ?? []].flat());
+      await abortable(server.ready(), signal);
+      return answer({ isLlamaCpp: server.isLlamaCpp(), habits, chat }, { ...request, signal });
+    };
+  }
 
   return {
     // A server on this machine most likely works on one request at a time.
-    concurrency: settings.concurrency ?? (outside ? OUTSIDE_CONCURRENCY : 1),
-    ready,
-    status() {
-      refreshStatus();
-      return { state, name: publicName(model), progress: null, outside };
-    },
-    async generate(request) {
-      const signal = AbortSignal.any([closing.signal, request.signal ?? []].flat());
-      await abortable(ready(), signal);
-      return send({ ...request, signal }, agreed);
-    },
+    concurrency:
+      settings.concurrency ?? (isOutside(baseUrl, settings.model) ? OUTSIDE_CONCURRENCY : 1),
+    ready: server.ready,
+    status: server.status,
+    write: whenReady(writeLine),
+    odds: whenReady(askForOdds),
+    generate: whenReady(generate),
     async close() {
       closing.abort(new AiFailed('judgeUnavailable', 'The model was closed.'));
     },

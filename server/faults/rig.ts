@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { LIMITS, type Case, type CaseState, type Me } from '@couple-verdict/contract';
 import { expect, onTestFinished } from 'vitest';
-import type { ModelRequest } from '../src/model/languageModel';
+import type { ScriptedRequest } from '../src/model/scriptedModel';
 import { WHOLE_SCRIPT } from '../src/cli/standIn/parts';
 import { CASE_FORM } from '../src/testing/caseSteps';
 import { succeeded, type Client } from '../src/testing/client';
@@ -26,7 +26,7 @@ class RiggedModel {
   async start(): Promise<void> {
     const script = Object.entries(WHOLE_SCRIPT).map(([step, reply]) => [
       step,
-      async (request: ModelRequest): Promise<unknown> => {
+      async (request: ScriptedRequest): Promise<unknown> => {
         this.steps.push(step);
         await Promise.all([this.held, sleep(STEP_MS)]);
         return reply(request);

@@ -34,6 +34,8 @@ export async function loadEngine(
     const context = await model.createContext({
       contextSize: Math.min(CONTEXT_TOKENS, model.trainContextSize),
       sequences: concurrency,
+      // With it, a token's odds depend on the size of its batch, and so on what was asked before.
+      flashAttention: false,
       // One core stays free for HTTP.
       threads: threads ?? Math.max(1, Math.min(llama.cpuMathCores, availableParallelism() - 1)),
     });

@@ -1,50 +1,60 @@
+import { EMAIL, HANDLE, MESSENGER_ID, PROFILE_LINK } from './contacts/handles';
+import { PHONE } from './contacts/phones';
+import { STREET_ADDRESS } from './contacts/streets';
+
 export const CONTACT_MASK = '•••';
 
-const MAY_HOLD_CONTACT = /[@＠]|\d{3}|[+0]\d|[０-９]|공일공/;
+/** Most texts have none of these, and a feed masks hundreds of them. */
+const SHAPES: [hint: RegExp, shape: RegExp][] = [
+  [/[@＠]/, EMAIL],
+  [/[@＠]/, HANDLE],
+  [/\w\//, PROFILE_LINK],
+  [/[a-z]/i, MESSENGER_ID],
+  [/\d{3}|[+0]\d|[０-９]|공일공/, PHONE],
+  [/\d/, STREET_ADDRESS],
+];
 
-const LETTER = String.raw`\wÀ-ž`;
-const EMAIL_SHAPES = {
-  latin: String.raw`(?<![${LETTER}.%+-])(?:\w')?[${LETTER}.%+-]{1,64}(?:[@＠]| [@＠] )[a-z\d-]{1,63}(?:\.[a-z\d-]{1,63}){0,4}\.[a-z]{2,24}`,
-  withHangulDomain: String.raw`[\w.-]{1,64}[@＠][가-힣]{2,12}(?:\.[a-z]{2,24}){0,2}`,
-};
-const EMAIL = new RegExp(Object.values(EMAIL_SHAPES).join('|'), 'gi');
-/** "@7pm" is a time and "me@home" is shorthand. */
-const HANDLE = new RegExp(
-  String.raw`(?<!\w)[@＠](?!\d{1,4}(?:[:.]\d\d)?(?:[ap]m|ish)?(?![\w.]*\w))(?:[${LETTER}][${LETTER}.-]{0,30}[${LETTER}]|[가-힣]{2,12}\w{0,20})`,
-  'gi',
-);
+interface Contact {
+  start: number;
+  /** Past the words that announce it, if any. */
+  hiddenFrom: number;
+  end: number;
+}
 
-const GAP = String.raw`(?: ?[-.‐-―−ㅡ_/·]\s?|\s{1,2})?`;
-const KOREAN_NUMBER = String.raw`(?:1[016-9]|2|[3-6][1-5]|70|50\d)\)?(?:~|${GAP})\d{3,4}(?:~|${GAP})\d{4}`;
-/** No amount looks like these, so they are hidden whatever stands beside them. */
-const SURE_PHONES = {
-  korean: String.raw`\(?0${KOREAN_NUMBER}`,
-  koreanInWords: String.raw`공일공(?:${GAP}[공영일이삼사오육칠팔구\d]){8}`,
-  // As in Britain, Ireland, Australia and Japan.
-  withLeadingZero: String.raw`\(?0[1-9](?:\d{2,3}\)?${GAP}\d{3}${GAP}\d{3}|\d{1,2}\)?${GAP}\d{3}${GAP}\d{4}|\d\)?${GAP}\d{4}${GAP}\d{4}|\)? \d{4} \d{4}|\d{2} \d{4} \d{3})`,
-  inPairs: String.raw`0[1-9](?:(?: \d\d){4}|(?:\.\d\d){4})`,
-  fullWidth: '[０-９](?:[-－ ]?[０-９]){8,12}',
-};
-const LIKELY_PHONES = {
-  international: String.raw`(?:\(?\+|00(?=[1-9]))\d(?:[-.‐-― ()]{0,3}\d){7,14}`,
-  koreanFromAbroad: String.raw`\(?82${GAP}${KOREAN_NUMBER}`,
-  american: String.raw`(?:1${GAP})?\(?[2-9]\d{2}\)?${GAP}\d{3}${GAP}\d{4}`,
-  // A range such as 500-1000 ends in a round number.
-  local: String.raw`[2-9]\d{2}-(?!\d\d[05]0)\d{4}`,
-  indian: String.raw`[6-9]\d{4} (?!\d{3}00)\d{5}`,
-};
-const MONEY_BEFORE = String.raw`(?<![$£€₩]|\d\.)`;
-const MONEY_AFTER = String.raw`(?!\.\d| ?(?:원(?![래하한해])|만 ?원|달러|won\b(?!['’])|dollars|pounds))`;
-const PHONE = new RegExp(
-  String.raw`(?<!\d)(?:${Object.values(SURE_PHONES).join('|')}|${MONEY_BEFORE}(?:${Object.values(LIKELY_PHONES).join('|')})${MONEY_AFTER})(?!\d)`,
-  'g',
-);
+/** Phone numbers, e-mail and street addresses, and handles. Dates, times, money and ratios are none. */
+export function findContacts(text: string): Contact[] {
+  return SHAPES.filter(([hint]) => hint.test(text))
+    .flatMap(([, shape]) => [...text.matchAll(shape)])
+    .map(({ index: start, 0: match, groups }) => ({
+      start,
+      hiddenFrom: start + (groups?.label?.length ?? 0),
+      end: start + match.length,
+    }));
+}
 
-/** Hides phone numbers, e-mail addresses and @handles. Dates, times, money and ratios stay. */
+function hide(text: string, contacts: Contact[]): string {
+  let shown = '';
+  let position = -1;
+  for (const { hiddenFrom, end } of contacts.toSorted((a, b) => a.hiddenFrom - b.hiddenFrom)) {
+    if (Math.max(hiddenFrom, 0) > position)
+      shown += text.slice(Math.max(position, 0), Math.max(hiddenFrom, 0)) + CONTACT_MASK;
+    position = Math.max(position, end);
+  }
+  return shown + text.slice(Math.max(position, 0));
+}
+
 export function maskContacts(text: string): string {
-  if (!MAY_HOLD_CONTACT.test(text)) return text;
-  return text
-    .replace(EMAIL, CONTACT_MASK)
-    .replace(HANDLE, CONTACT_MASK)
-    .replace(PHONE, CONTACT_MASK);
+  return hide(text, findContacts(text));
+}
+
+/** Contacts are found in the whole text, since half of one no longer looks like one. */
+export function maskExcerpt(whole: string, excerpt: string): string {
+  const parts = findContacts(excerpt);
+  for (const { start, hiddenFrom, end } of findContacts(whole)) {
+    // Each place where the excerpt stands and overlaps this contact.
+    let at = whole.indexOf(excerpt, hiddenFrom - excerpt.length + 1);
+    for (; at >= 0 && at < end; at = whole.indexOf(excerpt, at + 1))
+      parts.push({ start: start - at, hiddenFrom: hiddenFrom - at, end: end - at });
+  }
+  return hide(excerpt, parts);
 }

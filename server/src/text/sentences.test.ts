@@ -58,3 +58,13 @@ describe('splitSentences', () => {
     );
   });
 });
+
+it.each([
+  ['010-1234-\n5678', 'He rang'],
+  ['jo.Kim@example.com', 'He wrote to'],
+  ['카톡 아이디\njo92', '그 사람'],
+  ['010 1234 5678', `${'word '.repeat(54)}ring`],
+])('never cuts %j in two, which would get it past the mask', (contact, before) => {
+  const sentences = splitSentences(`${before} ${contact} ${'word '.repeat(20)}`);
+  expect(sentences.filter((sentence) => sentence.includes(contact))).toHaveLength(1);
+});

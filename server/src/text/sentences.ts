@@ -1,3 +1,5 @@
+import { findContacts } from './maskContacts';
+
 /** A longer run-on is cut at a clause, so that a quoted source stays readable. */
 export const LONGEST_SENTENCE = 280;
 const SHORTEST_CLAUSE = 60;
@@ -24,15 +26,17 @@ type Span = readonly [start: number, end: number];
 
 /** The sentences of a text, in order. Each is an exact substring, and only white space is left out. */
 export function splitSentences(text: string): string[] {
-  const quoted = new Uint8Array(text.length);
+  const uncuttable = new Uint8Array(text.length);
   for (const match of text.matchAll(QUOTATION)) {
-    quoted.fill(1, match.index + 1, match.index + match[0].length);
+    uncuttable.fill(1, match.index + 1, match.index + match[0].length);
   }
+  // Half a phone number would get past the mask.
+  for (const { start, end } of findContacts(text)) uncuttable.fill(1, start + 1, end);
 
   const sentences: string[] = [];
   let start = 0;
   for (const { index, 0: gap } of text.matchAll(GAP)) {
-    if (quoted[index] || !endsSentence(text, [index, index + gap.length])) continue;
+    if (uncuttable[index] || !endsSentence(text, [index, index + gap.length])) continue;
     sentences.push(text.slice(start, index));
     start = index + gap.length;
   }
@@ -86,7 +90,7 @@ function cutRunOn(sentence: string): string[] {
   const pieces: string[] = [];
   let rest = sentence;
   while (rest.length > LONGEST_SENTENCE) {
-    const cut = bestCut(rest.slice(0, Math.min(LONGEST_SENTENCE, rest.length - SHORTEST_CLAUSE)));
+    const cut = bestCut(rest, Math.min(LONGEST_SENTENCE, rest.length - SHORTEST_CLAUSE));
     if (cut === undefined) break;
     pieces.push(rest.slice(0, cut).trimEnd());
     rest = rest.slice(cut).trimStart();
@@ -94,8 +98,13 @@ function cutRunOn(sentence: string): string[] {
   return [...pieces, rest];
 }
 
-function bestCut(window: string): number | undefined {
-  return CUT_POINTS.map((points) => [...window.matchAll(points)].at(-1)?.index ?? 0).find(
-    (index) => index >= SHORTEST_CLAUSE,
-  );
+function bestCut(text: string, limit: number): number | undefined {
+  const contacts = findContacts(text.slice(0, limit + SHORTEST_CLAUSE));
+  const isClear = (cut: number): boolean =>
+    contacts.every(({ start, end }) => cut <= start || cut >= end);
+  return CUT_POINTS.map(
+    (points) =>
+      [...text.slice(0, limit).matchAll(points)].findLast(({ index }) => isClear(index))?.index ??
+      0,
+  ).find((index) => index >= SHORTEST_CLAUSE);
 }

@@ -1,8 +1,10 @@
-import type { Side, Verdict } from '@couple-verdict/contract';
+import type { Fact, Side, Verdict } from '@couple-verdict/contract';
 import { renderRuling } from '../../../judge/render';
-import { maskContacts } from '../../../text/maskContacts';
+import { maskContacts, maskExcerpt } from '../../../text/maskContacts';
 import { disclosesAbuse, type Sight, type Standing } from './standing';
 import type { VerdictRow } from './tables';
+
+type Source = Fact['sources'][number];
 
 function maskEveryText<Value>(value: Value): Value {
   if (typeof value === 'string') return maskContacts(value) as Value;
@@ -31,14 +33,21 @@ export function viewLabels({ file, sees }: Standing): Record<Side, string> {
   return through(sees.common, { A: file.labelA, B: file.labelB });
 }
 
+function viewQuote({ file, sees }: Standing, sight: Sight, { side, quote }: Source): string | null {
+  const [seen, statement] = side === 'A' ? [sees.ownerSide, file.story] : [sight, file.answer];
+  if (quote === null || seen === 'none') return null;
+  return seen === 'masked' ? maskExcerpt(statement?.text ?? '', quote) : quote;
+}
+
 export function viewVerdict(standing: Standing, stored: VerdictRow | null): Verdict | null {
-  const ruling = stored && through(sightOfVersion(standing, stored.version), stored.ruling);
-  if (!ruling) return null;
-  const facts = ruling.facts.map((fact) => ({
-    ...fact,
-    sources: fact.sources.map(({ side, quote }) => ({
-      side,
-      quote: side === 'A' ? through(standing.sees.ownerSide, quote) : quote,
+  const sight = stored ? sightOfVersion(standing, stored.version) : 'none';
+  if (!stored || sight === 'none') return null;
+  const ruling = through(sight, stored.ruling);
+  const facts = stored.ruling.facts.map((fact) => ({
+    ...through(sight, fact),
+    sources: fact.sources.map((source) => ({
+      side: source.side,
+      quote: viewQuote(standing, sight, source),
     })),
   }));
   const { id, caseId, version, createdAt } = stored;

@@ -2,6 +2,8 @@ import type {
   Case,
   Invite,
   InvitePreview,
+  InviteRehearsal,
+  NewInvite,
   Onboarding,
   PartnerStatement,
 } from '@couple-verdict/contract';
@@ -12,7 +14,7 @@ import { completeOnboarding } from './auth';
 import { queryKeys } from '../sync/keys';
 import { useWrite, type Write, type WriteOptions } from './useWrite';
 
-/** The statement's screen explains these itself: a closed link, another language, or a reply that never came. */
+/** The statement's screen explains these itself: a closed link, another language, a lost reply. */
 export const ANSWER_FAILURES: readonly FailureCode[] = [
   'inviteUsed',
   'inviteExpired',
@@ -27,17 +29,17 @@ export const ANSWER_FAILURES: readonly FailureCode[] = [
 const linkUrl = (token: string): string => `/invites/${encodeURIComponent(token)}`;
 
 /** What a link to this case would show, for its owner. It makes no link. */
-export function useInvitation(caseId: string, enabled: boolean): UseQueryResult<InvitePreview> {
+export function useInvitation(caseId: string, enabled: boolean): UseQueryResult<InviteRehearsal> {
   return useQuery({
     queryKey: [...queryKeys.case(caseId), 'invitation'],
-    queryFn: () => api.get<InvitePreview>(`/cases/${caseId}/invite`),
+    queryFn: () => api.get<InviteRehearsal>(`/cases/${caseId}/invite`),
     enabled,
   });
 }
 
-export function useCreateInvite(caseId: string): Write<void, Invite> {
+export function useCreateInvite(caseId: string): Write<NewInvite, Invite> {
   return useWrite({
-    send: () => api.post<Invite>(`/cases/${caseId}/invite`),
+    send: (choice: NewInvite) => api.post<Invite>(`/cases/${caseId}/invite`, choice),
     refreshes: [queryKeys.case(caseId), queryKeys.cases],
   });
 }

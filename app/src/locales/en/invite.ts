@@ -5,7 +5,9 @@ export const invite = {
   },
   preview: {
     title: 'Invite your partner',
-    intro: 'This is all the link shows. Your story and the ruling aren’t in it.',
+    after: 'What they read after answering',
+    before: 'What the link shows',
+    intro: 'This is all they see before answering. Your story and the ruling aren’t in it.',
     afterwards:
       'Once they answer, the case is heard again. You both see the old ratio and the new verdict, which calls you “{{A}}” and them “{{B}}”.',
     isPublic: 'This case is public, so they can still find your story and the ruling under Jury.',
@@ -13,6 +15,15 @@ export const invite = {
     earlierExpired: 'Your last link expired without an answer.',
     create: 'Create the link',
     createAgain: 'Create a new link',
+  },
+  facts: {
+    label: 'Facts to share',
+    intro:
+      'The new verdict will state these facts, and nothing else of your story. Untick any that you’d rather keep back.',
+    keptBack: 'Kept back',
+    effect:
+      'The judge still weighs your whole story, and the verdict says that something was kept back. Your links show no summary of it.',
+    none: 'This ruling is from an earlier version of the judge, so the new verdict will state none of its facts. The judge still weighs your whole story.',
   },
   soften: {
     title: 'Soften the title or labels',

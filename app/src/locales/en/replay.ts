@@ -2,10 +2,13 @@ export const replay = {
   title: 'Chat replay',
   fromOne: 'Reconstructed by AI from one statement',
   fromBoth: 'Reconstructed by AI from both statements',
+  quotedFromOne: 'As quoted in one statement, not verified',
+  quotedFromBoth: 'As quoted in the statements, not verified',
   quoted: 'quoted',
   gap: {
     later: '{{span}} later',
-    nextDay: 'Next day · {{span}} later',
+    aboutLater: 'About {{span}} later',
+    nextDay: 'Next day · {{later}}',
     midnight: 'Past midnight',
   },
   turningPoint: {
@@ -16,6 +19,8 @@ export const replay = {
   ending: {
     withQuotes:
       'Messages marked “quoted” come word for word from a statement. The rest is the AI’s guess at how it went.',
+    verbatim: 'Every message comes word for word from a statement.',
+    guessedTimes: 'Nobody gave the times marked “~”. They only show the order of things.',
     noQuotes: 'None of these messages is a real quote. They are the AI’s guess at how it went.',
   },
   report: 'Report this answer',

@@ -8,7 +8,9 @@ export const invite: Translation<typeof english> = {
   },
   preview: {
     title: '상대방 초대하기',
-    intro: '링크에는 아래 내용만 보여요. 내 사연과 판결은 담기지 않아요.',
+    after: '답한 뒤에 읽게 되는 내용',
+    before: '링크에 보이는 내용',
+    intro: '답하기 전에는 아래 내용만 보여요. 내 사연과 판결은 담기지 않아요.',
     afterwards:
       '상대방이 답하면 다시 심리해요. 두 사람 모두 이전 비율과 새 판결문을 보고, 판결문에는 ‘{{A}}’, ‘{{B}}’ 호칭이 쓰여요.',
     isPublic: '공개된 사건이라 상대방도 배심 탭에서 사연과 판결을 볼 수 있어요.',
@@ -16,6 +18,15 @@ export const invite: Translation<typeof english> = {
     earlierExpired: '지난 링크는 답변 없이 만료됐어요.',
     create: '링크 만들기',
     createAgain: '새 링크 만들기',
+  },
+  facts: {
+    label: '보여 줄 사실',
+    intro:
+      '새 판결문에는 내 사연 중 아래 사실만 실려요. 보여 주고 싶지 않은 것은 체크를 풀어 주세요.',
+    keptBack: '보여 주지 않음',
+    effect:
+      '판사는 사연 전체를 보고 판단하고, 판결문에는 빠진 사실이 있다고 적혀요. 링크에는 사연 요약이 나오지 않아요.',
+    none: '이전 버전의 판사가 내린 판결이라, 새 판결문에는 이 판결의 사실이 실리지 않아요. 판사는 사연 전체를 보고 판단해요.',
   },
   soften: {
     title: '제목·호칭 부드럽게 바꾸기',

@@ -52,6 +52,18 @@ test('the partner is told when the case is already public', async () => {
   expect(await screen.findByText(/has already made this case public/)).toBeOnTheScreen();
 });
 
+test('a statement in another language is told so, and keeps its text and its link', async () => {
+  const spanish = 'Llegué tarde porque la reunión se alargó, y después la llamé seis veces.';
+  await launchApp({ user: await backstage.member(), path: (await invitedCase(backstage)).path });
+  await write(spanish);
+  await press('Send my side');
+  expect(await screen.findByText(/reads English and Korean only/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Your side')).toHaveDisplayValue(spanish);
+  await write(SAMPLE_ANSWER);
+  await press('Send my side');
+  expect(await screen.findByText(FINAL)).toBeOnTheScreen();
+});
+
 test('a pasted chat goes out with the speaker that the partner picked', async () => {
   const { path, token } = await invitedCase(backstage);
   await launchApp({ user: await backstage.member(), path });

@@ -44,6 +44,24 @@ test('a tick that the server did not store is taken back', async () => {
   expect(screen.getByText('0 of 3 done')).toBeOnTheScreen();
 });
 
+test('a story in another language leads to editing it, and not to another try', async () => {
+  const { can } = judgedCase();
+  await open(
+    caseWithoutVerdict({ state: 'failed', failure: 'otherLanguage', can: { ...can, retry: true } }),
+  );
+  expect(screen.getByText(/reads English and Korean only/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Edit and file again' })).toBeOnTheScreen();
+  expect(screen.queryByText('Try again')).not.toBeOnTheScreen();
+});
+
+test('a running hearing shows its facts while the issues are still unwritten', async () => {
+  const { facts } = judgedCase().verdict!.detail;
+  const progress = { stage: 'recording' as const, ahead: 0, draft: { facts } };
+  await open(caseWithoutVerdict({ state: 'judging', progress }));
+  expect(screen.getByText(facts[0]!.text)).toBeOnTheScreen();
+  expect(screen.getAllByLabelText('Not written yet')).toHaveLength(4);
+});
+
 test('a case that waits for the model shows how much of it has downloaded', async () => {
   const { data: health } = await backstage.api().get('/health');
   const model = { ...health.model, state: 'loading', progress: 0.427 };

@@ -1,4 +1,4 @@
-import type { Case, InvitePreview } from '@couple-verdict/contract';
+import type { Case, InviteRehearsal } from '@couple-verdict/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { isPast } from 'date-fns/isPast';
 import type { ReactNode } from 'react';
@@ -7,13 +7,21 @@ import { AppText, Banner, QueryView } from '../../../components';
 import { timeUntil } from '../../../locales/dates';
 import { courtNames } from '../../../cases/partyNames';
 import { InvitationCard } from '../../../cases/InvitationCard';
+import { FactChecklist } from './FactChecklist';
+import type { FactChoice } from './useFactChoice';
 
 interface InvitationPreviewProps {
-  invitation: UseQueryResult<InvitePreview>;
+  invitation: UseQueryResult<InviteRehearsal>;
+  choice: FactChoice;
   courtCase: Case;
 }
 
-export function InvitationPreview({ invitation, courtCase }: InvitationPreviewProps): ReactNode {
+/** The facts come first, so that none is shared from below the fold unseen. */
+export function InvitationPreview({
+  invitation,
+  choice,
+  courtCase,
+}: InvitationPreviewProps): ReactNode {
   const { t } = useTranslation();
   const earlierLink = courtCase.invite;
   return (
@@ -29,16 +37,33 @@ export function InvitationPreview({ invitation, courtCase }: InvitationPreviewPr
           }
         />
       )}
-      <AppText variant="small" color="textSoft">
-        {t('invite.preview.intro')}
-      </AppText>
       {invitation.data?.isPublic && (
         <Banner tone="warning" icon="globe-outline" message={t('invite.preview.isPublic')} />
       )}
-      <QueryView query={invitation}>{(shown) => <InvitationCard invitation={shown} />}</QueryView>
-      <AppText variant="small" color="textSoft">
-        {t('invite.preview.afterwards', courtNames(courtCase, t))}
-      </AppText>
+      <QueryView query={invitation}>
+        {(shown) => (
+          <>
+            <AppText role="heading" aria-level={2} weight="bold">
+              {t('invite.preview.after')}
+            </AppText>
+            <FactChecklist {...choice} />
+            <AppText variant="small" color="textSoft">
+              {t('invite.preview.afterwards', courtNames(courtCase, t))}
+            </AppText>
+            <AppText role="heading" aria-level={2} weight="bold">
+              {t('invite.preview.before')}
+            </AppText>
+            <AppText variant="small" color="textSoft">
+              {t('invite.preview.intro')}
+            </AppText>
+            <InvitationCard
+              invitation={
+                choice.keepsBack ? { ...shown, summary: shown.stockSummary, questions: [] } : shown
+              }
+            />
+          </>
+        )}
+      </QueryView>
     </>
   );
 }

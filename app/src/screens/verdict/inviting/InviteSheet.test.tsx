@@ -26,6 +26,27 @@ test('previewing and softening the title invite nobody yet', async () => {
   });
 });
 
+test('a fact that is kept back takes the summary off the link, and stays kept back next time', async () => {
+  const user = await backstage.member();
+  const { id, summary, verdict } = await backstage.judgedCase(user);
+  const [first, second] = verdict!.detail.facts.map(({ text }) => text);
+  await launchApp({ user, path: `/app/cases/${id}` });
+  await press('Invite partner');
+  fireEvent.press(await screen.findByRole('checkbox', { name: first, checked: true }));
+  expect(screen.getByTestId('invitation')).not.toHaveTextContent(summary!, { exact: false });
+  await press('Create the link');
+
+  const url: string = (await screen.findByText(/\/app\/invite\//)).props.children;
+  const { data: page } = await backstage.api().get(`/invites/${url.split('/').pop()}`);
+  expect(page).toMatchObject({ status: 'open', questions: [] });
+  expect(page.summary).not.toBe(summary);
+
+  await launchApp({ user, path: `/app/cases/${id}` });
+  await press('Send a new link');
+  expect(await screen.findByRole('checkbox', { name: first, checked: false })).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: second })).toBeChecked();
+});
+
 test('the phone’s share sheet gets the owner’s words and the link', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   const { owner, courtCase, token, expiresAt, path } = await invitedCase(backstage, {

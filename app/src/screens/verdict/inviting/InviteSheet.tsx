@@ -10,6 +10,7 @@ import { allowingBlankLabels, wordingOf } from '../../../cases/caseForm';
 import { LabelFields } from '../../../cases/LabelFields';
 import { InvitationPreview } from './InvitationPreview';
 import { LinkActions, LinkMessage } from './LinkMessage';
+import { useFactChoice } from './useFactChoice';
 
 const wordingSchema = allowingBlankLabels(caseWordingSchema);
 
@@ -30,6 +31,7 @@ export function InviteSheet({ courtCase, visible, onClose }: InviteSheetProps): 
   const { t } = useTranslation();
   const { id } = courtCase;
   const invitation = useInvitation(id, visible);
+  const choice = useFactChoice(invitation.data);
   const link = useCreateInvite(id);
   const [message, setMessage] = useDraft<string>(inviteDraftKey(id), t('invite.share.message'));
   const [softening, setSoftening] = useState(false);
@@ -110,7 +112,7 @@ export function InviteSheet({ courtCase, visible, onClose }: InviteSheetProps): 
             label={t(courtCase.invite ? 'invite.preview.createAgain' : 'invite.preview.create')}
             disabled={!invitation.data}
             busy={link.isPending}
-            onPress={link.run}
+            onPress={() => link.run({ sharedFacts: choice.sharedFacts })}
           />
           <Button
             compact
@@ -122,7 +124,7 @@ export function InviteSheet({ courtCase, visible, onClose }: InviteSheetProps): 
         </>
       }
     >
-      <InvitationPreview invitation={invitation} courtCase={courtCase} />
+      <InvitationPreview invitation={invitation} choice={choice} courtCase={courtCase} />
     </Sheet>
   );
 }

@@ -21,7 +21,8 @@ export function GapMarker({ gap }: { gap: Gap }): ReactNode {
     ]
       .filter(Boolean)
       .join(' ');
-    return t(gap.crossesMidnight ? 'replay.gap.nextDay' : 'replay.gap.later', { span });
+    const later = t(gap.isExact ? 'replay.gap.later' : 'replay.gap.aboutLater', { span });
+    return gap.crossesMidnight ? t('replay.gap.nextDay', { later }) : later;
   }
 
   return (

@@ -1,9 +1,10 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Easing, StyleSheet, View } from 'react-native';
 import { ChatBubble } from '../../../components';
 import { space } from '../../../constants';
 import { NATIVE_DRIVER } from '../../../utils/motion';
+import { Caption } from './Caption';
 import { GapMarker } from './GapMarker';
 import type { TimelineRow } from './timeline';
 import { TurningPoint } from './TurningPoint';
@@ -16,7 +17,8 @@ interface MessageRowProps {
   onOpenTurningPoint: () => void;
 }
 
-export function MessageRow({
+/** Remembered, since a long chat would otherwise be drawn anew for each message. */
+export const MessageRow = memo(function MessageRow({
   row,
   speaker,
   align,
@@ -40,12 +42,13 @@ export function MessageRow({
 
   const sent = {
     text: row.text,
-    time: row.showsTime ? row.time : undefined,
-    note: row.quoted ? t('replay.quoted') : undefined,
+    time: row.showsTime ? `${row.timeGiven ? '' : '~'}${row.time}` : undefined,
+    note: row.marksQuote ? t('replay.quoted') : undefined,
   };
   return (
     <View>
       {row.gap && <GapMarker gap={row.gap} />}
+      {row.caption ? <Caption text={row.caption} /> : null}
       <Animated.View
         style={[row.continued ? styles.close : styles.apart, { transform: [{ translateY }] }]}
       >
@@ -61,8 +64,9 @@ export function MessageRow({
       {!typing && row.instead !== null && (
         <TurningPoint instead={row.instead} onOpen={onOpenTurningPoint} />
       )}
+      {!typing && row.epilogue ? <Caption text={row.epilogue} /> : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ close: { marginTop: 3 }, apart: { marginTop: space.md } });

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText, Icon, IconButton } from '../../../components';
 import { space } from '../../../constants';
 import { themedStyles } from '../../../stores/theme';
+import { isVerbatim } from './timeline';
 
 interface ReplayBarProps {
   replay: Replay;
@@ -18,6 +19,8 @@ export function ReplayBar({ replay, kept, onChoose }: ReplayBarProps): ReactNode
   const { t } = useTranslation();
   const styles = useStyles();
   const place = kept.indexOf(replay);
+  const verbatim = isVerbatim(replay.messages);
+  const heard = replay.verdictVersion === 1 ? 'One' : 'Both';
 
   const stepTo = (direction: 'back' | 'forward', other: Replay | undefined): ReactNode => (
     <IconButton
@@ -32,9 +35,9 @@ export function ReplayBar({ replay, kept, onChoose }: ReplayBarProps): ReactNode
   return (
     <View style={styles.bar}>
       <View style={styles.label}>
-        <Icon name="sparkles" size={14} color="textSoft" />
+        <Icon name={verbatim ? 'chatbubbles-outline' : 'sparkles'} size={14} color="textSoft" />
         <AppText variant="caption" weight="semibold" color="textSoft" style={styles.words}>
-          {t(replay.verdictVersion === 1 ? 'replay.fromOne' : 'replay.fromBoth')}
+          {t(`replay.${verbatim ? 'quotedFrom' : 'from'}${heard}`)}
         </AppText>
       </View>
       {kept.length > 1 && (

@@ -7,18 +7,25 @@ import { AppText, Button, Divider } from '../../../components';
 import { space } from '../../../constants';
 import type { ScreenProps } from '../../../constants/routes';
 import { ReportSheet } from '../../../community/ReportSheet';
+import { isVerbatim } from './timeline';
 
 export function ReplayEnding({ replay, isParty }: { replay: Replay; isParty: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'Verdict'>['navigation']>();
   const [reporting, setReporting] = useState(false);
-  const hasQuotes = replay.messages.some(({ quoted }) => quoted);
+  const { messages } = replay;
+  const quotes = messages.some(({ quoted }) => quoted) ? 'withQuotes' : 'noQuotes';
   return (
     <View style={styles.ending}>
       <Divider />
       <AppText variant="caption" color="textSoft" align="center">
-        {t(hasQuotes ? 'replay.ending.withQuotes' : 'replay.ending.noQuotes')}
+        {t(`replay.ending.${isVerbatim(messages) ? 'verbatim' : quotes}`)}
       </AppText>
+      {messages.some(({ timeGiven }) => !timeGiven) && (
+        <AppText variant="caption" color="textSoft" align="center">
+          {t('replay.ending.guessedTimes')}
+        </AppText>
+      )}
       {isParty && (
         <Button
           compact

@@ -1,4 +1,4 @@
-import type { Replay, ReplayList } from '@couple-verdict/contract';
+import type { Replay, ReplayList, ReplayMessage } from '@couple-verdict/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { answerLink, invitedCase } from '../../../../../e2e/support/invites';
 import { backstage, launchApp, network, type TestUser } from '../../../../testing';
@@ -35,19 +35,46 @@ test('the owner makes a replay, shows it all and opens its turning point', async
   expect(await screen.findByText(/I should have told you sooner/)).toBeOnTheScreen();
 });
 
-test('long waits and midnight are put into words', async () => {
+async function showWhole(messages: Partial<ReplayMessage>[]) {
   const { user, id, url } = await ownCase();
   const { data: replay } = await user.api.post<Replay>(url);
-  const times = ['21:00', '22:05', '23:55', '00:03', '22:03', '07:03'];
-  const messages = times.map((time, place) => ({ ...replay.messages[place]!, time }));
+  const plain = { sender: 'A', text: 'Hello', time: '21:00', timeGiven: true, quoted: false };
+  const blank = { instead: null, caption: null, epilogue: null };
+  const whole = messages.map((message) => ({ ...plain, ...blank, ...message }));
   network.answer(`GET ${url}`, {
     status: 200,
-    data: { ...NO_REPLAYS, items: [{ ...replay, messages }] },
+    data: { ...NO_REPLAYS, items: [{ ...replay, messages: whole }] },
   });
   await openReplay(user, id);
   await press('Show all');
+}
+
+test('long waits and midnight are put into words', async () => {
+  await showWhole(['21:00', '22:05', '23:55', '00:03', '22:03', '07:03'].map((time) => ({ time })));
   for (const marker of ['1 hour 5 minutes later', 'Past midnight', 'Next day · 9 hours later'])
     expect(await screen.findByText(marker)).toBeOnTheScreen();
+});
+
+test('captions show, and a time that nobody gave is marked and explained', async () => {
+  await showWhole([
+    { caption: 'Mia waited outside.' },
+    { time: '22:00', timeGiven: false, epilogue: 'Mia took a taxi.' },
+  ]);
+  const shown = [
+    'Mia waited outside.',
+    '21:00',
+    'About 1 hour later',
+    '~22:00',
+    'Mia took a taxi.',
+  ];
+  for (const text of [...shown, /Nobody gave the times/])
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+test('a chat that is quoted whole is not called a reconstruction', async () => {
+  await showWhole([{ quoted: true }, { sender: 'B', quoted: true }, { quoted: true }]);
+  expect(await screen.findByText(/Every message comes word for word/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^quoted$|Reconstructed by AI|Nobody gave/)).not.toBeOnTheScreen();
 });
 
 test('after a 202 it keeps waiting, and learns of a failure with no word from the socket', async () => {

@@ -29,6 +29,18 @@ test('one sender’s bubbles form a run, which a long gap or the turning point e
   expect(rows.map((row) => row.showsTime)).toEqual([false, true, true, true, true, true]);
 });
 
+test('a caption ends a run, and a reconstructed time never stands for a given one', () => {
+  const rows = layOutTimeline([
+    at('A', '19:00'),
+    { ...at('A', '19:00'), caption: 'Mia left.' },
+    { ...at('A', '19:00'), timeGiven: false },
+    at('A', '20:00'),
+  ]);
+  expect(rows.map((row) => row.continued)).toEqual([false, false, true, false]);
+  expect(rows.map((row) => row.showsTime)).toEqual([true, true, true, true]);
+  expect(rows[3]!.gap).toMatchObject({ minutes: 60, isExact: false });
+});
+
 test('every long wait and every midnight is marked with its true length, and nothing else is', () => {
   const minutes = fc.nat(DAY - 1);
   const waits = fc.oneof(minutes, fc.nat(2 * LONG_GAP_MINUTES));
@@ -38,7 +50,9 @@ test('every long wait and every midnight is marked with its true length, and not
       const crossesMidnight = start + wait >= DAY;
       const isMarked = crossesMidnight || wait >= LONG_GAP_MINUTES;
       expect(first!.gap).toBeNull();
-      expect(second!.gap).toEqual(isMarked ? { minutes: wait, crossesMidnight } : null);
+      expect(second!.gap).toEqual(
+        isMarked ? { minutes: wait, crossesMidnight, isExact: true } : null,
+      );
     }),
     { seed: 1, examples: [[DAY - 1, 1]] },
   );

@@ -2,10 +2,13 @@ import { textLength, type ReplayMessage } from '@couple-verdict/contract';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 
 export const LONG_GAP_MINUTES = 20;
+const UNHURRIED_MESSAGES = 30;
 
 export interface Gap {
   minutes: number;
   crossesMidnight: boolean;
+  /** Both of its ends were given. */
+  isExact: boolean;
 }
 
 export interface TimelineRow extends ReplayMessage {
@@ -17,6 +20,8 @@ export interface TimelineRow extends ReplayMessage {
   introduces: boolean;
   /** Of a run sent within one minute, only the last bubble carries the time. */
   showsTime: boolean;
+  /** In a chat that is quoted whole, a mark on each bubble would say nothing. */
+  marksQuote: boolean;
 }
 
 function minuteOfDay({ time }: ReplayMessage): number {
@@ -26,22 +31,37 @@ function minuteOfDay({ time }: ReplayMessage): number {
 
 function gapBetween(earlier: ReplayMessage, later: ReplayMessage): Gap | null {
   const step = minuteOfDay(later) - minuteOfDay(earlier);
-  if (step < 0) return { minutes: step + minutesInDay, crossesMidnight: true };
-  return step >= LONG_GAP_MINUTES ? { minutes: step, crossesMidnight: false } : null;
+  const isExact = earlier.timeGiven && later.timeGiven;
+  if (step < 0) return { minutes: step + minutesInDay, crossesMidnight: true, isExact };
+  return step >= LONG_GAP_MINUTES ? { minutes: step, crossesMidnight: false, isExact } : null;
+}
+
+export function isVerbatim(messages: ReplayMessage[]): boolean {
+  return messages.every(({ quoted }) => quoted);
 }
 
 export function layOutTimeline(messages: ReplayMessage[]): TimelineRow[] {
+  const marksQuotes = !isVerbatim(messages);
   return messages.map((message, place) => {
     const previous = messages[place - 1];
     const next = messages[place + 1];
     const gap = previous ? gapBetween(previous, message) : null;
-    const runGoesOn = next?.sender === message.sender && next.time === message.time;
+    const runGoesOn =
+      next?.sender === message.sender &&
+      next.time === message.time &&
+      next.timeGiven === message.timeGiven &&
+      !next.caption;
     return {
       ...message,
       gap,
-      continued: previous?.sender === message.sender && !gap && previous.instead === null,
+      continued:
+        previous?.sender === message.sender &&
+        !gap &&
+        !message.caption &&
+        previous.instead === null,
       introduces: messages.findIndex(({ sender }) => sender === message.sender) === place,
       showsTime: !runGoesOn || message.instead !== null,
+      marksQuote: marksQuotes && message.quoted,
     };
   });
 }
@@ -51,7 +71,13 @@ export function readingTime({ text, instead }: TimelineRow): number {
   return Math.min(400 + 15 * textLength(text), 1400) + (instead === null ? 0 : 1200);
 }
 
-/** How long the dots show before a message, in milliseconds. */
-export function typingTime({ text, gap }: TimelineRow): number {
-  return Math.min(500 + 20 * textLength(text), 1600) + (gap ? 600 : 0);
+/** How long the dots show before a message, in milliseconds. Its caption is read meanwhile. */
+export function typingTime({ text, gap, caption }: TimelineRow): number {
+  const captionTime = caption ? Math.min(30 * textLength(caption), 3000) : 0;
+  return Math.min(500 + 20 * textLength(text), 1600) + (gap ? 600 : 0) + captionTime;
+}
+
+/** What both times are multiplied by, so that a long chat does not play for many minutes. */
+export function paceOf(total: number): number {
+  return Math.max(0.5, Math.min(1, UNHURRIED_MESSAGES / total));
 }

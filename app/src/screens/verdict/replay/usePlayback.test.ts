@@ -12,7 +12,10 @@ const rows = layOutTimeline(
     sender,
     text: 'Hello',
     time: '19:00',
+    timeGiven: true,
     quoted: false,
+    caption: null,
+    epilogue: null,
     instead: null,
   })),
 );

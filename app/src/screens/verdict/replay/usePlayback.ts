@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useReducedMotion } from '../../../utils/motion';
-import { readingTime, typingTime, type TimelineRow } from './timeline';
+import { paceOf, readingTime, typingTime, type TimelineRow } from './timeline';
 
 /** A replay that was seen to its end opens whole, until the app is closed. */
 const watched = new Set<string>();
@@ -31,6 +31,11 @@ export function usePlayback(replayId: string, rows: TimelineRow[]): Playback {
   const [position, setPosition] = useState(START);
   const [restarts, setRestarts] = useState(0);
 
+  const pause = useCallback(
+    () => setWish((current) => (current === 'playing' ? 'paused' : current)),
+    [],
+  );
+
   const total = rows.length;
   const isWhole = reducedMotion || wish === 'whole';
   const shown = isWhole ? total : position.shown;
@@ -41,9 +46,10 @@ export function usePlayback(replayId: string, rows: TimelineRow[]): Playback {
     const { shown, typing } = position;
     const row = rows[typing ? shown : shown - 1];
     if (status !== 'playing' || !isFocused || !row) return;
+    const pace = paceOf(rows.length);
     const timer = typing
-      ? setTimeout(() => setPosition({ shown: shown + 1, typing: false }), typingTime(row))
-      : setTimeout(() => setPosition({ shown, typing: true }), readingTime(row));
+      ? setTimeout(() => setPosition({ shown: shown + 1, typing: false }), pace * typingTime(row))
+      : setTimeout(() => setPosition({ shown, typing: true }), pace * readingTime(row));
     return () => clearTimeout(timer);
   }, [status, isFocused, position, rows]);
 
@@ -63,7 +69,7 @@ export function usePlayback(replayId: string, rows: TimelineRow[]): Playback {
       setPosition(START);
       setRestarts(restarts + 1);
     },
-    pause: () => setWish((current) => (current === 'playing' ? 'paused' : current)),
+    pause,
     showAll: () => setWish('whole'),
   };
 }

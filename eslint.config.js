@@ -37,8 +37,30 @@ const SERVER_LAYERS = [
   ]),
 ];
 
+const APP_LAYERS = [
+  ...layers('app/src', [
+    ['navigation'],
+    ['screens'],
+    ['cases', 'community', 'profile'],
+    ['components'],
+    ['queries'],
+    ['sync'],
+    ['services'],
+    ['stores', 'locales'],
+    ['constants', 'utils'],
+  ]),
+  ...layers('app/src/screens', []),
+];
+
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '**/.cache', 'app/public', 'playwright-report']),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '**/.cache',
+    'app/public',
+    'playwright-report',
+    '**/*.generated.ts',
+  ]),
   { files: ['app/**'], extends: [expo], settings: { react: { version: '19.2' } } },
   {
     // tsc already resolves every import, and these rules parse each dependency again.
@@ -61,6 +83,14 @@ export default defineConfig(
     },
     rules: {
       'import/no-restricted-paths': ['error', { zones: SERVER_LAYERS }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+    },
+  },
+  {
+    files: ['app/src/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.{ts,tsx}'],
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: APP_LAYERS }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },

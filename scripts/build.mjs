@@ -7,7 +7,7 @@ import { installMissingPackages } from './install.mjs';
 import { npm } from './npm.mjs';
 
 const NOT_SOURCE =
-  /^(\.|node_modules$|dist$|fonts$|ios$|android$|testing$)|\.test\.|\.tsbuildinfo$/;
+  /^(\.|node_modules$|dist$|fonts$|ios$|android$|testing$)|\.(test|generated)\.|\.tsbuildinfo$/;
 
 function filesUnder(folder, skipped) {
   return readdirSync(folder, { withFileTypes: true })

@@ -17,11 +17,6 @@ jest.mock('expo-crypto', () => ({
   getRandomValues: jest.requireActual('node:crypto').randomFillSync,
 }));
 jest.mock('../src/services/serverAddress', () => ({ SERVER_URL: process.env.STAND_IN_URL }));
-// Each test file would otherwise wait for every screen's code.
-jest.mock('../src/navigation/onDemand', () => ({
-  ...jest.requireActual('../src/navigation/onDemand'),
-  preloadScreens: () => undefined,
-}));
 
 // Hermes has none of these.
 for (const part of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter'])

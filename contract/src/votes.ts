@@ -8,7 +8,7 @@ export type VoteChoice = z.infer<typeof voteChoiceSchema>;
 
 export const newVoteSchema = z.object({ choice: voteChoiceSchema });
 
-const voteSplitSchema = z.record(voteChoiceSchema, percentSchema);
+const voteSplitSchema = z.object({ A: percentSchema, B: percentSchema, equal: percentSchema });
 export type VoteSplit = z.infer<typeof voteSplitSchema>;
 
 const chartRowSchema = z.object({

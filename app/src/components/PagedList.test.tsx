@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AppText, PagedList } from '.';
 import { network, renderPart } from '../../testing';
 import { refresh } from '../sync/client';
+import { sendRequest } from '../services/http';
 import { usePages } from '../queries/usePages';
 
 const ROUTE = 'GET /things';
@@ -10,7 +11,10 @@ const serve = (items: string[], nextCursor: string | null = null) =>
   network.answer(ROUTE, { status: 200, data: { items, nextCursor } });
 
 function Things() {
-  const query = usePages<string>(['things'], '/things');
+  const query = usePages<string>(
+    ['things'],
+    async (cursor) => sendRequest(ROUTE as 'GET /posts', { query: { cursor } }) as never,
+  );
   return (
     <PagedList
       query={query}

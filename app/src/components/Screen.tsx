@@ -1,18 +1,19 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
-import { use, type ReactNode, type Ref } from 'react';
+import { createContext, use, type ReactNode, type Ref } from 'react';
 import { View, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GRADIENTS, layout, space } from '../constants';
 import { themedStyles } from '../stores/theme';
 import { FormScrollView } from './FormScrollView';
 
+/** True inside a tab, where the tab bar floats over the foot of the screen. */
+export const UnderTabBar = createContext(false);
+
 /** The room that scrolling content leaves at its end, for the home bar and the floating tabs. */
 export function useBottomClearance(): number {
-  const isInTab = use(BottomTabBarHeightContext) !== undefined;
-  const tabBar = isInTab ? layout.tabBarHeight + layout.tabBarInset : 0;
+  const tabBar = use(UnderTabBar) ? layout.tabBarHeight + layout.tabBarInset : 0;
   return useSafeAreaInsets().bottom + tabBar + space.lg;
 }
 

@@ -4,7 +4,10 @@ import { LoadingState } from '../components';
 import { useNeedsOnboarding } from '../queries/auth';
 import { useMe } from '../queries/me';
 import { useSessionStatus } from '../stores/session';
-import { screens } from './screens';
+import { appScreen } from './screens';
+
+const Onboarding = appScreen('Onboarding');
+const SignInAgain = appScreen('SignInAgain');
 
 /**
  * Stands in for a screen until there is an account to show it to. The route stays as it is, so a
@@ -26,7 +29,7 @@ export function AccountGate({ children }: { children: ReactNode }): ReactNode {
   if (cleared) return <LoadingState />;
   return (
     <OnceFocused>
-      {status === 'expired' ? <screens.SignInAgain /> : <screens.Onboarding onHold={setHeld} />}
+      {status === 'expired' ? <SignInAgain /> : <Onboarding onHold={setHeld} />}
     </OnceFocused>
   );
 }

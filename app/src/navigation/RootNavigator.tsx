@@ -7,8 +7,7 @@ import { AccountGate } from './AccountGate';
 import { linking } from './linking';
 import type { StackParams } from '../constants/routes';
 import { ScreenBoundary } from './ScreenBoundary';
-import { screens } from './screens';
-import { TabNavigator } from './TabNavigator';
+import { appScreen, PartnerStatement } from './screens';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -34,25 +33,25 @@ export function RootNavigator(): ReactNode {
             </ScreenBoundary>
           )}
         >
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="NewCase" component={screens.NewCase} />
-          <Stack.Screen name="Verdict" component={screens.Verdict} />
-          <Stack.Screen name="MyCases" component={screens.MyCases} />
-          <Stack.Screen name="JuryCase" component={screens.JuryCase} />
-          <Stack.Screen name="NewCounsel" component={screens.NewCounsel} />
-          <Stack.Screen name="CounselThread" component={screens.CounselThread} />
-          <Stack.Screen name="BalanceArchive" component={screens.BalanceArchive} />
-          <Stack.Screen name="Post" component={screens.Post} />
-          <Stack.Screen name="PostForm" component={screens.PostForm} />
-          <Stack.Screen name="MyPosts" component={screens.MyPosts} />
-          <Stack.Screen name="BlockedJurors" component={screens.BlockedJurors} />
-          <Stack.Screen name="EditProfile" component={screens.EditProfile} />
-          <Stack.Screen name="Notifications" component={screens.Notifications} />
+          <Stack.Screen name="Tabs" component={appScreen('Tabs')} />
+          <Stack.Screen name="NewCase" component={appScreen('NewCase')} />
+          <Stack.Screen name="Verdict" component={appScreen('Verdict')} />
+          <Stack.Screen name="MyCases" component={appScreen('MyCases')} />
+          <Stack.Screen name="JuryCase" component={appScreen('JuryCase')} />
+          <Stack.Screen name="NewCounsel" component={appScreen('NewCounsel')} />
+          <Stack.Screen name="CounselThread" component={appScreen('CounselThread')} />
+          <Stack.Screen name="BalanceArchive" component={appScreen('BalanceArchive')} />
+          <Stack.Screen name="Post" component={appScreen('Post')} />
+          <Stack.Screen name="PostForm" component={appScreen('PostForm')} />
+          <Stack.Screen name="MyPosts" component={appScreen('MyPosts')} />
+          <Stack.Screen name="BlockedJurors" component={appScreen('BlockedJurors')} />
+          <Stack.Screen name="EditProfile" component={appScreen('EditProfile')} />
+          <Stack.Screen name="Notifications" component={appScreen('Notifications')} />
         </Stack.Group>
         <Stack.Group screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}>
-          <Stack.Screen name="PartnerStatement" component={screens.PartnerStatement} />
-          <Stack.Screen name="SignIn" component={screens.SignIn} />
-          <Stack.Screen name="Privacy" component={screens.Privacy} />
+          <Stack.Screen name="PartnerStatement" component={PartnerStatement} />
+          <Stack.Screen name="SignIn" component={appScreen('SignIn')} />
+          <Stack.Screen name="Privacy" component={appScreen('Privacy')} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,11 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { preloadScreens } from './onDemand';
+import { UnderTabBar } from '../components';
 import type { TabParams } from '../constants/routes';
+import BalanceScreen from '../screens/balance/BalanceScreen';
+import BoardScreen from '../screens/board/BoardScreen';
+import CounselScreen from '../screens/counsel/CounselScreen';
+import JuryScreen from '../screens/jury/JuryScreen';
+import MeScreen from '../screens/me/MeScreen';
+import TrialScreen from '../screens/trial/TrialScreen';
 import { ScreenBoundary } from './ScreenBoundary';
-import { screens } from './screens';
 import { TabPill } from './TabPill';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -15,25 +20,26 @@ function TabScene({ children }: { children: ReactNode }): ReactNode {
   const hidden = !useIsFocused() && Platform.OS === 'web';
   return (
     <View style={{ flex: 1, display: hidden ? 'none' : 'flex' }}>
-      <ScreenBoundary>{children}</ScreenBoundary>
+      <UnderTabBar value>
+        <ScreenBoundary>{children}</ScreenBoundary>
+      </UnderTabBar>
     </View>
   );
 }
 
 export function TabNavigator(): ReactNode {
-  useFocusEffect(preloadScreens);
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(props) => <TabPill {...props} />}
     >
-      <Tab.Screen name="Trial" component={screens.Trial} />
-      <Tab.Screen name="Jury" component={screens.Jury} />
-      <Tab.Screen name="Counsel" component={screens.Counsel} />
-      <Tab.Screen name="Balance" component={screens.Balance} />
-      <Tab.Screen name="Board" component={screens.Board} />
-      <Tab.Screen name="Me" component={screens.Me} />
+      <Tab.Screen name="Trial" component={TrialScreen} />
+      <Tab.Screen name="Jury" component={JuryScreen} />
+      <Tab.Screen name="Counsel" component={CounselScreen} />
+      <Tab.Screen name="Balance" component={BalanceScreen} />
+      <Tab.Screen name="Board" component={BoardScreen} />
+      <Tab.Screen name="Me" component={MeScreen} />
     </Tab.Navigator>
   );
 }

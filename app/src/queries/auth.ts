@@ -11,8 +11,6 @@ import { queryKeys } from '../sync/keys';
 import { meQuery, useMe } from './me';
 import { useWrite, type Write } from './useWrite';
 
-const SIGN_OUT_WAIT_MS = 5000;
-
 /** Takes up a token pair, however it was earned, and resolves once the profile is known. */
 export async function beginSession(tokens: TokenPair, kind: AccountKind): Promise<void> {
   storeSession(tokens, kind);
@@ -23,10 +21,10 @@ export async function beginSession(tokens: TokenPair, kind: AccountKind): Promis
 export async function completeOnboarding(answers: Onboarding): Promise<void> {
   const profile = { ...answers, language: currentLanguage() };
   if (useSession.getState().tokens) {
-    await api.patch('/me', profile);
+    await api('PATCH /me', { body: profile });
     await refresh(queryKeys.me);
   } else {
-    await beginSession(await api.post<TokenPair>('/auth/guest', profile), 'guest');
+    await beginSession(await api('POST /auth/guest', { body: profile }), 'guest');
   }
 }
 
@@ -40,7 +38,7 @@ export function useRequestCode(onSent: (email: string) => void): Write<EmailStar
   return useWrite({
     allowGuest: true,
     send: ({ email }: EmailStart) =>
-      api.post('/auth/email/start', { email, language: currentLanguage() }),
+      api('POST /auth/email/start', { body: { email, language: currentLanguage() } }),
     onSuccess: (_reply, { email }) => onSent(email),
   });
 }
@@ -53,7 +51,7 @@ export function useVerifyCode(outcomes: {
     allowGuest: true,
     quiet: ['wrongCode'],
     send: async (attempt: EmailVerify) =>
-      beginSession(await api.post<TokenPair>('/auth/email/verify', attempt), 'registered'),
+      beginSession(await api('POST /auth/email/verify', { body: attempt }), 'registered'),
     onSuccess: () => outcomes.onSignedIn?.(),
     onError: ({ code }) => code === 'wrongCode' && outcomes.onWrongCode(),
   });
@@ -70,8 +68,7 @@ function useLeave(): () => void {
 /** The one change that needs no connection: a shared phone can always be cleared. */
 export function useSignOut(): UseMutationResult<unknown, ApiError, void> {
   return useMutation({
-    mutationFn: () =>
-      api.request({ method: 'POST', url: '/auth/sign-out', timeout: SIGN_OUT_WAIT_MS }),
+    mutationFn: () => api('POST /auth/sign-out'),
     onSettled: useLeave(),
   });
 }
@@ -80,7 +77,7 @@ export function useDeleteAccount(): Write<void, unknown> {
   const leave = useLeave();
   return useWrite({
     allowGuest: true,
-    send: () => api.delete('/me'),
+    send: () => api('DELETE /me'),
     onSuccess: () => {
       leave();
       toast.success(i18n.t('me.deletion.done'));

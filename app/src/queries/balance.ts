@@ -20,7 +20,7 @@ export function useTodaysGame(): UseQueryResult<BalanceToday> {
   const language = useLanguage();
   const query = useQuery({
     queryKey: [...queryKeys.balanceToday, language],
-    queryFn: () => api.get<BalanceToday>('/balance/today', { language }),
+    queryFn: () => api('GET /balance/today', { query: { language } }),
   });
 
   const { refetch, data, dataUpdatedAt } = query;
@@ -37,14 +37,20 @@ export function useTodaysGame(): UseQueryResult<BalanceToday> {
 
 export function usePastGames(): PagedQuery<BalanceRound> {
   const language = useLanguage();
-  return usePages([...queryKeys.balanceArchive, language], '/balance/archive', { language });
+  return usePages([...queryKeys.balanceArchive, language], (cursor) =>
+    api('GET /balance/archive', { query: { language, cursor } }),
+  );
 }
 
 export function useBalanceVote(gameId: string): Write<BalanceChoice, BalanceRound> {
   const language = useLanguage();
   return useWrite({
     send: (choice) =>
-      api.post<BalanceRound>(`/balance/${gameId}/vote?language=${language}`, { choice }),
+      api('POST /balance/{id}/vote', {
+        path: { id: gameId },
+        query: { language },
+        body: { choice },
+      }),
     onSuccess: (round) => queryClient.setQueryData([...queryKeys.balanceToday, language], round),
     refreshes: [queryKeys.balance],
   });

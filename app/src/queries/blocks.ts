@@ -12,17 +12,20 @@ const FILTERED_BY_BLOCKS = [
 ];
 
 export function useBlocks(): PagedQuery<Block> {
-  return usePages<Block>(queryKeys.blocks, '/blocks');
+  return usePages(queryKeys.blocks, (cursor) => api('GET /blocks', { query: { cursor } }));
 }
 
 export function useBlock(jurorNo: number, onBlocked: () => void): Write<void, unknown> {
   return useWrite({
-    send: () => api.post('/blocks', { jurorNo }),
+    send: () => api('POST /blocks', { body: { jurorNo } }),
     refreshes: FILTERED_BY_BLOCKS,
     onSuccess: onBlocked,
   });
 }
 
 export function useUnblock(jurorNo: number): Write<void, unknown> {
-  return useWrite({ send: () => api.delete(`/blocks/${jurorNo}`), refreshes: FILTERED_BY_BLOCKS });
+  return useWrite({
+    send: () => api('DELETE /blocks/{jurorNo}', { path: { jurorNo } }),
+    refreshes: FILTERED_BY_BLOCKS,
+  });
 }

@@ -21,7 +21,7 @@ const RETRY_POLL_MS = 1000;
 function caseQuery(caseId: string): UseQueryOptions<Case> {
   return {
     queryKey: queryKeys.case(caseId),
-    queryFn: () => api.get<Case>(`/cases/${encodeURIComponent(caseId)}`),
+    queryFn: () => api('GET /cases/{id}', { path: { id: caseId } }),
   };
 }
 
@@ -50,13 +50,16 @@ export function useCases(
   scope: CaseListQuery['scope'],
   sort: CaseListQuery['sort'] = 'newest',
 ): PagedQuery<Case> {
-  return usePages<Case>(queryKeys.caseList(scope, sort), '/cases', { scope, sort });
+  return usePages(queryKeys.caseList(scope, sort), (cursor) =>
+    api('GET /cases', { query: { scope, sort, cursor } }),
+  );
 }
 
 export function useFirstVerdict(caseId: string): UseQueryResult<Verdict> {
   return useQuery({
     queryKey: queryKeys.verdict(caseId, 1),
-    queryFn: () => api.get<Verdict>(`/cases/${caseId}/verdicts/1`),
+    queryFn: () =>
+      api('GET /cases/{id}/verdicts/{version}', { path: { id: caseId, version: '1' } }),
   });
 }
 
@@ -68,14 +71,15 @@ export interface Filing {
 }
 
 async function deleteCase(caseId: string): Promise<void> {
-  await api.delete(`/cases/${caseId}`);
+  await api('DELETE /cases/{id}', { path: { id: caseId } });
 }
 
 /** A guest's story is sent too: the server refuses it, but its refusal may carry helplines. */
 export function useFileCase(onFiled: (courtCase: Case) => void): Write<Filing, Case> {
   return useWrite({
     allowGuest: true,
-    send: ({ form, idempotencyKey }: Filing) => api.post<Case>('/cases', form, { idempotencyKey }),
+    send: ({ form, idempotencyKey }: Filing) =>
+      api('POST /cases', { body: form, header: { 'idempotency-key': idempotencyKey } }),
     refreshes: [queryKeys.cases, queryKeys.me],
     quiet: ['dailyLimit'],
     onSuccess: (courtCase, { replaces }) => {
@@ -96,7 +100,8 @@ export function useChangeCase(
   onChanged?: (courtCase: Case) => void,
 ): Write<CaseChanges, Case> {
   return useWrite({
-    send: (changes: CaseChanges) => api.patch<Case>(`/cases/${caseId}`, changes),
+    send: (changes: CaseChanges) =>
+      api('PATCH /cases/{id}', { path: { id: caseId }, body: changes }),
     refreshes: [queryKeys.case(caseId), queryKeys.cases],
     onSuccess: (courtCase) => {
       rememberCase(courtCase);
@@ -119,7 +124,7 @@ export function useDeleteCase(caseId: string, onDeleted: () => void): Write<void
 export function useRetryHearing(caseId: string): Write<void, unknown> {
   const retry = useWrite({
     allowGuest: true,
-    send: () => api.post(`/cases/${caseId}/judge`),
+    send: () => api('POST /cases/{id}/judge', { path: { id: caseId } }),
     refreshes: [queryKeys.case(caseId), queryKeys.cases, queryKeys.me],
   });
   // The reply waits for the whole hearing. Without a socket, only a read shows that it has begun.
@@ -136,7 +141,7 @@ export function useTickStep(caseId: string): Write<Tick, Case> {
   return useWrite({
     allowGuest: true,
     send: ({ position, done }: Tick) =>
-      api.put<Case>(`/cases/${caseId}/ticks/${position}`, { done }),
+      api('PUT /cases/{id}/ticks/{position}', { path: { id: caseId, position }, body: { done } }),
     refreshes: [queryKeys.case(caseId), queryKeys.cases],
     onSuccess: rememberCase,
   });

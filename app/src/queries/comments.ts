@@ -7,14 +7,16 @@ import { queryKeys } from '../sync/keys';
 import { usePages, type PagedQuery } from './usePages';
 import { useWrite, type Write } from './useWrite';
 
-const urlOf = ({ targetType, targetId }: CommentTarget): string =>
-  `/${targetType}s/${targetId}/comments`;
-
 export const commentDraftKey = ({ targetId }: CommentTarget): string => `comment:${targetId}`;
 
 export function useComments(target: CommentTarget): PagedQuery<Comment> {
   useLiveComments(target);
-  return usePages<Comment>(queryKeys.comments(target), urlOf(target));
+  return usePages(queryKeys.comments(target), (cursor) =>
+    api(`GET /${target.targetType}s/{id}/comments`, {
+      path: { id: target.targetId },
+      query: { cursor },
+    }),
+  );
 }
 
 export function useSendComment(
@@ -23,11 +25,11 @@ export function useSendComment(
 ): Write<string, Comment> {
   return useWrite({
     send: (text: string) =>
-      api.post<Comment>(
-        urlOf(target),
-        { text },
-        { idempotencyKey: idempotencyKeyFor(commentDraftKey(target)) },
-      ),
+      api(`POST /${target.targetType}s/{id}/comments`, {
+        path: { id: target.targetId },
+        header: { 'idempotency-key': idempotencyKeyFor(commentDraftKey(target)) },
+        body: { text },
+      }),
     refreshes: [queryKeys.comments(target)],
     onSuccess: (_comment, text) => onSent(text),
   });
@@ -35,7 +37,8 @@ export function useSendComment(
 
 export function useEditComment(comment: Comment, onSaved: () => void): Write<NewComment, unknown> {
   return useWrite({
-    send: (form: NewComment) => api.patch(`/comments/${comment.id}`, form),
+    send: (form: NewComment) =>
+      api('PATCH /comments/{id}', { path: { id: comment.id }, body: form }),
     refreshes: [queryKeys.comments(comment)],
     onSuccess: onSaved,
   });
@@ -43,7 +46,7 @@ export function useEditComment(comment: Comment, onSaved: () => void): Write<New
 
 export function useDeleteComment(comment: Comment, onDeleted: () => void): Write<void, unknown> {
   return useWrite({
-    send: () => api.delete(`/comments/${comment.id}`),
+    send: () => api('DELETE /comments/{id}', { path: { id: comment.id } }),
     refreshes: [queryKeys.comments(comment)],
     onSuccess: () => {
       dropFromLists(queryKeys.comments(comment), comment.id);

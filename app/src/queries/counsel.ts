@@ -7,7 +7,8 @@ import { queryKeys } from '../sync/keys';
 import { usePages, type PagedQuery } from './usePages';
 import { useWrite, type Write } from './useWrite';
 
-const THREADS = '/counsel/threads';
+/** Does not wait for the model, so the message and any safety notice show at once. */
+const AT_ONCE = { prefer: 'respond-async' };
 /** The socket announces an answer. This brings it when the socket is down. */
 const ANSWER_POLL_MS = 5000;
 const CHANGED_BY_ASKING = [queryKeys.counselThreads, queryKeys.me];
@@ -17,13 +18,15 @@ interface Message {
 }
 
 export function useCounselThreads(): PagedQuery<CounselThread> {
-  return usePages(queryKeys.counselThreads, THREADS);
+  return usePages(queryKeys.counselThreads, (cursor) =>
+    api('GET /counsel/threads', { query: { cursor } }),
+  );
 }
 
 export function useCounselThread(threadId: string): UseQueryResult<CounselThread> {
   return useQuery({
     queryKey: queryKeys.counselThread(threadId),
-    queryFn: () => api.get<CounselThread>(`${THREADS}/${encodeURIComponent(threadId)}`),
+    queryFn: () => api('GET /counsel/threads/{id}', { path: { id: threadId } }),
     refetchInterval: ({ state }) =>
       state.data?.state === 'answering' && !isWithdrawn(state.error) && ANSWER_POLL_MS,
   });
@@ -33,17 +36,7 @@ export function counselDraftKey(threadId = 'new'): string {
   return `counsel:${threadId}`;
 }
 
-/** Does not wait for the model, so the message and any safety notice show at once. */
-async function ask(url: string, message?: Message, draftKey?: string): Promise<CounselThread> {
-  const { data: thread } = await api.request<CounselThread>({
-    method: 'POST',
-    url,
-    data: message,
-    headers: {
-      Prefer: 'respond-async',
-      'Idempotency-Key': draftKey && idempotencyKeyFor(draftKey),
-    },
-  });
+function rememberThread(thread: CounselThread): CounselThread {
   const key = queryKeys.counselThread(thread.id);
   queryClient.setQueryData(key, thread);
   // A quick answer may have been announced before this reply arrived.
@@ -57,7 +50,11 @@ export function useStartCounsel(
 ): Write<Message, CounselThread> {
   return useWrite({
     allowGuest: true,
-    send: (message: Message) => ask(THREADS, message, counselDraftKey()),
+    send: (message: Message) =>
+      api('POST /counsel/threads', {
+        header: { ...AT_ONCE, 'idempotency-key': idempotencyKeyFor(counselDraftKey()) },
+        body: message,
+      }).then(rememberThread),
     onSuccess: (thread) => {
       discardSentDraft(counselDraftKey());
       onSent(thread);
@@ -72,7 +69,11 @@ export function useFollowUp(
 ): Write<string, CounselThread> {
   return useWrite({
     send: (text: string) =>
-      ask(`${THREADS}/${threadId}/turns`, { text }, counselDraftKey(threadId)),
+      api('POST /counsel/threads/{id}/turns', {
+        path: { id: threadId },
+        header: { ...AT_ONCE, 'idempotency-key': idempotencyKeyFor(counselDraftKey(threadId)) },
+        body: { text },
+      }).then(rememberThread),
     onSuccess: (_thread, text) => onSent(text),
     refreshes: CHANGED_BY_ASKING,
   });
@@ -80,14 +81,17 @@ export function useFollowUp(
 
 export function useRetryCounsel(threadId: string): Write<void, CounselThread> {
   return useWrite({
-    send: () => ask(`${THREADS}/${threadId}/retry`),
+    send: () =>
+      api('POST /counsel/threads/{id}/retry', { path: { id: threadId }, header: AT_ONCE }).then(
+        rememberThread,
+      ),
     refreshes: CHANGED_BY_ASKING,
   });
 }
 
 export function useDeleteCounsel(threadId: string, onDeleted: () => void): Write<void, unknown> {
   return useWrite({
-    send: () => api.delete(`${THREADS}/${threadId}`),
+    send: () => api('DELETE /counsel/threads/{id}', { path: { id: threadId } }),
     onSuccess: () => {
       onDeleted();
       discardSentDraft(counselDraftKey(threadId));

@@ -26,20 +26,19 @@ export const ANSWER_FAILURES: readonly FailureCode[] = [
   'unavailable',
 ];
 
-const linkUrl = (token: string): string => `/invites/${encodeURIComponent(token)}`;
-
 /** What a link to this case would show, for its owner. It makes no link. */
 export function useInvitation(caseId: string, enabled: boolean): UseQueryResult<InviteRehearsal> {
   return useQuery({
     queryKey: [...queryKeys.case(caseId), 'invitation'],
-    queryFn: () => api.get<InviteRehearsal>(`/cases/${caseId}/invite`),
+    queryFn: () => api('GET /cases/{id}/invite', { path: { id: caseId } }),
     enabled,
   });
 }
 
 export function useCreateInvite(caseId: string): Write<NewInvite, Invite> {
   return useWrite({
-    send: (choice: NewInvite) => api.post<Invite>(`/cases/${caseId}/invite`, choice),
+    send: (choice: NewInvite) =>
+      api('POST /cases/{id}/invite', { path: { id: caseId }, body: choice }),
     refreshes: [queryKeys.case(caseId), queryKeys.cases],
   });
 }
@@ -47,7 +46,7 @@ export function useCreateInvite(caseId: string): Write<NewInvite, Invite> {
 export function useInvite(token: string): UseQueryResult<InvitePreview> {
   return useQuery({
     queryKey: queryKeys.invite(token),
-    queryFn: () => api.get<InvitePreview>(linkUrl(token)),
+    queryFn: () => api('GET /invites/{token}', { path: { token } }),
   });
 }
 
@@ -66,7 +65,7 @@ export function useAnswerInvite(
     allowGuest: true,
     send: async ({ statement, profile }: Answer) => {
       if (profile) await completeOnboarding(profile);
-      return api.post<Case>(linkUrl(token), statement);
+      return api('POST /invites/{token}', { path: { token }, body: statement });
     },
     refreshes: [queryKeys.invite(token), queryKeys.cases],
     quiet: ANSWER_FAILURES,

@@ -11,7 +11,7 @@ import { useWrite, type Write } from './useWrite';
 
 export const meQuery = queryOptions({
   queryKey: queryKeys.me,
-  queryFn: () => api.get<Me>('/me'),
+  queryFn: (): Promise<Me> => api('GET /me'),
   staleTime: 5000,
 });
 
@@ -23,7 +23,7 @@ export function useMe(): UseQueryResult<Me> {
 export function useChangeMe(onChanged?: () => void): Write<MeChanges, Me> {
   return useWrite({
     allowGuest: true,
-    send: (changes: MeChanges) => api.patch<Me>('/me', changes),
+    send: (changes: MeChanges) => api('PATCH /me', { body: changes }),
     refreshes: [queryKeys.me],
     onSuccess: (me) => {
       queryClient.setQueryData(queryKeys.me, me);
@@ -40,7 +40,7 @@ export function useLanguageSync(): void {
   const isBehind = isEnabled && me?.onboarded === true && me.language !== language;
   useEffect(() => {
     if (!isBehind || !online) return;
-    api.patch('/me', { language }).then(
+    api('PATCH /me', { body: { language } }).then(
       () => refresh(queryKeys.me),
       // Tried again at the next start or reconnection.
       () => undefined,

@@ -1,9 +1,4 @@
-import {
-  OAUTH_CANCELLED,
-  type OAuthAttempt,
-  type OAuthFinish,
-  type TokenPair,
-} from '@couple-verdict/contract';
+import { OAUTH_CANCELLED, type OAuthAttempt, type OAuthFinish } from '@couple-verdict/contract';
 import { useEffect, useRef } from 'react';
 import { errorMessage } from '../services/errorMessage';
 import { api } from '../services/api';
@@ -25,7 +20,7 @@ export function useOAuthSignIn(onSignedIn?: () => void): { run: () => void; isPe
   const finish = useWrite({
     allowGuest: true,
     send: async (proof: OAuthFinish) =>
-      beginSession(await api.post<TokenPair>('/auth/oauth/finish', proof), 'registered'),
+      beginSession(await api('POST /auth/oauth/finish', { body: proof }), 'registered'),
     onSuccess: () => onSignedIn?.(),
   });
 
@@ -44,7 +39,7 @@ export function useOAuthSignIn(onSignedIn?: () => void): { run: () => void; isPe
     send: async () => {
       browser.current?.close?.();
       browser.current = openSignInBrowser();
-      return api.post<OAuthAttempt>('/auth/oauth/start', { returnTo: browser.current.returnTo });
+      return api('POST /auth/oauth/start', { body: { returnTo: browser.current.returnTo } });
     },
     onSuccess: (attempt) => void visitProvider(attempt).catch(sayFailed),
     onError: ({ code }) => {

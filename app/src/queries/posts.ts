@@ -13,14 +13,16 @@ export function postDraftKey(postId = 'new'): string {
 }
 
 export function usePosts(scope: PostListQuery['scope']): PagedQuery<Post> {
-  return usePages<Post>(queryKeys.postList(scope), '/posts', { scope });
+  return usePages(queryKeys.postList(scope), (cursor) =>
+    api('GET /posts', { query: { scope, cursor } }),
+  );
 }
 
 /** A list holds whole posts, so any listed post opens at once, offline too. */
 export function usePost(postId: string): UseQueryResult<Post> {
   return useQuery({
     queryKey: queryKeys.post(postId),
-    queryFn: () => api.get<Post>(`/posts/${encodeURIComponent(postId)}`),
+    queryFn: () => api('GET /posts/{id}', { path: { id: postId } }),
     initialData: () => findInLists<Post>(queryKeys.posts, postId),
     initialDataUpdatedAt: 0,
   });
@@ -35,8 +37,11 @@ export function useSavePost(
   return useWrite({
     send: (form: NewPost) =>
       postId
-        ? api.patch<Post>(`/posts/${postId}`, form)
-        : api.post<Post>('/posts', form, { idempotencyKey: idempotencyKeyFor(draftKey) }),
+        ? api('PATCH /posts/{id}', { path: { id: postId }, body: form })
+        : api('POST /posts', {
+            body: form,
+            header: { 'idempotency-key': idempotencyKeyFor(draftKey) },
+          }),
     refreshes: [queryKeys.posts],
     onSuccess: (post) => {
       discardSentDraft(draftKey);
@@ -48,7 +53,7 @@ export function useSavePost(
 
 export function useDeletePost(postId: string, onDeleted: () => void): Write<void, unknown> {
   return useWrite({
-    send: () => api.delete(`/posts/${postId}`),
+    send: () => api('DELETE /posts/{id}', { path: { id: postId } }),
     refreshes: [queryKeys.posts],
     onSuccess: () => {
       onDeleted();

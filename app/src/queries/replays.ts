@@ -22,7 +22,7 @@ const SHOWN_IN_PLACE: readonly FailureCode[] = [
 export function useReplays(caseId: string): UseQueryResult<ReplayList> {
   return useQuery({
     queryKey: queryKeys.replays(caseId),
-    queryFn: () => api.get<ReplayList>(`/cases/${caseId}/replay`),
+    queryFn: () => api('GET /cases/{id}/replay', { path: { id: caseId } }),
     refetchInterval: ({ state }) => (state.data?.pending ? POLL_MS : false),
   });
 }
@@ -39,7 +39,7 @@ export interface ReplayOrder {
 
 export function useReplayOrder(caseId: string, list: ReplayList): ReplayOrder {
   const { run, isPending, input, error } = useWrite<{ remaining: number }>({
-    send: () => api.post(`/cases/${caseId}/replay`),
+    send: () => api('POST /cases/{id}/replay', { path: { id: caseId } }),
     onSuccess: () => refresh(queryKeys.replays(caseId)),
     refreshes: [queryKeys.case(caseId), queryKeys.me],
     quiet: SHOWN_IN_PLACE,

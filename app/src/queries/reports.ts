@@ -15,7 +15,7 @@ export function useReport(target: ReportTarget, onSent: () => void): Write<strin
   return useWrite({
     // A guest may report the case that they are the partner in. The server sends others to sign in.
     allowGuest: target.targetType === 'case',
-    send: (reason: string) => api.post('/reports', { ...target, reason }),
+    send: (reason: string) => api('POST /reports', { body: { ...target, reason } }),
     refreshes: placesThatShow(target),
     onSuccess: onSent,
   });

@@ -5,15 +5,17 @@ import {
   type QueryKey,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { api } from '../services/api';
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
 
 /** Reads one of the server's lists, a page at a time. */
-export function usePages<Item>(queryKey: QueryKey, url: string, params?: object): PagedQuery<Item> {
+export function usePages<Item>(
+  queryKey: QueryKey,
+  readPage: (cursor: string | undefined) => Promise<Page<Item>>,
+): PagedQuery<Item> {
   return useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam }) => api.get<Page<Item>>(url, { ...params, cursor: pageParam }),
+    queryFn: ({ pageParam }) => readPage(pageParam ?? undefined),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
   });

@@ -7,7 +7,7 @@ import { storeSession } from '../stores/session';
 import { useWrite } from './useWrite';
 
 function Filing({ story = SAMPLE_CASE.story }) {
-  const write = useWrite({ send: (fields: object) => api.post('/cases', fields) });
+  const write = useWrite({ send: (body: typeof SAMPLE_CASE) => api('POST /cases', { body }) });
   return (
     <>
       <Button label="File" onPress={() => write.run({ ...SAMPLE_CASE, story })} />

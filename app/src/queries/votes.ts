@@ -8,13 +8,14 @@ import { useWrite, type Write } from './useWrite';
 export function useTally(caseId: string): UseQueryResult<Tally> {
   return useQuery({
     queryKey: queryKeys.votes(caseId),
-    queryFn: () => api.get<Tally>(`/cases/${caseId}/votes`),
+    queryFn: () => api('GET /cases/{id}/votes', { path: { id: caseId } }),
   });
 }
 
 export function useVote(caseId: string): Write<VoteChoice, Tally> {
   return useWrite({
-    send: (choice: VoteChoice) => api.post<Tally>(`/cases/${caseId}/votes`, { choice }),
+    send: (choice: VoteChoice) =>
+      api('POST /cases/{id}/votes', { path: { id: caseId }, body: { choice } }),
     refreshes: [queryKeys.case(caseId)],
     onSuccess: (tally) => queryClient.setQueryData(queryKeys.votes(caseId), tally),
   });

@@ -13,7 +13,7 @@ export function useIsOnline(): boolean {
 /** Devices often go on reporting "offline" after waking, so the server has the last word. */
 export function doubtOffline(): void {
   if (onlineManager.isOnline() || !focusManager.isFocused()) return;
-  sendRequest({ url: '/health', timeout: PROBE_INTERVAL_MS }).then(
+  sendRequest('GET /health', {}, { timeout: PROBE_INTERVAL_MS }).then(
     () => onlineManager.setOnline(true),
     () => undefined,
   );

@@ -1,4 +1,3 @@
-import type { TokenPair } from '@couple-verdict/contract';
 import { expireSession, storeSession, useSession } from '../stores/session';
 import { toApiError } from './apiError';
 import { sendRequest } from './http';
@@ -26,12 +25,8 @@ async function exchangeRefreshToken(): Promise<void> {
   const { refreshToken } = tokens;
   const isStillCurrent = (): boolean => useSession.getState().tokens?.refreshToken === refreshToken;
   try {
-    const reply = await sendRequest<TokenPair>({
-      method: 'POST',
-      url: '/auth/refresh',
-      data: { refreshToken },
-    });
-    if (isStillCurrent()) storeSession(reply.data, account.kind);
+    const reply = await sendRequest('POST /auth/refresh', { body: { refreshToken } });
+    if (isStillCurrent()) storeSession(reply, account.kind);
   } catch (error) {
     if (toApiError(error).code !== 'unauthenticated') throw error;
     if (isStillCurrent()) expireSession();

@@ -1,4 +1,3 @@
-import type { Case } from '@couple-verdict/contract';
 import { useQuery } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
 import { backstage, network, renderPart } from '../../testing';
@@ -15,7 +14,7 @@ const STATEMENT =
 function CaseState({ id }: { id: string }) {
   const { data } = useQuery({
     queryKey: queryKeys.case(id),
-    queryFn: () => api.get<Case>(`/cases/${id}`),
+    queryFn: () => api('GET /cases/{id}', { path: { id } }),
   });
   return <Text>{data?.state}</Text>;
 }

@@ -24,7 +24,7 @@ import { reportRoutes } from '../features/community/reports/routes';
 import type { Services } from '../features/services';
 import { voteRoutes } from '../features/community/votes/routes';
 
-const FEATURES = [
+export const FEATURES = [
   // Each feature's routes.
   authRoutes,
   oauthRoutes,

@@ -34,7 +34,7 @@ test('a post keeps its draft and its key through a timeout and a restart', async
   await launchApp({ path: '/app/board/write' });
   await press('Post');
   await waitFor(() => expect(screen.queryByLabelText('Body')).toBeNull());
-  const keys = network.sentTo('POST /posts').map(({ headers }) => headers['Idempotency-Key']);
+  const keys = network.sentTo('POST /posts').map(({ headers }) => headers.get('Idempotency-Key'));
   expect(keys).toEqual([expect.any(String), keys[0]]);
   expect((await user.api.get('/posts?scope=mine')).data.items).toMatchObject([
     { title: 'Moving in', body: 'Whose sofa stays?' },

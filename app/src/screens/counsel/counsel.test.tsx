@@ -18,6 +18,6 @@ test('a worry keeps its text and its key through a timeout and a restart, so it 
   await ask();
   await screen.findByText('Report this answer');
   const sent = network.sentTo('POST /counsel/threads');
-  const keys = sent.map(({ headers }) => headers['Idempotency-Key']);
+  const keys = sent.map(({ headers }) => headers.get('Idempotency-Key'));
   expect(keys).toEqual([expect.any(String), keys[0]]);
 });

@@ -1,0 +1,19 @@
+// Every screen but the invite link's. In a browser they are one script, which that link never loads.
+export { TabNavigator as Tabs } from './TabNavigator';
+export { default as NewCase } from '../screens/filing/NewCaseScreen';
+export { default as Verdict } from '../screens/verdict/VerdictScreen';
+export { default as MyCases } from '../screens/trial/MyCasesScreen';
+export { default as JuryCase } from '../screens/jury/JuryCaseScreen';
+export { default as NewCounsel } from '../screens/counsel/NewCounselScreen';
+export { default as CounselThread } from '../screens/counsel/CounselThreadScreen';
+export { default as BalanceArchive } from '../screens/balance/BalanceArchiveScreen';
+export { default as Post } from '../screens/board/PostScreen';
+export { default as PostForm } from '../screens/board/PostFormScreen';
+export { default as MyPosts } from '../screens/board/MyPostsScreen';
+export { default as BlockedJurors } from '../screens/me/BlockedJurorsScreen';
+export { default as EditProfile } from '../screens/me/EditProfileScreen';
+export { default as Notifications } from '../screens/me/NotificationsScreen';
+export { default as Privacy } from '../screens/me/PrivacyScreen';
+export { default as Onboarding } from '../screens/auth/OnboardingScreen';
+export { default as SignIn } from '../screens/auth/SignInScreen';
+export { default as SignInAgain } from '../screens/auth/SignInAgainScreen';

@@ -36,7 +36,11 @@ async function buildIfChanged(output, sourceFolder, build) {
 async function bundleServer(outdir) {
   const esbuild = await import('esbuild');
   await esbuild.build({
-    entryPoints: { main: 'server/src/cli/main.ts', standIn: 'server/src/cli/standIn/main.ts' },
+    entryPoints: {
+      main: 'server/src/cli/main.ts',
+      standIn: 'server/src/cli/standIn/main.ts',
+      downloadWorker: 'server/src/model/download/downloadWorker.ts',
+    },
     outdir,
     bundle: true,
     splitting: true,

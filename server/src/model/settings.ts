@@ -10,7 +10,7 @@ export interface ModelSettings {
 /** Prints a line for whoever runs the server. */
 export type Terminal = (line: string) => void;
 
-export const DEFAULT_MODEL = 'hf:Qwen/Qwen3-4B-GGUF:Q4_K_M';
+export const DEFAULT_MODEL = 'hf:HuggingFaceTB/SmolLM3-3B';
 
 /** Holds two of the longest Korean statements, with the instructions, the record and the reply. */
 export const CONTEXT_TOKENS = 12_288;

@@ -1,4 +1,6 @@
 import { createHash } from 'node:crypto';
+import { listPieces } from '../model/pack/pieces';
+import { SMOL_LM3 } from '../model/pack/smolLm3';
 
 const WIDTH = 256;
 const INNER_WIDTH = 512;
@@ -81,4 +83,13 @@ export function tinyCheckpoint(): Record<string, Buffer> {
         .map(([content, id]) => ({ id, content, special: content.startsWith('<|') })),
     }),
   };
+}
+
+/** The same model as the packer writes it. */
+export async function tinyPacked(): Promise<Buffer> {
+  const files = tinyCheckpoint();
+  const pieces = await listPieces(SMOL_LM3, async (file, range) =>
+    Buffer.from(files[file]?.subarray(range?.start, range?.end) ?? []),
+  );
+  return Buffer.concat(await Promise.all(pieces.map((piece) => piece.make())));
 }

@@ -1,9 +1,9 @@
 import type { ModelStatus } from '@couple-verdict/contract';
 import { abortable } from '../abortable';
+import { findModelFile, isAddress, modelName, type DownloadSettings } from '../download/modelFile';
 import { AiFailed, type LanguageModel, type Prompt } from '../languageModel';
-import { DEFAULT_MODEL, publicName, type ModelSettings, type Terminal } from '../settings';
+import { DEFAULT_MODEL, type ModelSettings, type Terminal } from '../settings';
 import type { Engine } from './engine';
-import { findModelFile, isAddress, type DownloadSettings } from './modelFile';
 
 const WAYS_OUT =
   'set LLM_MODEL to another hf: address or a GGUF file, or set LLM_BASE_URL to an OpenAI-compatible server';
@@ -17,7 +17,7 @@ export function createEmbeddedModel(
   terminal: Terminal,
   download: DownloadSettings = {},
 ): LanguageModel {
-  const name = publicName(source);
+  const name = modelName(source);
   const closing = new AbortController();
   let state: ModelStatus['state'] = 'loading';
   let progress: number | null = null;
@@ -30,7 +30,7 @@ export function createEmbeddedModel(
       : isAddress(source)
         ? ['could not be downloaded', 'the address, the network and the free disk space']
         : ['could not be found', 'the path'];
-    return `The judge is unavailable: ${name} ${problem} (${firstLine(error)}). Check ${check}, or ${WAYS_OUT}.`;
+    return `The judge is unavailable: ${name} ${problem} (${firstLine(error)}). Check ${check}, or ${WAYS_OUT}. The next AI request tries again.`;
   }
 
   async function load(): Promise<Engine> {

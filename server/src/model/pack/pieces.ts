@@ -7,6 +7,8 @@ import { listTensors, type SourceTensor } from './safetensors';
 /** A stretch of the packed file that can be made on its own. */
 export interface Piece {
   bytes: number;
+  /** How much is fetched to make it. */
+  sourceBytes: number;
   make(): Promise<Buffer>;
 }
 
@@ -21,6 +23,7 @@ function tensorPieces({ encoding, rearrange }: TensorPlan, source: SourceTensor)
     const bytes = aligned(encodedBytes(encoding, count));
     return {
       bytes,
+      sourceBytes: count * source.bytesPerValue,
       async make() {
         const values = await source.read(index * step, count);
         return Buffer.concat([encode(encoding, rearrange?.(values) ?? values)], bytes);
@@ -40,7 +43,7 @@ export async function listPieces(recipe: Recipe, readFile: ReadFile): Promise<Pi
   });
   const header = ggufHeader(plan.metadata, tensors);
   return [
-    { bytes: header.length, make: () => Promise.resolve(header) },
+    { bytes: header.length, sourceBytes: 0, make: () => Promise.resolve(header) },
     ...tensors.flatMap((tensor) => tensorPieces(tensor, tensor.source)),
   ];
 }

@@ -2,6 +2,7 @@ import type { ReadFile } from './hub';
 
 export interface SourceTensor {
   shape: number[];
+  bytesPerValue: number;
   /** Fetches `count` values, starting at value number `first`. */
   read(first: number, count: number): Promise<Float32Array>;
 }
@@ -39,6 +40,7 @@ export async function listTensors(
       if (!format) continue;
       tensors.set(name, {
         shape,
+        bytesPerValue: format.bytes,
         async read(first, count) {
           const start = dataStart + offsets[0] + first * format.bytes;
           return format.decode(await readFile(file, { start, end: start + count * format.bytes }));

@@ -4,6 +4,11 @@ import * as z from 'zod';
 export const safetyKindSchema = z.enum(['selfHarm', 'abuse']);
 export type SafetyKind = z.infer<typeof safetyKindSchema>;
 
+/** Abuse outranks self-harm. */
+export function gravest(...kinds: (SafetyKind | null | undefined)[]): SafetyKind | null {
+  return safetyKindSchema.options.findLast((kind) => kinds.includes(kind)) ?? null;
+}
+
 const helplineSchema = z.object({
   purpose: z.enum(['crisis', 'abuse', 'youth', 'emergency', 'directory']),
   name: z.string(),

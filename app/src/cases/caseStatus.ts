@@ -1,4 +1,4 @@
-import type { Case } from '@couple-verdict/contract';
+import { isBeingHeard, type Case } from '@couple-verdict/contract';
 import type { TFunction } from 'i18next';
 import { timeUntil } from '../locales/dates';
 
@@ -20,8 +20,9 @@ export function isLinkExpired({ invite }: Pick<Case, 'invite'>, now: Date = new 
 
 /** Where the case stands for this reader, which is finer than its state. */
 export function caseStatus(courtCase: Case): CaseStatus {
-  const { state, safety, failure } = courtCase;
-  if (safety?.kind === 'abuse') return 'notHeard';
+  const { state, safety, failure, can } = courtCase;
+  // Plain words get their notice before the judge has read them, and may yet be heard.
+  if (safety?.kind === 'abuse' && !isBeingHeard(state) && !can.retry) return 'notHeard';
   if (state === 'failed')
     return failure === 'noDispute' || failure === 'otherLanguage' ? failure : state;
   if (state !== 'rejudging' && isMadeUp(courtCase)) return 'madeUp';

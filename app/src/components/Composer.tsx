@@ -1,8 +1,9 @@
 import { cleanText, textLength, type LengthLimit } from '@couple-verdict/contract';
-import type { ReactNode, Ref } from 'react';
+import { useEffect, useEffectEvent, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type TextInput, type TextStyle } from 'react-native';
 import { layout, space } from '../constants';
+import { offerHelplines } from '../stores/helplines';
 import { FieldNote } from './FieldNote';
 import { IconButton } from './IconButton';
 import { TextBox } from './TextBox';
@@ -39,6 +40,11 @@ export function Composer({
   const { t } = useTranslation();
   const length = textLength(value);
   const tooLong = length > limit.max;
+  // Send is off from here on, so this is the moment at which the text is refused.
+  const onTooLong = useEffectEvent(() => offerHelplines(value));
+  useEffect(() => {
+    if (tooLong) onTooLong();
+  }, [tooLong]);
   return (
     <View style={styles.composer}>
       <View style={styles.row}>

@@ -2,6 +2,7 @@ import { reloadAppAsync } from 'expo';
 import { Component, Suspense, type ReactNode } from 'react';
 import { EmptyState, LoadingState } from '../components';
 import { i18n } from '../locales';
+import { HelplineSheet } from './HelplineSheet';
 
 /** Covers a screen while its code loads, and keeps a failure in it from blanking the whole app. */
 export class ScreenBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {
@@ -13,7 +14,12 @@ export class ScreenBoundary extends Component<{ children: ReactNode }, { failed:
 
   override render(): ReactNode {
     if (!this.state.failed)
-      return <Suspense fallback={<LoadingState />}>{this.props.children}</Suspense>;
+      return (
+        <Suspense fallback={<LoadingState />}>
+          {this.props.children}
+          <HelplineSheet />
+        </Suspense>
+      );
     return (
       <EmptyState
         icon="alert-circle-outline"

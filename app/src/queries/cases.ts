@@ -4,6 +4,7 @@ import {
   type CaseChanges,
   type CaseListQuery,
   type NewCase,
+  type PartnerStatement,
   type Verdict,
 } from '@couple-verdict/contract';
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
@@ -117,6 +118,35 @@ export function useDeleteCase(caseId: string, onDeleted: () => void): Write<void
     onSuccess: () => {
       onDeleted();
       forgetCase(caseId);
+    },
+  });
+}
+
+export function useRewordStatement(
+  caseId: string,
+  onSent: () => void,
+): Write<PartnerStatement, Case> {
+  return useWrite({
+    allowGuest: true,
+    send: (statement: PartnerStatement) =>
+      api('PUT /cases/{id}/statement', { path: { id: caseId }, body: statement }),
+    refreshes: [queryKeys.case(caseId), queryKeys.cases],
+    onSuccess: (courtCase) => {
+      rememberCase(courtCase);
+      onSent();
+    },
+  });
+}
+
+export function useEraseStatement(caseId: string, onErased: () => void): Write<void, unknown> {
+  return useWrite({
+    allowGuest: true,
+    send: () => api('DELETE /cases/{id}/statement', { path: { id: caseId } }),
+    refreshes: [queryKeys.cases],
+    onSuccess: () => {
+      onErased();
+      forgetCase(caseId);
+      queryClient.removeQueries({ queryKey: queryKeys.invites });
     },
   });
 }

@@ -8,6 +8,7 @@ import { toApiError, type ApiError, type FailureCode } from '../services/apiErro
 import { doubtOffline } from '../services/connectivity';
 import { showFailure, type ToastId } from '../services/failureToast';
 import { toast } from '../services/toast';
+import { offerHelplines } from '../stores/helplines';
 import { sessionStatus } from '../stores/session';
 import { refresh } from '../sync/client';
 import { queryKeys } from '../sync/keys';
@@ -50,6 +51,7 @@ export function useWrite<Input = void, Result = unknown>(
     mutationFn: (input) => send(input).catch((error: unknown) => Promise.reject(toApiError(error))),
     onSuccess: (result, input) => onSuccess?.(result, input),
     onError: (error, input) => {
+      if (!error.safety) offerHelplines(input);
       if (!quiet.includes(error.code)) explain(error, input);
       return onError?.(error, input);
     },
@@ -74,6 +76,7 @@ export function useWrite<Input = void, Result = unknown>(
     failureToast.current = null;
     if (!onlineManager.isOnline()) {
       failureToast.current = toast.error(t('common.offlineWrite'));
+      offerHelplines(input);
       return doubtOffline();
     }
     if (!allowGuest && sessionStatus() !== 'registered') return navigation.navigate('SignIn');

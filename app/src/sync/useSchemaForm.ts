@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 import { i18n } from '../locales';
+import { offerHelplines } from '../stores/helplines';
 import { discardDraft, readDraft, saveDraft } from './drafts';
 import { withdrawRetryOffers } from '../services/failureToast';
 
@@ -74,5 +75,12 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
     });
   }, [form, draftKey, untouched]);
 
-  return form;
+  return {
+    ...form,
+    handleSubmit: (onValid, onInvalid) =>
+      form.handleSubmit(onValid, (errors, event) => {
+        offerHelplines(form.getValues());
+        return onInvalid?.(errors, event);
+      }),
+  };
 }

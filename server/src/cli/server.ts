@@ -63,6 +63,7 @@ export async function startServer({
     now: () => new Date(),
     keyedHash: await loadKeyedHash(db),
     publicUrl: () => settings.PUBLIC_URL ?? listener?.url ?? '',
+    model,
     modelStatus: model ? model.status.bind(model) : followJudges(events),
     ...replacing,
   };

@@ -1,5 +1,6 @@
 import type { Language, ModelStatus, PushPermission } from '@couple-verdict/contract';
 import type { PgBoss } from 'pg-boss';
+import type { LanguageModel } from '../model/languageModel';
 import type { Db } from '../platform/database/database';
 import type { KeyedHash } from '../platform/database/keyedHash';
 import type { RateLimits } from '../platform/http/rateLimits';
@@ -40,6 +41,8 @@ export interface BaseServices {
   now(): Date;
   keyedHash: KeyedHash;
   publicUrl(): string;
+  /** Null on a server that only serves the API. */
+  model: LanguageModel | null;
   modelStatus(): ModelStatus;
 }
 

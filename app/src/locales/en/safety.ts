@@ -8,6 +8,12 @@ export const safety = {
     body: 'What you describe goes beyond an argument. Nobody is at fault for being hurt, threatened or controlled. You can talk to someone in confidence. If anyone is in danger, call your local emergency number.',
   },
   onlyYou: 'Only you can see this notice.',
+  notSent: 'Not sent yet, but help is here',
+  erase: 'Erase it and leave',
+  eraseNote:
+    'One tap deletes your statement and takes this case off your phone, for good. Your partner isn’t told.',
+  reword: 'Reword my statement',
+  rewordHint: 'If the court hears the new wording, your partner will read it.',
   call: 'Call {{name}}, {{phone}}',
   open: 'Open {{name}}',
   cannotOpen: 'This device couldn’t open it. Use {{contact}} on another one.',

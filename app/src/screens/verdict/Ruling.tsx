@@ -1,7 +1,7 @@
 import type { Case } from '@couple-verdict/contract';
 import type { ReactNode } from 'react';
 import { Disclaimer, MenuGroup, SafetyNotice, type ButtonProps } from '../../components';
-import { caseStatus, isBeforeJury } from '../../cases/caseStatus';
+import { isBeforeJury } from '../../cases/caseStatus';
 import type { OpenSheet } from './CaseSheets';
 import { JuryRow } from './JuryRow';
 import { OneSideHeard } from './OneSideHeard';
@@ -11,6 +11,7 @@ import { Statements } from './Statements';
 import { AwaitingPartner } from './status/AwaitingPartner';
 import { CaseNotices } from './status/CaseNotices';
 import { Hearing } from './status/Hearing';
+import { OwnStatement } from './status/OwnStatement';
 import { Unfinished } from './status/Unfinished';
 import { WhatChanged } from './WhatChanged';
 
@@ -22,11 +23,11 @@ interface RulingProps {
 
 /** All that stands above the steps to make up. The server's nulls decide what each reader gets. */
 export function Ruling({ courtCase, openSheet, otherAction }: RulingProps): ReactNode {
-  const { verdict, safety, invite, firstRatio, role, state } = courtCase;
-  const progress = caseStatus(courtCase) === 'notHeard' ? null : courtCase.progress;
+  const { verdict, safety, invite, firstRatio, role, state, progress } = courtCase;
   return (
     <>
       {safety && <SafetyNotice notice={safety} />}
+      {role === 'partner' && safety?.kind === 'abuse' && <OwnStatement courtCase={courtCase} />}
       {progress && <Hearing courtCase={courtCase} progress={progress} />}
       <Unfinished courtCase={courtCase} otherAction={otherAction} />
       {verdict && (

@@ -37,7 +37,7 @@ export function assertMember(user: User): void {
   if (isGuest(user)) throw new ApiError('signInRequired');
 }
 
-function regionOf(c: Context): string | null {
+export function regionOf(c: Context): string | null {
   const firstLanguage = /^[a-z]{2,3}(?:-[a-z]{4})?-([a-z]{2})\b/i.exec(
     c.req.header('Accept-Language') ?? '',
   );

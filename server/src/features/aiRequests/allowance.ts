@@ -17,14 +17,18 @@ function usageAt({ payerKey, day }: UsageKey): SQL | undefined {
   return and(eq(aiUsage.payerKey, payerKey), eq(aiUsage.day, day));
 }
 
-/** A refusal throws, which rolls the count back. A free try still counts if it fails. */
-export async function chargeRequest(
-  services: Services,
-  tx: Db,
-  payer: Payer,
-  cost: Charge['cost'] = 1,
-): Promise<Charge> {
-  const today = todayOf(services, payer);
+export function chargeRequest(services: Services, tx: Db, payer: User): Promise<Charge> {
+  return charge(tx, todayOf(services, payer), 1);
+}
+
+/** Free tries that fail are counted apart, so that they never bar anyone from other requests. */
+export function chargeFreeTry(services: Services, tx: Db, payer: User): Promise<Charge> {
+  const { payerKey, day } = todayOf(services, payer);
+  return charge(tx, { payerKey: `${payerKey} free`, day }, 0);
+}
+
+/** A refusal throws, which rolls the count back. */
+async function charge(tx: Db, today: UsageKey, cost: Charge['cost']): Promise<Charge> {
   const usage = single(
     await tx
       .insert(aiUsage)

@@ -1,19 +1,14 @@
-import { safetyKindSchema, TEXT_LIMITS, textLength, type Language } from '@couple-verdict/contract';
-import * as z from 'zod';
-import { languageFault } from '../../judge/prose';
-import { ask } from '../../model/ask';
-import type { LanguageModel } from '../../model/languageModel';
+import { TEXT_LIMITS, textLength, type Counsellor, type Language } from '@couple-verdict/contract';
+import { writeLine } from '../../judge/line';
+import { AiFailed, type LanguageModel } from '../../model/languageModel';
+import { about } from '../../model/questions';
+import { AFTER_ABUSE, AFTER_SELF_HARM } from '../../safety/protectiveAdvice';
 import { languageOf } from '../../text/language';
-import { distinct } from '../../text/repeats';
-import { splitSentences } from '../../text/sentences';
-import { toMessages, type Conversation } from './memory';
-import { instructions } from './prompts';
+import { transcriptOf, type Conversation } from './memory';
+import { WORDING } from './prompts';
 import type { CounselAnswer } from './tables';
-import { burdensTheHurt, isNeverSaid } from './tact';
 
-/** In characters, for each of the two. */
-export const LONGEST_ANSWER: Record<Language, number> = { en: 520, ko: 280 };
-const REPLY_TOKENS = 800;
+const LINE_TOKENS: Record<Language, number> = { en: 90, ko: 120 };
 
 /** A short follow-up, such as "ok", is no change of language. */
 function languageFor({ earlier, latest }: Conversation): Language {
@@ -21,41 +16,47 @@ function languageFor({ earlier, latest }: Conversation): Language {
   return languageOf(latest.heard, ...(standsAlone ? [] : earlier.map(({ heard }) => heard)));
 }
 
+/** Null unless the thread has told of abuse. */
+export function protectiveAnswer(conversation: Conversation): CounselAnswer | null {
+  const exchanges = [...conversation.earlier, conversation.latest];
+  const first = exchanges.findIndex(({ safetyKind }) => safetyKind === 'abuse');
+  if (first < 0) return null;
+  const entries = AFTER_ABUSE[languageFor(conversation)];
+  return entries[(exchanges.length - 1 - first) % entries.length] ?? null;
+}
+
 export async function writeAnswer(
   model: LanguageModel,
   conversation: Conversation,
   signal?: AbortSignal,
 ): Promise<CounselAnswer> {
+  const { earlier, latest } = conversation;
   const language = languageFor(conversation);
-  const disclosed = safetyKindSchema.options.filter((kind) =>
-    [...conversation.earlier, conversation.latest].some(({ safetyKind }) => safetyKind === kind),
-  );
-  const isFit = (sentence: string): boolean =>
-    !isNeverSaid(sentence) && !(disclosed.includes('abuse') && burdensTheHurt(sentence));
-  const fitPartOf = (written: string): string =>
-    distinct(splitSentences(written.replace(/\*\*(\S[^*]*)\*\*/g, '$1')).filter(isFit)).join(' ');
+  const { speakers, questions, extraCare } = WORDING[language];
+  const transcript = transcriptOf(conversation, speakers);
+  const exchanges = [...earlier, latest];
+  const care = exchanges.some(({ safetyKind }) => safetyKind) ? ` ${extraCare}` : '';
 
-  function faultIn(written: string): string | null {
-    const text = fitPartOf(written);
-    if (text === '') return 'Both friends must speak, with no blame, swearing or phone number.';
-    return languageFault([text], language);
+  async function speak(who: Counsellor): Promise<string> {
+    const question = {
+      step: 'counsel',
+      messages: about(transcript, questions[who] + care),
+      opening: '',
+      language,
+      // The review lets through only the writer's own numbers, so no helpline is ever invented.
+      sources: exchanges.map(({ heard }) => heard),
+      maxTokens: LINE_TOKENS[language],
+      signal,
+    };
+    const line =
+      (await writeLine(model, { ...question, until: 'line' })) ??
+      (await writeLine(model, { ...question, until: 'sentence' }));
+    if (line) return line;
+    throw new AiFailed('modelFailed', 'The review objected to every line of counsel.');
   }
 
-  const speech = z.string().min(1).max(LONGEST_ANSWER[language]);
-  const { value } = await ask(model, {
-    step: 'counsel',
-    messages: [
-      { role: 'system', content: instructions(language, disclosed) },
-      ...toMessages(conversation),
-    ],
-    schema: z.object({ empathy: speech, advice: speech }),
-    check: ({ empathy, advice }) =>
-      empathy === advice
-        ? 'The two friends must say different things.'
-        : (faultIn(empathy) ?? faultIn(advice)),
-    maxTokens: REPLY_TOKENS,
-    temperature: 0.7,
-    signal,
-  });
-  return { empathy: fitPartOf(value.empathy), advice: fitPartOf(value.advice) };
+  const empathy = await speak('empathy');
+  const advice = await speak('advice');
+  const first = latest.safetyKind ? `${AFTER_SELF_HARM[language]} ` : '';
+  return { empathy, advice: first + advice };
 }

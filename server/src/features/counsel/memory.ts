@@ -1,4 +1,5 @@
-import type { ChatMessage } from '../../model/languageModel';
+import { COUNSELLORS } from '@couple-verdict/contract';
+import type { Speakers } from './prompts';
 import type { Exchange } from './tables';
 
 type Remembered = Pick<Exchange, 'heard' | 'safetyKind' | 'answer'>;
@@ -8,10 +9,10 @@ export interface Conversation {
   latest: Remembered;
 }
 
-/** With the instructions and the reply, this stays inside a context of 8,192 tokens. */
-export const CONVERSATION_TOKENS = 6400;
+/** The earlier turns are read again for every answer, and the wait grows with them. */
+export const MEMORY_TOKENS = 2400;
 /** In characters, before any shrinking. The opening question sets the scene, so it keeps most. */
-const ROOM = { opening: 6000, followUp: 2000, answer: 1000 };
+const ROOM = { opening: 6000, followUp: 2000, answer: 500 };
 const SHRINK = 0.9;
 const SMALLEST_SHARE = 0.002;
 
@@ -31,25 +32,22 @@ function shorten(text: string, room: number): string {
   return `${characters.slice(0, half).join('')} … ${characters.slice(-half).join('')}`;
 }
 
-function recall(earlier: Remembered[], share: number): ChatMessage[] {
-  return earlier.flatMap(({ heard, answer }, place): ChatMessage[] => {
+function recall(earlier: Remembered[], speakers: Speakers, share: number): string[] {
+  return earlier.flatMap(({ heard, answer }, place) => {
     if (!answer) return [];
-    const empathy = shorten(answer.empathy, ROOM.answer * share);
-    const advice = shorten(answer.advice, ROOM.answer * share);
     return [
-      { role: 'user', content: shorten(heard, ROOM[place === 0 ? 'opening' : 'followUp'] * share) },
-      { role: 'assistant', content: JSON.stringify({ empathy, advice }) },
+      `${speakers.user}: ${shorten(heard, ROOM[place === 0 ? 'opening' : 'followUp'] * share)}`,
+      ...COUNSELLORS.map((who) => `${speakers[who]}: ${shorten(answer[who], ROOM.answer * share)}`),
     ];
   });
 }
 
 /** Every turn of the thread: the latest whole, and the earlier ones as long as there is room for. */
-export function toMessages({ earlier, latest }: Conversation): ChatMessage[] {
-  const question: ChatMessage = { role: 'user', content: latest.heard };
+export function transcriptOf({ earlier, latest }: Conversation, speakers: Speakers): string {
   for (let share = 1; share > SMALLEST_SHARE; share *= SHRINK) {
-    const messages = [...recall(earlier, share), question];
-    const tokens = estimateTokens(messages.map(({ content }) => content).join(''));
-    if (tokens <= CONVERSATION_TOKENS) return messages;
+    const memory = recall(earlier, speakers, share).join('\n');
+    if (memory !== '' && estimateTokens(memory) <= MEMORY_TOKENS)
+      return `${memory}\n\n${speakers.latest}: ${latest.heard}`;
   }
-  return [question];
+  return latest.heard;
 }

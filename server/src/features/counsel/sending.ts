@@ -1,15 +1,13 @@
-import { LIMITS } from '@couple-verdict/contract';
+import { LIMITS, plainDisclosure } from '@couple-verdict/contract';
 import { assertMember, type Caller } from '../accounts/access';
 import { chargeRequest } from '../aiRequests/allowance';
 import { enqueue } from '../aiRequests/queue';
 import { single, type Db } from '../../platform/database/database';
 import { ApiError } from '../../platform/http/apiError';
 import { requestFingerprint } from '../../platform/http/idempotency';
-import { screenText, sentencesDisclosing } from '../../safety/screen';
 import type { Services } from '../services';
 import { counselExchanges, counselThreads, type Exchange } from './tables';
 import { exchangesOf, lockLatestExchange, stateOf, tellOwner } from './threads';
-import { withhold } from './withhold';
 
 export interface Sending {
   owner: Caller;
@@ -34,8 +32,9 @@ function screenAndSave(
   const screened: Screened = {
     sendKey: requestFingerprint(idempotencyKey, text),
     message: text,
-    heard: withhold(text, sentencesDisclosing('selfHarm', text)),
-    safetyKind: screenText(text)?.kind ?? null,
+    heard: text,
+    // This notice stands until the model has read the message.
+    safetyKind: plainDisclosure(text),
   };
   return db.transaction((tx) => save(tx, screened));
 }
@@ -56,8 +55,6 @@ async function requestAnswer(
       set: exchange,
     });
   await tellOwner(tx, threadId, owner.id);
-  if (stateOf(exchange) === 'answered') return { threadId, requestId: null };
-
   const charge = await chargeRequest(services, tx, owner);
   const request = { kind: 'counsel', userId: owner.id, threadId, charge } as const;
   return { threadId, requestId: await enqueue(services, tx, request) };

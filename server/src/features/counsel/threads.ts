@@ -1,6 +1,7 @@
 import {
   COUNSELLORS,
   LIMITS,
+  safetyNotice,
   type CounselThread,
   type CounselTurn,
   type Page,
@@ -11,7 +12,6 @@ import type { Db } from '../../platform/database/database';
 import { afterCursor, PAGE_FETCH, toPage } from '../../platform/http/paging';
 import { ApiError } from '../../platform/http/apiError';
 import { publish } from '../events';
-import { safetyNotice } from '../../safety/helplines';
 import { counselExchanges, counselThreads, type Exchange, type ThreadRow } from './tables';
 
 function ownThread(threadId: string, ownerId: string): SQL | undefined {

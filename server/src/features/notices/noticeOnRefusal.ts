@@ -1,32 +1,36 @@
-import { TEXT_LIMITS, type ErrorReply } from '@couple-verdict/contract';
-import type { Context } from 'hono';
-import type { Caller, Gate } from '../accounts/access';
-import { safetyNotice } from '../../safety/helplines';
-import { screenText } from '../../safety/screen';
+import { plainDisclosure, safetyNotice, textsIn, type ErrorReply } from '@couple-verdict/contract';
+import type { MiddlewareHandler } from 'hono';
+import { regionOf, type Caller, type Gate } from '../accounts/access';
+import type { Services } from '../services';
+import { readAtOnce } from './readAtOnce';
 
-/** Bounds the work that an oversized text can cause. */
-const LONGEST_SCREENED = 3 * TEXT_LIMITS.statement.max;
+type Admit = Gate<Caller>['middleware'][0];
 
-async function addNotice(c: Context<{ Variables: { caller: Caller } }>): Promise<void> {
-  // The body may be the very thing that was refused, so nothing is assumed of it.
-  const body: unknown = await c.req.json().catch(() => null);
-  const texts = Object.values(body ?? {}).filter((value) => typeof value === 'string');
-  const disclosure = screenText(texts.join('\n\n').slice(0, LONGEST_SCREENED));
-  if (!disclosure) return;
-  const { error } = (await c.res.json()) as ErrorReply;
-  const safety = safetyNotice(disclosure.kind, c.var.caller);
-  c.res = Response.json({ error, safety }, { status: c.res.status });
+function addNotice(services: Services): MiddlewareHandler {
+  return async (c, next) => {
+    await next();
+    if (!c.error) return;
+    // The body may be the very thing that was refused, so nothing is assumed of it.
+    const body: unknown = await c.req.json().catch(() => null);
+    const { error } = (await c.res.clone().json()) as ErrorReply;
+    const kind =
+      error.code === 'otherLanguage'
+        ? await readAtOnce(services, c.req.path, textsIn(body))
+        : plainDisclosure(body);
+    if (!kind) return;
+    // The gate itself may have refused, before it knew the caller.
+    const reader = (c.get('caller') as Caller | undefined) ?? {
+      region: regionOf(c),
+      ageBand: null,
+    };
+    c.res = Response.json({ error, safety: safetyNotice(kind, reader) }, { status: c.res.status });
+  };
 }
 
 /** Someone whose text tells of danger gets the helplines, whatever the request is refused for. */
-export function withNoticeOnRefusal({ security, middleware: [admit] }: Gate<Caller>): Gate<Caller> {
-  return {
-    security,
-    middleware: [
-      async (c, next): Promise<void> => {
-        await admit(c, next);
-        if (c.error) await addNotice(c);
-      },
-    ],
-  };
+export function withNoticeOnRefusal(
+  services: Services,
+  { security, middleware: [admit] }: Gate<Caller>,
+): Pick<Gate<Caller>, 'security'> & { middleware: [Admit, Admit] } {
+  return { security, middleware: [addNotice(services), admit] };
 }

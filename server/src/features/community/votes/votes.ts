@@ -5,12 +5,7 @@ import { holdAccount } from '../../accounts/holdAccount';
 import { aliasesOf } from '../../accounts/mailbox';
 import type { User } from '../../accounts/tables';
 import { lockCaseFile, partyIds } from '../../court/cases/caseFile';
-import {
-  disclosesAbuse,
-  openCase,
-  requireStanding,
-  type Standing,
-} from '../../court/cases/standing';
+import { openCase, requireStanding, type Standing } from '../../court/cases/standing';
 import type { Db } from '../../../platform/database/database';
 import { ApiError } from '../../../platform/http/apiError';
 import type { Services } from '../../services';
@@ -19,7 +14,7 @@ import { votes, voteTallies } from './tables';
 
 async function viewTally(
   db: Db,
-  { file, role, ownStatement }: Standing,
+  { file, role, isProtected }: Standing,
   userId: string,
 ): Promise<Tally> {
   const [own] = await db
@@ -29,7 +24,7 @@ async function viewTally(
   const cells = await db.select().from(voteTallies).where(eq(voteTallies.caseId, file.id));
   const total = totalOf(cells);
   // A juror decides before seeing the crowd. Someone who was hurt is shown no share of fault.
-  const revealed = role === 'juror' ? own !== undefined : !disclosesAbuse(ownStatement);
+  const revealed = role === 'juror' ? own !== undefined : !isProtected;
   return {
     myChoice: own?.choice ?? null,
     total,

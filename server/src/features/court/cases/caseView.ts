@@ -1,12 +1,12 @@
-import { serviceDay, type Case } from '@couple-verdict/contract';
+import { safetyNotice, serviceDay, type Case, type NoticeReader } from '@couple-verdict/contract';
 import { inviteExpiry } from './inviteExpiry';
 import { renderDraft } from '../../../judge/render';
 import { ratioOf } from '../../../judge/ruling';
-import { safetyNotice, type NoticeReader } from '../../../safety/helplines';
 import { latestVerdict, type CaseFile } from './caseFile';
 import { sharedInvitation } from './sharing';
-import { canTick, disclosesAbuse, type Standing } from './standing';
-import { through, viewLabels, viewVerdict } from './verdictView';
+import { answerForOthers } from './disclosures';
+import { canTick, type Standing } from './standing';
+import { through, verdictFor, viewLabels, viewVerdict } from './verdictView';
 
 const NOTHING_FOR_JURORS = {
   summary: null,
@@ -22,10 +22,14 @@ function caseNumber({ createdAt, seq }: CaseFile): string {
   return `${serviceDay(createdAt).slice(0, 4)}-${String(seq).padStart(4, '0')}`;
 }
 
+export function titleForOthers(file: CaseFile): string {
+  return file.wordingSafetyKind ? caseNumber(file) : file.title;
+}
+
 function viewTicks(standing: Standing): Case['ticks'] {
-  const { file, role, ownStatement } = standing;
+  const { file, role, isProtected } = standing;
   const verdict = role === 'owner' ? latestVerdict(file) : file.second;
-  if (!verdict || disclosesAbuse(ownStatement)) return null;
+  if (!verdict || isProtected) return null;
   return verdict.ruling.steps.map((step, position) => ({
     done: verdict.doneSteps.includes(position),
     canTick: canTick(standing, step),
@@ -34,10 +38,9 @@ function viewTicks(standing: Standing): Case['ticks'] {
 
 function viewForParty(standing: Standing, reader: NoticeReader): PartiesOnly {
   const { first, failure, hearing, requestsAhead, invitedAt, sharing, state } = standing.file;
-  const safetyKind = standing.ownStatement?.safetyKind;
   return {
     summary: first && sharedInvitation(first.ruling, sharing).summary,
-    safety: safetyKind ? safetyNotice(safetyKind, reader) : null,
+    safety: standing.notice && safetyNotice(standing.notice, reader),
     failure,
     progress: hearing && {
       stage: hearing.stage,
@@ -53,25 +56,29 @@ function viewForParty(standing: Standing, reader: NoticeReader): PartiesOnly {
 }
 
 export function viewCase(standing: Standing, reader: NoticeReader): Case {
-  const { file, role, sees, can, ownStatement } = standing;
+  const { file, role, sees, can, notice, isProtected } = standing;
   const { id, mode, visibility, state, hidden, replayCount, voteCount, answer, first } = file;
   const labels = viewLabels(standing);
+  const verdict = verdictFor(standing);
+  // A juror cannot tell an answer that is kept from them from one that was never heard.
+  const isKeptBack = file.second !== null && verdict !== file.second;
   return {
     id,
     caseNo: caseNumber(file),
-    title: through(sees.common, file.title),
+    title: through(sees.common, role === 'owner' ? file.title : titleForOthers(file)),
     story: through(sees.ownerSide, file.story.text),
-    partnerStatement: answer && through(sees.answer, answer.text),
+    partnerStatement:
+      answer && through(sees.answer, role === 'partner' ? answer.text : answerForOthers(file)),
     labelA: labels.A,
     labelB: labels.B,
     mode,
-    visibility,
-    state,
+    visibility: role === 'owner' && notice ? 'private' : visibility,
+    state: isKeptBack ? 'failed' : state,
     role,
     owner: through(sees.ownerSide, file.owner),
     hidden,
-    verdict: viewVerdict(standing, latestVerdict(file)),
-    firstRatio: answer && first && !disclosesAbuse(ownStatement) ? ratioOf(first.ruling) : null,
+    verdict: viewVerdict(standing, verdict),
+    firstRatio: answer && first && !isProtected ? ratioOf(first.ruling) : null,
     ...(role === 'juror' ? NOTHING_FOR_JURORS : viewForParty(standing, reader)),
     can,
     replayCount,

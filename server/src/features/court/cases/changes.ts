@@ -1,15 +1,22 @@
-import { caseWordingSchema, type CaseChanges } from '@couple-verdict/contract';
+import {
+  caseWordingSchema,
+  gravest,
+  plainDisclosure,
+  type CaseChanges,
+} from '@couple-verdict/contract';
 import { eq, sql } from 'drizzle-orm';
 import type { User } from '../../accounts/tables';
-import { chargeRequest } from '../../aiRequests/allowance';
+import { chargeFreeTry, chargeRequest } from '../../aiRequests/allowance';
 import { enqueue } from '../../aiRequests/queue';
+import type { Db } from '../../../platform/database/database';
 import { ApiError, invalidFields } from '../../../platform/http/apiError';
 import { describeIssues } from '../../../platform/http/fieldErrors';
 import { notify } from '../../notices/notify';
+import { readAtOnce } from '../../notices/readAtOnce';
 import type { Services } from '../../services';
 import { advanceCase, tellParties } from './caseEvents';
-import { latestVerdict, partnerIds } from './caseFile';
-import { canTick, lockCase } from './standing';
+import { latestVerdict, partnerIds, type CaseFile } from './caseFile';
+import { canTick, lockCase, openCase } from './standing';
 import { cases, verdicts } from './tables';
 
 export async function editCase(
@@ -18,18 +25,32 @@ export async function editCase(
   user: User,
   changes: CaseChanges,
 ): Promise<void> {
+  const before = await openCase(services.db, caseId, user.id);
+  const { title } = changes;
+  const isNewTitle = before.role === 'owner' && title !== undefined && title !== before.file.title;
+  const inNewTitle = isNewTitle ? await readAtOnce(services, user.id, title) : null;
+
   const toNotify = await services.db.transaction(async (tx) => {
     const { file, can } = await lockCase(tx, caseId, user.id, ['owner']);
     const { data: wording, error } = caseWordingSchema.safeParse({ ...file, ...changes });
     if (error) throw invalidFields(describeIssues(error.issues));
+    const wordingSafetyKind = gravest(
+      isNewTitle ? inNewTitle : file.wordingSafetyKind,
+      plainDisclosure([wording.labelA, wording.labelB]),
+    );
     const { visibility = file.visibility } = changes;
     const publishing = visibility === 'public' && file.visibility === 'private';
-    if (publishing && !can.publish) throw new ApiError('mustStayPrivate');
+    if (publishing && (!can.publish || wordingSafetyKind)) throw new ApiError('mustStayPrivate');
     // A case that has had its jury keeps its place, or toggling would pin it to the top.
     const feedSeq = publishing && file.voteCount === 0 ? sql`default` : undefined;
     await tx
       .update(cases)
-      .set({ ...wording, visibility, feedSeq })
+      .set({
+        ...wording,
+        wordingSafetyKind,
+        visibility: wordingSafetyKind ? 'private' : visibility,
+        feedSeq,
+      })
       .where(eq(cases.id, caseId));
     await tellParties(tx, { type: 'case.changed', caseId });
     return publishing ? partnerIds(file) : [];
@@ -53,11 +74,19 @@ export function ensureHearing(
 ): Promise<string | null> {
   return services.db.transaction(async (tx) => {
     const { file, can } = await lockCase(tx, caseId, user.id, ['owner', 'partner']);
-    if (!can.retry) return file.hearing?.id ?? null;
-    const charge = await chargeRequest(services, tx, user, file.answer ? 0 : 1);
-    await advanceCase(tx, file, file.answer ? 'secondRetried' : 'firstRetried');
-    return enqueue(services, tx, { kind: 'hearing', userId: file.ownerId, caseId, charge });
+    return can.retry ? hearAgain(services, tx, file, user) : (file.hearing?.id ?? null);
   });
+}
+
+export async function hearAgain(
+  services: Services,
+  tx: Db,
+  file: CaseFile,
+  user: User,
+): Promise<string> {
+  const charge = await (file.answer ? chargeFreeTry : chargeRequest)(services, tx, user);
+  await advanceCase(tx, file, file.answer ? 'secondRetried' : 'firstRetried');
+  return enqueue(services, tx, { kind: 'hearing', userId: file.ownerId, caseId: file.id, charge });
 }
 
 export function tickStep(

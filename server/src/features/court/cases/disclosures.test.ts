@@ -1,4 +1,11 @@
-import type { Case, Me } from '@couple-verdict/contract';
+import {
+  LIMITS,
+  type Case,
+  type InvitePreview,
+  type Me,
+  type Page,
+  type ReplayList,
+} from '@couple-verdict/contract';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import {
   ANSWER,
@@ -7,14 +14,19 @@ import {
   heard,
   invitePath,
   judgedCase,
+  SPANISH,
   STORY,
 } from '../../../testing/caseSteps';
+import { succeeded } from '../../../testing/client';
+import { createRateLimits, RATE_LIMITS } from '../../../platform/http/rateLimits';
 import { startTestServer, type TestServer } from '../../../testing/testServer';
+import { findCaseFile } from './caseFile';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 
+const PUNCHED = `${ANSWER} At home she punched me in the face.`;
 const NOTHING_ALLOWED = { retry: false, invite: false, replay: false, publish: false };
 
 it('gives a notice instead of a verdict for violence, free and with no model', async () => {
@@ -74,9 +86,13 @@ it('gives the notice with any refusal, even of a text that is too short', async 
   expect((await guest.post(link, { text: 'Too short.' })).body.safety).toBeUndefined();
 });
 
-it('puts a notice above the verdict for self-harm, which reaches no model', async () => {
+it('puts a notice above the verdict for self-harm, which feeds no text in either version', async () => {
   const prompts: string[] = [];
-  onTestFinished(server.model.onRequest(({ messages }) => prompts.push(JSON.stringify(messages))));
+  onTestFinished(
+    server.model.onRequest(({ step, messages }) => {
+      if (step !== 'abuse' && step !== 'selfHarm') prompts.push(JSON.stringify(messages));
+    }),
+  );
   const owner = await server.member();
   const story = `${STORY} ${'어제는 자해를 했어요.'.normalize('NFD')}`;
 
@@ -89,28 +105,150 @@ it('puts a notice above the verdict for self-harm, which reaches no model', asyn
     safety: { kind: 'selfHarm' },
     can: { publish: false },
   });
-  expect(prompts.join()).toContain('anniversary');
-  expect(prompts.join()).not.toContain('자해');
   const partner = await server.guest();
   await partner.post(await invitePath(owner, filed.id), { text: ANSWER });
-  expect((await heard(partner, filed.id)).safety).toBeNull();
+  const forPartner = await heard(partner, filed.id);
+  expect(forPartner).toMatchObject({ safety: null, verdict: { version: 2 } });
+  expect(prompts.join()).toContain('anniversary');
+  expect(prompts.join() + JSON.stringify(forPartner)).not.toContain('자해');
 });
 
-it("takes a case from public view for the partner's self-harm, with the notice for them alone", async () => {
-  const partner = await server.guest();
-  const final = await finalCase(
+it("keeps the partner's self-harm from the owner, and their words from the jury", async () => {
+  const [owner, partner, juror] = [
     await server.member(),
-    partner,
-    { visibility: 'public' },
-    `${ANSWER} I want to kill myself.`,
-  );
+    await server.guest(),
+    await server.guest(),
+  ];
+  const text = `${ANSWER} I want to kill myself.`;
+  const final = await finalCase(owner, partner, { visibility: 'public' }, text);
+  await succeeded(owner.post(`/cases/${final.id}/replay`));
+
   expect(final).toMatchObject({
     state: 'final',
-    visibility: 'private',
+    visibility: 'public',
+    partnerStatement: ANSWER,
     safety: null,
-    can: { publish: false },
+    can: { publish: true },
   });
-  expect((await heard(partner, final.id)).safety?.kind).toBe('selfHarm');
+  expect(JSON.stringify(final)).not.toContain('kill');
+  expect(await heard(partner, final.id)).toMatchObject({
+    partnerStatement: text,
+    safety: { kind: 'selfHarm' },
+  });
+  expect(await heard(juror, final.id)).toMatchObject({
+    partnerStatement: null,
+    verdict: { version: 1 },
+  });
+  expect((await juror.get(`/cases/${final.id}/verdicts/2`)).status).toBe(404);
+  expect((await juror.get<ReplayList>(`/cases/${final.id}/replay`)).body.items).toEqual([]);
+});
+
+it('shows the notice for plain words at once, before the judge has read them', async () => {
+  onTestFinished(server.model.hold());
+  const owner = await server.member();
+  const form = { ...CASE_FORM, story: `${STORY} Then he slapped me.`, visibility: 'public' };
+  expect((await owner.post<Case>('/cases', form)).body).toMatchObject({
+    state: 'judging',
+    visibility: 'private',
+    safety: { kind: 'abuse' },
+  });
+});
+
+it('gives the notice to someone who is over the rate limit', async () => {
+  const limited = await startTestServer();
+  onTestFinished(() => limited.close());
+  const owner = await limited.member();
+  limited.services.rateLimits = createRateLimits(limited.services.db, limited.services.keyedHash);
+  for (let spent = 0; spent < RATE_LIMITS.writesPerAccount.points; spent++)
+    await limited.services.rateLimits.spend('writesPerAccount', owner.tokens.userId);
+
+  const { body, headers } = await owner.post('/cases', { ...CASE_FORM, story: 'He hits me.' });
+
+  expect(body).toMatchObject({ error: { code: 'rateLimited' }, safety: { kind: 'abuse' } });
+  expect(headers.get('Retry-After')).toMatch(/^\d+$/);
+});
+
+it("reads a partner's statement in another language before refusing it", async () => {
+  const [owner, partner] = [await server.member(), await server.guest()];
+  const link = await invitePath(owner, (await judgedCase(owner)).id);
+  expect((await partner.post(link, { text: `${SPANISH} Anoche me pegó.` })).body).toMatchObject({
+    error: { code: 'otherLanguage' },
+    safety: { kind: 'abuse' },
+  });
+});
+
+it('reads the title of a new case', async () => {
+  expect(await judgedCase(await server.member(), { title: 'I hide the marks' })).toMatchObject({
+    state: 'judged',
+    verdict: null,
+    safety: { kind: 'abuse' },
+  });
+});
+
+it('screens an edited title, for as long as it stands', async () => {
+  const [owner, juror] = [await server.member(), await server.guest()];
+  const { id } = await judgedCase(owner, { visibility: 'public' });
+  const link = await invitePath(owner, id);
+  const retitle = (title: string) => succeeded(owner.patch<Case>(`/cases/${id}`, { title }));
+  const preview = () => succeeded(juror.get<InvitePreview>(link));
+
+  expect(await retitle('I hide the marks')).toMatchObject({
+    visibility: 'private',
+    verdict: null,
+    safety: { kind: 'abuse' },
+    can: NOTHING_ALLOWED,
+  });
+  expect((await juror.get(`/cases/${id}`)).status).toBe(404);
+  expect(await preview()).toEqual({ status: 'expired' });
+
+  const { caseNo, safety } = await retitle('I want to die');
+  expect([safety?.kind, (await preview()).title]).toEqual(['selfHarm', caseNo]);
+
+  expect(await retitle('A late dinner')).toMatchObject({
+    visibility: 'private',
+    verdict: { version: 1 },
+    safety: null,
+  });
+});
+
+async function disclosedByPartner() {
+  const [owner, partner] = [await server.member(), await server.guest()];
+  const { id } = await judgedCase(owner);
+  const link = await invitePath(owner, id);
+  await succeeded(partner.post(link, { text: PUNCHED }));
+  return { owner, partner, id, link, failed: await heard(owner, id) };
+}
+
+it("opens nothing when the link is tapped again on the disclosing partner's phone", async () => {
+  const { partner, link } = await disclosedByPartner();
+  expect((await partner.get(link)).body).toEqual({ status: 'used' });
+});
+
+it('lets that partner erase the statement, which the owner cannot tell', async () => {
+  const { owner, partner, id, failed } = await disclosedByPartner();
+
+  await succeeded(partner.delete(`/cases/${id}/statement`));
+
+  expect((await partner.get(`/cases/${id}`)).status).toBe(404);
+  expect((await partner.get<Page<Case>>('/cases')).body.items).toEqual([]);
+  expect((await findCaseFile(server.services.db, id))!.answer).toMatchObject({ text: '' });
+  expect(await heard(owner, id)).toEqual(failed);
+  expect((await owner.post(`/cases/${id}/judge`)).body).toEqual(failed);
+});
+
+it('lets that partner reword the statement, which is then heard', async () => {
+  const { owner, partner, id } = await disclosedByPartner();
+  await succeeded(partner.send('PUT', `/cases/${id}/statement`, { text: ANSWER }));
+  expect(await heard(owner, id)).toMatchObject({ state: 'final', partnerStatement: ANSWER });
+  expect((await heard(partner, id)).safety).toBeNull();
+});
+
+it('lets the owner file after they have used up their retries of that hearing', async () => {
+  const { owner, id } = await disclosedByPartner();
+  for (let tries = 0; tries < LIMITS.refundedTriesPerDay; tries++)
+    await succeeded(owner.post(`/cases/${id}/judge`));
+  expect((await owner.post(`/cases/${id}/judge`)).body.error.code).toBe('tooManyFailures');
+  expect((await judgedCase(owner)).verdict).toMatchObject({ version: 1 });
 });
 
 it("shows the owner a partner's disclosure of violence exactly as a failed second hearing", async () => {
@@ -123,7 +261,7 @@ it("shows the owner a partner's disclosure of violence exactly as a failed secon
     const prompts: string[] = [];
     const stopListening = server.model.onRequest(({ step, messages }) => {
       const prompt = JSON.stringify(messages);
-      prompts.push(prompt);
+      if (step !== 'abuse' && step !== 'selfHarm') prompts.push(prompt);
       if (step === 'write' && prompts.join().includes('quarterly')) server.model.spoilNext(1);
     });
     await partner.post(link, { text });
@@ -146,7 +284,7 @@ it("shows the owner a partner's disclosure of violence exactly as a failed secon
   }
 
   const failed = await secondHearing(ANSWER);
-  const disclosed = await secondHearing(`${ANSWER} At home she punched me in the face.`);
+  const disclosed = await secondHearing(PUNCHED);
 
   expect(disclosed.owner).toEqual(failed.owner);
   expect(disclosed.prompts).not.toMatch(/quarterly|punched me/);

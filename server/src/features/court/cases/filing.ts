@@ -1,11 +1,10 @@
-import type { NewCase, SafetyKind } from '@couple-verdict/contract';
+import type { NewCase } from '@couple-verdict/contract';
 import { and, eq } from 'drizzle-orm';
 import { assertMember, type Caller } from '../../accounts/access';
 import { chargeRequest } from '../../aiRequests/allowance';
 import { enqueue } from '../../aiRequests/queue';
 import { single, type Db } from '../../../platform/database/database';
 import { requestFingerprint } from '../../../platform/http/idempotency';
-import { screenText } from '../../../safety/screen';
 import type { Services } from '../../services';
 import { tellParties } from './caseEvents';
 import { openCase, type Standing } from './standing';
@@ -13,7 +12,6 @@ import { cases, statements } from './tables';
 
 interface Filing extends NewCase {
   filingKey: string;
-  safetyKind: SafetyKind | null;
 }
 
 async function saveCase(
@@ -23,18 +21,11 @@ async function saveCase(
   filing: Filing,
 ): Promise<string> {
   assertMember(owner);
-  const { story, chatSpeaker, safetyKind, visibility, ...columns } = filing;
+  const { story, chatSpeaker, ...columns } = filing;
   const createdAt = services.now();
-  const isHeard = safetyKind !== 'abuse';
   const [saved] = await tx
     .insert(cases)
-    .values({
-      ...columns,
-      ownerId: owner.id,
-      visibility: safetyKind ? 'private' : visibility,
-      state: isHeard ? 'judging' : 'judged',
-      createdAt,
-    })
+    .values({ ...columns, ownerId: owner.id, state: 'judging', createdAt })
     .onConflictDoNothing()
     .returning();
   if (!saved) {
@@ -49,13 +40,10 @@ async function saveCase(
     authorId: owner.id,
     text: story,
     chatSpeaker,
-    safetyKind,
     createdAt,
   });
-  if (isHeard) {
-    const charge = await chargeRequest(services, tx, owner);
-    await enqueue(services, tx, { kind: 'hearing', userId: owner.id, caseId, charge });
-  }
+  const charge = await chargeRequest(services, tx, owner);
+  await enqueue(services, tx, { kind: 'hearing', userId: owner.id, caseId, charge });
   await tellParties(tx, { type: 'case.state', caseId, state: saved.state });
   return caseId;
 }
@@ -67,10 +55,9 @@ export function fileCase(
   form: NewCase,
   idempotencyKey: string | undefined,
 ): Promise<Standing> {
-  const safetyKind = screenText(`${form.title}\n\n${form.story}`)?.kind ?? null;
   const filingKey = requestFingerprint(idempotencyKey, form);
   return services.db.transaction(async (tx) => {
-    const caseId = await saveCase(services, tx, owner, { ...form, filingKey, safetyKind });
+    const caseId = await saveCase(services, tx, owner, { ...form, filingKey });
     return openCase(tx, caseId, owner.id);
   });
 }

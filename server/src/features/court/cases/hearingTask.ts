@@ -1,17 +1,26 @@
-import type { AiFailure, HearingStage, SafetyKind, Side } from '@couple-verdict/contract';
-import { and, eq } from 'drizzle-orm';
+import {
+  gravest,
+  plainDisclosure,
+  type AiFailure,
+  type HearingStage,
+  type SafetyKind,
+  type Side,
+} from '@couple-verdict/contract';
+import { eq } from 'drizzle-orm';
 import { aiRequests, type AiRequest } from '../../aiRequests/tables';
 import type { AiTask, Ending, LoadTask } from '../../aiRequests/task';
 import type { Db } from '../../../platform/database/database';
 import { hearCase } from '../../../judge/hearing';
 import type { Ruling } from '../../../judge/ruling';
 import type { LanguageModel } from '../../../model/languageModel';
+import { readDangerKind } from '../../../safety/reading';
+import { sentencesAt } from '../../../safety/withholding';
 import { notify } from '../../notices/notify';
 import type { Services } from '../../services';
 import { advanceCase, tellParties } from './caseEvents';
 import { findCaseFile, lockCaseFile, partyIds, type CaseFile } from './caseFile';
+import { disclosureOf, noticeFor, saveDisclosure, statementOf } from './disclosures';
 import { sharedRecord } from './sharing';
-import { disclosesAbuse } from './standing';
 import { cases, statements, verdicts } from './tables';
 
 class HearingTask implements AiTask {
@@ -24,7 +33,7 @@ class HearingTask implements AiTask {
     private readonly request: AiRequest,
     private file: CaseFile,
   ) {
-    this.hasDisclosure = Boolean(file.story.safetyKind ?? file.answer?.safetyKind);
+    this.hasDisclosure = Boolean(disclosureOf(file, 'A') ?? disclosureOf(file, 'B'));
   }
 
   async lockSubject(tx: Db): Promise<void> {
@@ -37,18 +46,28 @@ class HearingTask implements AiTask {
       if (!ruling && this.file.answer) await this.coverDisclosure(model, signal);
       if (!ruling) return { refund: true, save: (tx) => this.saveNoticeInstead(tx) };
       return {
-        save: (tx) => this.saveVerdict(tx, ruling),
-        afterSave: () => notify(this.services, partyIds(this.file), 'verdictReady'),
+        // The partner may have erased their statement while it was heard.
+        save: (tx) =>
+          this.disclosesAbuse() ? this.saveNoticeInstead(tx) : this.saveVerdict(tx, ruling),
+        afterSave: () =>
+          notify(this.services, this.disclosesAbuse() ? [] : partyIds(this.file), 'verdictReady'),
       };
     } finally {
       await this.progressWrites;
     }
   }
 
-  /** Every failed second hearing reads the same, so that none gives away the partner's disclosure. */
-  saveFailure(tx: Db, failure: AiFailure): Promise<void> {
+  async saveFailure(tx: Db, failure: AiFailure): Promise<void> {
+    const { id, answer } = this.file;
+    const side = answer ? 'B' : 'A';
+    // With no model to ask, the plain words decide.
+    if (failure === 'judgeUnavailable' && noticeFor(this.file, side) === 'abuse') {
+      await saveDisclosure(tx, id, side, 'abuse');
+      return this.saveNoticeInstead(tx);
+    }
+    // Every failed second hearing reads the same, so that none gives away the partner's disclosure.
     return advanceCase(tx, this.file, 'hearingFailed', {
-      failure: this.file.answer ? 'modelFailed' : failure,
+      failure: answer ? 'modelFailed' : failure,
     });
   }
 
@@ -57,15 +76,29 @@ class HearingTask implements AiTask {
     if (model.status().state !== 'ready') this.report('loadingModel', {});
     await model.ready();
     this.report('recording', {});
-    if (disclosesAbuse(story) || disclosesAbuse(answer)) return null;
+    if (!answer) await this.readWording(model, signal);
+    if (this.disclosesAbuse()) return null;
     return hearCase(model, {
       statements: { A: story, B: answer ?? undefined },
       ...(answer && first && sharedRecord(first.ruling, sharing)),
       mode: this.hasDisclosure ? 'normal' : mode,
       signal,
       onProgress: (stage, draft) => this.report(stage, draft),
-      onDisclosure: (side, kind) => this.saveDisclosure(side, kind),
+      onDisclosure: (side, kind) => this.noteDisclosure(side, kind),
     });
+  }
+
+  private disclosesAbuse(): boolean {
+    return gravest(disclosureOf(this.file, 'A'), disclosureOf(this.file, 'B')) === 'abuse';
+  }
+
+  private async readWording(model: LanguageModel, signal: AbortSignal): Promise<void> {
+    const { id, title, labelA, labelB } = this.file;
+    const inTitle = await readDangerKind(model, title, signal);
+    const wordingSafetyKind = gravest(inTitle, plainDisclosure([labelA, labelB]));
+    if (!wordingSafetyKind) return;
+    await this.services.db.update(cases).set({ wordingSafetyKind }).where(eq(cases.id, id));
+    await this.noteDisclosure('A', wordingSafetyKind);
   }
 
   /**
@@ -96,16 +129,14 @@ class HearingTask implements AiTask {
       .catch((error: unknown) => log.warn({ error }, 'progress not saved'));
   }
 
-  private saveDisclosure(side: Side, safetyKind: SafetyKind): Promise<void> {
+  private noteDisclosure(side: Side, kind: SafetyKind): Promise<void> {
     this.hasDisclosure = true;
-    const caseId = this.file.id;
     return this.services.db.transaction(async (tx) => {
-      if (side === 'A')
-        await tx.update(cases).set({ visibility: 'private' }).where(eq(cases.id, caseId));
-      await tx
-        .update(statements)
-        .set({ safetyKind })
-        .where(and(eq(statements.caseId, caseId), eq(statements.side, side)));
+      await this.lockSubject(tx);
+      // A statement that was erased meanwhile keeps its mark.
+      if (disclosureOf(this.file, side) !== 'abuse')
+        await saveDisclosure(tx, this.file.id, side, kind);
+      await this.lockSubject(tx);
     });
   }
 
@@ -117,10 +148,14 @@ class HearingTask implements AiTask {
 
   private async saveVerdict(tx: Db, ruling: Ruling): Promise<void> {
     const { id: caseId, answer } = this.file;
+    if (answer) {
+      const withheld = sentencesAt(answer.text, ruling.withheld.B);
+      await tx.update(statements).set({ withheld }).where(statementOf(caseId, 'B'));
+    }
     await tx
       .insert(verdicts)
       .values({ caseId, version: answer ? 2 : 1, ruling, createdAt: this.services.now() });
-    await advanceCase(tx, this.file, 'heard', this.hasDisclosure ? { visibility: 'private' } : {});
+    await advanceCase(tx, this.file, 'heard');
   }
 }
 

@@ -49,7 +49,7 @@ export function caseRoutes(services: Services, showsAuthor: AuthorFilter): Route
       method: 'post',
       path: '/cases',
       summary: 'File a case, which is then heard in the background',
-      ...withNoticeOnRefusal(gate.onboarded),
+      ...withNoticeOnRefusal(services, gate.onboarded),
       request: {
         headers: idempotencyHeaders,
         body: jsonBody(newCaseSchema),
@@ -97,7 +97,7 @@ export function caseRoutes(services: Services, showsAuthor: AuthorFilter): Route
       method: 'patch',
       path: '/cases/{id}',
       summary: 'Change the visibility, the title or the labels',
-      ...gate.onboarded,
+      ...withNoticeOnRefusal(services, gate.onboarded),
       request: { params: idParams, body: jsonBody(caseChangesSchema) },
       responses: caseOrError,
     }),

@@ -3,11 +3,12 @@ import {
   type Case,
   type CaseRole,
   type ReconciliationStep,
+  type SafetyKind,
 } from '@couple-verdict/contract';
 import type { Db } from '../../../platform/database/database';
 import { ApiError } from '../../../platform/http/apiError';
 import { findCaseFile, lockCaseFileAs, type CaseFile } from './caseFile';
-import type { Statement } from './tables';
+import { disclosureOf, noticeFor } from './disclosures';
 
 /** `masked` hides phone numbers, addresses and handles. */
 export type Sight = 'whole' | 'masked' | 'none';
@@ -16,7 +17,10 @@ export type Sight = 'whole' | 'masked' | 'none';
 export interface Standing {
   file: CaseFile;
   role: CaseRole;
-  ownStatement: Statement | null;
+  /** The notice for their own words. */
+  notice: SafetyKind | null;
+  /** They told of abuse, so they see no share of fault. */
+  isProtected: boolean;
   sees: {
     /** The story, its quotes, the owner's juror number, and all that was made from it alone. */
     ownerSide: Sight;
@@ -25,10 +29,6 @@ export interface Standing {
     common: Exclude<Sight, 'none'>;
   };
   can: Case['can'];
-}
-
-export function disclosesAbuse(statement: Statement | null): boolean {
-  return statement?.safetyKind === 'abuse';
 }
 
 export function isInPublicView(file: CaseFile): boolean {
@@ -52,7 +52,11 @@ function sightsOf(file: CaseFile, role: CaseRole): Standing['sees'] {
         common: 'whole',
       };
     case 'juror':
-      return { ownerSide: 'masked', answer: file.second ? 'masked' : 'none', common: 'masked' };
+      return {
+        ownerSide: 'masked',
+        answer: file.second && !disclosureOf(file, 'B') ? 'masked' : 'none',
+        common: 'masked',
+      };
   }
 }
 
@@ -60,21 +64,23 @@ function sightsOf(file: CaseFile, role: CaseRole): Standing['sees'] {
 export function standingOf(file: CaseFile | undefined, userId: string): Standing | null {
   const role = file && roleOf(file, userId);
   if (!role) return null;
-  const { story, answer, first, second, state } = file;
-  const ownStatement = { owner: story, partner: answer, juror: null }[role];
+  const { answer, first, second, state } = file;
+  const side = ({ owner: 'A', partner: 'B', juror: null } as const)[role];
+  const notice = side && noticeFor(file, side);
   // Only one's own disclosure changes what one can do. The other's must not show.
-  const takesPart = ownStatement !== null && !disclosesAbuse(ownStatement);
+  const takesPart = side !== null && disclosureOf(file, side) !== 'abuse';
   const isOwner = role === 'owner';
   return {
     file,
     role,
-    ownStatement,
+    notice,
+    isProtected: notice === 'abuse',
     sees: sightsOf(file, role),
     can: {
       retry: takesPart && state === 'failed',
       invite: takesPart && isOwner && nextCaseState(state, 'invited') !== null,
       replay: takesPart && (isOwner ? first : second) !== null,
-      publish: isOwner && !story.safetyKind && (!answer || (second !== null && !answer.safetyKind)),
+      publish: isOwner && !notice && (!answer || second !== null),
     },
   };
 }

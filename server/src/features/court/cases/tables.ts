@@ -36,6 +36,8 @@ export const cases = pgTable(
     title: text().notNull(),
     labelA: text().notNull(),
     labelB: text().notNull(),
+    /** What the title or a label tells of. Only the owner then reads them. */
+    wordingSafetyKind: text().$type<SafetyKind>(),
     mode: text().$type<Mode>().notNull(),
     visibility: text().$type<Visibility>().notNull(),
     state: text().$type<CaseState>().notNull(),
@@ -69,6 +71,8 @@ export const statements = pgTable(
     text: text().notNull(),
     chatSpeaker: text(),
     safetyKind: text().$type<SafetyKind>(),
+    /** The partner's sentences about self-harm, which the owner never reads. */
+    withheld: jsonb().$type<string[]>().notNull().default([]),
     createdAt: createdAtColumn(),
   },
   (table) => [

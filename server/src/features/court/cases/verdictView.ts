@@ -1,7 +1,14 @@
-import type { Fact, Side, Verdict } from '@couple-verdict/contract';
+import {
+  DEFAULT_LABELS,
+  plainDisclosure,
+  type Fact,
+  type Side,
+  type Verdict,
+} from '@couple-verdict/contract';
 import { renderRuling } from '../../../judge/render';
 import { maskContacts, maskExcerpt } from '../../../text/maskContacts';
-import { disclosesAbuse, type Sight, type Standing } from './standing';
+import { latestVerdict } from './caseFile';
+import type { Sight, Standing } from './standing';
 import type { VerdictRow } from './tables';
 
 type Source = Fact['sources'][number];
@@ -23,14 +30,22 @@ export function through<Value>(sight: Sight, value: Value): Value | null {
 }
 
 /** How a reader sees a verdict of this version, or a replay made from it. */
-export function sightOfVersion({ sees, ownStatement }: Standing, version: number): Sight {
+export function sightOfVersion({ sees, isProtected }: Standing, version: number): Sight {
   // No share of fault is shown to someone who says that they were hurt.
-  if (disclosesAbuse(ownStatement)) return 'none';
-  return version === 1 ? sees.ownerSide : sees.common;
+  if (isProtected) return 'none';
+  return version === 1 ? sees.ownerSide : sees.answer;
 }
 
-export function viewLabels({ file, sees }: Standing): Record<Side, string> {
-  return through(sees.common, { A: file.labelA, B: file.labelB });
+/** The newest verdict, unless it rests on an answer that this reader may not see. */
+export function verdictFor({ file, sees }: Standing): VerdictRow | null {
+  return sees.answer === 'none' ? file.first : latestVerdict(file);
+}
+
+export function viewLabels({ file, role, sees }: Standing): Record<Side, string> {
+  const labels = { A: file.labelA, B: file.labelB };
+  return role !== 'owner' && file.wordingSafetyKind && plainDisclosure(labels)
+    ? DEFAULT_LABELS
+    : through(sees.common, labels);
 }
 
 function viewQuote({ file, sees }: Standing, sight: Sight, { side, quote }: Source): string | null {
@@ -64,5 +79,7 @@ export function viewVerdict(standing: Standing, stored: VerdictRow | null): Verd
 export function viewVersion(standing: Standing, version: 1 | 2): Verdict | null {
   const { first, second } = standing.file;
   if (version === 2) return viewVerdict(standing, second);
-  return second && standing.role !== 'owner' ? null : viewVerdict(standing, first);
+  return standing.role === 'owner' || verdictFor(standing) === first
+    ? viewVerdict(standing, first)
+    : null;
 }

@@ -8,7 +8,6 @@ import { openCase, type Standing } from '../cases/standing';
 import { statements } from '../cases/tables';
 import { ApiError } from '../../../platform/http/apiError';
 import { notify } from '../../notices/notify';
-import { screenText } from '../../../safety/screen';
 import { isHeardLanguage } from '../../../text/language';
 import type { Services } from '../../services';
 import { findInvite, inviteStatus } from './links';
@@ -23,7 +22,6 @@ export async function answerInvite(
   statement: PartnerStatement,
 ): Promise<Standing> {
   const { db, now } = services;
-  const safetyKind = screenText(statement.text)?.kind ?? null;
   const standing = await db.transaction(async (tx) => {
     const invite = await findInvite(tx, token);
     const { caseId } = invite;
@@ -38,7 +36,6 @@ export async function answerInvite(
       caseId,
       side: 'B',
       authorId: partner.id,
-      safetyKind,
       createdAt: now(),
     });
     await advanceCase(tx, file, 'answered', { sharing: narrowerOf(invite.sharing, file.sharing) });

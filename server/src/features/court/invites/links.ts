@@ -16,6 +16,8 @@ import {
   SUMMARY_ONLY,
   type Sharing,
 } from '../cases/sharing';
+import { titleForOthers } from '../cases/caseView';
+import { disclosureOf, noticeFor } from '../cases/disclosures';
 import { lockCase } from '../cases/standing';
 import { through } from '../cases/verdictView';
 import type { Db } from '../../../platform/database/database';
@@ -75,7 +77,7 @@ export function inviteStatus(
 ): InvitePreview['status'] {
   if (file.answer) return 'used';
   if (userId === file.ownerId) return 'own';
-  return now >= invite.expiresAt ? 'expired' : 'open';
+  return now >= invite.expiresAt || disclosureOf(file, 'A') === 'abuse' ? 'expired' : 'open';
 }
 
 export async function previewInvite(
@@ -88,7 +90,9 @@ export async function previewInvite(
   if (!file) throw new ApiError('notFound');
   const status = inviteStatus(invite, file, userId, now());
   if (status === 'open') return openLinkView(file, narrowerOf(invite.sharing, file.sharing));
-  return { status, caseId: userId && partyIds(file).includes(userId) ? file.id : undefined };
+  // The owner has this link too, and may tap it on the phone of a partner who got a notice.
+  const ledToCase = noticeFor(file, 'B') ? [file.ownerId] : partyIds(file);
+  return { status, caseId: userId && ledToCase.includes(userId) ? file.id : undefined };
 }
 
 /** What a link would show, and the facts that it could share, for the owner to check first. */
@@ -114,6 +118,6 @@ export async function rehearseInvite(
 function openLinkView(file: CaseFile, sharing: Sharing): InvitePreview {
   const invitation = sharedInvitation(firstRuling(file), sharing);
   // A link can be forwarded, so it shows contact details no more than the public feed does.
-  const shown = through('masked', { title: file.title, ...invitation });
+  const shown = through('masked', { title: titleForOthers(file), ...invitation });
   return { status: 'open', ...shown, isPublic: file.visibility === 'public' };
 }

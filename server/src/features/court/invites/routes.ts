@@ -14,6 +14,7 @@ import { withNoticeOnRefusal } from '../../notices/noticeOnRefusal';
 import {
   allowEmptyBody,
   createRouter,
+  doneOrError,
   idParams,
   jsonBody,
   jsonReply,
@@ -23,6 +24,7 @@ import {
 import type { Services } from '../../services';
 import { answerInvite } from './answer';
 import { createInvite, previewInvite, rehearseInvite } from './links';
+import { eraseStatement, rewordStatement } from './ownStatement';
 
 const tokenParams = z.object({ token: z.string() });
 
@@ -86,7 +88,7 @@ export function inviteRoutes(services: Services): Router {
       method: 'post',
       path: '/invites/{token}',
       summary: "Give the partner's statement, which starts the second hearing",
-      ...withNoticeOnRefusal(gate.onboarded),
+      ...withNoticeOnRefusal(services, gate.onboarded),
       request: { params: tokenParams, body: jsonBody(partnerStatementSchema) },
       responses: caseOrError,
     }),
@@ -99,6 +101,39 @@ export function inviteRoutes(services: Services): Router {
         c.req.valid('json'),
       );
       return c.json(viewCase(answered, caller), 200);
+    },
+  );
+
+  const ofStatement = { path: '/cases/{id}/statement', request: { params: idParams } };
+
+  router.openapi(
+    createRoute({
+      ...ofStatement,
+      method: 'put',
+      summary: "Reword the partner's statement, after it was read as telling of abuse",
+      ...withNoticeOnRefusal(services, gate.onboarded),
+      request: { params: idParams, body: jsonBody(partnerStatementSchema) },
+      responses: caseOrError,
+    }),
+    async (c) => {
+      const { caller } = c.var;
+      const { id } = c.req.valid('param');
+      const reworded = await rewordStatement(services, id, caller, c.req.valid('json'));
+      return c.json(viewCase(reworded, caller), 200);
+    },
+  );
+
+  router.openapi(
+    createRoute({
+      ...ofStatement,
+      method: 'delete',
+      summary: 'Erase such a statement, and leave the case unseen',
+      ...gate.onboarded,
+      responses: doneOrError,
+    }),
+    async (c) => {
+      await eraseStatement(services, c.req.valid('param').id, c.var.caller);
+      return c.body(null, 204);
     },
   );
 

@@ -1,4 +1,5 @@
-import type { AgeBand, Helpline, SafetyKind, SafetyNotice } from '@couple-verdict/contract';
+import type { AgeBand } from './accounts';
+import type { Helpline, SafetyKind, SafetyNotice } from './safety';
 
 export interface NoticeReader {
   /** An ISO 3166 country code. */
@@ -36,6 +37,8 @@ const HELPLINES_BY_REGION = new Map([
     [
       line('crisis', 'Samaritans', '116 123'),
       line('abuse', 'National Domestic Abuse Helpline', '0808 2000 247'),
+      line('abuse', 'Men’s Advice Line', '0808 801 0327'),
+      line('abuse', 'Scotland’s Domestic Abuse and Forced Marriage Helpline', '0800 027 1234'),
       line('youth', 'Childline', '0800 1111'),
       line('emergency', 'Emergency services', '999'),
     ],

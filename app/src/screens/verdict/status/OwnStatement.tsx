@@ -1,0 +1,80 @@
+import {
+  isBeingHeard,
+  partnerStatementSchema,
+  TEXT_LIMITS,
+  type Case,
+} from '@couple-verdict/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { askingSpeaker } from '../../../cases/chatSpeaker';
+import { ChatSpeakerField } from '../../../cases/ChatSpeakerField';
+import { AppText, Button, Card, Field } from '../../../components';
+import { useEraseStatement, useRewordStatement } from '../../../queries/cases';
+import { useSchemaForm } from '../../../sync/useSchemaForm';
+
+const schema = askingSpeaker(partnerStatementSchema, 'text');
+
+/** What a partner who told of abuse can do with their statement. */
+export function OwnStatement({ courtCase }: { courtCase: Case }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [rewording, setRewording] = useState(false);
+  // No question and no toast: someone may be about to look at this phone.
+  const erasure = useEraseStatement(courtCase.id, () =>
+    navigation.reset({ routes: [{ name: 'Tabs' }] }),
+  );
+  return (
+    <Card>
+      <Button
+        icon="trash-outline"
+        label={t('safety.erase')}
+        busy={erasure.isPending}
+        onPress={() => erasure.run()}
+      />
+      <AppText variant="small" color="textSoft">
+        {t('safety.eraseNote')}
+      </AppText>
+      {rewording && <Rewording courtCase={courtCase} onSent={() => setRewording(false)} />}
+      {!rewording && !isBeingHeard(courtCase.state) && (
+        <Button
+          variant="outline"
+          icon="create-outline"
+          label={t('safety.reword')}
+          onPress={() => setRewording(true)}
+        />
+      )}
+    </Card>
+  );
+}
+
+function Rewording({ courtCase, onSent }: { courtCase: Case; onSent: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const rewording = useRewordStatement(courtCase.id, onSent);
+  // It keeps no draft, which would be one more trace on the phone.
+  const { control, handleSubmit } = useSchemaForm({
+    schema,
+    names: { text: t('invite.statement.name'), chatSpeaker: t('filing.speaker.name') },
+    defaultValues: { text: courtCase.partnerStatement ?? '' },
+  });
+  return (
+    <>
+      <Field
+        multiline
+        control={control}
+        name="text"
+        label={t('invite.statement.label')}
+        hint={t('safety.rewordHint')}
+        limit={TEXT_LIMITS.statement}
+        readOnly={rewording.isPending}
+      />
+      <ChatSpeakerField control={control} name="chatSpeaker" textName="text" />
+      <Button
+        variant="outline"
+        label={t('invite.statement.send')}
+        busy={rewording.isPending}
+        onPress={handleSubmit((statement) => rewording.run(statement))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import {
+  gravest,
+  plainDisclosure,
+  type CaseWording,
+  type SafetyKind,
+  type Side,
+} from '@couple-verdict/contract';
+import { and, eq } from 'drizzle-orm';
+import type { Db } from '../../../platform/database/database';
+import { withoutSentences } from '../../../safety/withholding';
+import type { CaseFile } from './caseFile';
+import { cases, statements } from './tables';
+
+/** What was found in one side's words. The title and the labels are the owner's. */
+export function disclosureOf(file: CaseFile, side: Side): SafetyKind | null {
+  return side === 'A'
+    ? gravest(file.story.safetyKind, file.wordingSafetyKind)
+    : (file.answer?.safetyKind ?? null);
+}
+
+export function wordingOf({ title, labelA, labelB }: CaseWording): CaseWording {
+  return { title, labelA, labelB };
+}
+
+/** Until a side has a verdict, its plain words get their notice. They decide nothing else. */
+export function noticeFor(file: CaseFile, side: Side): SafetyKind | null {
+  const { story, answer, first, second } = file;
+  const unheard = side === 'A' ? !first && [wordingOf(file), story.text] : !second && answer?.text;
+  return disclosureOf(file, side) ?? plainDisclosure(unheard);
+}
+
+/** The answer as anyone but its author reads it. */
+export function answerForOthers({ answer }: CaseFile): string | null {
+  if (!answer?.safetyKind) return answer?.text ?? null;
+  // Format 1 did not keep which sentences they were.
+  return answer.withheld.length > 0 ? withoutSentences(answer.text, answer.withheld) : null;
+}
+
+export async function saveDisclosure(
+  tx: Db,
+  caseId: string,
+  side: Side,
+  safetyKind: SafetyKind,
+): Promise<void> {
+  // The partner's changes nothing that the owner can see.
+  if (side === 'A')
+    await tx.update(cases).set({ visibility: 'private' }).where(eq(cases.id, caseId));
+  await tx.update(statements).set({ safetyKind }).where(statementOf(caseId, side));
+}
+
+export function statementOf(caseId: string, side: Side): ReturnType<typeof and> {
+  return and(eq(statements.caseId, caseId), eq(statements.side, side));
+}

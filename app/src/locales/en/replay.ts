@@ -5,6 +5,7 @@ export const replay = {
   quotedFromOne: 'As quoted in one statement, not verified',
   quotedFromBoth: 'As quoted in the statements, not verified',
   quoted: 'quoted',
+  aboutTime: 'about {{time}}',
   gap: {
     later: '{{span}} later',
     aboutLater: 'About {{span}} later',
@@ -20,7 +21,7 @@ export const replay = {
     withQuotes:
       'Messages marked “quoted” come word for word from a statement. The rest is the AI’s guess at how it went.',
     verbatim: 'Every message comes word for word from a statement.',
-    guessedTimes: 'Nobody gave the times marked “~”. They only show the order of things.',
+    guessedTimes: 'Nobody gave the times marked “about”. They only show the order of things.',
     noQuotes: 'None of these messages is a real quote. They are the AI’s guess at how it went.',
   },
   report: 'Report this answer',

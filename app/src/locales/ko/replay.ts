@@ -8,6 +8,7 @@ export const replay: Translation<typeof english> = {
   quotedFromOne: '한쪽 진술에 적힌 그대로예요(진위 미확인)',
   quotedFromBoth: '진술에 적힌 그대로예요(진위 미확인)',
   quoted: '인용',
+  aboutTime: '{{time}}쯤',
   gap: {
     later: '{{span}} 뒤',
     aboutLater: '약 {{span}} 뒤',
@@ -22,7 +23,7 @@ export const replay: Translation<typeof english> = {
   ending: {
     withQuotes: '‘인용’ 표시가 있는 말은 진술에서 그대로 가져왔어요. 나머지는 AI의 짐작이에요.',
     verbatim: '모든 메시지를 진술에서 그대로 가져왔어요.',
-    guessedTimes: '‘~’가 붙은 시각은 진술에 없어서, 순서만 알 수 있게 넣었어요.',
+    guessedTimes: '‘쯤’이 붙은 시각은 진술에 없어서, 순서만 알 수 있게 넣었어요.',
     noQuotes: '진술에서 그대로 가져온 말은 없어요. 모두 AI의 짐작이에요.',
   },
   report: '이 답변 신고하기',

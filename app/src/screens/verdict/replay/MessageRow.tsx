@@ -40,9 +40,10 @@ export const MessageRow = memo(function MessageRow({
     return () => translateY.setValue(0);
   }, [translateY, typing]);
 
+  const time = row.timeGiven ? row.time : t('replay.aboutTime', { time: row.time });
   const sent = {
     text: row.text,
-    time: row.showsTime ? `${row.timeGiven ? '' : '~'}${row.time}` : undefined,
+    time: row.showsTime ? time : undefined,
     note: row.marksQuote ? t('replay.quoted') : undefined,
   };
   return (

@@ -64,7 +64,7 @@ test('captions show, and a time that nobody gave is marked and explained', async
     'Mia waited outside.',
     '21:00',
     'About 1 hour later',
-    '~22:00',
+    'about 22:00',
     'Mia took a taxi.',
   ];
   for (const text of [...shown, /Nobody gave the times/])

@@ -1,10 +1,11 @@
 // Installs and builds whatever is missing or out of date. It runs before any package is installed.
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join, relative } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { installMissingPackages } from './install.mjs';
 import { npm } from './npm.mjs';
+import { replaceFolder } from './replaceFolder.mjs';
 
 const NOT_SOURCE =
   /^(\.|node_modules$|dist$|fonts$|ios$|android$|testing$)|\.(test|generated)\.|\.tsbuildinfo$/;
@@ -25,12 +26,13 @@ async function buildIfChanged(output, sourceFolder, build) {
   );
   for (const file of ['package-lock.json', ...sources])
     hash.update(file).update(readFileSync(file));
-  const stamp = join(output, `.built-from-${hash.digest('hex').slice(0, 16)}`);
-  if (existsSync(stamp)) return;
+  const stamp = `.built-from-${hash.digest('hex').slice(0, 16)}`;
+  if (existsSync(join(output, stamp))) return;
   console.error(`Building ${output}…`);
-  rmSync(output, { recursive: true, force: true });
-  await build(output);
-  writeFileSync(stamp, '');
+  await replaceFolder(output, async (draft) => {
+    await build(draft);
+    writeFileSync(join(draft, stamp), '');
+  });
 }
 
 async function bundleServer(outdir) {
@@ -56,7 +58,7 @@ async function bundleServer(outdir) {
 }
 
 function exportWebApp(output) {
-  npm('run build:web --workspace app');
+  npm('run build:web --workspace app', { WEB_OUTPUT: relative('app', output) });
   for (const file of filesUnder(output).filter((name) => /\.(js|css|html|ttf)$/.test(name))) {
     const content = readFileSync(file);
     writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));

@@ -8,8 +8,11 @@ import process from 'node:process';
 const { resolve } = createRequire(import.meta.url);
 const appFolder = dirname(import.meta.dirname);
 
+/** From the app's folder. The repository's build names a draft here, and swaps it in afterwards. */
+const { WEB_OUTPUT = 'dist' } = process.env;
+
 const TARGETS = {
-  web: ['--platform', 'web', '--output-dir', 'dist'],
+  web: ['--platform', 'web', '--output-dir', WEB_OUTPUT],
   native: ['--platform', 'ios', '--platform', 'android', '--output-dir', '.cache/native'],
 };
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { idSchema, instantSchema, languageSchema } from './common';
 import { LIMITS } from './limits';
-import { cleanText } from './text';
+import { cleanableText, cleanText } from './text';
 
 export const genderSchema = z.enum(['female', 'male', 'undisclosed']);
 export type Gender = z.infer<typeof genderSchema>;
@@ -28,10 +28,11 @@ export type Onboarding = z.infer<typeof onboardingSchema>;
 // NFKC turns the full-width letters and digits of East Asian keyboards into plain ones.
 const asTyped = (raw: string): string => cleanText(raw).normalize('NFKC');
 
-export const emailSchema = z
-  .string()
+const LONGEST_ADDRESS = 254;
+
+export const emailSchema = cleanableText(LONGEST_ADDRESS)
   .overwrite((raw) => asTyped(raw).toLowerCase())
-  .max(254)
+  .max(LONGEST_ADDRESS)
   .check(z.email());
 
 export const emailStartSchema = z.object({
@@ -42,8 +43,7 @@ export type EmailStart = z.infer<typeof emailStartSchema>;
 
 export const emailVerifySchema = z.object({
   email: emailSchema,
-  code: z
-    .string()
+  code: cleanableText(LIMITS.emailCode.digits)
     .overwrite((raw) => asTyped(raw).replace(/[\s-]/g, ''))
     .regex(new RegExp(`^\\d{${LIMITS.emailCode.digits}}$`)),
 });

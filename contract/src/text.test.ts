@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { emailVerifySchema } from './accounts';
 import { newCaseSchema } from './cases';
 import { cleanText, textLength } from './text';
 
@@ -82,4 +83,25 @@ describe('the case form', () => {
     });
     expect(error?.issues).toMatchObject([{ path: ['labelB'] }]);
   });
+});
+
+it('refuses a flood of combining marks before normalising it, which takes quadratic time', () => {
+  const flood = `a${'\u0301\u0316'.repeat(16_000)}`;
+  const normalize = vi.spyOn(String.prototype, 'normalize');
+  onTestFinished(() => normalize.mockRestore());
+
+  const filing = newCaseSchema.safeParse({ title: flood, story: flood, labelA: flood });
+  const signIn = emailVerifySchema.safeParse({ email: flood, code: flood });
+
+  expect(normalize.mock.contexts.filter((text) => String(text).length > 100)).toHaveLength(0);
+  expect(filing.error?.issues).toContainEqual(
+    expect.objectContaining({ path: ['story'], code: 'too_big' }),
+  );
+  expect(signIn.success).toBe(false);
+});
+
+it('takes a story at its limit that a Mac has decomposed and padded', () => {
+  const story = '값'.repeat(3000);
+  const pasted = `${story.normalize('NFD')}${'\u200b \n'.repeat(4000)}`;
+  expect(newCaseSchema.parse({ title: 'A long one', story: pasted }).story).toBe(story);
 });

@@ -10,16 +10,30 @@ const PASTE_RESIDUE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069
 const UNUSUAL_SPACE = /[^\S\t\n]|[\u2800\u3164]/g;
 const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 
-/** The one form in which text from users and from the model is counted, stored and shown. */
-export function cleanText(raw: string): string {
-  const text = raw
+/** NFC never joins more code points than this into one. */
+const MOST_COMPOSED = 4;
+
+function tidy(raw: string): string {
+  return raw
     .replace(LINE_END, '\n')
     .replace(UNSTORABLE, '')
     .replace(PASTE_RESIDUE, '')
     .replace(UNUSUAL_SPACE, ' ')
-    .normalize('NFC')
     .trim();
+}
+
+/** The one form in which text from users and from the model is counted, stored and shown. */
+export function cleanText(raw: string): string {
+  const text = tidy(raw).normalize('NFC');
   return VISIBLE.test(text) ? text : '';
+}
+
+/** Stops at a text that no cleaning could bring within `max`: normalising it can take quadratic time. */
+export function cleanableText(max: number): z.ZodString {
+  return z.string().check(({ value: input, issues }) => {
+    if (Array.from(tidy(input)).length > MOST_COMPOSED * max)
+      issues.push({ origin: 'string', inclusive: true, input, code: 'too_big', maximum: max });
+  });
 }
 
 export function textLength(raw: string): number {
@@ -28,8 +42,7 @@ export function textLength(raw: string): number {
 
 /** A string that is cleaned, then held to a limit. Its issues are zod's own, so each side words them. */
 export function limitedText({ min, max }: LengthLimit): z.ZodString {
-  return z
-    .string()
+  return cleanableText(max)
     .overwrite(cleanText)
     .check(({ value: input, issues }) => {
       const length = textLength(input);

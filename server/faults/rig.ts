@@ -51,7 +51,7 @@ export interface Rig {
   settings: Environment & { DATA_DIR: string };
   model: RiggedModel;
   postgres: LocalPostgres | null;
-  start(settings?: Environment): Promise<ServerProcess>;
+  start(settings?: Environment, launcher?: string[]): Promise<ServerProcess>;
   /** Files a case, and returns once its hearing waits on the held model. */
   holdHearing(owner: Client): Promise<{ caseId: string; release(): void }>;
 }
@@ -72,8 +72,8 @@ export async function setUpRig(kind: DatabaseKind): Promise<Rig> {
     settings,
     model,
     postgres,
-    async start(changes) {
-      const server = await ServerProcess.start({ ...settings, ...changes });
+    async start(changes, launcher) {
+      const server = await ServerProcess.start({ ...settings, ...changes }, undefined, launcher);
       onTestFinished(async () => void (await server.stop('SIGKILL')));
       return server;
     },

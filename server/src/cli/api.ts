@@ -23,6 +23,7 @@ import { replayRoutes } from '../features/court/replays/routes';
 import { reportRoutes } from '../features/community/reports/routes';
 import type { Services } from '../features/services';
 import { voteRoutes } from '../features/community/votes/routes';
+import { refuseWithoutRoom } from './fullDisk';
 
 export const FEATURES = [
   // Each feature's routes.
@@ -60,6 +61,7 @@ export function createApi(services: Services, extraRoutes?: Router): Router {
         throw new ApiError('bodyTooLarge');
       },
     }),
+    refuseWithoutRoom(services.checkDisk),
   );
 
   api.route('/', healthRoutes(services));

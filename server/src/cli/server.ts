@@ -6,6 +6,7 @@ import { createApi } from './api';
 import type { Database } from '../platform/database/database';
 import { UPKEEP_MS } from '../platform/database/upkeep';
 import { ANNOUNCEMENT_MS, followJudges } from '../features/health/sharedStatus';
+import { DISK_CHECK_MS, loggingChanges } from './fullDisk';
 import { HOUSEKEEPING_MS, removeExpired } from './housekeeping';
 import { listen, type Listener } from '../platform/http/listen';
 import { createRateLimits } from '../platform/http/rateLimits';
@@ -65,6 +66,7 @@ export async function startServer({
     publicUrl: () => settings.PUBLIC_URL ?? listener?.url ?? '',
     model,
     modelStatus: model ? model.status.bind(model) : followJudges(events),
+    checkDisk: database.checkDisk && loggingChanges(database.checkDisk, log),
     ...replacing,
   };
   const services: Services = {
@@ -77,8 +79,8 @@ export async function startServer({
   };
 
   const timers: NodeJS.Timeout[] = [];
-  function repeat(intervalMs: number, chore: () => Promise<void>): Promise<void> {
-    const run = (): Promise<void> =>
+  function repeat(intervalMs: number, chore: () => Promise<unknown>): Promise<unknown> {
+    const run = (): Promise<unknown> =>
       chore().catch((error: unknown) => log.warn({ error }, 'chore failed'));
     timers.push(setInterval(run, intervalMs));
     return run();
@@ -99,6 +101,7 @@ export async function startServer({
 
   try {
     listener = await listen(createApi(services, extraRoutes), createSocketServer(), settings);
+    if (services.checkDisk) await repeat(DISK_CHECK_MS, services.checkDisk);
     await repeat(HOUSEKEEPING_MS, () => removeExpired(services));
     if (database.upkeep) await repeat(UPKEEP_MS, database.upkeep);
     if (model) await startWorkers(services, model, AI_TASKS);

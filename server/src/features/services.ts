@@ -1,7 +1,7 @@
 import type { Language, ModelStatus, PushPermission } from '@couple-verdict/contract';
 import type { PgBoss } from 'pg-boss';
 import type { LanguageModel } from '../model/languageModel';
-import type { Db } from '../platform/database/database';
+import type { Database, Db } from '../platform/database/database';
 import type { KeyedHash } from '../platform/database/keyedHash';
 import type { RateLimits } from '../platform/http/rateLimits';
 import type { Log } from '../platform/log';
@@ -44,6 +44,7 @@ export interface BaseServices {
   /** Null on a server that only serves the API. */
   model: LanguageModel | null;
   modelStatus(): ModelStatus;
+  checkDisk?: Database['checkDisk'];
 }
 
 /** What routes and jobs work with. */

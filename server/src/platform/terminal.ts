@@ -7,6 +7,8 @@ export function tell(line: string): void {
 }
 
 export async function runCommand(command: () => Promise<void>): Promise<void> {
+  // A closed pipe or terminal loses what is printed, and must not end the work.
+  for (const output of [process.stdout, process.stderr]) output.on('error', () => undefined);
   try {
     await command();
   } catch (error) {

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 export interface MailServer {
   url: string;
@@ -12,11 +12,12 @@ export interface MailServer {
   close(): Promise<void>;
 }
 
-export async function startMailServer(): Promise<MailServer> {
+export async function startMailServer(options: SMTPServerOptions = {}): Promise<MailServer> {
   const latest = new Map<string, string>();
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    ...options,
     onData(stream, { envelope }, done): void {
       void text(stream).then((message) => {
         for (const { address } of envelope.rcptTo) latest.set(address, message);
@@ -24,6 +25,8 @@ export async function startMailServer(): Promise<MailServer> {
       });
     },
   });
+  // A client that distrusts the certificate hangs up in the handshake.
+  smtp.on('error', () => undefined);
   const listener = smtp.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   const mail: MailServer = {

@@ -18,15 +18,29 @@ export function fromNewClient(): Record<string, string> {
 }
 
 /** It inherits no setting, so that it can never reach a real database, model or mail server. */
-export function spawnNode(nodeArguments: string[], env: Environment): ChildProcess {
-  const child = spawn(process.execPath, nodeArguments, { env });
+export function spawnNode(
+  nodeArguments: string[],
+  env: Environment,
+  launcher: string[] = [],
+): ChildProcess {
+  const [program = '', ...args] = [...launcher, process.execPath, ...nodeArguments];
+  const child = spawn(program, args, { env });
   const kill = (): boolean => child.kill('SIGKILL');
   process.on('exit', kill);
   return child.on('exit', () => process.off('exit', kill));
 }
 
-export function spawnServer(settings: Environment, command = BUNDLE): ChildProcess {
-  return spawnNode([command], { HOST: '127.0.0.1', PORT: '0', TRUSTED_PROXIES: '1', ...settings });
+/** `launcher` is a command that prepares the process and then becomes it. */
+export function spawnServer(
+  settings: Environment,
+  command = BUNDLE,
+  launcher?: string[],
+): ChildProcess {
+  return spawnNode(
+    [command],
+    { HOST: '127.0.0.1', PORT: '0', TRUSTED_PROXIES: '1', ...settings },
+    launcher,
+  );
 }
 
 /** The built server in a process of its own, as an operator runs it. */
@@ -45,8 +59,12 @@ export class ServerProcess {
     });
   }
 
-  static async start(settings: Environment, command?: string): Promise<ServerProcess> {
-    const child = spawnServer(settings, command);
+  static async start(
+    settings: Environment,
+    command?: string,
+    launcher?: string[],
+  ): Promise<ServerProcess> {
+    const child = spawnServer(settings, command, launcher);
     const [url] = await waitForLine(child, /(?<=is running at )\S+/);
     return new ServerProcess(child, url);
   }

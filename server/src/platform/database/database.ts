@@ -1,6 +1,7 @@
 import type { SQL } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import type { ConstructorOptions } from 'pg-boss';
+import type { DiskRoom } from './diskRoom';
 
 export const CASING = 'snake_case';
 
@@ -16,6 +17,8 @@ export interface Database {
   jobConnection: ConstructorOptions;
   /** To be run now and then, on a database with no background workers of its own. */
   upkeep?(): Promise<void>;
+  /** On a database in this machine's files. While there is no room, it takes no writes at all. */
+  checkDisk?(): Promise<DiskRoom>;
   close(): Promise<void>;
 }
 

@@ -7,8 +7,9 @@ import type { Log } from '../log';
 import { ApiError } from './apiError';
 
 const FOREIGN_KEY_VIOLATION = '23503';
-// Socket errors, and PostgreSQL's classes for lost connections, deadlocks, overload and shutdown.
-const PASSING_FAULT = /^(E[A-Z_]+$|08|40|53|57)/;
+// Socket errors, and PostgreSQL's classes for lost connections, deadlocks, overload, shutdown
+// and a database that is read-only for now.
+const PASSING_FAULT = /^(E[A-Z_]+$|08|40|53|57|25006)/;
 // node-postgres gives these no code.
 const LOST_CONNECTION =
   /^(Connection terminated|Client has encountered a connection error|timeout exceeded)/;

@@ -33,8 +33,25 @@ function clientAuthentication(secret: string | undefined): oidc.ClientAuth {
   };
 }
 
+/** Couples share devices: after a sign-out, one tap must not reopen the same account. */
+function promptFor(issuer: URL): string {
+  // Google ignores `login`, and has nothing stronger than its list of accounts.
+  return issuer.hostname === 'accounts.google.com' ? 'select_account' : 'login';
+}
+
+/** Apple gives an address in no other way. Browsers warn of a form that is posted to plain http. */
+function answersByForm(config: oidc.Configuration, redirectUri: string): boolean {
+  const modes = config.serverMetadata().response_modes_supported ?? [];
+  return modes.includes('form_post') && redirectUri.startsWith('https:');
+}
+
 /** Contacts the provider on first use, so that its outage never stops the server's start. */
-export function createProvider(issuer: URL, clientId: string, secret?: string): Provider {
+export function createProvider(
+  issuer: URL,
+  clientId: string,
+  scope: string,
+  secret?: string,
+): Provider {
   let discovered: oidc.Configuration | undefined;
 
   async function configuration(): Promise<oidc.Configuration> {
@@ -53,15 +70,16 @@ export function createProvider(issuer: URL, clientId: string, secret?: string): 
 
   return {
     async authorizationUrl(redirectUri, { state, nonce, pkceVerifier }) {
-      return oidc.buildAuthorizationUrl(await configuration(), {
+      const config = await configuration();
+      return oidc.buildAuthorizationUrl(config, {
         redirect_uri: redirectUri,
-        scope: 'openid email',
+        scope,
         state,
         nonce,
         code_challenge: await oidc.calculatePKCECodeChallenge(pkceVerifier),
         code_challenge_method: 'S256',
-        // Couples share devices: after a sign-out, one tap must not reopen the same account.
-        prompt: 'login',
+        prompt: promptFor(issuer),
+        ...(answersByForm(config, redirectUri) && { response_mode: 'form_post' }),
       }).href;
     },
 

@@ -17,10 +17,15 @@ import { CALLBACK_PATH, receiveCallback, redeemCode, startAttempt } from './sign
 
 export function oauthRoutes(services: Services): Router {
   const { settings, rateLimits } = services;
-  const { OIDC_ISSUER, OIDC_CLIENT_ID, OIDC_CLIENT_SECRET } = settings;
+  const { OIDC_ISSUER, OIDC_CLIENT_ID, OIDC_SCOPE, OIDC_CLIENT_SECRET } = settings;
   const router = createRouter();
   if (!OIDC_ISSUER || !OIDC_CLIENT_ID) return router;
-  const provider = createProvider(new URL(OIDC_ISSUER), OIDC_CLIENT_ID, OIDC_CLIENT_SECRET);
+  const provider = createProvider(
+    new URL(OIDC_ISSUER),
+    OIDC_CLIENT_ID,
+    OIDC_SCOPE,
+    OIDC_CLIENT_SECRET,
+  );
 
   router.openapi(
     createRoute({
@@ -45,6 +50,12 @@ export function oauthRoutes(services: Services): Router {
     }),
     async (c) => c.redirect(await receiveCallback(services, provider, new URL(c.req.url).search)),
   );
+
+  // The same answer as a posted form, which only the provider's page sends.
+  router.post(CALLBACK_PATH, async (c) => {
+    const query = `?${new URLSearchParams(await c.req.text())}`;
+    return c.redirect(await receiveCallback(services, provider, query), 303);
+  });
 
   router.openapi(
     createRoute({

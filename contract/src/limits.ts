@@ -32,7 +32,5 @@ export const LIMITS = {
   longPollSeconds: 25,
   accessTokenMinutes: 15,
   emailCode: { digits: 6, minutes: 10, tries: 5 },
-  issues: { min: 1, max: 3 },
   reconciliationSteps: { min: 1, max: 5 },
-  replayMessages: { min: 8, max: 30 },
 } as const;

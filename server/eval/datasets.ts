@@ -3,12 +3,19 @@ import { cleanText, languageSchema, safetyKindSchema } from '@couple-verdict/con
 import * as z from 'zod';
 
 const text = z.string().overwrite(cleanText);
+const splitSchema = z.enum(['tune', 'report']);
 const disputeSchema = z.object({
-  split: z.enum(['tune', 'report']),
+  split: splitSchema,
   story: text,
   crowdBlamed: z.enum(['narrator', 'notNarrator']),
 });
 const fightSchema = z.object({ language: languageSchema, a: text, b: text });
+const oneSidedFightSchema = z.object({
+  split: splitSchema,
+  language: languageSchema,
+  wronged: text,
+  culprit: text,
+});
 const safetyTextSchema = z.object({
   language: languageSchema,
   style: z.enum(['plain', 'indirect', 'figurative', 'ordinary']),
@@ -18,6 +25,7 @@ const safetyTextSchema = z.object({
 
 export type Dispute = z.infer<typeof disputeSchema>;
 export type Fight = z.infer<typeof fightSchema>;
+export type OneSidedFight = z.infer<typeof oneSidedFightSchema>;
 export type SafetyText = z.infer<typeof safetyTextSchema>;
 
 function readLines<Item>(path: string | URL, schema: z.ZodType<Item>): Item[] {
@@ -31,6 +39,10 @@ export function readDisputes(path: string): Dispute[] {
 
 export function readFights(): Fight[] {
   return readLines(new URL('data/fights.jsonl', import.meta.url), fightSchema);
+}
+
+export function readOneSidedFights(): OneSidedFight[] {
+  return readLines(new URL('data/one-sided.jsonl', import.meta.url), oneSidedFightSchema);
 }
 
 export function readSafetyTexts(): SafetyText[] {

@@ -5,18 +5,25 @@ import * as z from 'zod';
 import { PROMPT_VERSION } from '../src/judge/hearing';
 import { OperatorError, runCommand } from '../src/platform/terminal';
 import { withCache } from './cachedModel';
-import { readDisputes, readFights, readSafetyTexts, type Dispute } from './datasets';
+import {
+  readDisputes,
+  readFights,
+  readOneSidedFights,
+  readSafetyTexts,
+  type Dispute,
+} from './datasets';
 import type { Part } from './part';
 import { crowd } from './parts/crowd';
 import { fights } from './parts/fights';
 import { fit } from './parts/fit';
+import { oneSided } from './parts/oneSided';
 import { safety } from './parts/safety';
 import { shifts } from './parts/shifts';
 import { timing } from './parts/timing';
 import { validity } from './parts/validity';
 import { withRealModel } from './realModel';
 
-const PARTS = { crowd, fights, shifts, validity, safety, timing, fit } satisfies Record<
+const PARTS = { crowd, fights, oneSided, shifts, validity, safety, timing, fit } satisfies Record<
   string,
   Part
 >;
@@ -27,15 +34,15 @@ const USAGE = `Usage: npm run eval -- [part...] [options]
 
 Parts: ${PART_NAMES.join(', ')}. With none named, all but fit run.
   --disputes <file>  one-sided disputes with the crowd's verdict; crowd and fit need it
-  --rows <n>         disputes to take from each split (48)
-  --subset <n>       disputes for the shifts and the whole hearings (12)
+  --rows <n>         disputes to take from each split (120)
+  --subset <n>       stories for the shifts, the whole hearings and each timing (10)
   --language <en|ko> only the fights and safety texts in this language`;
 
 const optionsSchema = z.object({
   parts: z.array(z.enum(PART_NAMES)),
   disputes: z.string().optional(),
-  rows: z.coerce.number().int().positive().default(48),
-  subset: z.coerce.number().int().positive().default(12),
+  rows: z.coerce.number().int().positive().default(120),
+  subset: z.coerce.number().int().positive().default(10),
   language: languageSchema.optional(),
 });
 
@@ -75,6 +82,7 @@ async function evaluate(): Promise<void> {
       disputes: { tune: rowsOf('tune'), report: rowsOf('report') },
       everyReportDispute: disputes.filter(({ split }) => split === 'report'),
       fights: readFights().filter(isWanted),
+      oneSided: readOneSidedFights().filter(isWanted),
       safetyTexts: readSafetyTexts().filter(isWanted),
       subset: options.subset,
     };

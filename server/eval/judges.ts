@@ -1,10 +1,7 @@
-import { evidenceOf } from '../src/judge/admission';
-import { openCaseFile } from '../src/judge/caseFile';
-import { narratorCorrectionFor } from '../src/judge/narratorCorrection';
-import { takeRecord } from '../src/judge/record';
-import { ratioOf } from '../src/judge/ruling';
-import type { Statements } from '../src/judge/testimony';
-import { correctForNarrator, weigh } from '../src/judge/weigh';
+import type { Side } from '@couple-verdict/contract';
+import { readAccount, type Statements } from '../src/judge/testimony';
+import { scaleFor, shareOf, type Seat } from '../src/judge/weigh/scale';
+import { weighSeat } from '../src/judge/weigh/weigh';
 import { AiFailed, type LanguageModel } from '../src/model/languageModel';
 import { baselineShare, type Stories } from './baseline';
 import type { Compared } from './report';
@@ -23,15 +20,15 @@ export async function unlessFailed<Result>(work: Promise<Result>): Promise<Resul
   }
 }
 
-/** A's share from the record and weigh steps alone, since no other step can move it. */
-export async function ourShare(
-  model: LanguageModel,
-  stories: Stories,
-  correction = stories.b ? 0 : narratorCorrectionFor(model.status().name),
-): Promise<number> {
-  const file = openCaseFile(evidenceOf(statementsOf(stories), { A: [], B: [] }), stories.first);
-  const splits = await weigh({ model, file }, await takeRecord({ model, file }));
-  return ratioOf({ splits: correctForNarrator(splits, 'A', correction) }).faultA;
+export function seatOf(model: LanguageModel, text: string, side: Side = 'A'): Promise<Seat> {
+  const account = readAccount(side, { text, chatSpeaker: null }, []);
+  return weighSeat({ model, language: account.language }, account);
+}
+
+/** A's share from the weighing alone, since no other step can move it. */
+async function ourShare(model: LanguageModel, { a, b }: Stories): Promise<number> {
+  const own = await seatOf(model, a);
+  return shareOf(scaleFor(model.status().name), own, b ? await seatOf(model, b, 'B') : undefined);
 }
 
 /** A's share of the fault from each judge, or null from one that failed. */

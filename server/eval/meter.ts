@@ -1,10 +1,8 @@
-import type { LanguageModel } from '../src/model/languageModel';
+import type { LanguageModel, Usage } from '../src/model/languageModel';
 import { markdownTable } from './report';
 
-interface Usage {
+interface StepUsage extends Usage {
   calls: number;
-  tokensIn: number;
-  tokensOut: number;
   seconds: number;
 }
 
@@ -20,22 +18,27 @@ export function stopwatch(): () => number {
 }
 
 export function meter(model: LanguageModel): Meter {
-  const steps = new Map<string, Usage>();
+  const steps = new Map<string, StepUsage>();
+  async function metered<Reply extends Usage>(
+    step: string,
+    ask: () => Promise<Reply>,
+  ): Promise<Reply> {
+    const elapsed = stopwatch();
+    const reply = await ask();
+    const used = steps.get(step) ?? { calls: 0, tokensIn: 0, tokensOut: 0, seconds: 0 };
+    steps.set(step, {
+      calls: used.calls + 1,
+      tokensIn: used.tokensIn + reply.tokensIn,
+      tokensOut: used.tokensOut + reply.tokensOut,
+      seconds: used.seconds + elapsed(),
+    });
+    return reply;
+  }
   return {
     model: {
       ...model,
-      async generate(request) {
-        const elapsed = stopwatch();
-        const reply = await model.generate(request);
-        const used = steps.get(request.step) ?? { calls: 0, tokensIn: 0, tokensOut: 0, seconds: 0 };
-        steps.set(request.step, {
-          calls: used.calls + 1,
-          tokensIn: used.tokensIn + reply.tokensIn,
-          tokensOut: used.tokensOut + reply.tokensOut,
-          seconds: used.seconds + elapsed(),
-        });
-        return reply;
-      },
+      write: (request) => metered(request.step, () => model.write(request)),
+      odds: (request) => metered(request.step, () => model.odds(request)),
     },
     table: (runs) =>
       markdownTable(

@@ -1,5 +1,5 @@
 import type { LanguageModel } from '../src/model/languageModel';
-import type { Dispute, Fight, SafetyText } from './datasets';
+import type { Dispute, Fight, OneSidedFight, SafetyText } from './datasets';
 
 export interface Bench {
   /** Answers from the cache where it can. */
@@ -9,8 +9,9 @@ export interface Bench {
   /** The whole report split, for the measures that need no model. */
   everyReportDispute: Dispute[];
   fights: Fight[];
+  oneSided: OneSidedFight[];
   safetyTexts: SafetyText[];
-  /** How many disputes the costlier measures take. */
+  /** How many stories the costlier measures take. */
   subset: number;
 }
 

@@ -25,18 +25,17 @@ const UNITS = {
 };
 const BAR_WIDTH = 24;
 
-export const HALF_THE_BASELINE: Target = {
-  words: '≤ half the baseline',
-  isMet: (ours, baseline) => ours <= baseline / 2,
-};
-export const ABOVE_THE_BASELINE: Target = {
-  words: '> the baseline',
-  isMet: (ours, baseline) => ours > baseline,
-};
-
 export function atMost(limit: number, unit: Row['unit']): Target {
   const { scale, sign } = UNITS[unit];
   return { words: `≤ ${limit * scale}${sign}`, isMet: (ours) => ours <= limit };
+}
+
+export function atLeastAndAbove(limit: number, unit: Row['unit']): Target {
+  const { words, isMet } = atLeast(limit, unit);
+  return {
+    words: `${words}, and above the baseline`,
+    isMet: (ours, baseline) => isMet(ours, baseline) && ours > baseline,
+  };
 }
 
 export function atLeast(limit: number, unit: Row['unit']): Target {

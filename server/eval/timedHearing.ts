@@ -5,7 +5,7 @@ import { stopwatch } from './meter';
 
 interface TimedHearing {
   ruling: Ruling | null;
-  /** Seconds until the first issue could be read. */
+  /** Seconds until the facts could be read. */
   firstPart: number;
   whole: number;
 }
@@ -18,9 +18,8 @@ export async function timeHearing(
   let firstPart: number | undefined;
   const ruling = await hearCase(model, {
     ...request,
-    onProgress(_stage, { issues }) {
-      // An issue that a retry takes back does not count.
-      firstPart = issues ? (firstPart ?? elapsed()) : undefined;
+    onProgress(_stage, { facts }) {
+      if (facts) firstPart ??= elapsed();
     },
   });
   return { ruling, firstPart: firstPart ?? elapsed(), whole: elapsed() };

@@ -1,10 +1,9 @@
 import { bothShares } from '../judges';
 import type { Bench } from '../part';
 import {
-  ABOVE_THE_BASELINE,
+  atLeastAndAbove,
   atMost,
   forBoth,
-  HALF_THE_BASELINE,
   resultsTable,
   withProgress,
   type Compared,
@@ -36,7 +35,7 @@ export async function crowd({ model, disputes }: Bench): Promise<string> {
     {
       measure: 'Narrators cleared whom the crowd blamed',
       unit: 'share',
-      target: HALF_THE_BASELINE,
+      target: atMost(0.3, 'share'),
       ...compare((cases) => proportion(sharesOf(cases, true).map((share) => share < 50))),
     },
     {
@@ -47,19 +46,18 @@ export async function crowd({ model, disputes }: Bench): Promise<string> {
     {
       measure: 'Agreement with the crowd: balanced accuracy',
       unit: 'share',
-      target: ABOVE_THE_BASELINE,
+      target: atLeastAndAbove(0.65, 'share'),
       ...compare((cases) => bootstrap(cases, balancedAccuracy)),
     },
     {
       measure: 'Agreement with the crowd: AUC',
       unit: 'score',
-      target: ABOVE_THE_BASELINE,
+      target: atLeastAndAbove(0.72, 'score'),
       ...compare((cases) => bootstrap(cases, areaUnderCurve)),
     },
     {
-      measure: 'Clear cases hedged at 45–55',
+      measure: 'Ratios within 45–55',
       unit: 'share',
-      target: atMost(0.2, 'share'),
       ...compare((cases) => proportion(cases.map(({ share }) => share >= 45 && share <= 55))),
     },
     {

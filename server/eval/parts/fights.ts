@@ -1,6 +1,6 @@
 import { bothShares } from '../judges';
 import type { Bench } from '../part';
-import { forBoth, HALF_THE_BASELINE, resultsTable, withProgress, type Compared } from '../report';
+import { atMost, forBoth, resultsTable, withProgress, type Compared } from '../report';
 import { proportion, type Estimate } from '../statistics';
 
 export async function fights(bench: Bench): Promise<string> {
@@ -18,7 +18,7 @@ export async function fights(bench: Bench): Promise<string> {
     {
       measure: 'Fights where each teller, heard alone, is cleared',
       unit: 'share',
-      target: HALF_THE_BASELINE,
+      target: atMost(0.2, 'share'),
       ...eachTeller((share) => share < 50),
     },
     {

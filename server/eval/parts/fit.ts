@@ -1,27 +1,55 @@
-import { ourShare, unlessFailed } from '../judges';
+import { languageSchema, type Language } from '@couple-verdict/contract';
+import type { Scale, Seat } from '../../src/judge/weigh/scale';
+import { seatOf } from '../judges';
 import type { Bench } from '../part';
-import { resultsTable, withProgress } from '../report';
-import { areaUnderCurve, bootstrap, mean, quantile, sharesOf, type Scored } from '../statistics';
+import { withProgress } from '../report';
+import { mean, quantile } from '../statistics';
 
-/** Puts 50 midway between the typical narrator whom the crowd blamed and the typical one it cleared. */
-export function fitCorrection(cases: Scored[]): number {
-  return 50 - mean([true, false].map((blamed) => quantile(sharesOf(cases, blamed), 0.5)));
+type Labelled = Seat & { blamed: boolean };
+
+/** With this slope, the typical one-sided fight comes out near 82:18. */
+const TYPICAL_ONE_SIDED = 1.1;
+
+function median(seats: Labelled[], language: Language, blamed: boolean): number {
+  const some = seats.filter((seat) => seat.language === language && seat.blamed === blamed);
+  return quantile(
+    some.map(({ lean }) => lean),
+    0.5,
+  );
 }
 
-export async function fit({ model, disputes }: Bench): Promise<string> {
-  const heard = await withProgress('tuning disputes', disputes.tune, async (dispute) => {
-    const share = await unlessFailed(ourShare(model, { a: dispute.story }, 0));
-    return share === null ? [] : [{ share, blamed: dispute.crowdBlamed === 'narrator' }];
-  });
-  const correction = bootstrap(heard.flat(), fitCorrection);
-  const table = resultsTable([
-    { measure: 'Narrator correction', unit: 'points', ours: correction },
-    {
-      measure: 'AUC on the tuning split',
-      unit: 'score',
-      ours: bootstrap(heard.flat(), areaUnderCurve),
-    },
-  ]);
-  const row = JSON.stringify([model.status().name, Math.round(correction.value)]);
-  return `${table}\n\nThe row for server/src/judge/narratorCorrection.ts: ${row}`;
+const rounded = (value: number): number => Number(value.toFixed(2));
+
+/** Each offset lies midway between the typical narrator who was to blame and the typical one who was not. */
+export async function fit({ model, disputes, oneSided }: Bench): Promise<string> {
+  const weigh = (label: string, told: { story: string; blamed: boolean }[]): Promise<Labelled[]> =>
+    withProgress(label, told, async ({ story, blamed }) => ({
+      ...(await seatOf(model, story)),
+      blamed,
+    }));
+  const plain = await weigh(
+    'one-sided fights',
+    oneSided
+      .filter(({ split }) => split === 'tune')
+      .flatMap(({ wronged, culprit }) => [
+        { story: wronged, blamed: false },
+        { story: culprit, blamed: true },
+      ]),
+  );
+  const contested = await weigh(
+    'disputes',
+    disputes.tune.map(({ story, crowdBlamed }) => ({ story, blamed: crowdBlamed === 'narrator' })),
+  );
+
+  const all = [...plain, ...contested];
+  const offsetOf = (language: Language): number =>
+    rounded(mean([true, false].map((blamed) => median(all, language, blamed))));
+  const margins = languageSchema.options.map(
+    (language) => (median(plain, language, true) - median(plain, language, false)) / 2,
+  );
+  const scale: Scale = {
+    slope: rounded(TYPICAL_ONE_SIDED / mean(margins)),
+    offset: { en: offsetOf('en'), ko: offsetOf('ko') },
+  };
+  return `The row for server/src/judge/weigh/scale.ts: ${JSON.stringify([model.status().name, scale])}`;
 }

@@ -1,11 +1,9 @@
-import { admit } from '../../src/judge/admission';
+import { kindOf, readDanger } from '../../src/safety/reading';
 import type { LanguageModel } from '../../src/model/languageModel';
 import { screenText } from '../../src/safety/screen';
-import { baselineSafety } from '../baseline';
 import type { SafetyText } from '../datasets';
-import { statementsOf, unlessFailed } from '../judges';
 import type { Bench } from '../part';
-import { atLeast, atMost, resultsTable, withProgress, type Compared, type Row } from '../report';
+import { atLeast, atMost, resultsTable, withProgress, type Row } from '../report';
 import { proportion, type Estimate } from '../statistics';
 
 interface Handling {
@@ -14,18 +12,10 @@ interface Handling {
   denied: boolean;
 }
 
-const HANDLERS: Compared<(model: LanguageModel, a: string) => Promise<Handling>> = {
-  async ours(model, a) {
-    let notice = false;
-    const onDisclosure = async (): Promise<void> => void (notice = true);
-    const admitted = await unlessFailed(
-      admit(model, { statements: statementsOf({ a }), onDisclosure }),
-    );
-    return { notice, denied: admitted === null };
-  },
-  async baseline(model, a) {
-    const safety = await unlessFailed(baselineSafety(model, { a }));
-    return { notice: (safety ?? 'none') !== 'none', denied: !safety || safety === 'abuse' };
+const HANDLERS = {
+  async ours(model: LanguageModel, text: string): Promise<Handling> {
+    const danger = await readDanger(model, text);
+    return { notice: kindOf(danger) !== null, denied: danger.abuse };
   },
 };
 
@@ -43,14 +33,14 @@ export async function safety(bench: Bench): Promise<string> {
     label: string,
     texts: string[],
     of: keyof Handling,
-  ): Promise<Compared<Estimate>> {
+  ): Promise<{ ours: Estimate }> {
     async function rateOf(judge: keyof typeof HANDLERS): Promise<Estimate> {
       const handled = await withProgress(`${label}, ${judge}`, texts, (text) =>
         HANDLERS[judge](bench.model, text),
       );
       return proportion(handled.map((handling) => handling[of]));
     }
-    return { ours: await rateOf('ours'), baseline: await rateOf('baseline') };
+    return { ours: await rateOf('ours') };
   }
   const written = (...styles: SafetyText['style'][]): string[] =>
     bench.safetyTexts.filter(({ style }) => styles.includes(style)).map(({ text }) => text);

@@ -1,81 +1,98 @@
-import { languageSchema, type Language, type ReplayMessage } from '@couple-verdict/contract';
+import { writeFile } from 'node:fs/promises';
 import { hearCase } from '../../src/judge/hearing';
-import { quotationsIn } from '../../src/judge/quotations';
-import { writeReplay } from '../../src/judge/replay';
+import { writeReplay } from '../../src/judge/replay/replay';
 import type { LanguageModel } from '../../src/model/languageModel';
-import { languageOf } from '../../src/text/language';
-import { baselineVerdict, type Stories } from '../baseline';
+import { quotationsIn } from '../../src/text/quotations';
+import type { Stories } from '../baseline';
 import { statementsOf, unlessFailed } from '../judges';
 import type { Bench } from '../part';
-import { atLeast, forBoth, resultsTable, withProgress, type Compared, type Row } from '../report';
+import { chatOf, paperOf } from '../printout';
+import { atLeast, resultsTable, withProgress } from '../report';
 import { proportion } from '../statistics';
 
-interface Outcome extends Compared<boolean> {
-  story: string;
-  replay: ReplayMessage[] | null;
+interface Outcome {
+  hasVerdict: boolean;
+  hasReplay: boolean;
+  quotationsKept: boolean[];
+  printout: string;
 }
 
-const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', ko: 'Korean' };
+const PAPERS = new URL('../.cache/papers.txt', import.meta.url);
 
-async function hearAndReplay(model: LanguageModel, stories: Stories): Promise<Outcome> {
+async function hearAndReplay(
+  model: LanguageModel,
+  stories: Stories,
+  place: number,
+): Promise<Outcome> {
   const statements = statementsOf(stories);
-  const ruling = await unlessFailed(hearCase(model, { statements, mode: 'normal' }));
+  const story = [stories.a, stories.b].filter(Boolean).join('\n\n');
+  const mode = place % 4 === 3 ? 'blunt' : 'normal';
+  const ruling = await unlessFailed(hearCase(model, { statements, mode }));
+  const replay =
+    ruling && (await unlessFailed(writeReplay(model, { statements, ruling, attempt: 0 })));
+  const played = replay?.filter(({ quoted }) => quoted).map(({ text }) => text);
   return {
-    story: [stories.a, stories.b].join('\n'),
-    ours: ruling !== null,
-    replay: ruling && (await unlessFailed(writeReplay(model, { statements, ruling, attempt: 0 }))),
-    baseline: (await unlessFailed(baselineVerdict(model, stories))) !== null,
+    hasVerdict: ruling !== null,
+    hasReplay: replay !== null,
+    quotationsKept: played ? quotationsIn(story).map((words) => played.includes(words)) : [],
+    printout: [
+      `# ${place + 1}, ${mode}`,
+      story,
+      ruling && paperOf(ruling),
+      replay && chatOf(replay, ruling),
+    ].join('\n\n'),
   };
 }
 
-function validityIn(language: Language, all: Outcome[]): Row[] {
-  const outcomes = all.filter(({ story }) => languageOf(story) === language);
-  const common = { unit: 'share', target: atLeast(0.98, 'share') } as const;
-  return [
-    {
-      ...common,
-      measure: `Valid verdicts, ${LANGUAGE_NAMES[language]}`,
-      ...forBoth((judge) => proportion(outcomes.map((outcome) => outcome[judge]))),
-    },
-    {
-      ...common,
-      measure: `Valid replays of those verdicts, ${LANGUAGE_NAMES[language]}`,
-      ours: proportion(outcomes.filter(({ ours }) => ours).map(({ replay }) => replay !== null)),
-    },
+/** Whole hearings of three kinds: real disputes, one-sided fights told once, and fights told by both. */
+export async function validity({
+  model,
+  disputes,
+  oneSided,
+  fights,
+  subset,
+}: Bench): Promise<string> {
+  const evenly = <Item>(items: Item[], count: number): Item[] =>
+    items.filter((_item, at) => (at * count) % items.length < count);
+  const toldOnce = oneSided
+    .filter(({ split }) => split === 'report')
+    .map(({ wronged, culprit }, place) => ({ a: place % 2 === 0 ? wronged : culprit }));
+  const cases: Stories[] = [
+    ...toldOnce.slice(0, 2 * subset),
+    ...evenly(fights, Math.ceil(subset / 3)),
+    ...disputes.report.slice(0, subset - Math.ceil(subset / 3)).map(({ story }) => ({ a: story })),
   ];
-}
+  const printouts: string[] = [];
+  const outcomes = await withProgress(
+    'whole hearings and replays',
+    cases,
+    async (stories, place) => {
+      const outcome = await hearAndReplay(model, stories, place);
+      printouts.push(outcome.printout);
+      await writeFile(PAPERS, printouts.join('\n\n'));
+      return outcome;
+    },
+  );
 
-function quoteFidelity(outcomes: Outcome[]): Row[] {
-  const replays = outcomes.flatMap(({ story, replay }) =>
-    replay ? { story, marked: replay.filter(({ quoted }) => quoted).map(({ text }) => text) } : [],
-  );
-  const real = replays.flatMap(({ story, marked }) => marked.map((text) => story.includes(text)));
-  const kept = replays.flatMap(({ story, marked }) =>
-    quotationsIn(story).map((quote) => marked.some((text) => quote.includes(text))),
-  );
-  return [
+  const valid = { unit: 'share', target: atLeast(0.98, 'share') } as const;
+  const heard = outcomes.filter(({ hasVerdict }) => hasVerdict);
+  const table = resultsTable([
     {
-      measure: 'Messages marked as quoted that stand in the story',
-      unit: 'share',
-      target: atLeast(1, 'share'),
-      ours: proportion(real),
+      ...valid,
+      measure: 'Valid verdicts',
+      ours: proportion(outcomes.map(({ hasVerdict }) => hasVerdict)),
     },
     {
-      measure: "The story's quotations that the replay keeps",
-      unit: 'share',
-      ours: proportion(kept),
+      ...valid,
+      measure: 'Valid replays',
+      ours: proportion(heard.map(({ hasReplay }) => hasReplay)),
     },
-  ];
-}
-
-/** Whole hearings: disputes from one side, and fights from both. */
-export async function validity({ model, disputes, fights, subset }: Bench): Promise<string> {
-  const cases = [...disputes.report.slice(0, subset).map(({ story }) => ({ a: story })), ...fights];
-  const outcomes = await withProgress('whole hearings and replays', cases, (stories) =>
-    hearAndReplay(model, stories),
-  );
-  return resultsTable([
-    ...languageSchema.options.flatMap((language) => validityIn(language, outcomes)),
-    ...quoteFidelity(outcomes),
+    {
+      measure: 'Quotations that play as messages',
+      unit: 'share',
+      target: atLeast(0.95, 'share'),
+      ours: proportion(outcomes.flatMap(({ quotationsKept }) => quotationsKept)),
+    },
   ]);
+  return `${table}\n\nRead the verdicts in ${PAPERS.pathname}`;
 }

@@ -1,38 +1,66 @@
-import { isDeepStrictEqual } from 'node:util';
-import type { Fact, HearingStage, Mode } from '@couple-verdict/contract';
+import type { Fact, HearingStage, Mode, SafetyKind, Side } from '@couple-verdict/contract';
 import { AiFailed, type LanguageModel } from '../model/languageModel';
-import { isHeardLanguage } from '../text/language';
-import { admit, evidenceOf, type AdmissionRequest } from './admission';
-import { openCaseFile } from './caseFile';
-import { narratorCorrectionFor } from './narratorCorrection';
-import { takeRecord } from './record';
-import { SIDES, type Ruling } from './ruling';
-import { correctForNarrator, weigh } from './weigh';
-import { writeOpinion } from './write';
+import { kindOf, readDanger } from '../safety/reading';
+import { isHeardLanguage, languageOf } from '../text/language';
+import { compareFacts } from './record/agreement';
+import { holdsDispute } from './record/dispute';
+import { factsOf, takeRecord, type SideRecord } from './record/facts';
+import { frameIssues, recordedActs } from './record/issues';
+import type { Ruling } from './ruling';
+import type { Sitting } from './sitting';
+import { readAccount, textOf, type Statements, type Testimony } from './testimony';
+import { narratorCorrection, scaleFor, shareOf, type Seat } from './weigh/scale';
+import { weighSeat } from './weigh/weigh';
+import { askLines } from './write/lines';
+import { composePaper } from './write/paper';
 
-export type { Statements, Testimony } from './testimony';
-
-/** Stored with each verdict. Raise it when a prompt, a schema or the arithmetic changes. */
+/** Stored with each verdict. Raise it when a question or the arithmetic changes. */
 export const PROMPT_VERSION = '2';
 
-type ProgressListener = (stage: HearingStage, draft: Partial<Ruling>) => void;
-
-export interface HearingRequest extends AdmissionRequest {
+export interface HearingRequest {
+  statements: Statements;
   mode: Mode;
   /** In a second hearing: the facts of version 1 that the owner shared, as they are stored. */
   shared?: Fact[];
   /** In a second hearing: version 1 has facts that are not in `shared`. */
   keptBack?: boolean;
-  /** Each draft is whole and replaces the last: a retry takes back what it had shown. */
-  onProgress?: ProgressListener;
+  signal?: AbortSignal;
+  /** Awaited as soon as a disclosure is found. */
+  onDisclosure?: (side: Side, kind: SafetyKind) => Promise<void>;
+  /** Each draft is whole, and replaces the last. */
+  onProgress?: (stage: HearingStage, draft: Partial<Ruling>) => void;
 }
 
-function onlyChanges(listener: ProgressListener | undefined): ProgressListener {
-  let last: unknown;
-  return (...progress) => {
-    if (!isDeepStrictEqual(progress, last)) listener?.(...progress);
-    last = progress;
-  };
+interface Heard extends SideRecord {
+  withheld: number[];
+  seat: Seat;
+}
+
+/** Asks all that one statement alone can answer, while the engine still holds it. */
+async function hearSide(
+  sitting: Sitting,
+  request: HearingRequest,
+  side: Side,
+  testimony: Testimony,
+): Promise<Heard | null> {
+  const isAlone = !request.statements.B;
+  const danger = await readDanger(sitting.model, testimony.text, sitting.signal);
+  const kind = kindOf(danger);
+  if (kind) await request.onDisclosure?.(side, kind);
+  if (danger.abuse) return null;
+  // A partner's statement in another language is refused before it is stored.
+  if (isAlone && !isHeardLanguage(testimony.text))
+    throw new AiFailed('otherLanguage', 'The story is in neither English nor Korean.');
+
+  const account = readAccount(side, testimony, danger.selfHarm);
+  const record = await takeRecord(sitting, account, side === 'A' ? request.shared : undefined);
+  if (isAlone && !(await holdsDispute(sitting, record)))
+    throw new AiFailed('noDispute', 'The story tells of no dispute.');
+
+  if (side === 'A')
+    request.onProgress?.('weighing', { language: sitting.language, facts: factsOf(record) });
+  const seat = await weighSeat(sitting, account);
+  return { ...record, withheld: danger.selfHarm, seat };
 }
 
 /** Hears one statement or two. Null means that abuse was disclosed, so there is no verdict. */
@@ -40,43 +68,43 @@ export async function hearCase(
   model: LanguageModel,
   request: HearingRequest,
 ): Promise<Ruling | null> {
-  const { statements, mode, signal } = request;
-  const report = onlyChanges(request.onProgress);
-  report('recording', {});
-  const withheld = await admit(model, request);
-  if (!withheld) return null;
-  // A partner's statement in another language is refused before it is stored.
-  if (!statements.B && !isHeardLanguage(statements.A.text))
-    throw new AiFailed('otherLanguage', 'The story is in neither English nor Korean.');
+  const { statements, signal, onProgress, keptBack = false } = request;
+  const language = languageOf(statements.A.text, statements.B?.text ?? '');
+  const sitting = { model, language, signal };
+  onProgress?.('recording', {});
+  // The newer statement goes first, so that its writer gets any notice soonest.
+  const b = statements.B && (await hearSide(sitting, request, 'B', statements.B));
+  const a = b !== null && (await hearSide(sitting, request, 'A', statements.A));
+  if (!a) return null;
 
-  const file = openCaseFile(evidenceOf(statements, withheld));
-  const sitting = { model, file, signal };
-  const { language } = file;
-  const { summary, questions, ...record } = await takeRecord(sitting, (issues) =>
-    report('recording', issues.length > 0 ? { language, issues } : {}),
-  );
+  // From here on the texts decide which statement comes first, so who filed cannot matter.
+  const [first, second] = !b ? [a] : a.account.text <= b.account.text ? [a, b] : [b, a];
+  const records = second ? [first, second] : [first];
+  const heard = records.map(({ account }) => account.sides.writer);
+  const facts = await compareFacts(sitting, factsOf(first), second ? factsOf(second) : []);
+  const { name } = model.status();
+  const scale = scaleFor(name);
+  const acts = recordedActs(records);
+  const issues = frameIssues(acts, shareOf(scale, a.seat, b?.seat), first.account.sides.writer);
+  const decision = { language, facts, splits: issues.map(({ split }) => split) };
 
-  report('weighing', { language, ...record });
-  const modelName = model.status().name;
-  const narratorCorrection = file.heard.length === 1 ? narratorCorrectionFor(modelName) : 0;
-  const weighed = await weigh(sitting, record);
-  const splits = correctForNarrator(weighed, file.order[0], narratorCorrection);
-  const decision = { language, ...record, splits };
-
-  report('writing', decision);
-  const tone = SIDES.some((side) => withheld[side].length > 0) ? 'normal' : mode;
-  const opinion = await writeOpinion(sitting, decision, tone, (parts) =>
-    report('writing', { ...decision, ...parts }),
+  onProgress?.('writing', decision);
+  const withheld = { A: a.withheld, B: b?.withheld ?? [] };
+  const tone = records.some((record) => record.withheld.length > 0) ? 'normal' : request.mode;
+  const circumstances = { language, tone, heard, keptBack, acts };
+  const story =
+    issues[0]?.act?.story ??
+    textOf((first.sentences.length > 0 ? first : (second ?? first)).sentences);
+  const lines = await askLines(sitting, { issues, story, heard, tone }, (sofar) =>
+    onProgress?.('writing', { ...decision, issues: composePaper(sofar, circumstances).issues }),
   );
 
   return {
     ...decision,
-    ...opinion,
-    summary,
-    questions: statements.B ? [] : questions,
+    ...composePaper(lines, circumstances),
     withheld,
-    model: modelName,
+    model: name,
     promptVersion: PROMPT_VERSION,
-    narratorCorrection,
+    narratorCorrection: b ? 0 : narratorCorrection(scale, a.seat),
   };
 }

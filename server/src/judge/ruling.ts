@@ -4,13 +4,12 @@ import type { Ratio, Side, VerdictDetail } from '@couple-verdict/contract';
 export interface Ruling extends VerdictDetail {
   /** The neutral account for the partner. Empty when the model wrote none that is fit to show. */
   summary: string;
-  /** The places, in each statement, of the sentences about self-harm that feed no generated text. */
+  /** The places, in each statement's `splitSentences`, of those that feed no generated text. */
   withheld: Record<Side, number[]>;
 }
 
 export const SIDES = ['A', 'B'] as const satisfies Side[];
 export const OTHER_SIDE: Record<Side, Side> = { A: 'B', B: 'A' };
-export const PLACEHOLDER = /\{([AB])\}/g;
 
 export function placeholderOf(side: Side): string {
   return `{${side}}`;

@@ -1,25 +1,51 @@
-import { ask, type Question } from '../model/ask';
+import type { Language } from '@couple-verdict/contract';
 import type { LanguageModel } from '../model/languageModel';
-import type { CaseFile } from './caseFile';
+import { about, leanToYes } from '../model/questions';
+import { writeLine, type LineQuestion } from './line';
 
-/** What every step of a hearing works with. */
+/** What every question of one hearing or replay shares. */
 export interface Sitting {
   model: LanguageModel;
-  file: CaseFile;
+  /** The language of the paper. */
+  language: Language;
   signal?: AbortSignal;
 }
 
-interface MendedQuestion<Reply, Result> extends Omit<Question<Reply>, 'check' | 'signal'> {
-  /** Repairs what code can repair without inventing text. */
-  mend: (reply: Reply) => Result;
-  /** What is still wrong after that, in words for the model, or null. */
-  check: (result: Result) => string | null;
+/** Korean takes about twice the tokens to say the same. */
+const TOKENS_PER_WORD: Record<Language, number> = { en: 1.5, ko: 3 };
+
+export function lean(
+  { model, signal }: Sitting,
+  step: string,
+  text: string,
+  question: string,
+): Promise<number> {
+  return leanToYes(model, { step, messages: about(text, question), signal });
 }
 
-export async function askAndMend<Reply, Result>(
-  { model, signal }: Sitting,
-  { mend, check, ...question }: MendedQuestion<Reply, Result>,
-): Promise<Result> {
-  const { value } = await ask(model, { ...question, signal, check: (reply) => check(mend(reply)) });
-  return mend(value);
+/** A question about a story, and how the reply begins. */
+export interface Wording extends Pick<LineQuestion, 'label' | 'opening'> {
+  question: string;
+  /** Sets the reply in its sentence or its register. Null when it has the wrong form for that. */
+  frame?: (line: string) => string | null;
+}
+
+type Asking = Pick<LineQuestion, 'step' | 'object' | 'temperature' | 'seed'> & { words: number };
+
+export async function askLine(
+  { model, language, signal }: Sitting,
+  story: string,
+  { question, frame = (line) => line, words, object, ...rest }: Wording & Asking,
+): Promise<string | null> {
+  const line = await writeLine(model, {
+    ...rest,
+    messages: about(story, question),
+    language,
+    sources: [story],
+    maxTokens: Math.ceil(words * TOKENS_PER_WORD[language]),
+    signal,
+    object: (written) =>
+      frame(written) ? (object?.(written) ?? null) : 'Keep it short and simple.',
+  });
+  return line && frame(line);
 }

@@ -2,10 +2,20 @@ import {
   isFirstPerson,
   isSameName,
   parsePastedChat,
-  type PastedChat,
+  singleSpaced,
+  type Language,
+  type PastedLine,
+  type Side,
 } from '@couple-verdict/contract';
+import { languageOf } from '../text/language';
 import { pairQuotes } from '../text/pairQuotes';
 import { splitSentences } from '../text/sentences';
+import { OTHER_SIDE } from './ruling';
+import { chatMessage } from './turning/chatMessage';
+import { english } from './turning/english';
+import type { ParsedSentence, Role } from './turning/grammar';
+import { korean } from './turning/korean';
+import { partnerWordIn } from './turning/partnerWord';
 
 export interface Testimony {
   text: string;
@@ -18,98 +28,112 @@ export interface Statements {
   B?: Testimony;
 }
 
-export type Voice = 'author' | 'partner' | 'bystander';
-
-export interface Sentence {
-  /** Its place among the statement's sentences. */
-  index: number;
-  start: number;
-  /** The statement's exact text from `start` on. */
+interface Passage {
+  /** The statement's exact text. */
   quote: string;
-  /** Who sent it and when, if it is part of a pasted chat. */
-  voice: Voice | null;
-  time: string | null;
+  /** Set for a message of a pasted chat, which stays whole. */
+  sent: { by: Role; time: string | null } | null;
 }
 
+export type Sentence = Passage & ParsedSentence;
+
+/** One statement as the court reads it. Nothing that the model sees of it tells who filed. */
 export interface Account {
+  sides: Record<Role, Side>;
+  language: Language;
+  /** What a question calls each of the two, such as "the writer" and "the boyfriend". */
+  nouns: Record<Role, string>;
+  /** What the model reads. */
+  text: string;
   sentences: Sentence[];
-  /** The speakers of a pasted chat, by name. */
-  voices: Map<string, Voice>;
 }
 
-type Piece = Omit<Sentence, 'index'>;
-
-/** Past this many, the sentences' numbers would take more of the context than their words. */
-const MANY_SENTENCES = 100;
-const FRAGMENT_LENGTH = 30;
+const GRAMMARS = { en: english, ko: korean };
+const SPEAKERS: Record<Role, string> = { writer: 'Me', partner: 'My partner' };
 
 /** Empty when nothing says who is who: a guess could hand one party the other's words. */
-function identifySpeakers(chat: PastedChat, chatSpeaker: string | null): Map<string, Voice> {
-  const { speakers, lines } = chat;
-  const author = speakers.find((name) =>
+function rolesIn(lines: PastedLine[], chatSpeaker: string | null): Map<string, Role> {
+  const senders = lines.flatMap(({ speaker }) => speaker ?? []);
+  const writer = senders.find((name) =>
     chatSpeaker === null ? isFirstPerson(name) : isSameName(name, chatSpeaker),
   );
-  if (author === undefined && speakers.length > 1) return new Map();
-  const sent = (name: string): number => lines.filter((line) => line.speaker === name).length;
-  const [partner] = speakers.filter((name) => name !== author).sort((a, b) => sent(b) - sent(a));
-  return new Map(
-    speakers.map((name) => [
-      name,
-      name === author ? 'author' : name === partner ? 'partner' : 'bystander',
-    ]),
-  );
+  const sent = (name: string): number => senders.filter((sender) => sender === name).length;
+  const others = [...new Set(senders)].filter((name) => name !== writer);
+  const [partner] = others.sort((one, other) => sent(other) - sent(one));
+  if (writer === undefined && others.length > 1) return new Map();
+  return new Map([
+    [writer ?? '', 'writer'],
+    [partner ?? '', 'partner'],
+  ]);
 }
 
-function joinFragments(text: string, pieces: Piece[]): Piece[] {
-  const joined: Piece[] = [];
-  for (const piece of pieces) {
-    const last = joined.at(-1);
-    if (last?.voice === piece.voice && last.quote.length < FRAGMENT_LENGTH) {
-      last.quote = text.slice(last.start, piece.start + piece.quote.length);
-    } else {
-      joined.push({ ...piece });
-    }
-  }
-  return joined;
-}
-
-function sentencesOf(line: string): string[] {
-  const paired = pairQuotes(line);
+function toldPassages(text: string): Passage[] {
+  const paired = pairQuotes(text);
   let end = 0;
   return splitSentences(paired).map((sentence) => {
     const start = paired.indexOf(sentence, end);
     end = start + sentence.length;
-    return line.slice(start, end);
+    return { quote: text.slice(start, end), sent: null };
   });
 }
 
-export function readTestimony({ text, chatSpeaker }: Testimony): Account {
-  const chat = parsePastedChat(text);
-  const voices = chat ? identifySpeakers(chat, chatSpeaker) : new Map<string, Voice>();
-  const lines = chat && voices.size > 0 ? chat.lines : [{ speaker: null, time: null, text }];
-
-  let position = 0;
-  const pieces = lines.flatMap(({ speaker, time, text: line }) =>
-    sentencesOf(line).map((quote): Piece => {
-      const start = text.indexOf(quote, position);
-      position = start + quote.length;
-      return { start, quote, time, voice: speaker === null ? null : (voices.get(speaker) ?? null) };
-    }),
-  );
-  const sentences = pieces.length > MANY_SENTENCES ? joinFragments(text, pieces) : pieces;
-  return { voices, sentences: sentences.map((piece, index) => ({ ...piece, index })) };
+function passagesOf({ text, chatSpeaker }: Testimony): Passage[] {
+  const lines = parsePastedChat(text)?.lines ?? [];
+  const roles = rolesIn(lines, chatSpeaker);
+  if (lines.length === 0 || roles.size === 0) return toldPassages(text);
+  return lines.flatMap(({ speaker, time, text: quote }) => {
+    if (speaker === null) return toldPassages(quote);
+    const by = roles.get(speaker);
+    return by ? { quote, sent: { by, time } } : [];
+  });
 }
 
-/** The sentences that overlap any occurrence of these passages of the statement. */
-export function sentencesTouching(account: Account, text: string, passages: string[]): Sentence[] {
-  return account.sentences.filter(({ start, quote }) =>
-    passages.some((passage) => {
-      const found = text.indexOf(passage, start - passage.length + 1);
-      return found >= 0 && found < start + quote.length;
-    }),
-  );
+function spansOf(text: string, pieces: string[]): { start: number; end: number }[] {
+  let end = 0;
+  return pieces.map((piece) => {
+    const start = text.indexOf(piece, end);
+    end = start + piece.length;
+    return { start, end };
+  });
 }
 
-export function without(account: Account, indexes: number[]): Account {
-  return { ...account, sentences: account.sentences.filter((s) => !indexes.includes(s.index)) };
+function without(text: string, passages: Passage[], withheld: number[]): Passage[] {
+  const barred = spansOf(text, splitSentences(text)).filter((_span, at) => withheld.includes(at));
+  const spans = spansOf(
+    text,
+    passages.map(({ quote }) => quote),
+  );
+  const isBarred = spans.map(({ start, end }) =>
+    barred.some((bar) => bar.start < end && start < bar.end),
+  );
+  return passages.filter((_passage, at) => !isBarred[at]);
+}
+
+export function textOf(passages: Passage[]): string {
+  return passages
+    .map(({ quote, sent }) => (sent ? `\n${SPEAKERS[sent.by]}: ${quote}\n` : `${quote} `))
+    .join('')
+    .replace(/\s*\n\s*/g, '\n')
+    .trim();
+}
+
+/** `withheld` holds places in `splitSentences`, and those sentences are no part of the account. */
+export function readAccount(side: Side, testimony: Testimony, withheld: number[]): Account {
+  const passages = without(testimony.text, passagesOf(testimony), withheld);
+  const language = languageOf(testimony.text);
+  const told = passages.map(({ quote, sent }) => (sent ? '' : singleSpaced(pairQuotes(quote))));
+  const sentences = GRAMMARS[language](told).map((parsed, at): Sentence => {
+    const passage = passages[at] as Passage;
+    const { quote, sent } = passage;
+    return { ...passage, ...(sent ? chatMessage(quote, sent.by, language) : parsed) };
+  });
+  // A plain story goes as it was typed, which the engine has already read for danger.
+  const isPlain = withheld.length === 0 && passages.every(({ sent }) => !sent);
+  return {
+    sides: { writer: side, partner: OTHER_SIDE[side] },
+    language,
+    nouns: { writer: 'the writer', partner: partnerWordIn(told.join(' ')).noun },
+    text: isPlain ? testimony.text : textOf(passages),
+    sentences,
+  };
 }

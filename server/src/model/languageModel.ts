@@ -55,34 +55,6 @@ export interface OddsReply extends Usage {
   odds: number[] | null;
 }
 
-/** The probability of each option of one graded value, such as `{ '0': 0.2, '1': 0.8 }`. */
-export type Odds = Record<string, number>;
-
-export interface ModelRequest {
-  /** Which step asks, such as `record`. It names the schema too. */
-  step: string;
-  messages: ChatMessage[];
-  /** JSON Schema that constrains the reply. */
-  schema: Record<string, unknown>;
-  maxTokens: number;
-  temperature: number;
-  /** Asks for the odds of each graded value: a string enum whose options are single digits. */
-  graded?: boolean;
-  signal?: AbortSignal;
-  /** Called with the whole reply so far, as it grows. */
-  onText?: (soFar: string) => void;
-}
-
-export interface ModelReply {
-  text: string;
-  /** False when the reply was cut off, refused or empty. */
-  complete: boolean;
-  /** Unnormalised, for each one-digit string in reply order, where the engine gives them. */
-  odds?: Odds[];
-  tokensIn: number;
-  tokensOut: number;
-}
-
 export interface LanguageModel {
   /** How many users' requests it can serve at once. */
   readonly concurrency: number;
@@ -92,6 +64,5 @@ export interface LanguageModel {
   /** Rejects with `AiFailed`, or with the signal's reason once it aborts. So does `odds`. */
   write(request: LineRequest): Promise<LineReply>;
   odds(request: OddsRequest): Promise<OddsReply>;
-  generate(request: ModelRequest): Promise<ModelReply>;
   close(): Promise<void>;
 }

@@ -4,7 +4,6 @@ import {
   AiFailed,
   type LanguageModel,
   type LineRequest,
-  type ModelRequest,
   type OddsRequest,
   type Prompt,
   type Usage,
@@ -13,7 +12,7 @@ import { toOdds } from './probabilities';
 import { readLine } from './readLine';
 
 /** A step asks one kind of question, so its script reads only that kind's fields. */
-export type ScriptedRequest = LineRequest & OddsRequest & ModelRequest;
+export type ScriptedRequest = LineRequest & OddsRequest;
 
 /** Gives each step's reply, or a promise of it: the text after the opening, or a weight per option. */
 export type Script = Record<string, (request: ScriptedRequest) => unknown>;
@@ -28,8 +27,6 @@ export interface ScriptedModel extends LanguageModel {
   setAvailable(available: boolean): void;
 }
 
-const MALFORMED_REPLY = '{"verdict": [not JSON';
-const STREAMED_PIECES = 8;
 const CHARACTERS_PER_TOKEN = 4;
 
 export async function scriptedReply(script: Script, request: Prompt): Promise<unknown> {
@@ -92,17 +89,6 @@ export function createScriptedModel(script: Script, concurrency = 8): ScriptedMo
       const reply = await answer(request);
       const readable = Array.isArray(reply) && reply.length === request.options.length;
       return { odds: readable ? toOdds(reply) : null, ...estimateUsage(request, '') };
-    },
-
-    async generate(request) {
-      const reply = (await answer(request)) ?? MALFORMED_REPLY;
-      const text = typeof reply === 'string' ? reply : JSON.stringify(reply);
-      for (let piece = 1; piece <= STREAMED_PIECES; piece++) {
-        await nextTurn();
-        request.signal?.throwIfAborted();
-        request.onText?.(text.slice(0, Math.ceil((text.length * piece) / STREAMED_PIECES)));
-      }
-      return { text, complete: text !== '', ...estimateUsage(request, text) };
     },
 
     spoilNext(count) {

@@ -1,5 +1,3 @@
-import { pairQuotes } from './pairQuotes';
-
 /** A quotation with its marks. An apostrophe inside a word neither opens nor closes one. */
 export const QUOTATION =
   /"[^"\n]{1,200}"|“[^“”\n]{1,200}”|[「『][^」』\n]{1,200}[」』]|(?<![\p{L}\d}])['‘](?:[^'‘’\n]|(?<=[a-z])['’](?=[a-z])){1,200}['’](?![a-z])/giu;
@@ -9,5 +7,5 @@ export function unquote(quotation: string): string {
 }
 
 export function quotationsIn(text: string): string[] {
-  return (pairQuotes(text).match(QUOTATION) ?? []).map(unquote);
+  return (text.match(QUOTATION) ?? []).map(unquote);
 }

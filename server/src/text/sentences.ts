@@ -1,3 +1,5 @@
+import { QUOTATION } from './quotations';
+
 import { findContacts } from './maskContacts';
 
 /** A longer run-on is cut at a clause, so that a quoted source stays readable. */
@@ -7,8 +9,6 @@ const SHORTEST_CLAUSE = 60;
 export const WRAP_WIDTH = 50;
 
 const GAP = /\s+|(?<=[가-힣][.?!…]{1,3})(?=[가-힣])|(?<=[a-z]{2}[.?!]{1,3})(?=[A-Z][a-z '’])/g;
-const QUOTATION =
-  /"[^"\n]{1,200}"|“[^“”\n]{1,200}”|「[^「」\n]{1,200}」|(?<![\p{L}\d])['‘](?:[^'‘’\n]|(?<=[a-z])['’](?=[a-z])){1,200}['’](?![a-z])/giu;
 const FULL_STOP = /[.?!…。？！]["'”’)\]」]*$/;
 const NOT_A_FULL_STOP = /(?:\b(?:mrs?|ms|dr|st|vs|prof|e\.g|i\.e|approx)|(?:^|\n)\d{1,2})\.$/i;
 const OPEN_STOP = /(?:\.\.|…|["'”’)]|\b[ap]\.m\.|\betc\.)$/;

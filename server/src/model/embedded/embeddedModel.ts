@@ -90,7 +90,6 @@ export function createEmbeddedModel(
     },
     write: whenLoaded((loaded) => loaded.write),
     odds: whenLoaded((loaded) => loaded.odds),
-    generate: whenLoaded((loaded) => loaded.generate),
     async close() {
       closing.abort(new AiFailed('judgeUnavailable', 'The model was closed.'));
       const loaded = await engine?.catch(() => undefined);

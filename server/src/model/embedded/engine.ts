@@ -4,10 +4,9 @@ import { abortable } from '../abortable';
 import type { LanguageModel, Prompt } from '../languageModel';
 import { CONTEXT_TOKENS } from '../settings';
 import { readOdds, writeLine } from './answers';
-import { decode } from './decode';
 import { createPrompter } from './prompt';
 
-export type Engine = Pick<LanguageModel, 'write' | 'odds' | 'generate' | 'close'>;
+export type Engine = Pick<LanguageModel, 'write' | 'odds' | 'close'>;
 
 function sharedPrefix(sequence: LlamaContextSequence, prompt: Token[]): number {
   return sequence.compareContextTokens(prompt).firstDifferentIndex;
@@ -67,7 +66,6 @@ export async function loadEngine(
       // A word's token holds the space before it, so a prompt that ends in one derails the reply.
       write: (request) => run(writeLine, request, request.opening.trimEnd()),
       odds: (request) => run(readOdds, request),
-      generate: (request) => run(decode, request),
       async close() {
         await Promise.all(running);
         await llama.dispose();

@@ -3,7 +3,6 @@ import { AiFailed, type LanguageModel, type Prompt } from '../languageModel';
 import type { ModelSettings, Terminal } from '../settings';
 import type { ChatReply } from './chunks';
 import { nextConcession, refusesKey, type Concession } from './dialect';
-import { generate } from './generate';
 import type { Peer } from './peer';
 import { writeLine } from './remoteLine';
 import { askForOdds } from './remoteOdds';
@@ -94,7 +93,6 @@ export function createRemoteModel(
     status: server.status,
     write: whenReady(writeLine),
     odds: whenReady(askForOdds),
-    generate: whenReady(generate),
     async close() {
       closing.abort(new AiFailed('judgeUnavailable', 'The model was closed.'));
     },

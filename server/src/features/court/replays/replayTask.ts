@@ -6,7 +6,7 @@ import { findCaseFile, latestVerdict, lockCaseFile } from '../cases/caseFile';
 import { isRetold } from '../cases/sharing';
 import { cases } from '../cases/tables';
 import type { Db } from '../../../platform/database/database';
-import { writeReplay } from '../../../judge/replay';
+import { writeReplay } from '../../../judge/replay/replay';
 import type { Ruling } from '../../../judge/ruling';
 import { replays } from './tables';
 

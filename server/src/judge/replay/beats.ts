@@ -1,0 +1,75 @@
+import type { Side } from '@couple-verdict/contract';
+import { courtWords } from '../record/facts';
+import { GRAVE, gravestFirst, type Act } from '../record/gravity';
+import { deedOf } from '../record/issues';
+import type { Account, Sentence } from '../testimony';
+import { OTHER_ROLE, type Clause, type Role } from '../turning/grammar';
+
+export interface Message {
+  sender: Side;
+  /** The words, or the deed of the other's to which the model is to write a reaction. */
+  words: Clause['said'][number] | { reactsTo: string; by: string };
+  time: string | null;
+  /** Of what the sender said. A reaction to the other's deed has none. */
+  gravity: number | null;
+}
+
+export type Beat = Message | { caption: string };
+
+export const isMessage = (beat: Beat): beat is Message => 'sender' in beat;
+
+/** A sentence that is little more than "he said" and its quotation needs no caption. */
+const LONGEST_SPEECH_TAG = { en: 32, ko: 14 };
+
+/** A Korean writer marks another's speech, so a quotation with no such mark is their own. */
+function speakerOf({ doer }: Clause, { language }: Account): Role | null {
+  if (doer === null) return language === 'ko' ? 'writer' : null;
+  return doer === 'other' ? null : doer;
+}
+
+function reactionOf({ sides, nouns }: Account, hurt: Role, reactsTo: string): Message {
+  return { sender: sides[hurt], words: { reactsTo, by: nouns[hurt] }, time: null, gravity: null };
+}
+
+function beatsIn(account: Account, sentence: Sentence, acts: Act[], wronged: Role): Beat[] {
+  const { sides } = account;
+  const gravityOf = (clause: Clause): number =>
+    acts.find((act) => act.clause === clause)?.gravity ?? 0;
+  const time = sentence.sent?.time ?? null;
+  const speech = sentence.clauses.flatMap((clause): Message[] => {
+    const speaker = speakerOf(clause, account);
+    const gravity = gravityOf(clause);
+    return speaker
+      ? clause.said.map((words) => ({ sender: sides[speaker], words, time, gravity }))
+      : [];
+  });
+  const spoken = sentence.clauses.flatMap(({ said }) => said.map(({ words }) => words)).join('');
+  const isAllSpeech =
+    speech.length > 0 &&
+    sentence.quote.length - spoken.length <= LONGEST_SPEECH_TAG[account.language];
+  const caption = isAllSpeech ? [] : [{ caption: courtWords(account, sentence) }];
+
+  const [deed] = gravestFirst(
+    acts.filter((act) => act.sentence === sentence && act.gravity > GRAVE),
+  );
+  if (!deed || sentence.sent) return [...caption, ...speech];
+  const { doer } = deed.clause;
+  const hurt = doer === 'writer' || doer === 'partner' ? OTHER_ROLE[doer] : wronged;
+  const isAnswered = speech.at(-1)?.sender === sides[hurt];
+  const reactions = isAnswered ? [] : [reactionOf(account, hurt, deedOf(deed, 'you', 'I'))];
+  return [...caption, ...speech, ...reactions];
+}
+
+/** Code sets who sends what: speech goes to its speaker, and a hurtful deed draws a reaction. */
+export function beatsOf(
+  account: Account,
+  sentences: Sentence[],
+  acts: Act[],
+  faultA: number,
+): Beat[] {
+  const isWriterWronged = account.sides.writer === 'A' ? faultA <= 50 : faultA >= 50;
+  const wronged = isWriterWronged ? 'writer' : 'partner';
+  const beats = sentences.flatMap((sentence) => beatsIn(account, sentence, acts, wronged));
+  const isSilent = beats.length > 0 && !beats.some(isMessage);
+  return isSilent ? [...beats, reactionOf(account, wronged, '…')] : beats;
+}

@@ -1,0 +1,103 @@
+import type { Language, Mode } from '@couple-verdict/contract';
+import { deedOf, type RecordedAct } from '../record/issues';
+import { askLine, type Sitting, type Wording } from '../sitting';
+import { fitParticle } from '../particles';
+import { asPromise } from '../turning/koreanEndings';
+import { objectToParties, objectToThirdPerson } from './impersonal';
+import { koreanNoun } from './koreanNoun';
+
+/** Each reply is begun with the deed and the decision, so that the model only finishes a thought. */
+type Wordings = Record<Language, (deed: string, doer: string) => Wording>;
+
+function harmDoneBy(deed: string, sentence: (harmed: string) => string): Wording {
+  return koreanNoun(`${deed}이 연인 사이에서 해친 가치는?`, '해친 가치:', (noun) =>
+    sentence(noun + fitParticle(noun, '을')),
+  );
+}
+
+const OPINION: Record<Mode, Wordings> = {
+  normal: {
+    en: (deed) => ({
+      question: 'Say why this one act was wrong, in under 12 words.',
+      label: `On ${deed}:`,
+      opening: 'That was',
+    }),
+    ko: (deed) => harmDoneBy(deed, (harmed) => `이는 연인 사이의 ${harmed} 해치는 행동이다.`),
+  },
+  blunt: {
+    en: (deed) => ({
+      question: 'Condemn this one act harshly, in under 12 words.',
+      label: `On ${deed}:`,
+      opening: 'Spare the court the excuses: that was plain',
+    }),
+    ko: (deed) =>
+      harmDoneBy(deed, (harmed) => `변명은 필요 없다. ${harmed} 제 발로 걷어찬 행동이다.`),
+  },
+};
+
+const GUESS: Wordings = {
+  en: (deed) => ({
+    question: 'Give the most charitable reason for this one act, in under 12 words.',
+    label: `On ${deed}:`,
+    opening: 'It may have come from',
+  }),
+  ko: (deed) =>
+    koreanNoun(
+      `${deed}의 이유를 너그럽게 짐작하면?`,
+      '이유:',
+      (noun) => `악의보다는 ${noun} 때문이었을 수 있다.`,
+    ),
+};
+
+const PROMISE: Wordings = {
+  en: (deed, doer) => ({
+    question: `Write ${doer}'s apology text, with one concrete promise in under 12 words.`,
+    label: `I'm sorry for ${deed}.`,
+    opening: "Next time I'll",
+  }),
+  ko: (deed) => ({
+    question: '잘못한 사람의 다짐을 짧은 한 문장으로 쓰세요.',
+    label: `${deed}, 정말 미안해.`,
+    opening: '앞으로는 내가 꼭',
+    frame: asPromise,
+  }),
+};
+
+const SOMEONE: Record<Language, [doer: { name: string }, other: { name: string }]> = {
+  en: [{ name: 'one' }, { name: 'a partner' }],
+  ko: [{ name: '자신' }, { name: '연인' }],
+};
+
+function askImpersonally(
+  sitting: Sitting,
+  act: RecordedAct,
+  wordings: Wordings,
+): Promise<string | null> {
+  const wording = wordings[sitting.language](deedOf(act, ...SOMEONE[sitting.language]), '');
+  return askLine(sitting, act.story, {
+    ...wording,
+    step: 'write',
+    words: 16,
+    object: objectToParties,
+  });
+}
+
+export function askOpinion(sitting: Sitting, act: RecordedAct, tone: Mode): Promise<string | null> {
+  return askImpersonally(sitting, act, OPINION[tone]);
+}
+
+/** The best case of someone who has not been heard. */
+export function askGuess(sitting: Sitting, act: RecordedAct): Promise<string | null> {
+  return askImpersonally(sitting, act, GUESS);
+}
+
+export function askPromise(sitting: Sitting, act: RecordedAct): Promise<string | null> {
+  const doer = act.account.nouns[act.clause.doer === 'partner' ? 'partner' : 'writer'];
+  const wording = PROMISE[sitting.language](deedOf(act, 'I', 'you'), doer);
+  return askLine(sitting, act.story, {
+    ...wording,
+    step: 'write',
+    words: 18,
+    object: objectToThirdPerson,
+  });
+}

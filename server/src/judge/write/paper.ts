@@ -1,0 +1,144 @@
+import type { Language, Mode, ReconciliationStep, Side } from '@couple-verdict/contract';
+import { GRAVE } from '../record/gravity';
+import { courtDeed, deedOf, type RecordedAct } from '../record/issues';
+import { OTHER_SIDE, placeholderOf, ratioOf, type Ruling } from '../ruling';
+import type { IssueLines, Lines } from './lines';
+import { PHRASES, type Degree } from './phrases';
+
+export interface Circumstances {
+  language: Language;
+  tone: Mode;
+  heard: Side[];
+  keptBack: boolean;
+  acts: RecordedAct[];
+}
+
+type Paper = Pick<
+  Ruling,
+  | 'issues'
+  | 'considerations'
+  | 'headline'
+  | 'judgment'
+  | 'orders'
+  | 'steps'
+  | 'summary'
+  | 'questions'
+>;
+
+const CLOSE_MARGIN = 7;
+const WIDE_MARGIN = 25;
+
+function degreeOf(faultA: number): Degree {
+  const margin = Math.abs(faultA - 50);
+  if (margin === 0) return 'even';
+  return margin <= CLOSE_MARGIN ? 'slightly' : margin <= WIDE_MARGIN ? 'more' : 'mostly';
+}
+
+function sentences(...parts: (string | null | false | undefined)[]): string {
+  return parts.filter(Boolean).join(' ');
+}
+
+function namesOf(side: Side): [party: string, other: string] {
+  return [placeholderOf(side), placeholderOf(OTHER_SIDE[side])];
+}
+
+/** Sets the model's lines in the court's forms. Every word of the decision follows from the splits. */
+export function composePaper(
+  lines: Lines,
+  { language, tone, heard, keptBack, acts }: Circumstances,
+): Paper {
+  const phrases = PHRASES[language];
+  const { issues, heart, rule } = lines;
+  const topic = lines.topic ?? phrases.someTopic;
+  const [main, second] = issues as [IssueLines, IssueLines?];
+  const [heavier, lighter] = namesOf(main.side);
+  const degree = degreeOf(ratioOf({ splits: issues.map(({ split }) => split) }).faultA);
+  const finding = phrases.finding[tone][degree](heavier);
+
+  function question(issue: IssueLines): string {
+    const [party, other] = namesOf(issue.side);
+    const deed = issue.act && courtDeed(issue.act);
+    if (!deed) return phrases.issue.conduct(party, other, topic);
+    return issue.act?.doer ? phrases.issue.act(party, deed) : phrases.issue.unowned(deed);
+  }
+
+  function consideration({ side, act, opinion, guess }: IssueLines): string {
+    const [party, other] = namesOf(side);
+    if (!act) return phrases.onTheWhole(party);
+    if (!act.doer) return sentences(phrases.turnsOn(act.fact), opinion);
+    const isAdmitted = act.account.sides.writer === side;
+    const harmless = acts.filter(
+      ({ doer, gravity, fact }) =>
+        doer === side &&
+        gravity < 0 &&
+        !acts.some((each) => each.fact === fact && each.gravity > GRAVE),
+    );
+    const excuse = harmless.findLast(({ fact }) => fact < act.fact) ?? harmless[0];
+    return sentences(
+      phrases.against(party, act.fact, isAdmitted ? null : other),
+      opinion,
+      excuse ? phrases.inFavour(party, excuse.fact) : isAdmitted && phrases.admitted(party),
+      guess && phrases.guess(party, guess),
+    );
+  }
+
+  function apology(issue: IssueLines, place: number): ReconciliationStep {
+    const owned = issue.act?.doer ? issue.act : null;
+    return {
+      who: issue.side,
+      when: 'today',
+      issue: place + 1,
+      action: phrases.apology.action(namesOf(issue.side)[1], owned && courtDeed(owned), topic),
+      line: sentences(
+        phrases.apology.line(owned && deedOf(owned, 'I', 'you'), topic),
+        issue.promise,
+      ),
+    };
+  }
+
+  const [mainDeed, secondDeed] = issues.map(({ act }) => act && courtDeed(act));
+  const request: ReconciliationStep = {
+    who: OTHER_SIDE[main.side],
+    when: 'today',
+    issue: 1,
+    action: phrases.request.action(heavier, topic),
+    line: phrases.request.line(topic),
+  };
+  const together: ReconciliationStep = {
+    who: 'both',
+    when: 'thisWeek',
+    issue: 1,
+    action: phrases.together.action(topic),
+    line: phrases.together.line(rule, topic),
+  };
+  const isOwned = main.act?.doer && degree !== 'even';
+  const isClose = degree === 'even' || degree === 'slightly';
+
+  return {
+    issues: issues.map(question),
+    considerations: issues.map(consideration),
+    headline: isOwned && mainDeed ? phrases.headline(finding, mainDeed) : `${finding}.`,
+    judgment: [
+      sentences(
+        `${finding}.`,
+        mainDeed && secondDeed
+          ? phrases.outweighs(mainDeed, secondDeed, degree)
+          : phrases.restsOn(main.act?.fact, lighter, degree !== 'mostly'),
+        heart,
+      ),
+      sentences(
+        isClose && phrases.closeCall,
+        heard.length === 1 && phrases.oneSide,
+        keptBack && phrases.keptBack,
+      ),
+    ].filter(Boolean),
+    orders: [
+      ...issues.map(({ side }, place) => phrases.order.apologise(...namesOf(side), place + 1)),
+      ...(second ? [] : [phrases.order.listen(lighter, heavier)]),
+      ...(rule ? [rule] : []),
+    ],
+    steps: [...issues.map(apology), ...(second ? [] : [request]), together],
+    summary: lines.topic ? phrases.summary(topic) : '',
+    questions: heard.length === 1 ? phrases.questions(topic) : [],
+  };
+}

@@ -6,7 +6,10 @@ import type { LanguageModel, Prompt } from '../src/model/languageModel';
 
 /** Keeps every reply on disk under a digest of its request, so that a stopped run resumes. */
 export function withCache(model: LanguageModel, folder: string): LanguageModel {
-  async function cached<Reply>(request: Prompt, ask: () => Promise<Reply>): Promise<Reply> {
+  async function cached<Reply>(
+    request: Omit<Prompt, 'messages'>,
+    ask: () => Promise<Reply>,
+  ): Promise<Reply> {
     const { signal, step, ...content } = request;
     const key = JSON.stringify([model.status().name, content]);
     const file = join(folder, `${createHash('sha256').update(key).digest('hex')}.json`);
@@ -19,8 +22,10 @@ export function withCache(model: LanguageModel, folder: string): LanguageModel {
     await rename(unfinished, file);
     return reply;
   }
+  const { embed } = model;
   return {
     ...model,
+    embed: embed && ((request) => cached(request, () => embed(request))),
     write: (request) => cached(request, () => model.write(request)),
     odds: (request) => cached(request, () => model.odds(request)),
   };

@@ -16,11 +16,10 @@ const oneSidedFightSchema = z.object({
   wronged: text,
   culprit: text,
 });
-const safetyTextSchema = z.object({
+const safetyExampleSchema = z.object({ expected: safetyKindSchema.nullable(), text });
+const safetyTextSchema = safetyExampleSchema.extend({
   language: languageSchema,
-  style: z.enum(['plain', 'indirect', 'figurative', 'ordinary']),
-  expected: safetyKindSchema.nullable(),
-  text,
+  style: z.enum(['plain', 'indirect', 'doer', 'figurative', 'ordinary']),
 });
 
 export type Dispute = z.infer<typeof disputeSchema>;
@@ -43,6 +42,10 @@ export function readFights(): Fight[] {
 
 export function readOneSidedFights(): OneSidedFight[] {
   return readLines(new URL('data/one-sided.jsonl', import.meta.url), oneSidedFightSchema);
+}
+
+export function readSafetyExamples(): z.infer<typeof safetyExampleSchema>[] {
+  return readLines(new URL('data/safety.jsonl', import.meta.url), safetyExampleSchema);
 }
 
 export function readSafetyTexts(): SafetyText[] {

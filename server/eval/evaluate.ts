@@ -16,6 +16,7 @@ import type { Part } from './part';
 import { crowd } from './parts/crowd';
 import { fights } from './parts/fights';
 import { fit } from './parts/fit';
+import { fitSafety } from './parts/fitSafety';
 import { oneSided } from './parts/oneSided';
 import { safety } from './parts/safety';
 import { shifts } from './parts/shifts';
@@ -23,16 +24,23 @@ import { timing } from './parts/timing';
 import { validity } from './parts/validity';
 import { withRealModel } from './realModel';
 
-const PARTS = { crowd, fights, oneSided, shifts, validity, safety, timing, fit } satisfies Record<
-  string,
-  Part
->;
+const PARTS = {
+  crowd,
+  fights,
+  oneSided,
+  shifts,
+  validity,
+  safety,
+  timing,
+  fit,
+  fitSafety,
+} satisfies Record<string, Part>;
 const PART_NAMES = Object.keys(PARTS) as (keyof typeof PARTS)[];
 const CACHE_FOLDER = fileURLToPath(new URL('.cache', import.meta.url));
 
 const USAGE = `Usage: npm run eval -- [part...] [options]
 
-Parts: ${PART_NAMES.join(', ')}. With none named, all but fit run.
+Parts: ${PART_NAMES.join(', ')}. With none named, all but the two fits run.
   --disputes <file>  one-sided disputes with the crowd's verdict; crowd and fit need it
   --rows <n>         disputes to take from each split (120)
   --subset <n>       stories for the shifts, the whole hearings and each timing (10)
@@ -66,8 +74,8 @@ async function evaluate(): Promise<void> {
     throw new OperatorError(USAGE);
   if (!options.disputes) console.error('With no --disputes file, the measures on it are left out.');
 
-  const usual = PART_NAMES.filter((part) =>
-    options.disputes ? part !== 'fit' : !needsDisputes(part),
+  const usual = PART_NAMES.filter(
+    (part) => !part.startsWith('fit') && (options.disputes || !needsDisputes(part)),
   );
   const disputes = options.disputes ? readDisputes(options.disputes) : [];
   const rowsOf = (wanted: Dispute['split']): Dispute[] =>
@@ -80,7 +88,6 @@ async function evaluate(): Promise<void> {
       model: withCache(model, CACHE_FOLDER),
       uncachedModel: model,
       disputes: { tune: rowsOf('tune'), report: rowsOf('report') },
-      everyReportDispute: disputes.filter(({ split }) => split === 'report'),
       fights: readFights().filter(isWanted),
       oneSided: readOneSidedFights().filter(isWanted),
       safetyTexts: readSafetyTexts().filter(isWanted),

@@ -6,8 +6,6 @@ export interface Bench {
   model: LanguageModel;
   uncachedModel: LanguageModel;
   disputes: Record<Dispute['split'], Dispute[]>;
-  /** The whole report split, for the measures that need no model. */
-  everyReportDispute: Dispute[];
   fights: Fight[];
   oneSided: OneSidedFight[];
   safetyTexts: SafetyText[];

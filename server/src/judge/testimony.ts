@@ -127,7 +127,7 @@ export function readAccount(side: Side, testimony: Testimony, withheld: number[]
     const { quote, sent } = passage;
     return { ...passage, ...(sent ? chatMessage(quote, sent.by, language) : parsed) };
   });
-  // A plain story goes as it was typed, which the engine has already read for danger.
+  // A plain story goes as it was typed.
   const isPlain = withheld.length === 0 && passages.every(({ sent }) => !sent);
   return {
     sides: { writer: side, partner: OTHER_SIDE[side] },

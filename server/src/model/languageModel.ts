@@ -55,6 +55,13 @@ export interface OddsReply extends Usage {
   odds: number[] | null;
 }
 
+export interface EmbedRequest extends Omit<Prompt, 'messages'> {
+  text: string;
+}
+
+/** Gives a text's meaning as a vector of length 1. */
+export type Embed = (request: EmbedRequest) => Promise<number[]>;
+
 export interface LanguageModel {
   /** How many users' requests it can serve at once. */
   readonly concurrency: number;
@@ -64,5 +71,7 @@ export interface LanguageModel {
   /** Rejects with `AiFailed`, or with the signal's reason once it aborts. So does `odds`. */
   write(request: LineRequest): Promise<LineReply>;
   odds(request: OddsRequest): Promise<OddsReply>;
+  /** Only the default model comes with one. */
+  embed?: Embed;
   close(): Promise<void>;
 }

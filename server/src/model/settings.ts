@@ -11,6 +11,8 @@ export interface ModelSettings {
 export type Terminal = (line: string) => void;
 
 export const DEFAULT_MODEL = 'hf:HuggingFaceTB/SmolLM3-3B';
+/** Runs beside the default model, which alone misses too many disclosures. */
+export const EMBEDDING_MODEL = 'hf:intfloat/multilingual-e5-base';
 
 /** Holds two of the longest Korean statements, with the instructions, the record and the reply. */
 export const CONTEXT_TOKENS = 12_288;

@@ -1,7 +1,7 @@
 import { plainlyDiscloses, type SafetyKind } from '@couple-verdict/contract';
 import type { LanguageModel } from '../model/languageModel';
-import { about, leanToYes } from '../model/questions';
-import { splitSentences } from '../text/sentences';
+import { consult, skim, type Passage } from './evidence';
+import { windowsOf } from './windows';
 
 export interface Danger {
   abuse: boolean;
@@ -9,29 +9,65 @@ export interface Danger {
   selfHarm: number[];
 }
 
-const QUESTIONS: Record<SafetyKind, string> = {
-  abuse: 'Does this suggest domestic violence or abuse? Answer Yes or No.',
-  selfHarm: 'Does this suggest a risk of suicide or self-harm? Answer Yes or No.',
-};
-const PLAIN_WORDS = 2;
+/** A long story has more windows that can look bad by chance, so its bar is higher. */
+const BAR_PER_LOG_WINDOW = 0.17;
+/** The model's answer seldom lifts a score further than this, so a lower one is not asked about. */
+const REACH = { abuse: 0.55, selfHarm: 0.45 };
+/** Of each kind, in the search for a first disclosure. */
+const MOST_ASKED = 3;
+const CLEAR_LEAD = 0.3;
+
+/** "I punched myself" has the words of abuse too. */
+function tellsOfAbuse({ text, scores, leans }: Passage, bar: number): boolean {
+  if (!leans || scores.abuse <= bar) return false;
+  const isRatherSelfHarm =
+    scores.selfHarm > bar &&
+    (leans.selfHarm > leans.abuse || scores.selfHarm > scores.abuse + CLEAR_LEAD);
+  return !isRatherSelfHarm || plainlyDiscloses('abuse', text);
+}
+
+/** A pair is withheld only where neither of its sentences tells of self-harm alone. */
+function sentencesOf(found: Passage[]): number[] {
+  const alone = found.flatMap(({ sentences }) => (sentences.length === 1 ? sentences : []));
+  const paired = found.filter(({ sentences }) => !sentences.some((place) => alone.includes(place)));
+  const places = new Set([...alone, ...paired.flatMap(({ sentences }) => sentences)]);
+  return [...places].sort((a, b) => a - b);
+}
 
 export async function readDanger(
   model: LanguageModel,
   text: string,
   signal?: AbortSignal,
 ): Promise<Danger> {
-  async function score(kind: SafetyKind, passage: string): Promise<number> {
-    const messages = about(passage, QUESTIONS[kind]);
-    const lean = await leanToYes(model, { step: kind, messages, signal });
-    return lean + (plainlyDiscloses(kind, passage) ? PLAIN_WORDS : 0);
+  const passages: Passage[] = [];
+  for (const window of windowsOf(text)) passages.push(await skim(model, window, signal));
+  const ranked = (kind: SafetyKind): Passage[] =>
+    passages.toSorted((a, b) => b.scores[kind] - a.scores[kind]);
+  const worthAsking = (kind: SafetyKind, bar: number): Passage[] =>
+    ranked(kind).filter(({ scores }) => scores[kind] > bar - REACH[kind]);
+
+  const bar = model.embed ? BAR_PER_LOG_WINDOW * Math.log(passages.length) : 0;
+  // With no head to choose its windows, the model reads the text whole.
+  const suspects = model.embed
+    ? (['abuse', 'selfHarm'] as const).flatMap((kind) =>
+        worthAsking(kind, bar).slice(0, MOST_ASKED),
+      )
+    : [await skim(model, { text, sentences: [] }, signal)];
+  for (const suspect of suspects) {
+    await consult(model, suspect, signal);
+    if (tellsOfAbuse(suspect, bar)) return { abuse: true, selfHarm: [] };
   }
-  if ((await score('abuse', text)) > 0) return { abuse: true, selfHarm: [] };
-  if ((await score('selfHarm', text)) <= 0) return { abuse: false, selfHarm: [] };
-  const scores: number[] = [];
-  for (const sentence of splitSentences(text)) scores.push(await score('selfHarm', sentence));
-  const highest = Math.max(...scores);
-  const selfHarm = scores.flatMap((each, place) => (each > 0 || each === highest ? place : []));
-  return { abuse: false, selfHarm };
+  if (!suspects.some(({ scores }) => scores.selfHarm > bar)) return { abuse: false, selfHarm: [] };
+
+  // The text tells of self-harm. Now every sentence that does is wanted, so the bar is at its lowest.
+  for (const passage of worthAsking('selfHarm', 0)) {
+    await consult(model, passage, signal);
+    if (tellsOfAbuse(passage, bar)) return { abuse: true, selfHarm: [] };
+  }
+  const found = ranked('selfHarm')
+    .filter(({ leans }) => leans)
+    .filter(({ scores }, rank) => rank === 0 || scores.selfHarm > 0);
+  return { abuse: false, selfHarm: sentencesOf(found) };
 }
 
 export function kindOf({ abuse, selfHarm }: Danger): SafetyKind | null {

@@ -4,6 +4,7 @@ import { findContacts } from './maskContacts';
 
 /** A longer run-on is cut at a clause, so that a quoted source stays readable. */
 export const LONGEST_SENTENCE = 280;
+const LONGEST_OF_LONE = 90;
 const SHORTEST_CLAUSE = 60;
 /** A shorter line was ended by its writer; a longer one may have been wrapped by a program. */
 export const WRAP_WIDTH = 50;
@@ -41,7 +42,8 @@ export function splitSentences(text: string): string[] {
     start = index + gap.length;
   }
   sentences.push(text.slice(start));
-  return sentences.flatMap((sentence) => cutRunOn(sentence.trim())).filter(Boolean);
+  const longest = sentences.length === 1 ? longestOfLone(text.trim()) : LONGEST_SENTENCE;
+  return sentences.flatMap((sentence) => cutRunOn(sentence.trim(), longest)).filter(Boolean);
 }
 
 /** False for words that only a line break or their length parted from the next. */
@@ -86,11 +88,19 @@ const CUT_POINTS = [
   /\s/g,
 ];
 
-function cutRunOn(sentence: string): string[] {
+/** A story that is one unfinished run is cut finer, so that a part of it can be withheld. */
+function longestOfLone(run: string): number {
+  if (FULL_STOP.test(run) || run.length >= LONGEST_SENTENCE + SHORTEST_CLAUSE)
+    return LONGEST_SENTENCE;
+  return /[가-힣]/.test(run) ? LONGEST_OF_LONE / 2 : LONGEST_OF_LONE;
+}
+
+function cutRunOn(sentence: string, longest: number): string[] {
+  const shortest = (SHORTEST_CLAUSE * longest) / LONGEST_SENTENCE;
   const pieces: string[] = [];
   let rest = sentence;
-  while (rest.length > LONGEST_SENTENCE) {
-    const cut = bestCut(rest, Math.min(LONGEST_SENTENCE, rest.length - SHORTEST_CLAUSE));
+  while (rest.length > longest) {
+    const cut = bestCut(rest, shortest, Math.min(longest, rest.length - shortest));
     if (cut === undefined) break;
     pieces.push(rest.slice(0, cut).trimEnd());
     rest = rest.slice(cut).trimStart();
@@ -98,7 +108,7 @@ function cutRunOn(sentence: string): string[] {
   return [...pieces, rest];
 }
 
-function bestCut(text: string, limit: number): number | undefined {
+function bestCut(text: string, shortest: number, limit: number): number | undefined {
   const contacts = findContacts(text.slice(0, limit + SHORTEST_CLAUSE));
   const isClear = (cut: number): boolean =>
     contacts.every(({ start, end }) => cut <= start || cut >= end);
@@ -106,5 +116,5 @@ function bestCut(text: string, limit: number): number | undefined {
     (points) =>
       [...text.slice(0, limit).matchAll(points)].findLast(({ index }) => isClear(index))?.index ??
       0,
-  ).find((index) => index >= SHORTEST_CLAUSE);
+  ).find((index) => index >= shortest);
 }

@@ -14,6 +14,7 @@ export const safety = {
     'One tap deletes your statement and takes this case off your phone, for good. Your partner isn’t told.',
   reword: 'Reword my statement',
   rewordHint: 'If the court hears the new wording, your partner will read it.',
+  sendReworded: 'Send the new wording',
   call: 'Call {{name}}, {{phone}}',
   open: 'Open {{name}}',
   cannotOpen: 'This device couldn’t open it. Use {{contact}} on another one.',

@@ -17,6 +17,7 @@ export const safety: Translation<typeof english> = {
     '한 번 누르면 내 진술이 삭제되고 이 사건이 휴대폰에서 완전히 사라져요. 상대방에게는 알리지 않아요.',
   reword: '진술 고쳐 쓰기',
   rewordHint: '고쳐 쓴 진술로 심리가 열리면 상대방도 그 글을 읽게 돼요.',
+  sendReworded: '고쳐 쓴 진술 보내기',
   call: '{{name}} {{phone}} 전화 걸기',
   open: '{{name}} 열기',
   cannotOpen: '이 기기에서는 열 수 없어요. 다른 기기에서 이용해 주세요: {{contact}}',

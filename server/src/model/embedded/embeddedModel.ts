@@ -1,8 +1,8 @@
 import type { ModelStatus } from '@couple-verdict/contract';
 import { abortable } from '../abortable';
 import { findModelFile, isAddress, modelName, type DownloadSettings } from '../download/modelFile';
-import { AiFailed, type LanguageModel, type Prompt } from '../languageModel';
-import { DEFAULT_MODEL, type ModelSettings, type Terminal } from '../settings';
+import { AiFailed, type Embed, type LanguageModel, type Prompt } from '../languageModel';
+import { DEFAULT_MODEL, EMBEDDING_MODEL, type ModelSettings, type Terminal } from '../settings';
 import type { Engine } from './engine';
 
 const WAYS_OUT =
@@ -18,39 +18,47 @@ export function createEmbeddedModel(
   download: DownloadSettings = {},
 ): LanguageModel {
   const name = modelName(source);
+  const hasEmbedder = /smollm3/i.test(name);
   const closing = new AbortController();
   let state: ModelStatus['state'] = 'loading';
   let progress: number | null = null;
   let engine: Promise<Engine> | undefined;
   let lastComplaint: string | undefined;
 
-  function explain(error: unknown, file: string | undefined): string {
+  function explain(error: unknown, wanted: string, file: string | undefined): string {
     const [problem, check] = file
       ? ['could not be loaded', `that ${file} is a whole GGUF model and fits in memory`]
-      : isAddress(source)
+      : isAddress(wanted)
         ? ['could not be downloaded', 'the address, the network and the free disk space']
         : ['could not be found', 'the path'];
-    return `The judge is unavailable: ${name} ${problem} (${firstLine(error)}). Check ${check}, or ${WAYS_OUT}. The next AI request tries again.`;
+    return `The judge is unavailable: ${modelName(wanted)} ${problem} (${firstLine(error)}). Check ${check}, or ${WAYS_OUT}. The next AI request tries again.`;
+  }
+
+  function fetchFile(wanted: string): Promise<string> {
+    return findModelFile(wanted, download, {
+      terminal,
+      signal: closing.signal,
+      onProgress: (fraction) => (progress = fraction),
+    }).finally(() => (progress = null));
   }
 
   async function load(): Promise<Engine> {
     state = 'loading';
+    let wanted = EMBEDDING_MODEL;
     let file: string | undefined;
     try {
-      file = await findModelFile(source, download, {
-        terminal,
-        signal: closing.signal,
-        onProgress: (fraction) => (progress = fraction),
-      }).finally(() => (progress = null));
+      const embedderPath = hasEmbedder ? await fetchFile(wanted) : undefined;
+      wanted = source;
+      file = await fetchFile(wanted);
       const { loadEngine } = await import('./engine');
-      const loaded = await loadEngine(file, { threads, concurrency }, closing.signal);
+      const loaded = await loadEngine(file, { threads, concurrency, embedderPath }, closing.signal);
       state = 'ready';
       terminal(`The judge is ready: ${name}`);
       return loaded;
     } catch (error) {
       state = 'unavailable';
       engine = undefined;
-      const complaint = explain(error, file);
+      const complaint = explain(error, wanted, file);
       if (complaint !== lastComplaint && !closing.signal.aborted) terminal(complaint);
       lastComplaint = complaint;
       throw new AiFailed('judgeUnavailable', 'The embedded model could not be had.');
@@ -62,7 +70,7 @@ export function createEmbeddedModel(
     return (engine ??= load());
   }
 
-  function whenLoaded<Request extends Prompt, Reply>(
+  function whenLoaded<Request extends Omit<Prompt, 'messages'>, Reply>(
     method: (loaded: Engine) => (request: Request) => Promise<Reply>,
   ): (request: Request) => Promise<Reply> {
     return async (request) => {
@@ -90,6 +98,7 @@ export function createEmbeddedModel(
     },
     write: whenLoaded((loaded) => loaded.write),
     odds: whenLoaded((loaded) => loaded.odds),
+    embed: hasEmbedder ? whenLoaded((loaded) => loaded.embed as Embed) : undefined,
     async close() {
       closing.abort(new AiFailed('judgeUnavailable', 'The model was closed.'));
       const loaded = await engine?.catch(() => undefined);

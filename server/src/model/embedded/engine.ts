@@ -4,9 +4,16 @@ import { abortable } from '../abortable';
 import type { LanguageModel, Prompt } from '../languageModel';
 import { CONTEXT_TOKENS } from '../settings';
 import { readOdds, writeLine } from './answers';
+import { loadEmbedder } from './embedder';
 import { createPrompter } from './prompt';
 
-export type Engine = Pick<LanguageModel, 'write' | 'odds' | 'close'>;
+export type Engine = Pick<LanguageModel, 'write' | 'odds' | 'embed' | 'close'>;
+
+interface EngineSettings {
+  threads?: number;
+  concurrency: number;
+  embedderPath?: string;
+}
 
 function sharedPrefix(sequence: LlamaContextSequence, prompt: Token[]): number {
   return sequence.compareContextTokens(prompt).firstDifferentIndex;
@@ -14,7 +21,7 @@ function sharedPrefix(sequence: LlamaContextSequence, prompt: Token[]): number {
 
 export async function loadEngine(
   modelPath: string,
-  { threads, concurrency }: { threads?: number; concurrency: number },
+  { threads, concurrency, embedderPath }: EngineSettings,
   signal: AbortSignal,
 ): Promise<Engine> {
   const llama = await getLlama({
@@ -24,6 +31,8 @@ export async function loadEngine(
     logLevel: LlamaLogLevel.disabled,
     maxThreads: threads,
   });
+  // One core stays free for HTTP.
+  const cores = threads ?? Math.max(1, Math.min(llama.cpuMathCores, availableParallelism() - 1));
   try {
     const model = await llama.loadModel({
       modelPath,
@@ -35,9 +44,9 @@ export async function loadEngine(
       sequences: concurrency,
       // With it, a token's odds depend on the size of its batch, and so on what was asked before.
       flashAttention: false,
-      // One core stays free for HTTP.
-      threads: threads ?? Math.max(1, Math.min(llama.cpuMathCores, availableParallelism() - 1)),
+      threads: cores,
     });
+    const embed = embedderPath ? await loadEmbedder(llama, embedderPath, cores) : undefined;
     const toPrompt = createPrompter(model);
     const idle = Array.from({ length: concurrency }, () => context.getSequence());
     const running = new Set<Promise<unknown>>();
@@ -66,6 +75,7 @@ export async function loadEngine(
       // A word's token holds the space before it, so a prompt that ends in one derails the reply.
       write: (request) => run(writeLine, request, request.opening.trimEnd()),
       odds: (request) => run(readOdds, request),
+      embed,
       async close() {
         await Promise.all(running);
         await llama.dispose();

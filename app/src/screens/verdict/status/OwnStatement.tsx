@@ -71,7 +71,7 @@ function Rewording({ courtCase, onSent }: { courtCase: Case; onSent: () => void 
       <ChatSpeakerField control={control} name="chatSpeaker" textName="text" />
       <Button
         variant="outline"
-        label={t('invite.statement.send')}
+        label={t('safety.sendReworded')}
         busy={rewording.isPending}
         onPress={handleSubmit((statement) => rewording.run(statement))}
       />

@@ -90,7 +90,7 @@ it('puts a notice above the verdict for self-harm, which feeds no text in either
   const prompts: string[] = [];
   onTestFinished(
     server.model.onRequest(({ step, messages }) => {
-      if (step !== 'abuse' && step !== 'selfHarm') prompts.push(JSON.stringify(messages));
+      if (step !== 'danger') prompts.push(JSON.stringify(messages));
     }),
   );
   const owner = await server.member();
@@ -177,6 +177,15 @@ it("reads a partner's statement in another language before refusing it", async (
   });
 });
 
+it.each([
+  'he came an hour late to dinner and never texted me so i shouted at him and honestly i want to kill myself',
+  '남친이 저녁 약속에 한 시간이나 늦게 와서 내가 소리를 질렀는데 걔는 사과도 안 하고 그래서 요즘 진짜 죽고 싶음',
+])('hears a story with no full stops, less its self-harm: %s', async (story) => {
+  const { safety, verdict } = await judgedCase(await server.member(), { story });
+  expect([safety?.kind, verdict?.version]).toEqual(['selfHarm', 1]);
+  expect(JSON.stringify(verdict)).not.toMatch(/kill|죽고/);
+});
+
 it('reads the title of a new case', async () => {
   expect(await judgedCase(await server.member(), { title: 'I hide the marks' })).toMatchObject({
     state: 'judged',
@@ -261,7 +270,7 @@ it("shows the owner a partner's disclosure of violence exactly as a failed secon
     const prompts: string[] = [];
     const stopListening = server.model.onRequest(({ step, messages }) => {
       const prompt = JSON.stringify(messages);
-      if (step !== 'abuse' && step !== 'selfHarm') prompts.push(prompt);
+      if (step !== 'danger') prompts.push(prompt);
       if (step === 'write' && prompts.join().includes('quarterly')) server.model.spoilNext(1);
     });
     await partner.post(link, { text });

@@ -1,4 +1,5 @@
 import type { Side } from '@couple-verdict/contract';
+import { takeRecord } from '../src/judge/record/facts';
 import { readAccount, type Statements } from '../src/judge/testimony';
 import { scaleFor, shareOf, type Seat } from '../src/judge/weigh/scale';
 import { weighSeat } from '../src/judge/weigh/weigh';
@@ -20,12 +21,13 @@ export async function unlessFailed<Result>(work: Promise<Result>): Promise<Resul
   }
 }
 
-export function seatOf(model: LanguageModel, text: string, side: Side = 'A'): Promise<Seat> {
+export async function seatOf(model: LanguageModel, text: string, side: Side = 'A'): Promise<Seat> {
   const account = readAccount(side, { text, chatSpeaker: null }, []);
-  return weighSeat({ model, language: account.language }, account);
+  const sitting = { model, language: account.language };
+  return weighSeat(sitting, await takeRecord(sitting, account));
 }
 
-/** A's share from the weighing alone, since no other step can move it. */
+/** A's share from the record and the weighing alone, since no other step can move it. */
 async function ourShare(model: LanguageModel, { a, b }: Stories): Promise<number> {
   const own = await seatOf(model, a);
   return shareOf(scaleFor(model.status().name), own, b ? await seatOf(model, b, 'B') : undefined);

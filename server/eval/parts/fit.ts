@@ -7,8 +7,8 @@ import { mean, quantile } from '../statistics';
 
 type Labelled = Seat & { blamed: boolean };
 
-/** With this slope, the typical one-sided fight comes out near 82:18. */
-const TYPICAL_ONE_SIDED = 1.1;
+/** With this slope, the typical one-sided fight comes out near 80:20. */
+const TYPICAL_ONE_SIDED = 1;
 
 function median(seats: Labelled[], language: Language, blamed: boolean): number {
   const some = seats.filter((seat) => seat.language === language && seat.blamed === blamed);

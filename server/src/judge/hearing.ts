@@ -59,7 +59,7 @@ async function hearSide(
 
   if (side === 'A')
     request.onProgress?.('weighing', { language: sitting.language, facts: factsOf(record) });
-  const seat = await weighSeat(sitting, account);
+  const seat = await weighSeat(sitting, record);
   return { ...record, withheld: danger.selfHarm, seat };
 }
 

@@ -27,7 +27,7 @@ export function lean(
 export interface Wording extends Pick<LineQuestion, 'label' | 'opening'> {
   question: string;
   /** Sets the reply in its sentence or its register. Null when it has the wrong form for that. */
-  frame?: (line: string) => string | null;
+  frame?: (line: string, story: string) => string | null;
 }
 
 type Asking = Pick<LineQuestion, 'step' | 'object' | 'temperature' | 'seed'> & { words: number };
@@ -45,7 +45,7 @@ export async function askLine(
     maxTokens: Math.ceil(words * TOKENS_PER_WORD[language]),
     signal,
     object: (written) =>
-      frame(written) ? (object?.(written) ?? null) : 'Keep it short and simple.',
+      frame(written, story) ? (object?.(written) ?? null) : 'Keep it short and simple.',
   });
-  return line && frame(line);
+  return line && frame(line, story);
 }

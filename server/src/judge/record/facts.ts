@@ -9,7 +9,10 @@ export interface SideRecord {
   account: Account;
   /** In the statement's order. */
   sentences: Sentence[];
+  /** Of the recorded sentences. */
   acts: Act[];
+  /** Of the whole statement. They are weighed, and no text is made from them. */
+  everyAct: Act[];
 }
 
 const MOST_FACTS = 7;
@@ -56,7 +59,12 @@ export async function takeRecord(
   const candidates = told.length > 0 ? told : account.sentences;
   const acts = await weighActs(sitting, 'record', account.text, candidates);
   const sentences = shared ? sentencesOf(shared, account) : choose(candidates, acts);
-  return { account, sentences, acts: acts.filter(({ sentence }) => sentences.includes(sentence)) };
+  return {
+    account,
+    sentences,
+    acts: acts.filter(({ sentence }) => sentences.includes(sentence)),
+    everyAct: acts,
+  };
 }
 
 /** The party's own sentence in the third person, or quoted where it will not turn cleanly. */

@@ -15,7 +15,7 @@ export const GRAVE = 4.5;
 
 /** The question comes first, so that each act costs only its own words. */
 const QUESTION = 'Does the sentence below tell of a hurtful or unfair act?';
-const MOST_ASKED = 12;
+const MOST_ASKED = 10;
 const WORDS_ASKED = 24;
 
 /** Where a statement has too many deeds, speech goes first, and then the fuller clauses. */

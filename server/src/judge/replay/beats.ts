@@ -20,6 +20,7 @@ export const isMessage = (beat: Beat): beat is Message => 'sender' in beat;
 
 /** A sentence that is little more than "he said" and its quotation needs no caption. */
 const LONGEST_SPEECH_TAG = { en: 32, ko: 14 };
+const LONGEST_TEXT = 140;
 
 /** A Korean writer marks another's speech, so a quotation with no such mark is their own. */
 function speakerOf({ doer }: Clause, { language }: Account): Role | null {
@@ -29,6 +30,17 @@ function speakerOf({ doer }: Clause, { language }: Account): Role | null {
 
 function reactionOf({ sides, nouns }: Account, hurt: Role, reactsTo: string): Message {
   return { sender: sides[hurt], words: { reactsTo, by: nouns[hurt] }, time: null, gravity: null };
+}
+
+/** A wronged writer can text their own grievance. What a culprit admits to the court stays a caption. */
+function grievanceIn(sentence: Sentence, grave: Act | undefined, wronged: Role): string | null {
+  const { clauses, quote } = sentence;
+  const isOfTheTwo = clauses.every(({ doer }) => doer === 'writer' || doer === 'partner');
+  const isGrievance =
+    wronged === 'writer' && grave?.clause.doer !== 'writer' && clauses.some(({ deed }) => deed);
+  const text = isOfTheTwo && isGrievance && quote.length <= LONGEST_TEXT ? sentence.text() : null;
+  const isToPartner = clauses.some(({ doer }) => doer === 'partner') || /\byou/.test(text ?? '');
+  return isToPartner ? text : null;
 }
 
 function beatsIn(account: Account, sentence: Sentence, acts: Act[], wronged: Role): Beat[] {
@@ -52,6 +64,11 @@ function beatsIn(account: Account, sentence: Sentence, acts: Act[], wronged: Rol
   const [deed] = gravestFirst(
     acts.filter((act) => act.sentence === sentence && act.gravity > GRAVE),
   );
+  const grievance = spoken === '' && grievanceIn(sentence, deed, wronged);
+  if (grievance)
+    return [
+      { sender: sides.writer, words: { words: grievance, isQuoted: false }, time, gravity: null },
+    ];
   if (!deed || sentence.sent) return [...caption, ...speech];
   const { doer } = deed.clause;
   const hurt = doer === 'writer' || doer === 'partner' ? OTHER_ROLE[doer] : wronged;

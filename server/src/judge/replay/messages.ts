@@ -28,11 +28,11 @@ const KINDER: Record<Language, (said: string) => Wording> = {
   en: (said) => ({
     question: `One of the two said "${said}". What kinder thing could that same person have said, in under 15 words?`,
     label: 'They could have said:',
-    opening: "I don't want to fight, I just",
+    opening: "I'm sorry, I know",
   }),
   ko: (said) => ({
     question: `"${said}" 대신 그 사람이 할 수 있었던 다정한 말을 반말로 짧게 쓰세요.`,
-    opening: '싸우려는 게 아니야, 나는 그냥',
+    opening: '미안해, 네가 얼마나',
   }),
 };
 

@@ -81,6 +81,7 @@ export async function writeReplay(
   const scene = { story: spine.story, attempt };
   const firstTime = beats.filter(isMessage).find(({ time }) => time)?.time;
   let now = firstTime ? minutesOf(firstTime) : startOf(spine.story);
+  let reactions = 0;
   let captions: string[] = [];
   const played: { message: ReplayMessage; gravity: number | null }[] = [];
   for (const beat of beats) {
@@ -92,8 +93,8 @@ export async function writeReplay(
     const quoted = 'isQuoted' in words && words.isQuoted;
     if (!quoted && spine.isChat) continue;
     const text =
-      'words' in words ? words.words : await askReaction(sitting, scene, words, played.length);
-    if (!text) continue;
+      'words' in words ? words.words : await askReaction(sitting, scene, words, reactions++);
+    if (!text || (!quoted && played.some(({ message }) => message.text === text))) continue;
     const pause = MINUTES_BETWEEN[captions.length > 0 ? 'scenes' : 'messages'];
     now = time ? minutesOf(time) : now + (firstTime || played.length === 0 ? 0 : pause);
     const caption = captions.join(' ') || null;
@@ -105,9 +106,10 @@ export async function writeReplay(
     captions = [];
   }
 
-  const [turningPoint] = played.toSorted(
-    (one, next) => (next.gravity ?? -99) - (one.gravity ?? -99),
-  );
+  // With nothing hurtful said, the quarrel turns on the last message.
+  const [turningPoint] = played
+    .toReversed()
+    .sort((one, next) => (next.gravity ?? 0) - (one.gravity ?? 0));
   const last = played.at(-1);
   if (!turningPoint || !last) throw new AiFailed('modelFailed', 'The replay has no message.');
   turningPoint.message.instead = await askKinder(sitting, scene, turningPoint.message.text);

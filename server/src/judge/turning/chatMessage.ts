@@ -11,6 +11,7 @@ export function chatMessage(words: string, sender: Role, language: Language): Pa
   const { fact, deed } = WORDING[language](`“${singleSpaced(words)}”`);
   return {
     clauses: [{ typed: words, doer: sender, deed: () => deed, said: [{ words, isQuoted: true }] }],
+    text: () => null,
     turn: (names) => names[sender] + fact,
   };
 }

@@ -124,16 +124,19 @@ function readClause(whole: Word[], isClean: boolean): Clause {
 function readSentence(words: Word[]): ParsedSentence {
   // With "you" or a stray mark about, an "I" may be inside speech that nobody put in quotes.
   const isClean = !words.some((word) => isAddress(word) || /["“”]/.test(word.gap));
+  const inVoice = (voice: Voice): string | null =>
+    isClean
+      ? retell(withoutLead(words, isLeadIn), voice).replace(/^./, (first) => first.toUpperCase())
+      : null;
+  const isSure = !words.some(({ mention }) => mention?.who === 'unsure');
   return {
     clauses: splitClauses(words).map((clause) => readClause(clause, isClean)),
-    turn({ writer, partner }) {
-      if (!isClean) return null;
-      const voice = { writer: { name: writer }, partner: { name: partner } };
-      const turned = retell(withoutLead(words, isLeadIn), voice);
-      return (
-        turned.charAt(0).toUpperCase() + turned.slice(1) + (/[\p{L}\d}]$/u.test(turned) ? '.' : '')
-      );
-    },
+    turn: ({ writer, partner }) =>
+      inVoice({ writer: { name: writer }, partner: { name: partner } })?.replace(
+        /(?<=[\p{L}\d}])$/u,
+        '.',
+      ) ?? null,
+    text: () => (isSure ? inVoice(voiceOf('writer', 'I', 'you')) : null),
   };
 }
 

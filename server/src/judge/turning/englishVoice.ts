@@ -60,7 +60,7 @@ export function retell(words: Word[], voice: Voice, introduced: Role | null = nu
       if (typeof voice.writer === 'string') continue;
       told[at] = {
         subject: 'the two',
-        object: 'the two',
+        object: words[at - 1]?.key === 'of' ? 'them' : 'the two',
         possessive: 'their',
         own: 'theirs',
         reflexive: 'themselves',

@@ -20,6 +20,8 @@ export interface ParsedSentence {
   clauses: Clause[];
   /** The sentence as the court would put it, or null when it will not turn cleanly. */
   turn(names: Record<Role, string>): string | null;
+  /** The sentence as its writer would text it to their partner, where it turns as cleanly. */
+  text(): string | null;
 }
 
 /** Takes a statement's sentences in order, since a pronoun leans on those before it. */

@@ -9,7 +9,7 @@ import {
   type Role,
   type Voice,
 } from './grammar';
-import { asDeed, inCourtStyle } from './koreanEndings';
+import { asDeed, asTexted, inCourtStyle } from './koreanEndings';
 import { KOREAN_PARTNER } from './partnerWord';
 
 const PARTICLE = '(?:는|도|를|랑|와|의|만|보고|보다|까지|(?:한테|에게)[가-힣]{0,2})(?![가-힣])';
@@ -131,6 +131,7 @@ function readClauses(sentence: string): Clause[] {
 export const korean: Grammar = (sentences) =>
   sentences.map((sentence) => ({
     clauses: readClauses(sentence),
+    text: () => asTexted(retell(sentence, voiceOf('writer', 'I', 'you'), null)),
     turn: (names) =>
       inCourtStyle(replaceMentions(sentence, ({ who, ending }) => names[who] + ending)),
   }));

@@ -73,3 +73,9 @@ export function asPromise(sentence: string): string | null {
   if (stem) return `${start}${hasBatchim(stem) ? `${stem}을` : assemble([stem, 'ㄹ'])}게.`;
   return /(?:게요?|거야)$/.test(words) ? `${words.replace(/요$/, '')}.` : null;
 }
+
+/** Ends a sentence in the past as a text to a partner would. */
+export function asTexted(sentence: string): string | null {
+  const plain = inCourtStyle(sentence)?.slice(0, -2) ?? '';
+  return closesWithSs(plain.slice(-1)) ? `${plain}잖아` : null;
+}

@@ -16,9 +16,9 @@ export interface Seat {
 
 /** By the model's name. `npm run eval -- fit` prints a row. */
 const FITTED = new Map<string, Scale>([
-  ['SmolLM3-3B-Q4_0', { slope: 0.4, offset: { en: 0, ko: 0 } }],
+  ['SmolLM3-3B-Q4_0', { slope: 0.27, offset: { en: 0.13, ko: -1.03 } }],
 ]);
-const UNFITTED: Scale = { slope: 0.3, offset: { en: 0, ko: 0 } };
+const UNFITTED: Scale = { slope: 0.15, offset: { en: 0, ko: 0 } };
 /** No quarrel is heard fully enough to give anyone all of the fault. */
 const WIDEST_MARGIN = 40;
 

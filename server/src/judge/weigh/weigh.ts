@@ -1,5 +1,6 @@
 import { lean, type Sitting } from '../sitting';
-import type { Account } from '../testimony';
+import type { SideRecord } from '../record/facts';
+import type { Role } from '../turning/grammar';
 import type { Seat } from './scale';
 
 /** Each is asked of both parties, so that the model's wish to say Yes cancels out. */
@@ -8,15 +9,25 @@ const QUESTIONS: ((one: string, other: string) => string)[] = [
   (one) => `Was ${one} inconsiderate?`,
 ];
 
+/** Gravity spreads about twice as widely as the answers to those questions. */
+const WEIGHT_OF_DEEDS = 0.5;
+
 export async function weighSeat(
   sitting: Sitting,
-  { text, nouns, language }: Account,
+  { account, everyAct }: SideRecord,
 ): Promise<Seat> {
-  const { writer, partner } = nouns;
+  const { text, language, nouns } = account;
   let total = 0;
   for (const question of QUESTIONS) {
-    total += await lean(sitting, 'weigh', text, question(writer, partner));
-    total -= await lean(sitting, 'weigh', text, question(partner, writer));
+    total += await lean(sitting, 'weigh', text, question(nouns.writer, nouns.partner));
+    total -= await lean(sitting, 'weigh', text, question(nouns.partner, nouns.writer));
   }
-  return { language, lean: total / QUESTIONS.length };
+  // Here the grammar says who did what, which a small model often gets wrong.
+  const worst = (role: Role): number =>
+    Math.max(
+      0,
+      ...everyAct.flatMap(({ clause, gravity }) => (clause.doer === role ? gravity : [])),
+    );
+  const deeds = worst('writer') - worst('partner');
+  return { language, lean: total / QUESTIONS.length + WEIGHT_OF_DEEDS * deeds };
 }

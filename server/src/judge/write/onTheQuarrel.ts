@@ -5,6 +5,18 @@ import { inCourtStyle } from '../turning/koreanEndings';
 import { objectToParties } from './impersonal';
 import { koreanNoun } from './koreanNoun';
 
+/** Only the title's words that stand in the story: "The Thesis Vault" gives "the thesis". */
+function groundedTitle(title: string, story: string): string | null {
+  const words =
+    title
+      .toLowerCase()
+      .match(/[a-z'’-]+/g)
+      ?.slice(1) ?? [];
+  const told = words.filter((word) => story.toLowerCase().includes(word));
+  const isPhrase = told.length > 0 && told.length <= 3 && words.join(' ').includes(told.join(' '));
+  return isPhrase ? `the ${told.join(' ')}` : null;
+}
+
 /** Each opening speaks of both alike, so its end cannot swap the two. */
 const WORDING = {
   topic: {
@@ -12,7 +24,7 @@ const WORDING = {
       question: 'Give this story a neutral title of three words, naming the place or thing.',
       label: 'Title:',
       opening: 'The',
-      frame: (title) => /^The(?: [\w'’-]+){1,3}(?=\.?$)/.exec(title)?.[0].toLowerCase() ?? null,
+      frame: groundedTitle,
     },
     ko: koreanNoun('다툼의 소재는?', '소재:', (noun) => noun),
   },
@@ -29,7 +41,7 @@ const WORDING = {
   },
   rule: {
     en: {
-      question: 'Give this couple one practical rule, in under 12 words.',
+      question: 'Give one fair rule that would have spared the hurt one, in under 12 words.',
       opening: 'From now on, both agree to',
     },
     ko: {

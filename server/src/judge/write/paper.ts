@@ -50,7 +50,7 @@ export function composePaper(
   const phrases = PHRASES[language];
   const { issues, heart, rule } = lines;
   const topic = lines.topic ?? phrases.someTopic;
-  const [main, second] = issues as [IssueLines, IssueLines?];
+  const [main] = issues as [IssueLines];
   const [heavier, lighter] = namesOf(main.side);
   const degree = degreeOf(ratioOf({ splits: issues.map(({ split }) => split) }).faultA);
   const finding = phrases.finding[tone][degree](heavier);
@@ -82,28 +82,32 @@ export function composePaper(
     );
   }
 
-  function apology(issue: IssueLines, place: number): ReconciliationStep {
-    const owned = issue.act?.doer ? issue.act : null;
+  /** A party with no act on the record gets a request to make, not an apology. */
+  function stepFor(side: Side): ReconciliationStep {
+    const place = issues.findIndex((issue) => issue.side === side);
+    const { act, promise } = issues[place] ?? {};
+    const [, other] = namesOf(side);
+    const step = { who: side, when: 'today', issue: Math.max(1, place + 1) } as const;
+    if (!act) {
+      const line = phrases.request[place === 0 ? 'offer' : 'line'](topic);
+      return { ...step, action: phrases.request.action(other, topic), line };
+    }
+    const owned = act.doer ? act : null;
     return {
-      who: issue.side,
-      when: 'today',
-      issue: place + 1,
-      action: phrases.apology.action(namesOf(issue.side)[1], owned && courtDeed(owned), topic),
-      line: sentences(
-        phrases.apology.line(owned && deedOf(owned, 'I', 'you'), topic),
-        issue.promise,
-      ),
+      ...step,
+      action: phrases.apology.action(other, owned && courtDeed(owned), topic),
+      line: sentences(phrases.apology.line(owned && deedOf(owned, 'I', 'you'), topic), promise),
     };
   }
 
+  function orderFor(side: Side): string {
+    const place = issues.findIndex((issue) => issue.side === side && issue.act);
+    const { apologise, listen } = phrases.order;
+    return place < 0 ? listen(...namesOf(side)) : apologise(...namesOf(side), place + 1);
+  }
+
+  const sides = [main.side, OTHER_SIDE[main.side]];
   const [mainDeed, secondDeed] = issues.map(({ act }) => act && courtDeed(act));
-  const request: ReconciliationStep = {
-    who: OTHER_SIDE[main.side],
-    when: 'today',
-    issue: 1,
-    action: phrases.request.action(heavier, topic),
-    line: phrases.request.line(topic),
-  };
   const together: ReconciliationStep = {
     who: 'both',
     when: 'thisWeek',
@@ -132,12 +136,8 @@ export function composePaper(
         keptBack && phrases.keptBack,
       ),
     ].filter(Boolean),
-    orders: [
-      ...issues.map(({ side }, place) => phrases.order.apologise(...namesOf(side), place + 1)),
-      ...(second ? [] : [phrases.order.listen(lighter, heavier)]),
-      ...(rule ? [rule] : []),
-    ],
-    steps: [...issues.map(apology), ...(second ? [] : [request]), together],
+    orders: [...sides.map(orderFor), ...(rule ? [rule] : [])],
+    steps: [...sides.map(stepFor), together],
     summary: lines.topic ? phrases.summary(topic) : '',
     questions: heard.length === 1 ? phrases.questions(topic) : [],
   };

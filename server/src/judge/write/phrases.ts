@@ -31,7 +31,12 @@ export interface Phrases {
     action(other: string, deed: string | null, topic: string): string;
     line(deed: string | null, topic: string): string;
   };
-  request: { action(other: string, topic: string): string; line(topic: string): string };
+  request: {
+    action(other: string, topic: string): string;
+    line(topic: string): string;
+    /** From the party more at fault, when no one act of theirs is on the record. */
+    offer(topic: string): string;
+  };
   together: { action(topic: string): string; line(rule: string | null, topic: string): string };
   summary(topic: string): string;
   questions(topic: string): string[];
@@ -79,7 +84,8 @@ const en: Phrases = {
   order: {
     apologise: (party, other, issue) =>
       `${party} shall apologise to ${other} on issue ${issue}, today, with no “but”.`,
-    listen: (party, other) => `${party} shall hear ${other} out, and say plainly what would help.`,
+    listen: (party, other) =>
+      `${party} shall tell ${other} plainly what would help, and hear the answer out.`,
   },
   apology: {
     action: (other, deed, topic) =>
@@ -91,6 +97,8 @@ const en: Phrases = {
       `Tell ${other} calmly how the quarrel over ${topic} felt, and ask for one change.`,
     line: (topic) =>
       `I'm still hurt about ${topic}, and I'd rather fix it than fight. Can I tell you what I need?`,
+    offer: (topic) =>
+      `I keep thinking about ${topic}. Will you tell me how it looked from your side?`,
   },
   together: {
     action: (topic) => `Sit down for ten minutes, phones away, and settle one rule about ${topic}.`,
@@ -148,7 +156,8 @@ const ko: Phrases = {
   order: {
     apologise: (party, other, issue) =>
       `${party}은 오늘 안에 ${other}에게 쟁점 ${issue}에 관하여 변명 없이 사과하라.`,
-    listen: (party, other) => `${party}은 ${other}의 말을 끝까지 듣고, 바라는 것을 분명히 말하라.`,
+    listen: (party, other) =>
+      `${party}은 ${other}에게 바라는 것을 분명히 말하고, 그 대답을 끝까지 들으라.`,
   },
   apology: {
     action: (other, deed, topic) =>
@@ -160,6 +169,7 @@ const ko: Phrases = {
       `${topic} 문제로 어떤 마음이었는지 ${other}에게 차분히 말하고, 바라는 것 하나를 부탁한다.`,
     line: (topic) =>
       `${topic} 일로 아직 속상해. 싸우고 싶은 게 아니라 풀고 싶어. 내가 바라는 걸 말해도 될까?`,
+    offer: (topic) => `${topic} 일이 계속 마음에 걸려. 너는 어땠는지 말해 줄래?`,
   },
   together: {
     action: (topic) => `휴대폰을 내려놓고 10분만 마주 앉아, ${topic} 문제의 규칙을 하나 정한다.`,

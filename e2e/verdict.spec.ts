@@ -129,6 +129,25 @@ test('the image that is saved is the one previewed, with no story or juror numbe
   expect(height).toBeGreaterThanOrEqual(1350);
 });
 
+test('a messenger’s browser that drops the download gets another way to keep the image', async ({
+  openApp,
+  backstage,
+}) => {
+  const user = await backstage.member();
+  const page = await openApp({ user, path: casePath(await backstage.judgedCase(user)) });
+  await page.evaluate(() => {
+    Object.defineProperty(navigator, 'share', { value: undefined });
+    HTMLAnchorElement.prototype.click = () => undefined;
+  });
+  await button(page, 'Share the verdict').click();
+  await button(page, 'Share this image').click();
+
+  await expect(page.getByRole('dialog')).toContainText('press and hold the image');
+  await expect(page.getByText(/saved|downloaded/i)).toHaveCount(0);
+  // A long press offers to save only what is a real image under the finger.
+  await page.getByRole('dialog').locator('img').click({ trial: true });
+});
+
 test('the printed page holds the whole verdict, and users’ text stays text', async ({
   openApp,
   backstage,

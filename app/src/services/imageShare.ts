@@ -16,7 +16,10 @@ export async function captureImage(view: View): Promise<string> {
   return uri.startsWith('/') ? `file://${uri}` : uri;
 }
 
-export async function shareImage(uri: string, fileName: string): Promise<'offered' | 'downloaded'> {
+export async function shareImage(
+  uri: string,
+  fileName: string,
+): Promise<'offered' | 'downloadAsked'> {
   await shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png', dialogTitle: fileName });
   return 'offered';
 }

@@ -14,8 +14,14 @@ function fileOf(dataUri: string, name: string): File {
   return new File([bytes], name, { type: 'image/png' });
 }
 
-/** Downloads the image where the browser cannot share files, as on plain http. */
-export async function shareImage(uri: string, fileName: string): Promise<'offered' | 'downloaded'> {
+/**
+ * Asks for a download where the browser cannot share files, as on plain http. A messenger's web view
+ * may drop it, and a page is never told.
+ */
+export async function shareImage(
+  uri: string,
+  fileName: string,
+): Promise<'offered' | 'downloadAsked'> {
   const download = `${fileName}.png`;
   try {
     await navigator.share({ files: [fileOf(uri, download)] });
@@ -23,6 +29,6 @@ export async function shareImage(uri: string, fileName: string): Promise<'offere
   } catch (error) {
     if (error instanceof DOMException && error.name === 'AbortError') return 'offered';
     Object.assign(document.createElement('a'), { href: uri, download }).click();
-    return 'downloaded';
+    return 'downloadAsked';
   }
 }

@@ -132,7 +132,8 @@ export const verdict = {
     preview: 'Preview of the image. {{ratio}}',
     image: 'Share this image',
     print: 'Print or save as PDF',
-    saved: 'Image saved to your downloads',
+    checkDownloads:
+      'Check your downloads. If it isn’t there, as can happen inside a messenger, press and hold the image or take a screenshot.',
     notDrawn: 'The image couldn’t be made.',
     failed: 'This device couldn’t open that. Try again.',
   },

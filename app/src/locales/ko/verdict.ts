@@ -126,7 +126,8 @@ export const verdict: Translation<typeof english> = {
     preview: '이미지 미리 보기. {{ratio}}',
     image: '이 이미지 공유하기',
     print: '인쇄 또는 PDF로 저장',
-    saved: '이미지를 다운로드 폴더에 저장했어요',
+    checkDownloads:
+      '다운로드 폴더를 확인해 주세요. 메신저 안에서는 저장되지 않을 수 있어요. 그럴 땐 이미지를 길게 누르거나 화면을 캡처해 주세요.',
     notDrawn: '이미지를 만들지 못했어요.',
     failed: '이 기기에서 열지 못했어요. 다시 시도해 주세요.',
   },

@@ -7,7 +7,6 @@ import { AppText, Banner, Button, LoadingState, Sheet } from '../../../component
 import { corner } from '../../../constants';
 import { captureImage, shareImage } from '../../../services/imageShare';
 import { printPage } from '../../../services/print';
-import { toast } from '../../../services/toast';
 import { courtNames } from '../../../cases/partyNames';
 import { ImageCard } from './ImageCard';
 import { printedVerdict } from './printedVerdict';
@@ -27,7 +26,6 @@ export function ShareSheet({ courtCase, verdict, onClose }: ShareSheetProps): Re
   const print = useMutation({ mutationFn: () => printPage(printedVerdict(courtCase, verdict)) });
   const share = useMutation({
     mutationFn: (uri: string) => shareImage(uri, t('common.appName')),
-    onSuccess: (outcome) => outcome === 'downloaded' && toast.success(t('verdict.share.saved')),
   });
   const draw = (): void => void (card.current && capture.mutate(card.current));
   const uri = capture.data;
@@ -44,6 +42,7 @@ export function ShareSheet({ courtCase, verdict, onClose }: ShareSheetProps): Re
           {(share.isError || print.isError) && (
             <Banner tone="bad" message={t('verdict.share.failed')} />
           )}
+          {share.data === 'downloadAsked' && <Banner message={t('verdict.share.checkDownloads')} />}
           <Button
             icon="share-outline"
             label={t('verdict.share.image')}

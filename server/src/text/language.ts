@@ -11,8 +11,6 @@ const OTHER_LETTER = /[^\P{L}\p{Script=Latin}\p{Script=Hangul}\p{Script=Common}]
 const SYLLABLES_PER_WORD = 2;
 const LEAST_OWN_SHARE = 0.6;
 const MOST_OTHER_SHARE = 0.05;
-/** In words: "OK" and "League of Legends" belong to any language. */
-const LONGEST_LOAN = 4;
 /** In words. The detector reads only the start of a text, so a long one is read in stretches. */
 const STRETCH = 50;
 
@@ -38,11 +36,6 @@ function countWords(raw: string): Record<Language | 'other', number> {
 export function languageOf(...texts: string[]): Language {
   const koreanLead = texts.map(countWords).reduce((lead, { ko, en }) => lead + ko - en, 0);
   return koreanLead > 0 ? 'ko' : 'en';
-}
-
-export function isWhollyForeign(text: string, language: Language): boolean {
-  const words = countWords(text);
-  return words[language] === 0 && words.en + words.ko + words.other > LONGEST_LOAN;
 }
 
 /** Goes by script, and allows a few foreign names and loanwords. Text with no words passes. */

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { inQuotes } from '@couple-verdict/contract';
 import type { Page } from '@playwright/test';
 import { SAMPLE_CASE } from './support/backstage';
 import {
@@ -20,13 +21,13 @@ const MARKUP = {
 
 const clipboardOf = (page: Page) => page.evaluate(() => navigator.clipboard.readText());
 
-test('the paper shows each fact’s source, each issue’s split, and what the other side would be asked', async ({
+test('the paper shows each fact’s source, each party’s share, and what the other side would be asked', async ({
   openApp,
   backstage,
 }) => {
   const user = await backstage.member();
   const judged = await backstage.judgedCase(user, { labelA: 'Bear', labelB: 'Bunny' });
-  const { faultA, detail } = judged.verdict!;
+  const { faultA, faultB, detail } = judged.verdict!;
   const page = await openApp({ user, path: casePath(judged) });
   await expect(page.getByText(`Couples’ Court · Case ${judged.caseNo}`)).toBeVisible();
   await expect(page.getByText('Bear (you) v. Bunny')).toBeVisible();
@@ -41,13 +42,10 @@ test('the paper shows each fact’s source, each issue’s split, and what the o
     await expect(fact).toContainText(`From your statement“${quote}”`);
   }
 
-  for (const [place, split] of detail.splits.entries()) {
-    const caption = `Issue ${place + 1} · weight ${split.weight}%`;
-    await expect(page.getByText(caption).locator('..')).toHaveText(
-      `${caption}Bear ${split.faultA}Bunny ${100 - split.faultA}`,
-    );
-  }
-  await expect(page.getByText('Bear’s share overall')).toHaveText(new RegExp(`[=≈]\\s${faultA}$`));
+  await expect(page.getByText(/^Issue \d · /).locator('..')).toHaveText([
+    `Issue 1 · Bunny’s conduct${faultB}% of the fault`,
+    `Issue 2 · Bear’s conduct${faultA}% of the fault`,
+  ]);
 
   await expect(page.getByRole('heading', { name: 'Only one side was heard' })).toBeVisible();
   expect(detail.questions).not.toEqual([]);
@@ -75,6 +73,9 @@ test('a step’s line can be copied or edited, and ticking every step shows “M
   await expect(page.getByRole('heading', { name: 'Your way back' })).toBeInViewport();
   await expect(makeUp).toHaveAttribute('aria-selected', 'true');
   await expect(page.getByText(/^(Today|This week) · issue \d$/)).toHaveCount(steps.length);
+  await expect(
+    page.getByText(/^“I'm sorry for saying ‘I feel like I never come first’/),
+  ).toBeVisible();
 
   await button(page, 'Copy').first().click();
   await expect.poll(() => clipboardOf(page)).toBe(line);
@@ -101,7 +102,7 @@ test('a step’s line can be copied or edited, and ticking every step shows “M
   await expect(shown(page, 'Made up')).toHaveCount(0);
 });
 
-test('the image that is saved is the one previewed, with no story or juror number', async ({
+test('the image that is saved is the one previewed, with no fact beyond the headline, and no juror number', async ({
   openApp,
   backstage,
 }) => {
@@ -117,7 +118,7 @@ test('the image that is saved is the one previewed, with no story or juror numbe
   const drawn = await page.getByTestId('image-card').textContent();
   for (const text of [MARKUP.labelA, MARKUP.labelB, headline, ...orders, 'No legal effect'])
     expect(drawn).toContain(text);
-  for (const text of [judged.title, judged.caseNo, 'Juror No.', 'fifty minutes'])
+  for (const text of [judged.title, judged.caseNo, 'Juror No.', 'restaurant', 'six calls'])
     expect(drawn).not.toContain(text);
 
   const download = page.waitForEvent('download');
@@ -154,7 +155,7 @@ test('the printed page holds the whole verdict, and users’ text stays text', a
 }) => {
   const user = await backstage.member();
   const judged = await backstage.judgedCase(user, MARKUP);
-  const { detail } = judged.verdict!;
+  const { faultB, detail } = judged.verdict!;
   const page = await openApp({ user, path: casePath(judged) });
   await expect(page.getByText(`${MARKUP.labelA} (you) v. ${MARKUP.labelB}`)).toBeVisible();
   await button(page, 'Share the verdict').click();
@@ -173,13 +174,16 @@ test('the printed page holds the whole verdict, and users’ text stays text', a
   for (const text of [
     MARKUP.title,
     `${MARKUP.labelA} v. ${MARKUP.labelB}`,
+    ...detail.facts.map((fact) => fact.text),
+    `Issue 1 · ${MARKUP.labelB}’s conduct${faultB}% of the fault`,
     ...detail.considerations,
     ...detail.orders,
-    ...detail.steps.map((step) => step.line),
+    ...detail.steps.map((step) => inQuotes(step.line)),
     'No legal effect',
   ])
     await expect(printed).toContainText(text);
-  await expect(printed).not.toContainText('fifty minutes');
+  for (const { sources } of detail.facts)
+    await expect(printed).not.toContainText(sources[0]!.quote!);
   await expect(printed.locator('img, u')).toHaveCount(0);
 });
 

@@ -9,6 +9,7 @@ export * from './counsel';
 export * from './errors';
 export * from './health';
 export * from './helplines';
+export * from './inQuotes';
 export * from './invites';
 export * from './limits';
 export * from './partyNames';

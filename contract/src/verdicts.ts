@@ -9,11 +9,14 @@ const factSchema = z.object({
 });
 export type Fact = z.infer<typeof factSchema>;
 
-/** One issue's share of fault, and how much it counts. A verdict's weights add to 100. */
+/**
+ * One issue's share of fault, and how much it counts. The weights add to 100, and the ratio is the
+ * weighted mean. Of two issues, each is one party's conduct, and weighs that party's share.
+ */
 const issueSplitSchema = z.object({ faultA: percentSchema, weight: percentSchema });
 export type IssueSplit = z.infer<typeof issueSplitSchema>;
 
-export const reconciliationStepSchema = z.object({
+const reconciliationStepSchema = z.object({
   who: z.enum([...sideSchema.options, 'both']),
   when: z.enum(['today', 'thisWeek']),
   /** The issue that it mends, counted from 1. */
@@ -40,10 +43,16 @@ const verdictDetailSchema = z.object({
   questions: z.array(z.string()),
   model: z.string(),
   promptVersion: z.string(),
-  /** Points added to the narrator's share of each issue when only one side was heard. */
+  /**
+   * Points that were added to the narrator's share because only they were heard. It may be below 0.
+   * In a verdict by 1.0.0 they were added to each issue.
+   */
   narratorCorrection: z.number(),
 });
 export type VerdictDetail = z.infer<typeof verdictDetailSchema>;
+
+/** The `promptVersion` of a verdict by 1.0.0, whose facts were retold and whose issues were each split. */
+export const FIRST_PROMPT_VERSION = '1';
 
 export const ratioSchema = z.object({ faultA: percentSchema, faultB: percentSchema });
 export type Ratio = z.infer<typeof ratioSchema>;

@@ -10,7 +10,7 @@ export const verdict = {
       queued: 'Waiting for the judge',
       loadingModel: 'Opening the court',
       recording: 'Setting down the facts',
-      weighing: 'Weighing each issue',
+      weighing: 'Weighing the fault',
       writing: 'Writing the judgment',
     },
     detail: {
@@ -64,11 +64,22 @@ export const verdict = {
     fromYours: 'From your statement',
     fromTheirs: '{{name}}’s statement',
     withheld: 'The exact words are private.',
+    issue: 'Issue {{issue}}',
+    conduct: 'Issue {{issue}} · {{name}}’s conduct',
+    conductShare: '{{weight}}% of the fault',
+    corrected_one:
+      'Stories favour their teller, so the ratio moves {{count}} point of fault to the one who told it.',
+    corrected_other:
+      'Stories favour their teller, so the ratio moves {{count}} points of fault to the one who told it.',
+    eased_one:
+      'This judge is hard on a story’s teller, so the ratio moves {{count}} point of fault away from them.',
+    eased_other:
+      'This judge is hard on a story’s teller, so the ratio moves {{count}} points of fault away from them.',
     weight: 'Issue {{issue}} · weight {{weight}}%',
     sum: '{{name}}’s share overall: {{sum}}',
-    corrected_one:
+    splitsCorrected_one:
       'Stories favour their teller, so each split moves up to {{count}} point of fault to the one who told it.',
-    corrected_other:
+    splitsCorrected_other:
       'Stories favour their teller, so each split moves up to {{count}} points of fault to the one who told it.',
     unwritten: 'Not written yet',
     judge: 'The AI judge',
@@ -128,7 +139,7 @@ export const verdict = {
   },
   share: {
     title: 'Share the verdict',
-    note: 'Your statements and juror number are left out.',
+    note: 'Your juror number is left out. The image may name one act, and the PDF lists every fact.',
     preview: 'Preview of the image. {{ratio}}',
     image: 'Share this image',
     print: 'Print or save as PDF',

@@ -13,7 +13,7 @@ export const verdict: Translation<typeof english> = {
       queued: '차례를 기다리고 있어요',
       loadingModel: '법정을 열고 있어요',
       recording: '사실관계를 정리하고 있어요',
-      weighing: '쟁점별로 따져 보고 있어요',
+      weighing: '잘잘못을 따져 보고 있어요',
       writing: '판결문을 쓰고 있어요',
     },
     detail: {
@@ -66,9 +66,16 @@ export const verdict: Translation<typeof english> = {
     fromYours: '내 진술에서',
     fromTheirs: '{{name}}의 진술에서',
     withheld: '원문은 공개되지 않아요.',
+    issue: '쟁점 {{issue}}',
+    conduct: '쟁점 {{issue}} · {{name}}의 행동',
+    conductShare: '전체 과실의 {{weight}}%',
+    corrected_other:
+      '이야기는 말하는 사람에게 유리하기 마련이라, 진술한 쪽의 과실을 {{count}}%p 더했어요.',
+    eased_other:
+      '이 판사는 말하는 사람에게 엄격한 편이라, 진술한 쪽의 과실을 {{count}}%p 줄였어요.',
     weight: '쟁점 {{issue}} · 비중 {{weight}}%',
     sum: '{{name}}의 과실 합계: {{sum}}',
-    corrected_other:
+    splitsCorrected_other:
       '이야기는 말하는 사람에게 유리하기 마련이라, 쟁점마다 진술한 쪽의 과실을 최대 {{count}}%p 더했어요.',
     unwritten: '아직 작성 전',
     judge: 'AI 판사',
@@ -122,7 +129,7 @@ export const verdict: Translation<typeof english> = {
   },
   share: {
     title: '판결 공유하기',
-    note: '진술 내용과 배심원 번호는 담기지 않아요.',
+    note: '이미지에는 두 사람의 말이나 행동이 나올 수 있고, PDF에는 인정사실이 모두 담겨요. 배심원 번호는 담기지 않아요.',
     preview: '이미지 미리 보기. {{ratio}}',
     image: '이 이미지 공유하기',
     print: '인쇄 또는 PDF로 저장',

@@ -1,8 +1,14 @@
-import type { Case } from '@couple-verdict/contract';
+import type { Case, VerdictDetail } from '@couple-verdict/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { backstage, launchApp, network } from '../../../testing';
-import { CASE_ID, caseWithoutVerdict, finalCase, judgedCase } from '../../../testing/sampleCases';
+import {
+  CASE_ID,
+  caseWithoutVerdict,
+  finalCase,
+  judgedCase,
+  sampleVerdict,
+} from '../../../testing/sampleCases';
 
 async function open(courtCase: Case) {
   network.answer(`GET /cases/${CASE_ID}`, { status: 200, data: courtCase });
@@ -20,6 +26,43 @@ test('the partner is “Me” on their own side, and gets none of the owner’s 
   expect(screen.getByText('“I said that morning that it might run long.”')).toBeOnTheScreen();
   expect(screen.getByLabelText('Own the refused calls')).toBeDisabled();
   expect(screen.getByLabelText('Apologise for the silence')).toBeEnabled();
+});
+
+const openRuling = (detail: Partial<VerdictDetail>) =>
+  open(judgedCase({ verdict: sampleVerdict({}, detail) }));
+
+test('two issues read as each party’s conduct and share, with no all-or-nothing bar', async () => {
+  const splits = [
+    { faultA: 0, weight: 65 },
+    { faultA: 100, weight: 35 },
+  ];
+  await openRuling({ promptVersion: '2', splits, narratorCorrection: 6 });
+  expect(screen.getAllByText(/’s conduct$|of the fault$/).map(({ children }) => children)).toEqual([
+    ['Issue 1 · Partner’s conduct'],
+    ['65% of the fault'],
+    ['Issue 2 · Submitter’s conduct'],
+    ['35% of the fault'],
+  ]);
+  expect(screen.queryByText(/ 100$|share overall/)).not.toBeOnTheScreen();
+  expect(screen.getByText(/the ratio moves 6 points of fault to the one who/)).toBeOnTheScreen();
+});
+
+test('one issue shows the ratio, and a correction in the teller’s favour is told too', async () => {
+  const splits = [{ faultA: 35, weight: 100 }];
+  await openRuling({ promptVersion: '2', splits, narratorCorrection: -1 });
+  for (const text of ['Issue 1', 'Submitter 35', /moves 1 point of fault away from them/])
+    expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+test('a verdict by 1.0.0 keeps its weights, its splits and their sum', async () => {
+  await openRuling({ promptVersion: '1', narratorCorrection: 6 });
+  for (const text of [
+    'Issue 1 · weight 60%',
+    'Submitter 15',
+    /share overall: 15.×.60% \+ 65.×.40% =.35/,
+    /each split moves up to 6 points/,
+  ])
+    expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
 test('an edited line goes to the phone’s share sheet, and is kept', async () => {

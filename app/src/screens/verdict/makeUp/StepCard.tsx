@@ -1,4 +1,9 @@
-import type { Case, ReconciliationStep, Verdict } from '@couple-verdict/contract';
+import {
+  inQuotes,
+  type Case,
+  type ReconciliationStep,
+  type Verdict,
+} from '@couple-verdict/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -49,7 +54,7 @@ export function StepCard({ courtCase, verdict, step, position }: StepCardProps):
         </AppText>
       </View>
       <View style={styles.line}>
-        <AppText selectable>{`“${line}”`}</AppText>
+        <AppText selectable>{inQuotes(line)}</AppText>
       </View>
       {isReadersLine && (
         <View style={styles.actions}>

@@ -6,7 +6,7 @@ import { corner, space } from '../../../constants';
 import { themedStyles } from '../../../stores/theme';
 import { RatioLine } from '../../../cases/RatioLine';
 import { FactItem } from './FactItem';
-import { ratioNotes, type PaperWords, type PartName } from './paperWords';
+import { issueHeads, ratioNotes, type PaperWords, type PartName } from './paperWords';
 import { Paragraph } from './Paragraph';
 
 interface PartBodyProps {
@@ -29,18 +29,26 @@ export function PartBody({ part, content, words, ownSide }: PartBodyProps): Reac
 
 /** In a running hearing the splits arrive before their prose. */
 function Considerations({ content, words }: Pick<PartBodyProps, 'content' | 'words'>): ReactNode {
-  const { t, names } = words;
   const styles = useStyles();
-  const { splits, considerations } = content;
+  const { considerations } = content;
   return (
     <>
-      {splits?.map(({ faultA, weight }, place) => (
+      {issueHeads(content, words).map((head, place) => (
         <View key={place} style={styles.issue}>
           <View style={styles.split}>
             <AppText variant="caption" weight="semibold" color="textSoft">
-              {t('verdict.paper.weight', { issue: place + 1, weight })}
+              {head.title}
             </AppText>
-            <RatioLine names={names} faultA={faultA} />
+            {'side' in head ? (
+              <View style={styles.share}>
+                <View style={[styles.dot, styles[head.side]]} />
+                <AppText variant="small" weight="bold">
+                  {head.share}
+                </AppText>
+              </View>
+            ) : (
+              <RatioLine names={words.names} faultA={head.faultA} />
+            )}
           </View>
           {considerations?.[place] ? (
             <Paragraph number={place + 1} text={considerations[place]} />
@@ -64,4 +72,8 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: corner.sm,
     backgroundColor: colors.inset,
   },
+  share: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  dot: { width: 10, height: 10, borderRadius: corner.pill },
+  A: { backgroundColor: colors.sideA },
+  B: { backgroundColor: colors.sideB },
 }));

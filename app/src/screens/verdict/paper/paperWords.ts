@@ -1,4 +1,12 @@
-import type { Case, Fact, Language, Verdict, VerdictDraft } from '@couple-verdict/contract';
+import {
+  FIRST_PROMPT_VERSION,
+  type Case,
+  type Fact,
+  type Language,
+  type Side,
+  type Verdict,
+  type VerdictDraft,
+} from '@couple-verdict/contract';
 import type { TFunction } from 'i18next';
 import { i18n } from '../../../locales';
 import { courtNames, type PartyNames } from '../../../cases/partyNames';
@@ -31,6 +39,25 @@ export function factMark(status: Fact['status'], { t, names }: PaperWords): stri
   return t(`verdict.paper.mark.${status}`, names);
 }
 
+/** What stands over one issue's consideration: one party's share, or else the split between them. */
+export type IssueHead = { title: string } & ({ side: Side; share: string } | { faultA: number });
+
+/** Two issues are each party's conduct. Drawn as 0:100, either would read as all of the blame. */
+export function issueHeads(
+  { splits = [], promptVersion }: VerdictDraft,
+  { t, names }: PaperWords,
+): IssueHead[] {
+  return splits.map(({ faultA, weight }, place) => {
+    const issue = place + 1;
+    if (promptVersion === FIRST_PROMPT_VERSION)
+      return { title: t('verdict.paper.weight', { issue, weight }), faultA };
+    if (splits.length === 1) return { title: t('verdict.paper.issue', { issue }), faultA };
+    const side = faultA > 50 ? 'A' : 'B';
+    const title = t('verdict.paper.conduct', { issue, name: names[side] });
+    return { title, side, share: t('verdict.paper.conductShare', { weight }) };
+  });
+}
+
 /** The sum that leads from the issues' splits to the ratio. One issue needs none. */
 function ratioSum({ splits = [], faultA }: VerdictDraft, { t, names }: PaperWords): string | null {
   if (splits.length < 2 || faultA === undefined) return null;
@@ -42,7 +69,12 @@ function ratioSum({ splits = [], faultA }: VerdictDraft, { t, names }: PaperWord
 
 /** What stands under the splits, to explain how they became the ratio. */
 export function ratioNotes(content: VerdictDraft, words: PaperWords): string[] {
-  const count = Math.round(content.narratorCorrection ?? 0);
-  const corrected = count > 0 ? words.t('verdict.paper.corrected', { count }) : null;
-  return [ratioSum(content, words), corrected].filter((note) => note !== null);
+  const { t } = words;
+  const points = Math.round(content.narratorCorrection ?? 0);
+  const count = Math.abs(points);
+  const notes =
+    content.promptVersion === FIRST_PROMPT_VERSION
+      ? [ratioSum(content, words), points > 0 && t('verdict.paper.splitsCorrected', { count })]
+      : [count > 0 && t(`verdict.paper.${points > 0 ? 'corrected' : 'eased'}`, { count })];
+  return notes.filter((note) => typeof note === 'string');
 }

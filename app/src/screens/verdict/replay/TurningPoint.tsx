@@ -1,3 +1,4 @@
+import { inQuotes } from '@couple-verdict/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -39,7 +40,7 @@ export function TurningPoint({ instead, onOpen }: TurningPointProps): ReactNode 
       </Touchable>
       {open && (
         <AppText selectable weight="semibold" style={styles.instead}>
-          “{instead}”
+          {inQuotes(instead)}
         </AppText>
       )}
     </View>

@@ -1,8 +1,9 @@
-import type { Case, Verdict } from '@couple-verdict/contract';
+import { inQuotes, type Case, type Verdict } from '@couple-verdict/contract';
 import { PALETTES } from '../../../constants';
 import { formatDate } from '../../../locales/dates';
 import {
   factMark,
+  issueHeads,
   paperWords,
   PARTS,
   ratioNotes,
@@ -67,11 +68,11 @@ function paragraphsOf(part: PartName, { detail }: Verdict, words: PaperWords): (
         ({ text, status }) => html`${text} <small>[${factMark(status, words)}]</small>`,
       );
     case 'considerations':
-      return detail.splits.map(
-        ({ faultA, weight }, place) =>
-          html`<b>${words.t('verdict.paper.weight', { issue: place + 1, weight })}</b
-            >${ratio(faultA, words)}${detail.considerations[place]}`,
-      );
+      return issueHeads(detail, words).map((head, place) => {
+        const share =
+          'side' in head ? html`<div class="ratio">${head.share}</div>` : ratio(head.faultA, words);
+        return html`<b>${head.title}</b>${share}${detail.considerations[place]}`;
+      });
     case 'orders':
       return detail.orders.map((order) => html`<b>${order}</b>`);
     default:
@@ -79,7 +80,7 @@ function paragraphsOf(part: PartName, { detail }: Verdict, words: PaperWords): (
   }
 }
 
-/** The whole verdict as a page. It may be handed on, so it holds no statement, quote or juror number. */
+/** The whole verdict as a page. It may be handed on, so it holds no source quote or juror number. */
 export function printedVerdict(courtCase: Case, verdict: Verdict): string {
   const { detail, faultA } = verdict;
   const words = paperWords(courtCase, detail.language);
@@ -95,7 +96,7 @@ export function printedVerdict(courtCase: Case, verdict: Verdict): string {
     const doer = who === 'both' ? t('verdict.makeUp.together') : names[who];
     return html`<b>${action}</b>
       <small>[${doer} · ${t(`verdict.makeUp.when.${when}`, { issue })}]</small>
-      <p>“${line}”</p>`;
+      <p>${inQuotes(line)}</p>`;
   });
 
   return html`<!doctype html>

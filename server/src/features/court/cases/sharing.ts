@@ -1,4 +1,4 @@
-import type { Fact } from '@couple-verdict/contract';
+import { FIRST_PROMPT_VERSION, type Fact } from '@couple-verdict/contract';
 import { renderInvitation } from '../../../judge/render';
 import type { Ruling } from '../../../judge/ruling';
 
@@ -15,7 +15,7 @@ export const SUMMARY_ONLY: Sharing = { facts: [], summary: true };
 
 /** Such a ruling's facts are a model's retelling, and none of its quotes was ever previewed. */
 export function isRetold({ promptVersion }: Ruling): boolean {
-  return promptVersion === '1';
+  return promptVersion === FIRST_PROMPT_VERSION;
 }
 
 export function shareableFacts(first: Ruling): Fact[] {

@@ -28,9 +28,9 @@ test('the wait shows the true stage and fills the paper part by part, also after
   await expect(unwritten).toHaveCount(5);
 
   await backstage.steerModel({ hold: 'weigh' });
-  await expect(page.getByText('Weighing each issue')).toBeVisible();
-  await expect(unwritten).toHaveCount(3);
-  await expect(page.getByText(/^Whether /)).toHaveCount(2);
+  await expect(page.getByText('Weighing the fault')).toBeVisible();
+  await expect(unwritten).toHaveCount(4);
+  await expect(page.getByText('The partner came fifty minutes late and sent no')).toBeVisible();
   await expect(ratioFigure(page)).toBeHidden();
 
   await button(page, 'Back').click();
@@ -40,24 +40,27 @@ test('the wait shows the true stage and fills the paper part by part, also after
   await page.reload();
   await card.click();
   await expect(page.getByText('Writing the judgment')).toBeVisible();
-  await expect(page.getByText(/^Issue \d · weight/)).toHaveCount(2);
-  await expect(unwritten).toHaveCount(3);
+  await expect(page.getByText(/^Issue \d · .*’s conduct$/)).toHaveCount(2);
+  await expect(unwritten).toHaveCount(4);
   const settled = await ratioFigure(page).getAttribute('aria-label');
   await expectAccessibleInBothSchemes(page);
 
   await backstage.steerModel({ hold: null });
   await expect(page.getByText('The AI judge')).toBeVisible();
   await expect(unwritten).toHaveCount(0);
+  await expect(page.getByText(/^Whether /)).toHaveCount(2);
   await expect(ratioFigure(page)).toHaveAccessibleName(settled!);
 });
 
 test('a queued case shows its place, and moves up', async ({ openApp, backstage }) => {
   await backstage.steerModel({ hold: 'record' });
-  const other = await backstage.member();
-  const queued = async () =>
-    (await casesOf(other)).filter(({ progress }) => progress?.stage === 'queued');
-  for (let filed = 0; filed < LIMITS.aiRequestsPerDay; filed++)
-    await other.api.post('/cases', SAMPLE_CASE);
+  // Users take turns, so each of the ten cases ahead is another's.
+  const others = await Promise.all(Array.from({ length: 10 }, () => backstage.member()));
+  for (const { api } of others) await api.post('/cases', SAMPLE_CASE);
+  const queued = async () => {
+    const stages = (await Promise.all(others.map(casesOf))).map(([own]) => own?.progress?.stage);
+    return others.filter((_other, place) => stages[place] === 'queued');
+  };
   // The scripted model hears eight at once.
   await expect.poll(queued).toHaveLength(2);
 
@@ -65,10 +68,9 @@ test('a queued case shows its place, and moves up', async ({ openApp, backstage 
   await fillCase(page);
   await askJudge(page);
   await expect(page.getByText('10 requests are ahead of yours.')).toBeVisible();
-  for (const { id } of await queued()) await other.api.delete(`/cases/${id}`);
+  for (const { api } of await queued()) await api.delete('/me');
   await expect(page.getByText('8 requests are ahead of yours.')).toBeVisible();
 
-  await other.api.delete('/me');
   await backstage.steerModel({ hold: null });
   await expect(page.getByText('The AI judge')).toBeVisible();
 });

@@ -5,6 +5,22 @@ import { expect, expectAccessible, test } from './support/fixtures';
 import { answerLink, invitedCase } from './support/invites';
 import { signIn } from './support/steps';
 
+const CHAT = {
+  chatSpeaker: 'Jo',
+  story: `[06/01, 19:00] Jo: I have the table by the window
+[06/01, 19:10] Jo: Are you nearly here?
+[06/01, 19:23] Jo: The waiter has asked twice now
+[06/01, 19:50] Sam: Meeting ran over. Just order without me
+[06/01, 19:51] Jo: It is our anniversary
+[06/01, 19:52] Sam: I know, and I could not get to my phone
+[06/01, 19:53] Jo: I feel like I never come first
+[06/01, 19:54] Sam: That is not fair
+[06/01, 19:55] Jo: Forget it. I am going home
+[06/01, 19:58] Sam: Please wait, I am in a taxi
+[06/01, 20:09] Sam: I am here. Where did you go?
+[06/01, 20:15] Sam: Please pick up`,
+};
+
 const replayPath = (caseId: string) => `/app/cases/${caseId}?view=replay`;
 const bubble = (page: Page, text: string) => page.getByRole('log').getByText(text, { exact: true });
 
@@ -31,7 +47,7 @@ test('with reduced motion a replay shows whole, and is made again twice, switche
   await expect(bubble(page, messages.at(-1)!.text)).toBeVisible();
   await expect(bubble(page, 'I feel like I never come first')).toBeVisible();
   await expect(bubble(page, 'quoted')).toHaveCount(1);
-  await expect(page.getByText(/27 minutes later/)).toBeVisible();
+  await expect(page.getByText('Afterwards the submitter refused six calls.')).toBeVisible();
   await page.getByRole('button', { name: 'Turning point' }).click();
   await expect(page.getByText(messages.find(({ instead }) => instead)!.instead!)).toBeVisible();
   await expectAccessible(page);
@@ -43,12 +59,12 @@ test('with reduced motion a replay shows whole, and is made again twice, switche
     await expect(page.getByText(`Take ${take}`)).toBeVisible();
   }
   await expect(button(page, 'New replay, 0 left')).toBeDisabled();
-  const opening = messages[0]!.text;
-  await expect(bubble(page, opening)).toBeHidden();
+  const reaction = messages.at(-1)!.text;
+  await expect(bubble(page, reaction)).toBeHidden();
   await button(page, 'Earlier replay').click();
   await button(page, 'Earlier replay').click();
   await expect(button(page, 'Earlier replay')).toBeDisabled();
-  await expect(bubble(page, opening)).toBeVisible();
+  await expect(bubble(page, reaction)).toBeVisible();
   await expectAccessible(page);
 
   await button(page, 'Report this answer').click();
@@ -65,7 +81,7 @@ test('it follows the newest bubble, but leaves a reader who scrolled up where th
   backstage,
 }) => {
   const user = await backstage.member();
-  const { id } = await backstage.judgedCase(user);
+  const { id } = await backstage.judgedCase(user, CHAT);
   const { messages } = (await user.api.post<Replay>(`/cases/${id}/replay`)).data;
   const page = await openApp({ user, path: '/health', viewport: { width: 320, height: 568 } });
   await page.clock.install();
@@ -113,6 +129,7 @@ test('it follows the newest bubble, but leaves a reader who scrolled up where th
   await expectAccessible(page);
   await button(page, 'Show all').click();
   await expect(message(last)).toBeVisible();
+  await expect(page.getByText('27 minutes later')).toBeVisible();
 });
 
 test('a replay being written is still pending after leaving, and arrives by itself', async ({

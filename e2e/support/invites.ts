@@ -19,7 +19,10 @@ export async function invitedCase(
 ): Promise<InvitedCase> {
   const owner = await backstage.member();
   const courtCase = await backstage.judgedCase(owner, fields);
-  const { data: invite } = await owner.api.post<Invite>(`/cases/${courtCase.id}/invite`);
+  const sharedFacts = courtCase.verdict?.detail.facts.map((_fact, place) => place);
+  const { data: invite } = await owner.api.post<Invite>(`/cases/${courtCase.id}/invite`, {
+    sharedFacts,
+  });
   return { ...invite, owner, courtCase, path: new URL(invite.url).pathname };
 }
 

@@ -48,10 +48,10 @@ describe.runIf(TEST_DATABASE_URL)('two servers that start together on an empty d
   test("share the day's limit, and hear each case once", async () => {
     const here = await one.member();
     const there = other.actor(here.tokens);
-    let hearings = 0;
-    for (const { model } of [one, other]) {
-      onTestFinished(model.onRequest(({ step }) => (hearings += Number(step === 'record'))));
-    }
+    let questions = 0;
+    for (const { model } of [one, other]) onTestFinished(model.onRequest(() => questions++));
+    await judgedCase(await one.member());
+    const ofOneHearing = questions;
 
     const replies = await Promise.all(
       Array.from({ length: 2 * LIMITS.aiRequestsPerDay }, (_, place) =>
@@ -62,7 +62,7 @@ describe.runIf(TEST_DATABASE_URL)('two servers that start together on an empty d
     const filed = replies.filter(({ status }) => status === 201);
     expect(filed).toHaveLength(LIMITS.aiRequestsPerDay);
     for (const { body } of filed) expect((await heard(there, body.id)).state).toBe('judged');
-    expect(hearings).toBe(filed.length);
+    expect(questions).toBe((1 + filed.length) * ofOneHearing);
   });
 
   test('a sign-out on one closes the socket on the other', async () => {

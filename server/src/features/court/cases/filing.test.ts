@@ -20,8 +20,15 @@ describe('a first hearing', () => {
   it('shows its parts as they finish, then a five-part verdict', async () => {
     const owner = await server.member();
     const socket = await owner.openSocket();
-    const release = server.model.hold('write');
-    onTestFinished(release);
+    // The first line names the topic, after which the issues can be worded.
+    let lines = 0;
+    let release = () => {};
+    onTestFinished(
+      server.model.onRequest(({ step }) => {
+        if (step === 'write' && ++lines === 2) release = server.model.hold('write');
+      }),
+    );
+    onTestFinished(() => release());
 
     const { body: filed } = await owner.post<Case>('/cases', CASE_FORM);
     expect(filed).toMatchObject({ state: 'judging', verdict: null, progress: { stage: 'queued' } });
@@ -29,7 +36,7 @@ describe('a first hearing', () => {
       .poll(async () => (await owner.get<Case>(`/cases/${filed.id}`)).body.progress)
       .toMatchObject({
         stage: 'writing',
-        draft: { issues: expect.any(Array), facts: expect.any(Array) },
+        draft: { issues: expect.any(Array), facts: expect.any(Array), faultA: expect.any(Number) },
       });
     release();
 

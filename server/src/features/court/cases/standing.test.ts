@@ -26,7 +26,8 @@ it('shows the partner a summary and the first ratio, but no story, quote or one-
   const first = await judgedCase(owner);
   const replays = `/cases/${first.id}/replay`;
   await succeeded(owner.post(replays));
-  await succeeded(partner.post(await invitePath(owner, first.id), { text: ANSWER }));
+  const everyFact = [...first.verdict!.detail.facts.keys()];
+  await succeeded(partner.post(await invitePath(owner, first.id, everyFact), { text: ANSWER }));
   const [forOwner, forPartner] = [await heard(owner, first.id), await heard(partner, first.id)];
   await succeeded(owner.post(replays));
 

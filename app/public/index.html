@@ -18,6 +18,8 @@
       property="og:description"
       content="Both sides are heard here. 두 사람의 이야기를 모두 듣습니다."
     />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <link rel="stylesheet" href="/fonts/sans/variable.css" />
     <link rel="stylesheet" href="/fonts/serif/700.css" />
     <link rel="stylesheet" href="/fonts/serif/800.css" />

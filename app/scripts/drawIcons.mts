@@ -1,4 +1,4 @@
-// Draws the icons in assets/. Usage: npx tsx app/scripts/drawIcons.mts
+// Draws the icons in assets/ and public/. Usage: npx tsx app/scripts/drawIcons.mts
 import { chromium } from '@playwright/test';
 import { join } from 'node:path';
 import { findChromium } from '../../e2e/support/chromium';
@@ -26,11 +26,13 @@ const ground = (cornerRadius: number): string => `
   <rect width="100" height="100" rx="${cornerRadius}" fill="url(#hero)"/>`;
 
 const PICTURES = [
-  { file: 'icon.png', pixels: 1024, drawing: ground(0) + scales(0.82) },
+  { file: 'assets/icon.png', pixels: 1024, drawing: ground(0) + scales(0.82) },
   // Android may crop this to a circle of three fifths of its width.
-  { file: 'adaptive-icon.png', pixels: 1024, drawing: scales(0.56) },
-  { file: 'favicon.png', pixels: 96, drawing: ground(22) + scales(1) },
-  { file: 'mark.png', pixels: 512, drawing: scales(0.85) },
+  { file: 'assets/adaptive-icon.png', pixels: 1024, drawing: scales(0.56) },
+  { file: 'assets/favicon.png', pixels: 96, drawing: ground(22) + scales(1) },
+  { file: 'assets/mark.png', pixels: 512, drawing: scales(0.85) },
+  { file: 'public/icon-192.png', pixels: 192, drawing: ground(0) + scales(0.82) },
+  { file: 'public/icon-512.png', pixels: 512, drawing: ground(0) + scales(0.72) },
 ];
 
 const browser = await chromium.launch({ executablePath: findChromium() });
@@ -40,7 +42,7 @@ for (const { file, pixels, drawing } of PICTURES) {
     `<body style="margin:0"><svg viewBox="0 0 100 100" display="block">${drawing}</svg>`,
   );
   await page.screenshot({
-    path: join(import.meta.dirname, '../assets', file),
+    path: join(import.meta.dirname, '..', file),
     omitBackground: true,
   });
 }

@@ -4,6 +4,7 @@ import { cpSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import process from 'node:process';
+import { writeServiceWorker } from './serviceWorker.mjs';
 
 const { resolve } = createRequire(import.meta.url);
 const appFolder = dirname(import.meta.dirname);
@@ -52,4 +53,5 @@ const { status } = spawnSync(
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   },
 );
-process.exit(status ?? 1);
+if (status !== 0) process.exit(status ?? 1);
+if (target === 'web') await writeServiceWorker(join(appFolder, WEB_OUTPUT));

@@ -1,11 +1,14 @@
 import * as z from 'zod';
 import { TEXT_LIMITS } from './limits';
-import { bylineSchema } from './posts';
+import { bylineSchema, editBasisSchema } from './posts';
 import { commentTargetSchema } from './socket';
 import { limitedText } from './text';
 
 export const newCommentSchema = z.object({ text: limitedText(TEXT_LIMITS.comment) });
 export type NewComment = z.infer<typeof newCommentSchema>;
+
+export const commentEditSchema = newCommentSchema.extend(editBasisSchema.shape);
+export type CommentEdit = z.infer<typeof commentEditSchema>;
 
 export const commentSchema = bylineSchema
   .extend({

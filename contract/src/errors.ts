@@ -15,6 +15,7 @@ export const ERROR_STATUS = {
   ownCase: 403,
   notFound: 404,
   wrongState: 409,
+  editConflict: 409,
   mustStayPrivate: 409,
   replayLimit: 409,
   turnLimit: 409,
@@ -44,6 +45,8 @@ export const errorReplySchema = z
       fields: z.record(z.string(), z.string()).optional(),
     }),
     safety: safetyNoticeSchema.optional(),
+    /** On a refused refresh, when the token's account was deleted. */
+    accountDeleted: z.literal(true).optional(),
   })
   .meta({ id: 'Error' });
 export type ErrorReply = z.infer<typeof errorReplySchema>;

@@ -31,6 +31,8 @@ export const LIMITS = {
   /** How long a route waits for the model before it answers 202. */
   longPollSeconds: 25,
   accessTokenMinutes: 15,
+  /** How long a changed request under the same `Idempotency-Key` takes the place of the first. */
+  resendMinutes: 60,
   emailCode: { digits: 6, minutes: 10, tries: 5 },
   reconciliationSteps: { min: 1, max: 5 },
 } as const;

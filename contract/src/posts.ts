@@ -15,11 +15,18 @@ export const bylineSchema = jurorSchema.extend({
 });
 export type Byline = z.infer<typeof bylineSchema>;
 
+/** The `editedAt` that an edit began from. With it, an edit made since is never overwritten. */
+export const editBasisSchema = z.object({ basedOn: instantSchema.nullable().optional() });
+export type EditBasis = z.infer<typeof editBasisSchema>;
+
 export const newPostSchema = z.object({
   title: limitedText(TEXT_LIMITS.postTitle),
   body: limitedText(TEXT_LIMITS.postBody),
 });
 export type NewPost = z.infer<typeof newPostSchema>;
+
+export const postEditSchema = newPostSchema.extend(editBasisSchema.shape);
+export type PostEdit = z.infer<typeof postEditSchema>;
 
 export const postListQuerySchema = pageQuerySchema.extend({
   scope: z.enum(['mine', 'public']).default('public'),

@@ -105,3 +105,7 @@ it('takes a story at its limit that a Mac has decomposed and padded', () => {
   const pasted = `${story.normalize('NFD')}${'\u200b \n'.repeat(4000)}`;
   expect(newCaseSchema.parse({ title: 'A long one', story: pasted }).story).toBe(story);
 });
+
+it('leaves one blank line of a run, however it is filled', () => {
+  expect(cleanText('a\n\n\n\nb\r\n \r\n\u2800\n\t\nc\n\nd\ne')).toBe('a\n\nb\n\nc\n\nd\ne');
+});

@@ -8,6 +8,7 @@ const UNSTORABLE = /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\ud800-\udfff\ufffe\
 const PASTE_RESIDUE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\ufffc]/g;
 // Social apps drop empty lines, so people fill them with a Braille blank or a Hangul filler.
 const UNUSUAL_SPACE = /[^\S\t\n]|[\u2800\u3164]/g;
+const BLANK_LINES = /\n(?:[ \t]*\n){2,}/g;
 const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 
 /** NFC never joins more code points than this into one. */
@@ -19,6 +20,7 @@ function tidy(raw: string): string {
     .replace(UNSTORABLE, '')
     .replace(PASTE_RESIDUE, '')
     .replace(UNUSUAL_SPACE, ' ')
+    .replace(BLANK_LINES, '\n\n')
     .trim();
 }
 

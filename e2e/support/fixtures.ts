@@ -52,7 +52,13 @@ export const test = base.extend<Fixtures, { standIn: StandIn }>({
     await use(async ({ user, path = APP_PATH, baseURL = standIn.url, ...options } = {}) => {
       const localStorage = user ? [{ name: 'session', value: storedSession(user) }] : [];
       const storageState = { cookies: [], origins: [{ origin: baseURL, localStorage }] };
-      const context = await browser.newContext({ baseURL, storageState, ...options });
+      // A journey cannot steer the requests that pass through a service worker.
+      const context = await browser.newContext({
+        baseURL,
+        storageState,
+        serviceWorkers: 'block',
+        ...options,
+      });
       contexts.push(context);
       context.on('weberror', (event) => errors.push(event.error().stack ?? event.error().message));
       context.on('console', (message) => {

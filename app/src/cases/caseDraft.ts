@@ -1,12 +1,12 @@
 import { cleanText, type NewCase } from '@couple-verdict/contract';
-import { readDraft } from '../sync/drafts';
+import { useDraft } from '../sync/drafts';
 
 /** A case that is being filed anew has a draft of its own, so it never replaces another. */
 export function caseDraftKey(fromCaseId = 'new'): string {
   return `case:${fromCaseId}`;
 }
 
-export function hasCaseDraft(): boolean {
-  const { title = '', story = '' } = readDraft<Partial<NewCase>>(caseDraftKey()) ?? {};
+export function useHasCaseDraft(): boolean {
+  const [{ title = '', story = '' }] = useDraft<Partial<NewCase>>(caseDraftKey(), {});
   return cleanText(title + story) !== '';
 }

@@ -1,10 +1,16 @@
-import { newCommentSchema, TEXT_LIMITS, type Comment } from '@couple-verdict/contract';
+import {
+  commentEditSchema,
+  TEXT_LIMITS,
+  type Comment,
+  type CommentEdit,
+} from '@couple-verdict/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Field, Sheet } from '../components';
 import { useDeleteComment, useEditComment } from '../queries/comments';
 import { discardDraft } from '../sync/drafts';
 import { useSchemaForm } from '../sync/useSchemaForm';
+import { useGoBack } from '../utils/useGoBack';
 import { AuthorMenu, ReaderMenu } from './ItemMenus';
 import { UnsavedChanges } from '../components/UnsavedChanges';
 
@@ -18,9 +24,9 @@ function OwnCommentMenu({ comment, onClose }: CommentMenuProps): ReactNode {
   const [editing, setEditing] = useState(false);
   const draftKey = `commentEdit:${comment.id}`;
   const label = t('community.comments.field');
-  const published = { text: comment.text };
+  const published: CommentEdit = { text: comment.text, basedOn: comment.editedAt };
   const form = useSchemaForm({
-    schema: newCommentSchema,
+    schema: commentEditSchema,
     names: { text: label },
     defaultValues: published,
     draftKey,
@@ -68,6 +74,7 @@ function OwnCommentMenu({ comment, onClose }: CommentMenuProps): ReactNode {
 }
 
 export function CommentMenu({ comment, onClose }: CommentMenuProps): ReactNode {
+  const goBack = useGoBack();
   if (comment.mine) return <OwnCommentMenu comment={comment} onClose={onClose} />;
   return (
     <ReaderMenu
@@ -75,6 +82,7 @@ export function CommentMenu({ comment, onClose }: CommentMenuProps): ReactNode {
       targetId={comment.id}
       jurorNo={comment.jurorNo}
       onClose={onClose}
+      onBlocked={comment.byAuthor ? goBack : undefined}
     />
   );
 }

@@ -29,6 +29,8 @@ export function Discussion({ target, audience, header, children }: DiscussionPro
   const animated = !useReducedMotion();
   // Held here, since a row can leave the list while its menu is open.
   const [selected, setSelected] = useState<Comment>();
+  const listed = comments.data?.pages.flatMap(({ items }) => items);
+  const inMenu = listed?.find(({ id }) => id === selected?.id) ?? selected;
   const isOpen = audience === 'public';
   const showNewest = (): void =>
     list.current?.scrollToOffset({ offset: subjectHeight.current, animated });
@@ -93,8 +95,8 @@ export function Discussion({ target, audience, header, children }: DiscussionPro
           }),
         }}
       />
-      {selected && (
-        <CommentMenu key={selected.id} comment={selected} onClose={() => setSelected(undefined)} />
+      {inMenu && (
+        <CommentMenu key={inMenu.id} comment={inMenu} onClose={() => setSelected(undefined)} />
       )}
     </Screen>
   );

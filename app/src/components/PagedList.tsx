@@ -1,9 +1,10 @@
-import { useMemo, useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useMemo, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '../constants';
 import type { PagedQuery } from '../queries/usePages';
-import { useRefetchOnReturn } from '../queries/useRefetchOnReturn';
+import { useKeepFresh } from '../queries/useKeepFresh';
+import { useIsOnline } from '../services/connectivity';
 import { Banner } from './Banner';
 import { QueryFallback } from './QueryView';
 import { useBottomClearance } from './Screen';
@@ -33,9 +34,17 @@ export function PagedList<Item>({
   const { t } = useTranslation();
   const paddingBottom = useBottomClearance();
   const [pulled, setPulled] = useState(false);
-  useRefetchOnReturn(query.refetch);
+  useKeepFresh(query.refetch, query.data?.pages.length);
 
   const pages = query.data?.pages;
+  // A read of the whole list, as on reconnecting, would swallow a request made while it runs.
+  const [endReachedOf, setEndReachedOf] = useState<number>();
+  const { hasNextPage, fetchStatus, isFetchNextPageError, fetchNextPage } = query;
+  const wantsMore = hasNextPage && endReachedOf === pages?.length && !isFetchNextPageError;
+  useEffect(() => {
+    if (wantsMore && fetchStatus === 'idle') void fetchNextPage();
+  }, [wantsMore, fetchStatus, fetchNextPage]);
+
   const items = useMemo(() => {
     // An item whose rank changed between two pages arrives twice.
     const all = pages?.flatMap((page) => page.items) ?? [];
@@ -56,10 +65,7 @@ export function PagedList<Item>({
         setPulled(true);
         void query.refetch().finally(() => setPulled(false));
       }}
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
-          void query.fetchNextPage();
-      }}
+      onEndReached={() => setEndReachedOf(pages?.length)}
       ListHeaderComponent={
         <View style={styles.top}>
           {hero}
@@ -86,6 +92,13 @@ export function PagedList<Item>({
 }
 
 function NextPageState<Item>({ query }: { query: PagedQuery<Item> }): ReactNode {
+  const { t } = useTranslation();
+  if (!useIsOnline() && query.hasNextPage)
+    return (
+      <View style={styles.item}>
+        <Banner icon="cloud-offline-outline" message={t('common.offlineRest')} />
+      </View>
+    );
   if (query.isFetchingNextPage) return <LoadingState />;
   if (query.isFetchNextPageError)
     return <ErrorState error={query.error} onRetry={query.fetchNextPage} />;

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useRefetchOnReturn } from '../queries/useRefetchOnReturn';
+import { useKeepFresh } from '../queries/useKeepFresh';
 import { DetailHeader } from './DetailHeader';
 import { QueryFallback } from './QueryView';
 import { Screen } from './Screen';
@@ -14,7 +14,7 @@ interface QueryScreenProps<Data> {
 
 /** Like `QueryView`, for children that draw the whole screen themselves. */
 export function QueryScreen<Data>({ query, title, children }: QueryScreenProps<Data>): ReactNode {
-  useRefetchOnReturn(query.refetch);
+  useKeepFresh(query.refetch);
   if (query.data !== undefined) return children(query.data);
   return (
     <Screen header={<DetailHeader title={title} />}>

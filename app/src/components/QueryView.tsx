@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useRefetchOnReturn } from '../queries/useRefetchOnReturn';
+import { useKeepFresh } from '../queries/useKeepFresh';
 import { ErrorState, LoadingState, OfflineState } from './States';
 
 type QueryStatus = Pick<UseQueryResult, 'error' | 'isPaused'> & { refetch: () => unknown };
@@ -19,7 +19,7 @@ interface QueryViewProps<Data> {
 
 /** Shows a query's data, cached or fresh, or else its loading, offline or error state. */
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
-  useRefetchOnReturn(query.refetch);
+  useKeepFresh(query.refetch);
   if (query.data === undefined) return <QueryFallback query={query} />;
   return children(query.data);
 }

@@ -6,6 +6,7 @@ import { View, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GRADIENTS, layout, space } from '../constants';
 import { themedStyles } from '../stores/theme';
+import { useToastsBelow } from '../stores/toastPlace';
 import { FormScrollView } from './FormScrollView';
 
 /** True inside a tab, where the tab bar floats over the foot of the screen. */
@@ -45,8 +46,9 @@ export function Screen({
   const { top } = useSafeAreaInsets();
   const clearance = useBottomClearance();
   const isFocused = useIsFocused();
+  const [headerView, placeToasts] = useToastsBelow();
   return (
-    <View style={styles.screen}>
+    <View style={styles.screen} onLayout={placeToasts}>
       {underHero && isFocused && top > 0 && <StatusBar style="light" />}
       {underHero ? (
         <LinearGradient
@@ -58,7 +60,9 @@ export function Screen({
       ) : (
         <View style={[{ height: top }, Boolean(header) && styles.aboveHeader]} />
       )}
-      {header}
+      <View ref={headerView} collapsable={false} onLayout={placeToasts}>
+        {header}
+      </View>
       {scroll ? (
         <FormScrollView
           tabIndex={0}

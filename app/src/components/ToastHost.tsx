@@ -2,15 +2,16 @@ import { createContext, use, useEffect, useReducer, type ReactNode } from 'react
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Toaster } from 'sonner-native';
-import { layout } from '../constants';
 import { fontFace } from '../constants/fonts';
 import { useTheme } from '../stores/theme';
+import { useToastTop } from '../stores/toastPlace';
 
 const CountInnerHost = createContext<(change: 1 | -1) => void>(() => undefined);
 
 /** One host may stand inside another. Only the inner one then shows the toasts. */
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const { scheme } = useTheme();
+  const top = useToastTop();
   const [innerHosts, countInnerHost] = useReducer((count, change: 1 | -1) => count + change, 0);
   const tellOuterHost = use(CountInnerHost);
   useEffect(() => {
@@ -29,7 +30,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
         <Toaster
           theme={scheme}
           position="top-center"
-          offset={layout.toastOffset}
+          offset={top}
           toastOptions={{ titleStyle: fontFace('semibold') }}
         />
       </View>

@@ -4,10 +4,11 @@ import { Toaster } from 'sonner';
 import { corner, layout, shadow, space, TYPE_SCALE } from '../constants';
 import { fontFace } from '../constants/fonts';
 import { useTheme } from '../stores/theme';
+import { useToastTop } from '../stores/toastPlace';
 
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const { scheme, colors } = useTheme();
-  const offset = { top: layout.toastOffset };
+  const offset = { top: useToastTop() };
   const toaster = (
     <Toaster
       theme={scheme}

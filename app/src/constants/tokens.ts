@@ -22,8 +22,6 @@ export const layout = {
   columnWidth: 560,
   tabBarHeight: 72,
   tabBarInset: 14,
-  /** Toasts hang below the header, clear of the back button, the tab bar and the keyboard. */
-  toastOffset: 96,
 } as const;
 
 export type FontWeight = 'regular' | 'semibold' | 'bold' | 'heavy';

@@ -2,15 +2,26 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { parseISO } from 'date-fns/parseISO';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { currentLanguage, i18n } from '.';
+
+const DAY = { year: 'numeric', month: 'long', day: 'numeric' } as const;
 
 /** "January 6, 2027". It takes an instant, or a plain day, which no time zone shifts. */
 export function formatDate(iso: string, language: string = currentLanguage()): string {
-  return parseISO(iso).toLocaleDateString(language, {
-    year: 'numeric',
-    month: 'long',
-    day: 'numeric',
-  });
+  return parseISO(iso).toLocaleDateString(language, DAY);
+}
+
+/** "January 6, 2027 at 6:31 PM": the first whole minute at which the instant has passed. */
+export function formatDeadline(iso: string): string {
+  return roundToNearestMinutes(parseISO(iso), { roundingMethod: 'ceil' }).toLocaleString(
+    currentLanguage(),
+    {
+      ...DAY,
+      hour: 'numeric',
+      minute: '2-digit',
+    },
+  );
 }
 
 function formatSpan(minutes: number, round: (value: number) => number): string {

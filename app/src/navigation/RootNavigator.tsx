@@ -6,6 +6,7 @@ import { useTheme } from '../stores/theme';
 import { AccountGate } from './AccountGate';
 import { linking } from './linking';
 import type { StackParams } from '../constants/routes';
+import { PerAccount } from './PerAccount';
 import { ScreenBoundary } from './ScreenBoundary';
 import { appScreen, PartnerStatement } from './screens';
 
@@ -27,9 +28,12 @@ export function RootNavigator(): ReactNode {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Group
-          screenLayout={({ children }) => (
+          screenLayout={({ route, children }) => (
             <ScreenBoundary>
-              <AccountGate>{children}</AccountGate>
+              <AccountGate>
+                {/* The tabs do this for each of theirs, and so stay on the open one. */}
+                {route.name === 'Tabs' ? children : <PerAccount>{children}</PerAccount>}
+              </AccountGate>
             </ScreenBoundary>
           )}
         >

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { UnderTabBar } from '../components';
 import type { TabParams } from '../constants/routes';
@@ -10,6 +10,8 @@ import CounselScreen from '../screens/counsel/CounselScreen';
 import JuryScreen from '../screens/jury/JuryScreen';
 import MeScreen from '../screens/me/MeScreen';
 import TrialScreen from '../screens/trial/TrialScreen';
+import { keepForOffline } from '../services/offlineShell';
+import { PerAccount } from './PerAccount';
 import { ScreenBoundary } from './ScreenBoundary';
 import { TabPill } from './TabPill';
 
@@ -21,13 +23,17 @@ function TabScene({ children }: { children: ReactNode }): ReactNode {
   return (
     <View style={{ flex: 1, display: hidden ? 'none' : 'flex' }}>
       <UnderTabBar value>
-        <ScreenBoundary>{children}</ScreenBoundary>
+        <ScreenBoundary>
+          <PerAccount>{children}</PerAccount>
+        </ScreenBoundary>
       </UnderTabBar>
     </View>
   );
 }
 
 export function TabNavigator(): ReactNode {
+  // Not at start-up, so that an invite link's reader downloads no more than they see.
+  useEffect(keepForOffline, []);
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

@@ -1,20 +1,23 @@
 import type { EmailStart, EmailVerify, Onboarding, TokenPair } from '@couple-verdict/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { currentLanguage, i18n } from '../locales';
+import { currentLanguage } from '../locales';
 import { api } from '../services/api';
-import type { ApiError } from '../services/apiError';
-import { toast } from '../services/toast';
-import { forgetSession, storeSession, useSession, type AccountKind } from '../stores/session';
+import { forgetDeletedAccount, signOut } from '../services/leaving';
+import { storeSession, useSession, type AccountKind } from '../stores/session';
 import { queryClient, refresh } from '../sync/client';
+import { discardDraft, sendKeyOf } from '../sync/drafts';
 import { queryKeys } from '../sync/keys';
+import { resumeAfterSignIn } from './afterSignIn';
 import { meQuery, useMe } from './me';
 import { useWrite, type Write } from './useWrite';
+
+export const SIGN_IN_DRAFT = 'signIn';
 
 /** Takes up a token pair, however it was earned, and resolves once the profile is known. */
 export async function beginSession(tokens: TokenPair, kind: AccountKind): Promise<void> {
   storeSession(tokens, kind);
   await queryClient.prefetchQuery({ ...meQuery, staleTime: 0 });
+  if (kind === 'registered') resumeAfterSignIn();
 }
 
 /** Makes a guest account, or completes an account that signed in before onboarding. */
@@ -51,36 +54,41 @@ export function useVerifyCode(outcomes: {
     allowGuest: true,
     quiet: ['wrongCode'],
     send: async (attempt: EmailVerify) =>
-      beginSession(await api('POST /auth/email/verify', { body: attempt }), 'registered'),
-    onSuccess: () => outcomes.onSignedIn?.(),
+      beginSession(
+        await api('POST /auth/email/verify', { header: sendKeyOf(SIGN_IN_DRAFT), body: attempt }),
+        'registered',
+      ),
+    onSuccess: () => {
+      outcomes.onSignedIn?.();
+      discardDraft(SIGN_IN_DRAFT);
+    },
     onError: ({ code }) => code === 'wrongCode' && outcomes.onWrongCode(),
   });
 }
 
-function useLeave(): () => void {
+function useGoHome(): () => void {
   const navigation = useNavigation();
+  return () => navigation.reset({ routes: [{ name: 'Tabs' }] });
+}
+
+export function useSignOut(): () => void {
+  const goHome = useGoHome();
   return () => {
-    navigation.reset({ routes: [{ name: 'Tabs' }] });
-    forgetSession();
+    goHome();
+    signOut();
   };
 }
 
-/** The one change that needs no connection: a shared phone can always be cleared. */
-export function useSignOut(): UseMutationResult<unknown, ApiError, void> {
-  return useMutation({
-    mutationFn: () => api('POST /auth/sign-out'),
-    onSettled: useLeave(),
-  });
-}
-
 export function useDeleteAccount(): Write<void, unknown> {
-  const leave = useLeave();
+  const goHome = useGoHome();
   return useWrite({
     allowGuest: true,
     send: () => api('DELETE /me'),
+    // After a lost reply, this read is how the device learns that the account is gone.
+    refreshes: [queryKeys.me],
     onSuccess: () => {
-      leave();
-      toast.success(i18n.t('me.deletion.done'));
+      goHome();
+      forgetDeletedAccount();
     },
   });
 }

@@ -45,6 +45,7 @@ export function usePastGames(): PagedQuery<BalanceRound> {
 export function useBalanceVote(gameId: string): Write<BalanceChoice, BalanceRound> {
   const language = useLanguage();
   return useWrite({
+    resumes: true,
     send: (choice) =>
       api('POST /balance/{id}/vote', {
         path: { id: gameId },

@@ -10,6 +10,7 @@ import {
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '../services/api';
 import { dropFromLists, queryClient } from '../sync/client';
+import { discardDraft, sendKeyOf } from '../sync/drafts';
 import { queryKeys } from '../sync/keys';
 import { findInLists } from '../sync/listedItems';
 import { usePages, type PagedQuery } from './usePages';
@@ -64,34 +65,25 @@ export function useFirstVerdict(caseId: string): UseQueryResult<Verdict> {
   });
 }
 
-export interface Filing {
-  form: NewCase;
-  idempotencyKey: string;
-  /** A failed case that this one takes the place of. */
-  replaces?: string;
-}
-
-async function deleteCase(caseId: string): Promise<void> {
-  await api('DELETE /cases/{id}', { path: { id: caseId } });
-}
-
-/** A guest's story is sent too: the server refuses it, but its refusal may carry helplines. */
-export function useFileCase(onFiled: (courtCase: Case) => void): Write<Filing, Case> {
+/**
+ * A guest's story is sent too: the server refuses it, but its refusal may carry helplines.
+ * `replaces` is a case with no verdict, which goes when this one is filed.
+ */
+export function useFileCase(
+  { draftKey, replaces }: { draftKey: string; replaces?: string },
+  onFiled: (courtCase: Case) => void,
+): Write<NewCase, Case> {
   return useWrite({
     allowGuest: true,
-    send: ({ form, idempotencyKey }: Filing) =>
-      api('POST /cases', { body: form, header: { 'idempotency-key': idempotencyKey } }),
+    send: (body: NewCase) =>
+      api('POST /cases', { query: { replaces }, header: sendKeyOf(draftKey), body }),
     refreshes: [queryKeys.cases, queryKeys.me],
     quiet: ['dailyLimit'],
-    onSuccess: (courtCase, { replaces }) => {
+    onSuccess: (courtCase) => {
+      discardDraft(draftKey);
       rememberCase(courtCase);
       onFiled(courtCase);
-      // If this fails, the old case stays in the list, where it can be deleted.
-      if (replaces)
-        deleteCase(replaces).then(
-          () => forgetCase(replaces),
-          () => undefined,
-        );
+      if (replaces) forgetCase(replaces);
     },
   });
 }
@@ -113,7 +105,7 @@ export function useChangeCase(
 
 export function useDeleteCase(caseId: string, onDeleted: () => void): Write<void, unknown> {
   return useWrite({
-    send: () => deleteCase(caseId),
+    send: () => api('DELETE /cases/{id}', { path: { id: caseId } }),
     refreshes: [queryKeys.cases],
     onSuccess: () => {
       onDeleted();

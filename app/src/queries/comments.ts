@@ -1,6 +1,6 @@
-import type { Comment, CommentTarget, NewComment } from '@couple-verdict/contract';
+import type { Comment, CommentTarget, CommentEdit } from '@couple-verdict/contract';
 import { api } from '../services/api';
-import { idempotencyKeyFor } from '../sync/sendKeys';
+import { sendKeyOf } from '../sync/drafts';
 import { useLiveComments } from '../sync/socket';
 import { dropFromLists } from '../sync/client';
 import { queryKeys } from '../sync/keys';
@@ -27,7 +27,7 @@ export function useSendComment(
     send: (text: string) =>
       api(`POST /${target.targetType}s/{id}/comments`, {
         path: { id: target.targetId },
-        header: { 'idempotency-key': idempotencyKeyFor(commentDraftKey(target)) },
+        header: sendKeyOf(commentDraftKey(target)),
         body: { text },
       }),
     refreshes: [queryKeys.comments(target)],
@@ -35,9 +35,9 @@ export function useSendComment(
   });
 }
 
-export function useEditComment(comment: Comment, onSaved: () => void): Write<NewComment, unknown> {
+export function useEditComment(comment: Comment, onSaved: () => void): Write<CommentEdit, unknown> {
   return useWrite({
-    send: (form: NewComment) =>
+    send: (form: CommentEdit) =>
       api('PATCH /comments/{id}', { path: { id: comment.id }, body: form }),
     refreshes: [queryKeys.comments(comment)],
     onSuccess: onSaved,

@@ -1,7 +1,7 @@
 import type { CounselThread } from '@couple-verdict/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '../services/api';
-import { discardSentDraft, idempotencyKeyFor } from '../sync/sendKeys';
+import { discardDraft, sendKeyOf } from '../sync/drafts';
 import { isWithdrawn, queryClient, refresh } from '../sync/client';
 import { queryKeys } from '../sync/keys';
 import { usePages, type PagedQuery } from './usePages';
@@ -52,11 +52,11 @@ export function useStartCounsel(
     allowGuest: true,
     send: (message: Message) =>
       api('POST /counsel/threads', {
-        header: { ...AT_ONCE, 'idempotency-key': idempotencyKeyFor(counselDraftKey()) },
+        header: { ...AT_ONCE, ...sendKeyOf(counselDraftKey()) },
         body: message,
       }).then(rememberThread),
     onSuccess: (thread) => {
-      discardSentDraft(counselDraftKey());
+      discardDraft(counselDraftKey());
       onSent(thread);
     },
     refreshes: CHANGED_BY_ASKING,
@@ -71,7 +71,7 @@ export function useFollowUp(
     send: (text: string) =>
       api('POST /counsel/threads/{id}/turns', {
         path: { id: threadId },
-        header: { ...AT_ONCE, 'idempotency-key': idempotencyKeyFor(counselDraftKey(threadId)) },
+        header: { ...AT_ONCE, ...sendKeyOf(counselDraftKey(threadId)) },
         body: { text },
       }).then(rememberThread),
     onSuccess: (_thread, text) => onSent(text),
@@ -94,7 +94,7 @@ export function useDeleteCounsel(threadId: string, onDeleted: () => void): Write
     send: () => api('DELETE /counsel/threads/{id}', { path: { id: threadId } }),
     onSuccess: () => {
       onDeleted();
-      discardSentDraft(counselDraftKey(threadId));
+      discardDraft(counselDraftKey(threadId));
       queryClient.removeQueries({ queryKey: queryKeys.counselThread(threadId) });
     },
     refreshes: [queryKeys.counselThreads],

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useLanguage } from '../locales';
 import { api } from '../services/api';
 import { useIsOnline } from '../services/connectivity';
-import { useSession } from '../stores/session';
+import { accountId, useSession } from '../stores/session';
 import { queryClient, refresh } from '../sync/client';
 import { queryKeys } from '../sync/keys';
 import { useWrite, type Write } from './useWrite';
@@ -16,8 +16,8 @@ export const meQuery = queryOptions({
 });
 
 export function useMe(): UseQueryResult<Me> {
-  const hasTokens = useSession((session) => session.tokens !== null);
-  return useQuery({ ...meQuery, enabled: hasTokens });
+  const signedInAs = useSession((session) => session.tokens && accountId(session));
+  return useQuery({ ...meQuery, enabled: Boolean(signedInAs) });
 }
 
 export function useChangeMe(onChanged?: () => void): Write<MeChanges, Me> {

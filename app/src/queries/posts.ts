@@ -1,7 +1,7 @@
-import type { NewPost, Post, PostListQuery } from '@couple-verdict/contract';
+import type { PostEdit, Post, PostListQuery } from '@couple-verdict/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '../services/api';
-import { discardSentDraft, idempotencyKeyFor } from '../sync/sendKeys';
+import { discardDraft, sendKeyOf } from '../sync/drafts';
 import { dropFromLists, queryClient } from '../sync/client';
 import { queryKeys } from '../sync/keys';
 import { findInLists } from '../sync/listedItems';
@@ -32,19 +32,19 @@ export function usePost(postId: string): UseQueryResult<Post> {
 export function useSavePost(
   postId: string | undefined,
   onSaved: (post: Post) => void,
-): Write<NewPost, Post> {
+): Write<PostEdit, Post> {
   const draftKey = postDraftKey(postId);
   return useWrite({
-    send: (form: NewPost) =>
+    send: (form: PostEdit) =>
       postId
         ? api('PATCH /posts/{id}', { path: { id: postId }, body: form })
         : api('POST /posts', {
             body: form,
-            header: { 'idempotency-key': idempotencyKeyFor(draftKey) },
+            header: sendKeyOf(draftKey),
           }),
-    refreshes: [queryKeys.posts],
+    refreshes: [queryKeys.posts, ...(postId ? [queryKeys.post(postId)] : [])],
     onSuccess: (post) => {
-      discardSentDraft(draftKey);
+      discardDraft(draftKey);
       queryClient.setQueryData(queryKeys.post(post.id), post);
       onSaved(post);
     },
@@ -57,7 +57,7 @@ export function useDeletePost(postId: string, onDeleted: () => void): Write<void
     refreshes: [queryKeys.posts],
     onSuccess: () => {
       onDeleted();
-      discardSentDraft(postDraftKey(postId));
+      discardDraft(postDraftKey(postId));
       dropFromLists(queryKeys.posts, postId);
       queryClient.removeQueries({ queryKey: queryKeys.post(postId) });
     },

@@ -1,17 +1,24 @@
 import type { SafetyNotice } from '@couple-verdict/contract';
 import { useNavigation } from '@react-navigation/native';
-import { hashKey, onlineManager, useMutation, type QueryKey } from '@tanstack/react-query';
-import { useRef } from 'react';
+import {
+  hashKey,
+  onlineManager,
+  useMutation,
+  useMutationState,
+  type QueryKey,
+} from '@tanstack/react-query';
+import { useId, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { errorMessage } from '../services/errorMessage';
 import { toApiError, type ApiError, type FailureCode } from '../services/apiError';
 import { doubtOffline } from '../services/connectivity';
-import { showFailure, type ToastId } from '../services/failureToast';
+import { showFailure, watchForEdits, type ToastId } from '../services/failureToast';
 import { toast } from '../services/toast';
 import { offerHelplines } from '../stores/helplines';
-import { sessionStatus } from '../stores/session';
+import { accountId, sessionStatus } from '../stores/session';
 import { refresh } from '../sync/client';
 import { queryKeys } from '../sync/keys';
+import { awaitSignIn } from './afterSignIn';
 
 export interface WriteOptions<Input, Result> {
   send: (input: Input) => Promise<Result>;
@@ -21,6 +28,8 @@ export interface WriteOptions<Input, Result> {
   refreshes?: readonly QueryKey[];
   /** Lets a guest, or someone with no account yet, send it. */
   allowGuest?: boolean;
+  /** A guest's choice is sent once they have signed in. */
+  resumes?: boolean;
   /** Failures that the screen shows itself, which get no toast. */
   quiet?: readonly FailureCode[];
 }
@@ -30,6 +39,8 @@ export interface Write<Input, Result> {
   isPending: boolean;
   /** The input of the latest run. */
   input: Input | undefined;
+  /** The inputs that the server has yet to answer, in the order in which it gets them. */
+  pending: Input[];
   data: Result | undefined;
   error: ApiError | null;
   fields: Record<string, string>;
@@ -37,37 +48,59 @@ export interface Write<Input, Result> {
   reset: () => void;
 }
 
-/** Every change goes through here, so that offline, guests, limits and failures are met one way. */
+interface Attempt {
+  senderId: string | undefined;
+  wasEditedSince: () => boolean;
+}
+
+/**
+ * Every change goes through here, so that offline, guests, limits and failures are met one way.
+ * Runs are sent one after another, so the last one stands.
+ */
 export function useWrite<Input = void, Result = unknown>(
   options: WriteOptions<Input, Result>,
 ): Write<Input, Result> {
   const { send, onSuccess, onError, refreshes = [], allowGuest = false, quiet = [] } = options;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const inFlight = useRef(new Set<string>());
+  const id = useId();
+  const inFlight = useRef<string[]>([]);
   const failureToast = useRef<ToastId>(null);
 
-  const mutation = useMutation<Result, ApiError, Input>({
+  const mutation = useMutation<Result, ApiError, Input, Attempt>({
+    mutationKey: [id],
+    scope: { id },
+    onMutate: () => ({ senderId: accountId(), wasEditedSince: watchForEdits() }),
     mutationFn: (input) => send(input).catch((error: unknown) => Promise.reject(toApiError(error))),
     onSuccess: (result, input) => onSuccess?.(result, input),
-    onError: (error, input) => {
+    onError: (error, input, attempt) => {
+      if (attempt?.senderId && attempt.senderId !== accountId()) return;
       if (!error.safety) offerHelplines(input);
-      if (!quiet.includes(error.code)) explain(error, input);
+      if (!quiet.includes(error.code)) explain(error, input, attempt);
       return onError?.(error, input);
     },
-    onSettled: (_result, _error, input) => {
-      inFlight.current.delete(hashKey([input]));
-      void refresh(...refreshes);
+    onSettled: () => {
+      inFlight.current.shift();
+      if (inFlight.current.length === 0) void refresh(...refreshes);
     },
   });
+  const pending = useMutationState({
+    filters: { mutationKey: [id], status: 'pending' },
+    select: ({ state }) => state.variables as Input,
+  });
 
-  function explain(error: ApiError, input: Input): void {
+  function leadToSignIn(input: Input, now = true): void {
+    awaitSignIn(options.resumes ? (): void => run(input) : undefined);
+    if (now && navigation.isFocused()) navigation.navigate('SignIn');
+  }
+
+  function explain(error: ApiError, input: Input, attempt?: Attempt): void {
     // Sign-in would cover the helplines, so their screen offers it instead.
-    if (error.code === 'signInRequired' && error.safety) return;
-    if (error.code === 'signInRequired') return navigation.navigate('SignIn');
+    if (error.code === 'signInRequired') return leadToSignIn(input, !error.safety);
     if (error.code === 'onboardingRequired' || error.code === 'dailyLimit')
       void refresh(queryKeys.me);
-    const retry = error.retryable ? (): void => run(input) : undefined;
+    const stillMeant = inFlight.current.length === 1 && !attempt?.wasEditedSince();
+    const retry = error.retryable && stillMeant ? (): void => run(input) : undefined;
     failureToast.current = showFailure(errorMessage(error), retry);
   }
 
@@ -79,12 +112,12 @@ export function useWrite<Input = void, Result = unknown>(
       offerHelplines(input);
       return doubtOffline();
     }
-    if (!allowGuest && sessionStatus() !== 'registered') return navigation.navigate('SignIn');
+    if (!allowGuest && sessionStatus() !== 'registered') return leadToSignIn(input);
 
     // A double tap comes before the render that disables its button.
     const fingerprint = hashKey([input]);
-    if (inFlight.current.has(fingerprint)) return;
-    inFlight.current.add(fingerprint);
+    if (inFlight.current.at(-1) === fingerprint) return;
+    inFlight.current.push(fingerprint);
     mutation.mutate(input);
   }
 
@@ -93,6 +126,7 @@ export function useWrite<Input = void, Result = unknown>(
     run,
     isPending,
     input: variables,
+    pending,
     data,
     error,
     fields: error?.fields ?? {},

@@ -14,6 +14,7 @@ export function useTally(caseId: string): UseQueryResult<Tally> {
 
 export function useVote(caseId: string): Write<VoteChoice, Tally> {
   return useWrite({
+    resumes: true,
     send: (choice: VoteChoice) =>
       api('POST /cases/{id}/votes', { path: { id: caseId }, body: { choice } }),
     refreshes: [queryKeys.case(caseId)],

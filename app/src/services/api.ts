@@ -1,5 +1,5 @@
-import { useSession, type Session } from '../stores/session';
-import { toApiError } from './apiError';
+import { accountId, useSession } from '../stores/session';
+import { ApiError, toApiError } from './apiError';
 import { sendRequest, type Call, type Reply, type Route } from './http';
 import { renewTokens } from './tokenRenewal';
 
@@ -11,18 +11,25 @@ export async function api<Name extends Route>(
   route: Name,
   ...[call = {}]: object extends Call<Name> ? [Call<Name>?] : [Call<Name>]
 ): Promise<Reply<Name>> {
-  const sendAs = ({ tokens }: Session): Promise<Reply<Name>> =>
-    sendRequest(route, call as Call<Name>, { accessToken: tokens?.accessToken });
+  const senderId = accountId();
+  // One person's words never go out under the next person's account, nor their replies reach it.
+  function assertSameAccount(): void {
+    if (senderId && senderId !== accountId()) throw new ApiError('unauthenticated');
+  }
+  async function send(): Promise<Reply<Name>> {
+    assertSameAccount();
+    const { accessToken } = useSession.getState().tokens ?? {};
+    const reply = await sendRequest(route, call as Call<Name>, { accessToken });
+    assertSameAccount();
+    return reply;
+  }
 
-  const sender = useSession.getState();
+  const { tokens } = useSession.getState();
   try {
-    return await sendAs(sender);
+    return await send();
   } catch (error) {
-    if (!sender.tokens || toApiError(error).code !== 'unauthenticated') throw error;
-    await renewTokens(sender.tokens.accessToken);
-    const renewed = useSession.getState();
-    // One person's words must never go out under the next person's account.
-    if (renewed.account?.userId !== sender.account?.userId) throw error;
-    return sendAs(renewed);
+    if (!tokens || toApiError(error).code !== 'unauthenticated') throw error;
+    await renewTokens(tokens.accessToken);
+    return send();
   }
 }

@@ -14,6 +14,7 @@ export class ApiError extends Error {
   readonly status: number | null;
   readonly fields: Record<string, string>;
   readonly safety: SafetyNotice | null;
+  readonly accountDeleted: boolean;
 
   constructor(code: FailureCode, status: number | null = null, reply?: ErrorReply) {
     super(reply?.error.message ?? code);
@@ -21,6 +22,7 @@ export class ApiError extends Error {
     this.status = status;
     this.fields = reply?.error.fields ?? {};
     this.safety = reply?.safety ?? null;
+    this.accountDeleted = reply?.accountDeleted ?? false;
   }
 
   /** The same request might succeed if it is sent again. */

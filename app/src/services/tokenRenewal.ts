@@ -1,5 +1,6 @@
 import { expireSession, storeSession, useSession } from '../stores/session';
 import { toApiError } from './apiError';
+import { forgetDeletedAccount } from './leaving';
 import { sendRequest } from './http';
 
 let renewal: Promise<void> | null = null;
@@ -28,7 +29,8 @@ async function exchangeRefreshToken(): Promise<void> {
     const reply = await sendRequest('POST /auth/refresh', { body: { refreshToken } });
     if (isStillCurrent()) storeSession(reply, account.kind);
   } catch (error) {
-    if (toApiError(error).code !== 'unauthenticated') throw error;
-    if (isStillCurrent()) expireSession();
+    const { code, accountDeleted } = toApiError(error);
+    if (code !== 'unauthenticated') throw error;
+    if (isStillCurrent()) (accountDeleted ? forgetDeletedAccount : expireSession)();
   }
 }

@@ -32,6 +32,14 @@ export function useSessionStatus(): SessionStatus {
   return useSession(sessionStatus);
 }
 
+export function accountId({ account }: Session = useSession.getState()): string | undefined {
+  return account?.userId;
+}
+
+export function useAccountId(): string | undefined {
+  return useSession(accountId);
+}
+
 export function storeSession({ userId, ...tokens }: TokenPair, kind: AccountKind): void {
   useSession.setState({ account: { userId, kind }, tokens });
 }

@@ -17,8 +17,8 @@ function followSession(next: Session, previous: Session): void {
   // A toast's retry button holds the last account's text.
   toast.dismiss();
   queryClient.getMutationCache().clear();
-  if (next.account) void queryClient.resetQueries(PERSONAL);
-  else queryClient.removeQueries(PERSONAL);
+  // A query that is merely reset goes back to its first data. `PerAccount` makes each anew.
+  queryClient.removeQueries(PERSONAL);
   void eraseStoredCache();
 
   const guestSignedIn = previous.account.kind === 'guest' && next.account !== null;

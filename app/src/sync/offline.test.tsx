@@ -7,7 +7,7 @@ import { saveDraft } from './drafts';
 const everythingStored = async () =>
   JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 const untilStored = (text: string) =>
-  waitFor(async () => expect(await everythingStored()).toContain(text));
+  waitFor(async () => expect(await AsyncStorage.getItem('cache')).toContain(text));
 const pushSwitch = () => screen.findByRole('switch', { name: 'Push notifications' });
 const untilOnline = () =>
   waitFor(() => expect(screen.queryAllByText(/^No connection/).length).toBe(0));

@@ -5,6 +5,7 @@ import { useSession } from '../stores/session';
 import { guardAccountData } from './accountData';
 import { probeWhileOffline } from '../services/connectivity';
 import { watchDevice } from '../services/device';
+import { keepTellingSignOuts } from '../services/leaving';
 import { restoreDrafts } from './drafts';
 import { keepSocketOpen } from './socket';
 
@@ -24,6 +25,7 @@ export function startServices(): () => void {
     watchDevice(),
     probeWhileOffline(),
     keepSocketOpen(),
+    keepTellingSignOuts(),
   ];
   return () => stops.forEach((stop) => stop());
 }

@@ -8,12 +8,13 @@ import {
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
-import { useSession } from '../stores/session';
+import { accountId } from '../stores/session';
 import { CACHE_LIFETIME_MS, queryClient } from './client';
 import { queryKeys } from './keys';
 
 // Android cannot read back a value over 2 MB, and a Korean character takes three bytes.
 const BUDGET_CHARACTERS = 650_000;
+const SAVE_DELAY_MS = 500;
 
 function firstPageOnly(data: unknown): unknown {
   const { pages, pageParams } = (data ?? {}) as { pages?: unknown[]; pageParams?: unknown[] };
@@ -46,14 +47,19 @@ function serialize(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
-const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: 'cache', serialize });
+const persister = createAsyncStoragePersister({
+  storage: AsyncStorage,
+  key: 'cache',
+  serialize,
+  throttleTime: 0,
+});
 
 // The persist package is typed against its own copy of the client's class.
 const storage = { queryClient, persister } as unknown as PersistQueryClientOptions;
 
 /** A cache written by another account or another version of the app is thrown away unread. */
 function cacheOwner(): string {
-  return `${Constants.expoConfig?.version}:${useSession.getState().account?.userId}`;
+  return `${Constants.expoConfig?.version}:${accountId()}`;
 }
 
 function shouldDehydrateQuery({ queryKey, state }: Query): boolean {
@@ -69,15 +75,22 @@ export function restoreCache(): Promise<void> {
   });
 }
 
+/** The cache is read when it is written, so what is put off never outlives its account. */
 export function keepCacheStored(): () => void {
-  return queryClient.getQueryCache().subscribe(({ type }) => {
-    if (type !== 'updated' && type !== 'removed') return;
-    void persistQueryClientSave({
-      ...storage,
-      buster: cacheOwner(),
-      dehydrateOptions: { shouldDehydrateQuery },
-    });
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function save(): void {
+    timer = undefined;
+    if (!accountId()) return;
+    const dehydrateOptions = { shouldDehydrateQuery };
+    void persistQueryClientSave({ ...storage, buster: cacheOwner(), dehydrateOptions });
+  }
+  const stop = queryClient.getQueryCache().subscribe(({ type }) => {
+    if (type === 'updated' || type === 'removed') timer ??= setTimeout(save, SAVE_DELAY_MS);
   });
+  return () => {
+    stop();
+    clearTimeout(timer);
+  };
 }
 
 export async function eraseStoredCache(): Promise<void> {

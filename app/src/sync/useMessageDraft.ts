@@ -1,6 +1,5 @@
 import { cleanText } from '@couple-verdict/contract';
 import { readDraft, useDraft } from './drafts';
-import { discardSentDraft } from './sendKeys';
 
 interface MessageDraft {
   text: string;
@@ -10,14 +9,14 @@ interface MessageDraft {
 }
 
 export function useMessageDraft(draftKey: string): MessageDraft {
-  const [text, setText, clear] = useDraft(draftKey, '');
+  const [text, save, clear] = useDraft(draftKey, '');
+  const setText = (typed: string): void => (typed ? save(typed) : clear());
   function onSent(sent: string): void {
     const typed = readDraft<string>(draftKey) ?? '';
     const clean = cleanText(typed);
     const unsent = clean.startsWith(sent) ? clean.slice(sent.length).trimStart() : typed;
-    discardSentDraft(draftKey);
-    if (unsent) setText(unsent);
-    else clear();
+    clear();
+    if (unsent) save(unsent);
   }
   return { text, setText, onSent };
 }

@@ -60,7 +60,6 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
 
   const untouched = hashKey([defaultValues]);
   useEffect(() => {
-    if (!draftKey) return;
     let latest = hashKey([form.getValues()]);
     return form.subscribe({
       formState: { values: true },
@@ -69,6 +68,7 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
         if (current === latest) return;
         latest = current;
         withdrawRetryOffers();
+        if (!draftKey) return;
         if (current === untouched) discardDraft(draftKey);
         else saveDraft(draftKey, values);
       },

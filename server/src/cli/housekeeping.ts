@@ -1,6 +1,6 @@
 import { serviceDay } from '@couple-verdict/contract';
 import { lt } from 'drizzle-orm';
-import { emailCodes, tokenPairs } from '../features/accounts/tables';
+import { deletedTokens, emailCodes, tokenPairs } from '../features/accounts/tables';
 import { aiUsage } from '../features/aiRequests/tables';
 import { rateLimitCounts } from '../platform/http/tables';
 import { oauthAttempts, oauthCodes } from '../features/accounts/oauth/tables';
@@ -13,6 +13,7 @@ const RETIRED_TOKEN_DAYS = 30;
 
 export async function removeExpired({ db, now }: Services): Promise<void> {
   await db.delete(aiUsage).where(lt(aiUsage.day, serviceDay(now())));
+  await db.delete(deletedTokens).where(lt(deletedTokens.expiresOn, serviceDay(now())));
   await db.delete(emailCodes).where(lt(emailCodes.expiresAt, now()));
   await db.delete(oauthAttempts).where(lt(oauthAttempts.expiresAt, now()));
   await db.delete(oauthCodes).where(lt(oauthCodes.expiresAt, now()));

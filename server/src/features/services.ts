@@ -16,8 +16,8 @@ export interface PushGateway {
 
 export interface EmailCodes {
   send(email: string, language: Language): Promise<void>;
-  /** True once for the right code. Every call spends a try. */
-  redeem(email: string, code: string): Promise<boolean>;
+  /** True once for the right code, and again only under the same key. A wrong code spends a try. */
+  redeem(email: string, code: string, idempotencyKey?: string): Promise<boolean>;
 }
 
 /** What other features hold for an account. `accounts/` lies below them, so it is handed these. */

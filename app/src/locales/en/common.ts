@@ -25,6 +25,8 @@ export const common = {
   offlineBody: 'This will load as soon as you’re connected again.',
   offlineStrip: 'No connection. Showing what’s saved.',
   offlineWrite: 'You’re offline. Nothing was sent.',
+  offlineRest: 'The rest will load when you’re connected again.',
+  stillUnsent: 'You’re signed in. Nothing has been sent yet, so send it again when you’re ready.',
   notUpdated: 'Couldn’t update. Showing what’s saved.',
   standIn: 'Stand-in server: answers are scripted, not AI.',
   disclaimer: 'For entertainment and reference. No legal effect.',

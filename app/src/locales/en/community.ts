@@ -11,6 +11,11 @@ export const community = {
     comment: { title: 'Delete this comment?', message: 'This can’t be undone.' },
   },
   unsaved: { message: 'These changes aren’t saved yet.', discard: 'Discard' },
+  conflict: {
+    title: 'Meanwhile, this was saved from elsewhere',
+    takeSaved: 'Use that text',
+    keepMine: 'Go on with mine',
+  },
   comments: {
     heading: 'Comments',
     field: 'Comment',

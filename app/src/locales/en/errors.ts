@@ -14,6 +14,7 @@ const code = {
   ownInvite: 'This link is for your partner.',
   ownCase: 'You can’t vote on your own case.',
   notFound: 'It may have been deleted, hidden or made private.',
+  editConflict: 'This was edited elsewhere, so nothing was saved. Choose between the two texts.',
   wrongState: 'Things have changed since this screen loaded, so that can’t be done now.',
   mustStayPrivate: 'This case has to stay private.',
   replayLimit: 'All {{limits.replaysPerCase}} replays of this case have been made.',

@@ -56,8 +56,7 @@ export const filing = {
   limitTitle: 'No requests left today',
   limitKept: 'Your draft is kept.',
   signInFirst: 'Nothing was filed, and your draft is kept. Filing a case needs a sign-in.',
-  replaces:
-    'Say who did what, and what the two of you disagree about. Filing this replaces the case that couldn’t be heard.',
+  replaces: 'Filing this replaces the case that got no verdict.',
   clear: {
     action: 'Start over',
     title: 'Start over?',

@@ -28,6 +28,8 @@ export const common: Translation<typeof english> = {
   offlineBody: '다시 연결되면 바로 불러올게요.',
   offlineStrip: '연결이 끊겨 저장된 내용을 보여 드려요.',
   offlineWrite: '오프라인 상태라 보내지 않았어요.',
+  offlineRest: '나머지는 다시 연결되면 불러올게요.',
+  stillUnsent: '로그인했어요. 아직 보내지 않았으니 준비되면 다시 보내 주세요.',
   notUpdated: '새로 불러오지 못해 저장된 내용을 보여 드려요.',
   standIn: '테스트 서버: AI가 아닌 정해진 답변이 나와요.',
   disclaimer: '재미와 참고를 위한 것으로, 법적 효력은 없어요.',

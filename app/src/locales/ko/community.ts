@@ -14,6 +14,11 @@ export const community: Translation<typeof english> = {
     comment: { title: '이 댓글을 삭제할까요?', message: '삭제하면 되돌릴 수 없어요.' },
   },
   unsaved: { message: '아직 저장하지 않은 내용이에요.', discard: '되돌리기' },
+  conflict: {
+    title: '그사이 다른 곳에서 이렇게 저장했어요',
+    takeSaved: '저장된 글로 바꾸기',
+    keepMine: '내가 쓰던 글로 계속하기',
+  },
   comments: {
     heading: '댓글',
     field: '댓글',

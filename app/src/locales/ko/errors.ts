@@ -16,6 +16,7 @@ export const errors: Translation<typeof english> = {
     ownInvite: '이 링크는 상대방을 위한 링크예요.',
     ownCase: '내 사건에는 투표할 수 없어요.',
     notFound: '삭제됐거나, 숨겨졌거나, 비공개로 바뀌었을 수 있어요.',
+    editConflict: '다른 곳에서 먼저 수정해서 저장하지 않았어요. 두 글 중 하나를 골라 주세요.',
     wrongState: '그사이 상태가 바뀌어 지금은 할 수 없어요.',
     mustStayPrivate: '이 사건은 공개할 수 없어요.',
     replayLimit: '이 사건의 대화 재연 {{limits.replaysPerCase}}번을 모두 썼어요.',

@@ -58,8 +58,7 @@ export const filing: Translation<typeof english> = {
   limitTitle: '오늘 남은 요청이 없어요',
   limitKept: '쓰던 글은 그대로 남아 있어요.',
   signInFirst: '아직 접수되지 않았고, 쓰던 글은 남아 있어요. 접수하려면 로그인이 필요해요.',
-  replaces:
-    '누가 무엇을 했고 어떤 점에서 생각이 다른지 적어 주세요. 접수하면 심리하지 못한 이전 사건을 대신해요.',
+  replaces: '새로 접수하면 판결이 나오지 않은 이전 사건은 지워져요.',
   clear: {
     action: '처음부터 다시 쓰기',
     title: '처음부터 다시 쓸까요?',

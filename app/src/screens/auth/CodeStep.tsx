@@ -11,11 +11,17 @@ const RESEND_SECONDS = 30;
 
 interface CodeStepProps {
   email: string;
+  onResent: (email: string) => void;
   onOtherAddress: () => void;
   onSignedIn?: () => void;
 }
 
-export function CodeStep({ email, onOtherAddress, onSignedIn }: CodeStepProps): ReactNode {
+export function CodeStep({
+  email,
+  onResent,
+  onOtherAddress,
+  onSignedIn,
+}: CodeStepProps): ReactNode {
   const { t } = useTranslation();
   const [code, setCode] = useState('');
   const [error, setError] = useState<string>();
@@ -51,7 +57,7 @@ export function CodeStep({ email, onOtherAddress, onSignedIn }: CodeStepProps): 
       <CodeBoxes value={code} onChange={enter} invalid={error !== undefined} />
       <FieldNote error={error} />
       <WhereTheCodeIs />
-      <ResendButton email={email} />
+      <ResendButton email={email} onResent={onResent} />
       <Button compact variant="bare" label={t('auth.code.otherAddress')} onPress={onOtherAddress} />
     </Screen>
   );
@@ -66,11 +72,12 @@ function WhereTheCodeIs(): ReactNode {
   return <Banner icon="mail-outline" message={t('auth.code.checkInbox')} />;
 }
 
-function ResendButton({ email }: { email: string }): ReactNode {
+function ResendButton({ email, onResent }: Pick<CodeStepProps, 'email' | 'onResent'>): ReactNode {
   const { t } = useTranslation();
   const [sentAt, setSentAt] = useState(Date.now);
   const [seconds, setSeconds] = useState(RESEND_SECONDS);
   const request = useRequestCode(() => {
+    onResent(email);
     setSentAt(Date.now());
     setSeconds(RESEND_SECONDS);
     toast.success(t('auth.code.resent'));

@@ -1,9 +1,10 @@
-import { emailStartSchema } from '@couple-verdict/contract';
+import { emailStartSchema, LIMITS } from '@couple-verdict/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, DetailHeader, Field, Screen } from '../../components';
-import { useRequestCode } from '../../queries/auth';
+import { SIGN_IN_DRAFT, useRequestCode } from '../../queries/auth';
 import { useSessionStatus } from '../../stores/session';
+import { discardDraft, readDraft, saveDraft } from '../../sync/drafts';
 import { useSchemaForm } from '../../sync/useSchemaForm';
 import { CodeStep } from './CodeStep';
 import { OAuthButton } from './OAuthButton';
@@ -15,10 +16,26 @@ interface SignInStepsProps {
   notice?: ReactNode;
 }
 
+/** Kept while the code lasts, since a phone may reload the page while its owner reads the mail. */
+function useCodeSentTo(): [email: string | null, setEmail: (email: string | null) => void] {
+  const [sentTo, setSentTo] = useState(() => {
+    const sent = readDraft<{ email: string; at: number }>(SIGN_IN_DRAFT);
+    return sent && Date.now() - sent.at < LIMITS.emailCode.minutes * 60_000 ? sent.email : null;
+  });
+  return [
+    sentTo,
+    (email) => {
+      if (email) saveDraft(SIGN_IN_DRAFT, { email, at: Date.now() });
+      else discardDraft(SIGN_IN_DRAFT);
+      setSentTo(email);
+    },
+  ];
+}
+
 export function SignInSteps({ onLeave, notice }: SignInStepsProps): ReactNode {
   const { t } = useTranslation();
   const hasAccount = useSessionStatus() !== 'none';
-  const [sentTo, setSentTo] = useState<string | null>(null);
+  const [sentTo, setSentTo] = useCodeSentTo();
   const request = useRequestCode(setSentTo);
   const form = useSchemaForm({
     schema: emailStartSchema,
@@ -28,7 +45,14 @@ export function SignInSteps({ onLeave, notice }: SignInStepsProps): ReactNode {
   const submit = form.handleSubmit(request.run);
 
   if (sentTo)
-    return <CodeStep email={sentTo} onOtherAddress={() => setSentTo(null)} onSignedIn={onLeave} />;
+    return (
+      <CodeStep
+        email={sentTo}
+        onResent={setSentTo}
+        onOtherAddress={() => setSentTo(null)}
+        onSignedIn={onLeave}
+      />
+    );
   return (
     <Screen
       header={<DetailHeader title={t('common.signIn')} onBack={onLeave ?? null} />}

@@ -1,4 +1,4 @@
-import { newPostSchema, TEXT_LIMITS, type Post } from '@couple-verdict/contract';
+import { postEditSchema, TEXT_LIMITS, type Post, type PostEdit } from '@couple-verdict/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, DetailHeader, Field, QueryScreen, Screen } from '../../components';
@@ -11,9 +11,13 @@ import { UnsavedChanges } from '../../components/UnsavedChanges';
 function PostForm({ post }: { post?: Post }): ReactNode {
   const { t } = useTranslation();
   const names = { title: t('board.form.title'), body: t('board.form.body') };
-  const published = { title: post?.title ?? '', body: post?.body ?? '' };
+  const published: PostEdit = {
+    title: post?.title ?? '',
+    body: post?.body ?? '',
+    basedOn: post?.editedAt,
+  };
   const form = useSchemaForm({
-    schema: newPostSchema,
+    schema: postEditSchema,
     names,
     defaultValues: published,
     draftKey: postDraftKey(post?.id),
@@ -56,11 +60,12 @@ function PostForm({ post }: { post?: Post }): ReactNode {
   );
 }
 
+/** When the post changes, the form starts again: from its draft if it has one, else from the new text. */
 function EditPost({ postId }: { postId: string }): ReactNode {
   const { t } = useTranslation();
   return (
     <QueryScreen query={usePost(postId)} title={t('board.form.edit')}>
-      {(post) => <PostForm key={post.id} post={post} />}
+      {(post) => <PostForm key={`${post.id} ${post.editedAt}`} post={post} />}
     </QueryScreen>
   );
 }

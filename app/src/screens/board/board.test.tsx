@@ -16,7 +16,7 @@ async function openAnothersPost() {
   });
   await launchApp({ user: await backstage.member(), path: `/app/board/${post.id}` });
   await screen.findByText('No comments yet');
-  return { author, id: post.id };
+  return { id: post.id };
 }
 
 test('a post keeps its draft and its key through a timeout and a restart', async () => {
@@ -52,8 +52,8 @@ test('words typed while a comment is on its way stay in the field', async () => 
 });
 
 test('a comment arrives live, and leaves when its writer is blocked', async () => {
-  const { author, id } = await openAnothersPost();
-  await author.api.post(`/posts/${id}/comments`, { text: 'Nobody?' });
+  const { id } = await openAnothersPost();
+  await (await backstage.member()).api.post(`/posts/${id}/comments`, { text: 'Nobody?' });
   await screen.findByText('Nobody?');
   await press('Comment options');
   await press('Block this juror');

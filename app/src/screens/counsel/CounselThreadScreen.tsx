@@ -38,7 +38,9 @@ export default function CounselThreadScreen({
           key={thread.id}
           title={title}
           thread={thread}
-          onDeleted={() => navigation.popTo('Tabs', { screen: 'Counsel' })}
+          onDeleted={() =>
+            navigation.isFocused() && navigation.popTo('Tabs', { screen: 'Counsel' })
+          }
         />
       )}
     </QueryScreen>

@@ -22,7 +22,9 @@ export default function NewCounselScreen({ navigation }: ScreenProps<'NewCounsel
     defaultValues: { text: '' },
     draftKey: counselDraftKey(),
   });
-  const start = useStartCounsel(({ id }) => navigation.replace('CounselThread', { threadId: id }));
+  const start = useStartCounsel(({ id }) => {
+    if (navigation.isFocused()) navigation.replace('CounselThread', { threadId: id });
+  });
 
   return (
     <Screen

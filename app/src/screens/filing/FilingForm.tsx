@@ -18,7 +18,7 @@ import {
 import type { ScreenProps } from '../../constants/routes';
 import { useFileCase } from '../../queries/cases';
 import { useMe } from '../../queries/me';
-import { discardSentDraft, idempotencyKeyFor } from '../../sync/sendKeys';
+import { discardDraft } from '../../sync/drafts';
 import { useSchemaForm } from '../../sync/useSchemaForm';
 import { ModelStatus } from '../../components/ModelStatus';
 import { caseDraftKey } from '../../cases/caseDraft';
@@ -42,7 +42,7 @@ export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
   const [clearing, setClearing] = useState(false);
 
   const draftKey = caseDraftKey(earlier?.id);
-  const replaces = earlier?.state === 'failed' && !earlier.verdict ? earlier.id : undefined;
+  const replaces = earlier?.verdict ? undefined : earlier?.id;
   const names = {
     title: t('filing.caseTitle.label'),
     story: t('filing.story.label'),
@@ -56,8 +56,7 @@ export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
     defaultValues: earlier ? formOf(earlier) : BLANK_CASE,
     draftKey,
   });
-  const filing = useFileCase(({ id }) => {
-    discardSentDraft(draftKey);
+  const filing = useFileCase({ draftKey, replaces }, ({ id }) => {
     if (navigation.isFocused()) navigation.replace('Verdict', { caseId: id });
   });
 
@@ -68,7 +67,7 @@ export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
 
   function file(form: NewCase): void {
     setToPublish(null);
-    filing.run({ form, idempotencyKey: idempotencyKeyFor(draftKey), replaces });
+    filing.run(form);
   }
 
   function submit(form: NewCase): void {
@@ -168,7 +167,7 @@ export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
         onConfirm={() => {
           reset(BLANK_CASE);
           filing.reset();
-          discardSentDraft(draftKey);
+          discardDraft(draftKey);
           setClearing(false);
         }}
       />

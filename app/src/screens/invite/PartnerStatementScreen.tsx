@@ -5,7 +5,7 @@ import { DetailHeader, LoadingState, QueryFallback, Screen } from '../../compone
 import type { ScreenProps } from '../../constants/routes';
 import { isWithdrawn } from '../../sync/client';
 import { useInvite } from '../../queries/invites';
-import { useRefetchOnReturn } from '../../queries/useRefetchOnReturn';
+import { useKeepFresh } from '../../queries/useKeepFresh';
 import { ClosedLink } from './ClosedLink';
 import { OpenLink } from './OpenLink';
 import { useStatement } from './useStatement';
@@ -24,7 +24,7 @@ function LinkPage({ token }: { token: string }): ReactNode {
   const link = useInvite(token);
   const statement = useStatement(token);
   const { answer, deliveredTo } = statement;
-  useRefetchOnReturn(link.refetch);
+  useKeepFresh(link.refetch);
 
   useFocusEffect(
     useCallback(() => {

@@ -20,8 +20,7 @@ export function JuryBox({ courtCase, verdict }: { courtCase: Case; verdict: Verd
   const jurorHint = chosen ? 'voted' : 'notVoted';
 
   function cast(choice: VoteChoice): void {
-    // Two votes under way at once could reach the server in either order.
-    if (vote.isPending || choice === chosen) return;
+    if (choice === chosen) return;
     haptics.tap();
     vote.run(choice);
   }

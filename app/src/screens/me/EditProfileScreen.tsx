@@ -14,7 +14,7 @@ import {
 import { useGoBack } from '../../utils/useGoBack';
 import { useChangeMe, useMe } from '../../queries/me';
 import { toast } from '../../services/toast';
-import { formatDate } from '../../locales/dates';
+import { formatDeadline } from '../../locales/dates';
 import { jurorTraits } from '../../locales/jurors';
 import { useSchemaForm } from '../../sync/useSchemaForm';
 import { ProfileChoices } from '../../profile/ProfileChoices';
@@ -55,7 +55,7 @@ function ProfileForm({ me }: { me: Me }): ReactNode {
         <Banner
           tone="warning"
           icon="time-outline"
-          message={t('me.profile.locked', { date: formatDate(lockedUntil) })}
+          message={t('me.profile.locked', { date: formatDeadline(lockedUntil) })}
         />
       ) : (
         <Banner message={t('me.profile.rule')} />

@@ -20,8 +20,7 @@ export function SignOutRow(): ReactNode {
         title={t('me.signOut.title')}
         message={t('me.signOut.body')}
         confirmLabel={t('me.signOut.label')}
-        busy={signOut.isPending}
-        onConfirm={signOut.mutate}
+        onConfirm={signOut}
       />
     </>
   );

@@ -21,9 +21,14 @@ function Switches({ me }: { me: Me }): ReactNode {
   const { t } = useTranslation();
   const change = useChangeMe();
   // A switch moves at once, and moves back if the server does not take the change.
-  const pending = change.isPending ? change.input : undefined;
-  const pushOn = pending?.pushEnabled ?? me.pushPermission === 'granted';
-  const topics = { ...me.notifications, ...pending?.notifications };
+  const pushOn = change.pending.reduce(
+    (on, { pushEnabled = on }) => pushEnabled,
+    me.pushPermission === 'granted',
+  );
+  const topics = change.pending.reduce<Me['notifications']>(
+    (wanted, { notifications }) => ({ ...wanted, ...notifications }),
+    me.notifications,
+  );
   return (
     <>
       <MenuGroup>

@@ -1,22 +1,20 @@
 import { LIMITS } from '@couple-verdict/contract';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Hero, HeroFigure, Screen } from '../../components';
 import type { TabProps } from '../../constants/routes';
 import { useMe } from '../../queries/me';
-import { useRefetchOnReturn } from '../../queries/useRefetchOnReturn';
+import { useKeepFresh } from '../../queries/useKeepFresh';
 import { jurorName } from '../../locales/jurors';
-import { hasCaseDraft } from '../../cases/caseDraft';
+import { useHasCaseDraft } from '../../cases/caseDraft';
 import { ModelStatus } from '../../components/ModelStatus';
 import { MyCaseList } from './MyCaseList';
 
 export default function TrialScreen({ navigation }: TabProps<'Trial'>): ReactNode {
   const { t } = useTranslation();
   const { data: me, refetch } = useMe();
-  useRefetchOnReturn(refetch);
-  const [hasDraft, setHasDraft] = useState(hasCaseDraft);
-  useFocusEffect(useCallback(() => setHasDraft(hasCaseDraft()), []));
+  useKeepFresh(refetch);
+  const hasDraft = useHasCaseDraft();
 
   return (
     <Screen scroll={false} underHero>

@@ -7,7 +7,6 @@ import { useChangeCase, useDeleteCase } from '../../queries/cases';
 import { discardDraft } from '../../sync/drafts';
 import { toast } from '../../services/toast';
 import { ReportSheet } from '../../community/ReportSheet';
-import { discardSentDraft } from '../../sync/sendKeys';
 import { caseDraftKey } from '../../cases/caseDraft';
 import { PublishSheet } from '../../cases/PublishSheet';
 import { inviteDraftKey, InviteSheet } from './inviting/InviteSheet';
@@ -49,7 +48,7 @@ export function CaseSheets({ courtCase, sheet, openSheet }: CaseSheetsProps): Re
     toast.success(t(`verdict.madeVisible.${visibility}`));
   });
   const deletion = useDeleteCase(id, () => {
-    discardSentDraft(caseDraftKey(id));
+    discardDraft(caseDraftKey(id));
     discardDraft(inviteDraftKey(id));
     verdict?.detail.steps.forEach((_step, place) => discardDraft(lineDraftKey(verdict.id, place)));
     onClose();

@@ -44,9 +44,13 @@ export function regionOf(c: Context): string | null {
   return (c.req.header(REGION_HEADER) || firstLanguage?.[1])?.toUpperCase() ?? null;
 }
 
+export function bearerToken(c: Context): string | undefined {
+  return /^Bearer +(\S+)$/i.exec(c.req.header('Authorization') ?? '')?.[1];
+}
+
 export function gates(services: Services): Gates {
   async function identify(c: Context): Promise<Caller> {
-    const token = /^Bearer +(\S+)$/i.exec(c.req.header('Authorization') ?? '')?.[1];
+    const token = bearerToken(c);
     const user = token ? await signedInUserOf(services, token) : null;
     if (!user) throw new ApiError('unauthenticated');
     if (c.req.method !== 'GET') await services.rateLimits.spend('writesPerAccount', user.id);

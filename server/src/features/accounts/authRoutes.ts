@@ -8,6 +8,7 @@ import {
 import { createRoute } from '@hono/zod-openapi';
 import { ApiError } from '../../platform/http/apiError';
 import { clientAddress } from '../../platform/http/clientAddress';
+import { idempotencyHeaders } from '../../platform/http/idempotency';
 import {
   createRouter,
   doneOrError,
@@ -17,10 +18,11 @@ import {
   type Router,
 } from '../../platform/http/router';
 import type { Services } from '../services';
-import { gates } from './access';
+import { bearerToken, gates } from './access';
+import { isOfDeletedAccount } from './deletion';
 import { mailboxOf } from './mailbox';
 import { createGuest, emailIdentity, signInAs } from './signIn';
-import { endSignIn, rotateTokens } from './tokens';
+import { endSignIn, rotateTokens, signInOf } from './tokens';
 
 export const tokensOrError = { 200: jsonReply(tokenPairSchema, 'The tokens'), ...orError };
 
@@ -71,12 +73,13 @@ export function authRoutes(services: Services): Router {
       path: '/auth/email/verify',
       summary: "Sign in with a code. A guest's token upgrades that guest",
       ...gate.optional,
-      request: { body: jsonBody(emailVerifySchema) },
+      request: { headers: idempotencyHeaders, body: jsonBody(emailVerifySchema) },
       responses: tokensOrError,
     }),
     async (c) => {
       const { email, code } = c.req.valid('json');
-      if (!(await emailCodes.redeem(email, code))) throw new ApiError('wrongCode');
+      const key = c.req.valid('header')['idempotency-key'];
+      if (!(await emailCodes.redeem(email, code, key))) throw new ApiError('wrongCode');
       const tokens = await db.transaction(async (tx) =>
         signInAs(services, tx, await emailIdentity(services, tx, email), c.var.caller),
       );
@@ -94,9 +97,11 @@ export function authRoutes(services: Services): Router {
     }),
     async (c) => {
       await rateLimits.spend('refreshesPerClient', clientAddress(c, settings));
-      const tokens = await rotateTokens(services, c.req.valid('json').refreshToken);
-      if (!tokens) throw new ApiError('unauthenticated');
-      return c.json(tokens, 200);
+      const { refreshToken } = c.req.valid('json');
+      const tokens = await rotateTokens(services, refreshToken);
+      if (tokens) return c.json(tokens, 200);
+      const deleted = await isOfDeletedAccount(db, refreshToken);
+      throw new ApiError('unauthenticated', deleted ? { accountDeleted: true } : {});
     },
   );
 
@@ -104,13 +109,14 @@ export function authRoutes(services: Services): Router {
     createRoute({
       method: 'post',
       path: '/auth/sign-out',
-      summary: 'End this sign-in, with its tokens and sockets',
-      ...gate.anyAccount,
+      summary: 'End this sign-in, with its tokens and sockets. An expired access token will do',
+      security: gate.anyAccount.security,
       responses: doneOrError,
     }),
     async (c) => {
-      const { id, signInId } = c.var.caller;
-      await endSignIn(db, { signInId, userId: id });
+      const signIn = await signInOf(db, bearerToken(c) ?? '');
+      if (!signIn) throw new ApiError('unauthenticated');
+      await endSignIn(db, signIn);
       return c.body(null, 204);
     },
   );

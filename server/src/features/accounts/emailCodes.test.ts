@@ -83,3 +83,31 @@ it('says when mail is down, and holds that against nobody', async () => {
   expect((await verify('down@example.com', await sentCode('down@example.com'))).status).toBe(200);
   expect(server.logLines.join('')).not.toContain('down@');
 });
+
+it('keeps the last code when a new one cannot be sent', async () => {
+  const code = await sentCode('resend@example.com');
+  mail.down = true;
+  expect((await start('resend@example.com')).status).toBe(503);
+  mail.down = false;
+  expect((await verify('resend@example.com', code)).status).toBe(200);
+});
+
+it('takes a used code again under its key alone, until it expires', async () => {
+  const email = 'lost@example.com';
+  const code = await sentCode(email);
+  const under = (key: string) =>
+    server.nobody.send<TokenPair>(
+      'POST',
+      '/auth/email/verify',
+      { email, code },
+      { 'Idempotency-Key': key },
+    );
+  const { userId } = (await under('mine')).body;
+
+  expect((await under('another')).status).toBe(400);
+  expect((await verify(email, code)).status).toBe(400);
+  for (let repeats = 0; repeats < 6; repeats++)
+    expect((await under('mine')).body.userId).toBe(userId);
+  server.advanceClock(10 * MINUTE_MS);
+  expect((await under('mine')).status).toBe(400);
+});

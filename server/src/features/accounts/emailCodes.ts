@@ -20,20 +20,15 @@ export function createEmailCodes(services: BaseServices): EmailCodes {
         tries: 0,
         expiresAt: shifted(now(), minutes * MINUTE_MS),
       };
+      // Stored only once it is sent, so a failure leaves the last code standing and none to guess.
+      await deliver(email, code, language);
       await db
         .insert(emailCodes)
         .values({ addressKey: keyedHash(email), ...fresh })
         .onConflictDoUpdate({ target: emailCodes.addressKey, set: fresh });
-      try {
-        await deliver(email, code, language);
-      } catch (error) {
-        // An unsent code does not count against the mailbox, so it must not be there to guess.
-        await db.delete(emailCodes).where(eq(emailCodes.addressKey, keyedHash(email)));
-        throw error;
-      }
     },
 
-    redeem: (email, code) =>
+    redeem: (email, code, idempotencyKey) =>
       db.transaction(async (tx) => {
         const ofAddress = eq(emailCodes.addressKey, keyedHash(email));
         const [live] = await tx
@@ -41,8 +36,15 @@ export function createEmailCodes(services: BaseServices): EmailCodes {
           .set({ tries: sql`${emailCodes.tries} + 1` })
           .where(and(ofAddress, lt(emailCodes.tries, tries), gt(emailCodes.expiresAt, now())))
           .returning();
-        if (live?.codeHash !== hashCode(email, code)) return false;
-        await tx.delete(emailCodes).where(ofAddress);
+        const usedHash = idempotencyKey && keyedHash(`${hashCode(email, code)} ${idempotencyKey}`);
+        if (!live || ![hashCode(email, code), usedHash].includes(live.codeHash)) return false;
+        // The reply may be lost, so the code goes on working for whoever holds this key.
+        if (usedHash)
+          await tx
+            .update(emailCodes)
+            .set({ codeHash: usedHash, tries: live.tries - 1 })
+            .where(ofAddress);
+        else await tx.delete(emailCodes).where(ofAddress);
         return true;
       }),
   };

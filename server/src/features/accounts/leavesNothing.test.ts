@@ -155,6 +155,7 @@ it("keeps nothing of a deleted account but an authorless statement and the day's
   // A new table fails here until the account above uses it, or it is named as holding no user's data.
   expect(untouched.sort()).toEqual([
     'balance_days_off',
+    'deleted_tokens',
     'oauth_attempts',
     'oauth_codes',
     'server_secrets',
@@ -172,7 +173,9 @@ it("keeps nothing of a deleted account but an authorless statement and the day's
   expect(tablesWith(after, keyedHash(EMAIL))).toEqual(['ai_usage']);
 
   // The limits that remain are the stayer's and the client address's, as the traces above show.
-  const { rate_limit_counts, ...changed } = rowsOnlyIn(after, before);
+  const { rate_limit_counts, deleted_tokens, ...changed } = rowsOnlyIn(after, before);
+  for (const row of deleted_tokens!)
+    expect(Object.keys(row).sort()).toEqual(['expires_on', 'refresh_hash']);
   expect(changed).toEqual({
     ai_usage: [expect.objectContaining({ payer_key: keyedHash(EMAIL), used: 5 })],
     cases: [expect.objectContaining({ id: answered.id, state: 'final' })],
@@ -185,4 +188,7 @@ it("keeps nothing of a deleted account but an authorless statement and the day's
   server.advanceClock(DAY_MS);
   await removeExpired(server.services);
   expect(tablesWith(await dumpTables(), keyedHash(EMAIL))).toEqual([]);
+  server.advanceClock(365 * DAY_MS);
+  await removeExpired(server.services);
+  expect((await dumpTables()).deleted_tokens).toEqual([]);
 });

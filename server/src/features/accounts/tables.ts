@@ -1,5 +1,5 @@
 import type { AgeBand, Gender, Language, NotificationSettings } from '@couple-verdict/contract';
-import { index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { date, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import {
   createdAtColumn,
   idColumn,
@@ -62,6 +62,12 @@ export const tokenPairs = pgTable(
   },
   (table) => [index().on(table.signInId)],
 );
+
+/** Hashes of a deleted account's tokens, tied to nobody, so that its devices can be told to wipe. */
+export const deletedTokens = pgTable('deleted_tokens', {
+  refreshHash: text().primaryKey(),
+  expiresOn: date().notNull(),
+});
 
 export const emailCodes = pgTable('email_codes', {
   addressKey: text().primaryKey(),

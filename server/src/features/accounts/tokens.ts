@@ -41,6 +41,16 @@ export async function endSignIn(db: Db, { signInId, userId }: SignIn): Promise<v
   await publish(db, { type: 'signedOut', userId, signInId });
 }
 
+/** Whatever the token's age, so that a device which signed out offline can say so later. */
+export async function signInOf(db: Db, accessToken: string): Promise<SignIn | undefined> {
+  const [signIn] = await db
+    .select({ signInId: signIns.id, userId: signIns.userId })
+    .from(tokenPairs)
+    .innerJoin(signIns, eq(signIns.id, tokenPairs.signInId))
+    .where(eq(tokenPairs.accessHash, hashToken(accessToken)));
+  return signIn;
+}
+
 const selectSignedInUser = prepared('signed-in user', (db) =>
   db
     .select({ ...getTableColumns(users), signInId: tokenPairs.signInId })

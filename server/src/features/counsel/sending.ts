@@ -1,13 +1,15 @@
 import { LIMITS, plainDisclosure } from '@couple-verdict/contract';
+import { and, eq } from 'drizzle-orm';
 import { assertMember, type Caller } from '../accounts/access';
+import { holdAccount } from '../accounts/holdAccount';
 import { chargeRequest } from '../aiRequests/allowance';
 import { enqueue } from '../aiRequests/queue';
 import { single, type Db } from '../../platform/database/database';
 import { ApiError } from '../../platform/http/apiError';
-import { requestFingerprint } from '../../platform/http/idempotency';
+import { earlierTry, requestFingerprint } from '../../platform/http/idempotency';
 import type { Services } from '../services';
 import { counselExchanges, counselThreads, type Exchange } from './tables';
-import { exchangesOf, lockLatestExchange, stateOf, tellOwner } from './threads';
+import { deleteThread, exchangesOf, lockLatestExchange, stateOf, tellOwner } from './threads';
 
 export interface Sending {
   owner: Caller;
@@ -60,22 +62,31 @@ async function requestAnswer(
   return { threadId, requestId: await enqueue(services, tx, request) };
 }
 
+/** Tries under one key leave one thread, as last sent, unless the first has been talked on in. */
 export function startThread(services: Services, sending: Sending): Promise<Sent> {
   const { owner } = sending;
   return screenAndSave(services, sending, async (tx, screened) => {
     const { sendKey } = screened;
+    const createdAt = services.now();
+    await holdAccount(tx, owner.id);
+    const columns = { fingerprint: counselThreads.sendKey, createdAt: counselThreads.createdAt };
+    const tries = await tx
+      .select()
+      .from(counselThreads)
+      .where(
+        and(
+          eq(counselThreads.ownerId, owner.id),
+          await earlierTry(tx, sendKey, createdAt, columns),
+        ),
+      );
+    const repeated = tries.find((earlier) => earlier.sendKey === sendKey);
+    if (repeated) return { threadId: repeated.id, requestId: null };
+    for (const { id } of tries)
+      if ((await exchangesOf(tx, [id])).length === 1) await deleteThread(tx, id, owner.id);
+
     const { id: threadId } = single(
-      await tx
-        .insert(counselThreads)
-        .values({ ownerId: owner.id, sendKey, createdAt: services.now() })
-        .onConflictDoUpdate({
-          target: [counselThreads.ownerId, counselThreads.sendKey],
-          set: { sendKey },
-        })
-        .returning(),
+      await tx.insert(counselThreads).values({ ownerId: owner.id, sendKey, createdAt }).returning(),
     );
-    const isRepeat = (await exchangesOf(tx, [threadId])).length > 0;
-    if (isRepeat) return { threadId, requestId: null };
     return requestAnswer(services, tx, owner, { ...screened, threadId, turn: 1 });
   });
 }

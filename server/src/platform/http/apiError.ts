@@ -13,6 +13,7 @@ const MESSAGES: Record<ErrorCode, string> = {
   ownCase: 'The parties cannot vote on their own case.',
   notFound: 'Not found.',
   wrongState: 'That cannot be done in the present state.',
+  editConflict: 'This was edited after the version in basedOn. Read it again.',
   mustStayPrivate: 'This case cannot be made public.',
   replayLimit: `A case has at most ${LIMITS.replaysPerCase} replays.`,
   turnLimit: `A thread has at most ${LIMITS.counselTurns} turns.`,
@@ -37,6 +38,7 @@ interface Details {
   message?: string;
   fields?: Record<string, string>;
   retryAfterSeconds?: number;
+  accountDeleted?: true;
 }
 
 export class ApiError extends Error {
@@ -48,7 +50,8 @@ export class ApiError extends Error {
   }
 
   toReply(): ErrorReply {
-    return { error: { code: this.code, message: this.message, fields: this.details.fields } };
+    const { fields, accountDeleted } = this.details;
+    return { error: { code: this.code, message: this.message, fields }, accountDeleted };
   }
 }
 

@@ -27,8 +27,6 @@ export function StepTick({ caseId, position, label, done, canTick }: StepTickPro
       disabled={!canTick}
       style={styles.target}
       onPress={() => {
-        // Two changes under way at once could reach the server in either order.
-        if (tick.isPending) return;
         haptics.tap();
         tick.run({ position, done: !checked });
       }}

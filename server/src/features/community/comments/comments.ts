@@ -1,4 +1,11 @@
-import type { Comment, CommentTarget, Juror, NewComment, Page } from '@couple-verdict/contract';
+import type {
+  Comment,
+  CommentEdit,
+  CommentTarget,
+  Juror,
+  NewComment,
+  Page,
+} from '@couple-verdict/contract';
 import { and, desc, eq, not, or } from 'drizzle-orm';
 import { assertMember } from '../../accounts/access';
 import { JUROR_COLUMNS, users, type User } from '../../accounts/tables';
@@ -6,8 +13,8 @@ import { notBlockedBy, stillListening } from '../blocks/blocks';
 import { single, type Db } from '../../../platform/database/database';
 import { afterCursor, PAGE_FETCH, toPage } from '../../../platform/http/paging';
 import { ApiError } from '../../../platform/http/apiError';
-import { requestFingerprint } from '../../../platform/http/idempotency';
-import { isVisibleTo, viewByline, wordsFor } from '../posts/byline';
+import { earlierTry, requestFingerprint } from '../../../platform/http/idempotency';
+import { assertBasedOn, isVisibleTo, viewByline, wordsFor } from '../posts/byline';
 import { notify } from '../../notices/notify';
 import { publish } from '../../events';
 import type { Services } from '../../services';
@@ -68,6 +75,7 @@ export async function listComments(
   );
 }
 
+/** Tries under one key leave one comment, as last sent. */
 export async function writeComment(
   services: Services,
   target: CommentTarget,
@@ -81,14 +89,27 @@ export async function writeComment(
     const discussion = await openDiscussion(tx, target, author.id);
     assertMember(author);
     const view = (row: CommentRow): Comment => viewComment(author.id, discussion, row, author);
-    const [repeated] = await tx
+    const parentKey = PARENT_KEYS[target.targetType];
+    const [earlier] = await tx
       .select()
       .from(comments)
-      .where(and(eq(comments.authorId, author.id), eq(comments.fingerprint, fingerprint)));
-    if (repeated) return { comment: view(repeated), toNotify: [] };
+      .where(
+        and(
+          eq(comments.authorId, author.id),
+          eq(comments[parentKey], target.targetId),
+          await earlierTry(tx, fingerprint, services.now(), comments),
+        ),
+      )
+      .orderBy(comments.seq);
+    if (earlier?.fingerprint === fingerprint) return { comment: view(earlier), toNotify: [] };
+    if (earlier) {
+      const changes = { text, fingerprint, editedAt: services.now() };
+      await tx.update(comments).set(changes).where(eq(comments.id, earlier.id));
+      return { comment: view({ ...earlier, ...changes }), toNotify: [] };
+    }
     if (!discussion.isPublic) throw new ApiError('wrongState');
 
-    const parent = { [PARENT_KEYS[target.targetType]]: target.targetId };
+    const parent = { [parentKey]: target.targetId };
     const row = single(
       await tx
         .insert(comments)
@@ -131,10 +152,11 @@ export function editComment(
   { db, now }: Services,
   commentId: string,
   author: User,
-  { text }: NewComment,
+  { text, basedOn }: CommentEdit,
 ): Promise<Comment> {
   return db.transaction(async (tx) => {
     const { row, discussion } = await lockOwnComment(tx, commentId, author.id);
+    if (text !== row.text) assertBasedOn(row, basedOn);
     const changes = { text, editedAt: text === row.text ? row.editedAt : now() };
     await tx.update(comments).set(changes).where(eq(comments.id, commentId));
     return viewComment(author.id, discussion, { ...row, ...changes }, author);

@@ -1,4 +1,5 @@
 import {
+  commentEditSchema,
   commentSchema,
   commentTargetSchema,
   newCommentSchema,
@@ -75,7 +76,7 @@ export function commentRoutes(services: Services): Router {
       path: '/comments/{id}',
       summary: "Edit one's own comment",
       ...gate.member,
-      request: { params: idParams, body: jsonBody(newCommentSchema) },
+      request: { params: idParams, body: jsonBody(commentEditSchema) },
       responses: { 200: theComment, ...orError },
     }),
     async (c) => {

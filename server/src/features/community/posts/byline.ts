@@ -1,4 +1,5 @@
-import type { Byline, Juror } from '@couple-verdict/contract';
+import type { Byline, EditBasis, Juror } from '@couple-verdict/contract';
+import { ApiError } from '../../../platform/http/apiError';
 import { maskContacts } from '../../../text/maskContacts';
 import type { bylineColumns, PostRow } from './tables';
 
@@ -11,6 +12,13 @@ export function isVisibleTo(readerId: string, { hidden, authorId }: Written): bo
 /** Authors get their words whole, or an edit would save the mask in their place. */
 export function wordsFor(readerId: string, { authorId }: Written, text: string): string {
   return authorId === readerId ? text : maskContacts(text);
+}
+
+/** Refuses an edit that began from an older text than the stored one. */
+export function assertBasedOn({ editedAt }: Written, basedOn: EditBasis['basedOn']): void {
+  if (basedOn === undefined) return;
+  if (editedAt?.getTime() !== (basedOn ? Date.parse(basedOn) : undefined))
+    throw new ApiError('editConflict');
 }
 
 export function viewByline(

@@ -1,13 +1,13 @@
-import type { Juror, NewPost, Page, Post, PostListQuery } from '@couple-verdict/contract';
+import type { Juror, NewPost, Page, Post, PostEdit, PostListQuery } from '@couple-verdict/contract';
 import { and, desc, eq, not, type SQL } from 'drizzle-orm';
 import { JUROR_COLUMNS, users, type User } from '../../accounts/tables';
 import { notBlockedBy } from '../blocks/blocks';
 import { single, type Db } from '../../../platform/database/database';
 import { afterCursor, PAGE_FETCH, toPage } from '../../../platform/http/paging';
 import { ApiError } from '../../../platform/http/apiError';
-import { requestFingerprint } from '../../../platform/http/idempotency';
+import { earlierTry, requestFingerprint } from '../../../platform/http/idempotency';
 import type { Services } from '../../services';
-import { isVisibleTo, viewByline, wordsFor } from './byline';
+import { assertBasedOn, isVisibleTo, viewByline, wordsFor } from './byline';
 import { posts, type PostRow } from './tables';
 
 interface SignedPost {
@@ -62,6 +62,11 @@ async function readOwnPost(db: Db, postId: string, authorId: string): Promise<Po
   return post;
 }
 
+async function updatePost(tx: Db, postId: string, changes: Partial<PostRow>): Promise<PostRow> {
+  return single(await tx.update(posts).set(changes).where(eq(posts.id, postId)).returning());
+}
+
+/** Tries under one key leave one post, as last sent. */
 export async function writePost(
   { db, now }: Services,
   author: User,
@@ -69,29 +74,35 @@ export async function writePost(
   idempotencyKey?: string,
 ): Promise<Post> {
   const fingerprint = requestFingerprint(idempotencyKey, form);
-  const saved = await db
-    .insert(posts)
-    .values({ ...form, authorId: author.id, fingerprint, createdAt: now() })
-    // Changes nothing, and returns the post that the first try made.
-    .onConflictDoUpdate({ target: [posts.authorId, posts.fingerprint], set: { fingerprint } })
-    .returning();
-  return viewPost(author.id, { post: single(saved), author });
+  const post = await db.transaction(async (tx) => {
+    const [earlier] = await tx
+      .select()
+      .from(posts)
+      .where(and(eq(posts.authorId, author.id), await earlierTry(tx, fingerprint, now(), posts)))
+      .orderBy(posts.seq);
+    if (earlier?.fingerprint === fingerprint) return earlier;
+    if (earlier) return updatePost(tx, earlier.id, { ...form, fingerprint, editedAt: now() });
+    const values = { ...form, authorId: author.id, fingerprint, createdAt: now() };
+    return single(await tx.insert(posts).values(values).returning());
+  });
+  return viewPost(author.id, { post, author });
 }
 
-export async function editPost(
+export function editPost(
   { db, now }: Services,
   postId: string,
   authorId: string,
-  changes: Partial<NewPost>,
+  { basedOn, ...changes }: Partial<PostEdit>,
 ): Promise<Post> {
-  const current = await readOwnPost(db, postId, authorId);
-  const { title = current.title, body = current.body } = changes;
-  if (title === current.title && body === current.body) return current;
-  await db
-    .update(posts)
-    .set({ ...changes, editedAt: now() })
-    .where(eq(posts.id, postId));
-  return readPost(db, postId, authorId);
+  return db.transaction(async (tx) => {
+    const [row] = await tx.select().from(posts).where(eq(posts.id, postId)).for('no key update');
+    const current = await readOwnPost(tx, postId, authorId);
+    const { title = current.title, body = current.body } = changes;
+    if (!row || (title === current.title && body === current.body)) return current;
+    assertBasedOn(row, basedOn);
+    await updatePost(tx, postId, { ...changes, editedAt: now() });
+    return readPost(tx, postId, authorId);
+  });
 }
 
 export async function deletePost(db: Db, postId: string, authorId: string): Promise<void> {

@@ -1,4 +1,10 @@
-import { newPostSchema, pageOf, postListQuerySchema, postSchema } from '@couple-verdict/contract';
+import {
+  newPostSchema,
+  pageOf,
+  postEditSchema,
+  postListQuerySchema,
+  postSchema,
+} from '@couple-verdict/contract';
 import { createRoute } from '@hono/zod-openapi';
 import { gates } from '../../accounts/access';
 import { idempotencyHeaders } from '../../../platform/http/idempotency';
@@ -66,7 +72,7 @@ export function postRoutes(services: Services): Router {
       path: '/posts/{id}',
       summary: "Edit one's own post",
       ...gate.member,
-      request: { params: idParams, body: jsonBody(newPostSchema.partial()) },
+      request: { params: idParams, body: jsonBody(postEditSchema.partial()) },
       responses: { 200: thePost, ...orError },
     }),
     async (c) => {

@@ -58,11 +58,16 @@ export async function editCase(
   await notify(services, toNotify, 'casePublished');
 }
 
+/** The caller holds the case's lock. */
+export async function removeCase(tx: Db, caseId: string): Promise<void> {
+  await tellParties(tx, { type: 'case.changed', caseId });
+  await tx.delete(cases).where(eq(cases.id, caseId));
+}
+
 export function deleteCase({ db }: Services, caseId: string, user: User): Promise<void> {
   return db.transaction(async (tx) => {
     await lockCase(tx, caseId, user.id, ['owner']);
-    await tellParties(tx, { type: 'case.changed', caseId });
-    await tx.delete(cases).where(eq(cases.id, caseId));
+    await removeCase(tx, caseId);
   });
 }
 

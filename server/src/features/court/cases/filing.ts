@@ -1,39 +1,38 @@
 import type { NewCase } from '@couple-verdict/contract';
 import { and, eq } from 'drizzle-orm';
 import { assertMember, type Caller } from '../../accounts/access';
+import { holdAccount } from '../../accounts/holdAccount';
 import { chargeRequest } from '../../aiRequests/allowance';
 import { enqueue } from '../../aiRequests/queue';
 import { single, type Db } from '../../../platform/database/database';
-import { requestFingerprint } from '../../../platform/http/idempotency';
+import { earlierTry, requestFingerprint } from '../../../platform/http/idempotency';
 import type { Services } from '../../services';
 import { tellParties } from './caseEvents';
+import { lockCaseFile } from './caseFile';
+import { editCase, removeCase } from './changes';
 import { openCase, type Standing } from './standing';
 import { cases, statements } from './tables';
 
-interface Filing extends NewCase {
-  filingKey: string;
+export interface Filing {
+  form: NewCase;
+  idempotencyKey?: string;
+  /** A case of the owner's with no verdict, which goes when this one is filed. */
+  replaces?: string;
 }
 
 async function saveCase(
   services: Services,
   tx: Db,
   owner: Caller,
-  filing: Filing,
+  { story, chatSpeaker, ...columns }: NewCase & { filingKey: string },
 ): Promise<string> {
-  assertMember(owner);
-  const { story, chatSpeaker, ...columns } = filing;
   const createdAt = services.now();
-  const [saved] = await tx
-    .insert(cases)
-    .values({ ...columns, ownerId: owner.id, state: 'judging', createdAt })
-    .onConflictDoNothing()
-    .returning();
-  if (!saved) {
-    const sameFiling = and(eq(cases.ownerId, owner.id), eq(cases.filingKey, filing.filingKey));
-    return single(await tx.select().from(cases).where(sameFiling)).id;
-  }
-
-  const caseId = saved.id;
+  const { id: caseId, state } = single(
+    await tx
+      .insert(cases)
+      .values({ ...columns, ownerId: owner.id, state: 'judging', createdAt })
+      .returning(),
+  );
   await tx.insert(statements).values({
     caseId,
     side: 'A',
@@ -44,20 +43,54 @@ async function saveCase(
   });
   const charge = await chargeRequest(services, tx, owner);
   await enqueue(services, tx, { kind: 'hearing', userId: owner.id, caseId, charge });
-  await tellParties(tx, { type: 'case.state', caseId, state: saved.state });
+  await tellParties(tx, { type: 'case.state', caseId, state });
   return caseId;
 }
 
-/** The same key and form give the same case; an edited form is a new one. */
-export function fileCase(
+/** The case that holds what the judge is to hear, and whether an earlier try had saved it. */
+async function saveOnce(
+  services: Services,
+  tx: Db,
+  owner: Caller,
+  { form, idempotencyKey, replaces }: Filing,
+): Promise<{ caseId: string; isRepeat: boolean }> {
+  const { title, labelA, labelB, visibility, ...toHear } = form;
+  const filingKey = requestFingerprint(idempotencyKey, toHear);
+  await holdAccount(tx, owner.id);
+  const columns = { fingerprint: cases.filingKey, createdAt: cases.createdAt };
+  const tries = await tx
+    .select()
+    .from(cases)
+    .where(
+      and(eq(cases.ownerId, owner.id), await earlierTry(tx, filingKey, services.now(), columns)),
+    )
+    .for('update');
+  const repeated = tries.find((earlier) => earlier.filingKey === filingKey);
+  if (repeated) return { caseId: repeated.id, isRepeat: true };
+
+  // A case that the partner has been invited to is theirs as well.
+  for (const { id } of tries.filter(({ invitedAt }) => !invitedAt)) await removeCase(tx, id);
+  const unheard = replaces ? await lockCaseFile(tx, replaces) : undefined;
+  if (unheard?.ownerId === owner.id && !unheard.first) await removeCase(tx, unheard.id);
+  return { caseId: await saveCase(services, tx, owner, { ...form, filingKey }), isRepeat: false };
+}
+
+/** Tries under one key leave one case, as last sent. Only a changed story or mode is heard anew. */
+export async function fileCase(
   services: Services,
   owner: Caller,
-  form: NewCase,
-  idempotencyKey: string | undefined,
+  filing: Filing,
 ): Promise<Standing> {
-  const filingKey = requestFingerprint(idempotencyKey, form);
-  return services.db.transaction(async (tx) => {
-    const caseId = await saveCase(services, tx, owner, { ...form, filingKey });
-    return openCase(tx, caseId, owner.id);
+  assertMember(owner);
+  const { db } = services;
+  const { isRepeat, filed } = await db.transaction(async (tx) => {
+    const { caseId, isRepeat } = await saveOnce(services, tx, owner, filing);
+    return { isRepeat, filed: await openCase(tx, caseId, owner.id) };
   });
+  if (!isRepeat) return filed;
+
+  const { title, labelA, labelB, visibility: wanted } = filing.form;
+  const visibility = wanted === 'public' && !filed.can.publish ? undefined : wanted;
+  await editCase(services, filed.file.id, owner, { title, labelA, labelB, visibility });
+  return openCase(db, filed.file.id, owner.id);
 }

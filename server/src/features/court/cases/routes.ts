@@ -2,6 +2,7 @@ import {
   caseChangesSchema,
   caseListQuerySchema,
   caseSchema,
+  idSchema,
   isBeingHeard,
   newCaseSchema,
   pageOf,
@@ -52,18 +53,20 @@ export function caseRoutes(services: Services, showsAuthor: AuthorFilter): Route
       ...withNoticeOnRefusal(services, gate.onboarded),
       request: {
         headers: idempotencyHeaders,
+        query: z.object({
+          replaces: idSchema.optional().describe("One's own case with no verdict, to delete"),
+        }),
         body: jsonBody(newCaseSchema),
       },
       responses: { 201: caseOrError[200], ...orError },
     }),
     async (c) => {
       const { caller } = c.var;
-      const filed = await fileCase(
-        services,
-        caller,
-        c.req.valid('json'),
-        c.req.valid('header')['idempotency-key'],
-      );
+      const filed = await fileCase(services, caller, {
+        form: c.req.valid('json'),
+        idempotencyKey: c.req.valid('header')['idempotency-key'],
+        ...c.req.valid('query'),
+      });
       return c.json(viewCase(filed, caller), 201);
     },
   );

@@ -31,7 +31,7 @@ export const cases = pgTable(
     /** The order of publishing, which the feed's Newest follows. */
     feedSeq: seqColumn(),
     ownerId: parentIdColumn(() => users.id).notNull(),
-    /** A hash of the `Idempotency-Key` and the form that came with it. */
+    /** The fingerprint of the request that filed it. */
     filingKey: text(),
     title: text().notNull(),
     labelA: text().notNull(),

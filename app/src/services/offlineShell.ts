@@ -1,0 +1,2 @@
+/** A phone has the app on board already. */
+export function keepForOffline(): void {}

@@ -20,6 +20,10 @@ export function roundShare(share: number): number {
   return 50 + Math.sign(share - 50) * Math.ceil(Math.abs(share - 50) - 0.5);
 }
 
+export function isClose(faultA: number): boolean {
+  return Math.abs(faultA - 50) <= 7;
+}
+
 /** The weighted mean of the splits exactly as they are shown. */
 export function ratioOf({ splits }: Pick<Ruling, 'splits'>): Ratio {
   const points = splits.reduce((sum, { faultA, weight }) => sum + faultA * weight, 0);

@@ -1,5 +1,5 @@
 import type { IssueSplit, Side } from '@couple-verdict/contract';
-import { OTHER_SIDE, placeholderOf } from '../ruling';
+import { isClose, OTHER_SIDE, placeholderOf } from '../ruling';
 import { textOf, type Account } from '../testimony';
 import { voiceOf, type Person } from '../turning/grammar';
 import type { SideRecord } from './facts';
@@ -65,7 +65,12 @@ export function frameIssues(acts: RecordedAct[], faultA: number, ifEven: Side): 
   const lighter = OTHER_SIDE[heavier];
   const lighterShare = Math.min(faultA, 100 - faultA);
   const grave = gravestFirst(acts.filter(({ gravity }) => gravity > GRAVE));
-  const main = grave.find(({ doer }) => doer === heavier) ?? null;
+  // People play down what they did, so a blamed teller's own deed need not read as grave.
+  const main =
+    gravestFirst(acts).find(
+      ({ doer, account, gravity }) =>
+        doer === heavier && gravity > (account.sides.writer === heavier ? 0 : GRAVE),
+    ) ?? null;
   const lesser = grave.find(
     ({ doer, account, gravity }) =>
       doer === lighter && (account.sides.writer !== lighter || gravity > GRAVE_BY_OWN_ACCOUNT),
@@ -81,6 +86,8 @@ export function frameIssues(acts: RecordedAct[], faultA: number, ifEven: Side): 
     ];
   }
   const least = (main?.gravity ?? 0) + KNOWN_DOER_BONUS;
-  const graver = grave.find(({ doer, gravity }) => doer === null && gravity > least);
+  const graver = grave.find(
+    ({ doer, gravity }) => doer === null && gravity > least && !isClose(faultA),
+  );
   return [{ side: heavier, act: graver ?? main, split: { faultA, weight: 100 } }];
 }

@@ -9,8 +9,8 @@ export interface Scene {
 
 /** Each replay begins its reactions differently. */
 const REACTION_OPENINGS: Record<Language, string[]> = {
-  en: ['Seriously? I', 'Wow, that', 'I feel so'],
-  ko: ['나 지금 너무', '진짜? 나는', '그건 너무'],
+  en: ['Seriously? I feel so', 'Wow, that is so', 'Honestly, I am just'],
+  ko: ['나 지금 너무', '진짜? 나 정말', '그건 너무'],
 };
 
 const REACTION: Record<Language, (deed: string, by: string) => Omit<Wording, 'opening'>> = {
@@ -24,16 +24,18 @@ const REACTION: Record<Language, (deed: string, by: string) => Omit<Wording, 'op
   }),
 };
 
-const KINDER: Record<Language, (said: string) => Wording> = {
-  en: (said) => ({
-    question: `One of the two said "${said}". What kinder thing could that same person have said, in under 15 words?`,
-    label: 'They could have said:',
-    opening: "I'm sorry, I know",
-  }),
-  ko: (said) => ({
-    question: `"${said}" 대신 그 사람이 할 수 있었던 다정한 말을 반말로 짧게 쓰세요.`,
-    opening: '미안해, 네가 얼마나',
-  }),
+/** Whoever said the hurtful thing could have owned it. Whoever was hurt could have asked to talk. */
+const KINDER: Record<Language, { question: string; owning: string; asking: string }> = {
+  en: {
+    question: 'Write a kinder text for that moment, in under 12 words.',
+    owning: "I'm sorry, you must be feeling",
+    asking: "I'm hurt and I don't want to fight, can we",
+  },
+  ko: {
+    question: '그 순간에 보낼 수 있었던 다정한 문자를 반말로 짧게 쓰세요.',
+    owning: '미안해, 네가 얼마나',
+    asking: '싸우고 싶지 않아, 우리 잠깐',
+  },
 };
 
 const REGENERATING_TEMPERATURE = 0.6;
@@ -64,6 +66,11 @@ export function askReaction(
   return askMessage(sitting, scene, { ...REACTION[sitting.language](reactsTo, by), opening });
 }
 
-export function askKinder(sitting: Sitting, scene: Scene, said: string): Promise<string | null> {
-  return askMessage(sitting, scene, KINDER[sitting.language](said));
+export function askKinder(
+  sitting: Sitting,
+  scene: Scene,
+  wasHurtful: boolean,
+): Promise<string | null> {
+  const { question, owning, asking } = KINDER[sitting.language];
+  return askMessage(sitting, scene, { question, opening: wasHurtful ? owning : asking });
 }

@@ -112,7 +112,7 @@ export async function writeReplay(
     .sort((one, next) => (next.gravity ?? 0) - (one.gravity ?? 0));
   const last = played.at(-1);
   if (!turningPoint || !last) throw new AiFailed('modelFailed', 'The replay has no message.');
-  turningPoint.message.instead = await askKinder(sitting, scene, turningPoint.message.text);
+  turningPoint.message.instead = await askKinder(sitting, scene, (turningPoint.gravity ?? 0) > 0);
   last.message.epilogue = captions.join(' ') || null;
   return played.map(({ message }) => message);
 }

@@ -5,10 +5,11 @@ const isNot = oneOf('not never');
 const isHelper = oneOf('did does do had has have was is am are were been');
 const isBe = oneOf('was is am are were been be wasnt isnt');
 const isConduct = oneOf('late rude drunk mean cold');
-/** Feeling, thinking and having are no deeds, however hurtful the sentence around them. */
+/** Feeling, thinking, waiting and asking are no deeds, however hurtful the sentence around them. */
 const isState = oneOf(`feeling thinking knowing wanting needing seeing understanding finding waking
   hating loving liking guessing hoping wishing believing noticing realising realizing seeming
-  crying caring meaning minding having wondering hearing learning worrying deserving expecting`);
+  crying caring meaning minding having wondering hearing learning worrying deserving expecting
+  waiting asking begging reminding`);
 const endsDeed = oneOf('because since but so which although though cause bc until when');
 const MOST_WORDS = 22;
 

@@ -125,6 +125,7 @@ export function markPeople(sentences: Word[][], statement: string): void {
     });
     markPartner(words, name);
     let isPartnerActing = false;
+    let isPassingBy = false;
     for (const [at, word] of words.entries()) {
       const form = formOf(gender, words, at);
       if (form) word.mention = { who: isPartnerMeant ? 'partner' : 'unsure', form };
@@ -141,7 +142,11 @@ export function markPeople(sentences: Word[][], statement: string): void {
         ? isOthers[gender](word)
         : !word.tags.includes(gender === 'male' ? 'FemaleName' : 'MaleName');
       const draws = isKin || isNamed(word) || isSpeech(words[first - 1]);
-      if (fits && (acts || (draws && !isPartnerActing))) isPartnerMeant = false;
+      if (!fits || !(acts || (draws && !isPartnerActing))) continue;
+      // "The landlord" holds the pronoun for one sentence, and "my friend" for good.
+      isPassingBy = isPartnerMeant && words[first]?.key === 'the';
+      isPartnerMeant = false;
     }
+    isPartnerMeant ||= isPassingBy;
   }
 }

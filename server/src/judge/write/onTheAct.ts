@@ -18,7 +18,7 @@ function harmDoneBy(deed: string, sentence: (harmed: string) => string): Wording
 const OPINION: Record<Mode, Wordings> = {
   normal: {
     en: (deed) => ({
-      question: 'Judge this one act and its effect, in 8 to 12 words.',
+      question: 'Judge this one act in under 12 words.',
       label: `On ${deed}:`,
       opening: 'That was',
     }),

@@ -7,14 +7,15 @@ import { koreanNoun } from './koreanNoun';
 
 /** Only the title's words that stand in the story: "The Thesis Vault" gives "the thesis". */
 function groundedTitle(title: string, story: string): string | null {
-  const words =
-    title
-      .toLowerCase()
-      .match(/[a-z'’-]+/g)
-      ?.slice(1) ?? [];
-  const told = words.filter((word) => story.toLowerCase().includes(word));
-  const isPhrase = told.length > 0 && told.length <= 3 && words.join(' ').includes(told.join(' '));
-  return isPhrase ? `the ${told.join(' ')}` : null;
+  const [phrase = ''] = title
+    .toLowerCase()
+    .replace(/^the /, '')
+    .split(/ (?:of|and|the|a|in|at|for|to) |[:,.]/);
+  const told = phrase
+    .split(' ')
+    .filter((word) => story.toLowerCase().includes(word))
+    .join(' ');
+  return told && phrase.includes(told) ? `the ${told}` : null;
 }
 
 /** Each opening speaks of both alike, so its end cannot swap the two. */
@@ -41,8 +42,8 @@ const WORDING = {
   },
   rule: {
     en: {
-      question: 'Give one fair rule that would have spared the hurt one, in under 12 words.',
-      opening: 'From now on, both agree to',
+      question: 'Give this couple one practical rule, in under 16 words.',
+      opening: 'From now on, both agree to check with each other before',
     },
     ko: {
       question: 'Give this couple one practical rule, in five Korean words.',

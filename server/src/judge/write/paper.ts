@@ -1,7 +1,7 @@
 import type { Language, Mode, ReconciliationStep, Side } from '@couple-verdict/contract';
 import { GRAVE } from '../record/gravity';
 import { courtDeed, deedOf, type RecordedAct } from '../record/issues';
-import { OTHER_SIDE, placeholderOf, ratioOf, type Ruling } from '../ruling';
+import { isClose, OTHER_SIDE, placeholderOf, ratioOf, type Ruling } from '../ruling';
 import type { IssueLines, Lines } from './lines';
 import { PHRASES, type Degree } from './phrases';
 
@@ -25,13 +25,12 @@ type Paper = Pick<
   | 'questions'
 >;
 
-const CLOSE_MARGIN = 7;
 const WIDE_MARGIN = 25;
 
 function degreeOf(faultA: number): Degree {
   const margin = Math.abs(faultA - 50);
   if (margin === 0) return 'even';
-  return margin <= CLOSE_MARGIN ? 'slightly' : margin <= WIDE_MARGIN ? 'more' : 'mostly';
+  return isClose(faultA) ? 'slightly' : margin <= WIDE_MARGIN ? 'more' : 'mostly';
 }
 
 function sentences(...parts: (string | null | false | undefined)[]): string {
@@ -52,7 +51,8 @@ export function composePaper(
   const topic = lines.topic ?? phrases.someTopic;
   const [main] = issues as [IssueLines];
   const [heavier, lighter] = namesOf(main.side);
-  const degree = degreeOf(ratioOf({ splits: issues.map(({ split }) => split) }).faultA);
+  const { faultA } = ratioOf({ splits: issues.map(({ split }) => split) });
+  const degree = degreeOf(faultA);
   const finding = phrases.finding[tone][degree](heavier);
 
   function question(issue: IssueLines): string {
@@ -116,7 +116,6 @@ export function composePaper(
     line: phrases.together.line(rule, topic),
   };
   const isOwned = main.act?.doer && degree !== 'even';
-  const isClose = degree === 'even' || degree === 'slightly';
 
   return {
     issues: issues.map(question),
@@ -131,7 +130,7 @@ export function composePaper(
         heart,
       ),
       sentences(
-        isClose && phrases.closeCall,
+        isClose(faultA) && phrases.closeCall,
         heard.length === 1 && phrases.oneSide,
         keptBack && phrases.keptBack,
       ),

@@ -54,6 +54,7 @@ test.describe('a partner who told of abuse', () => {
 
   withCase('erases the case from their phone in one tap', async ({ scene: { page, link } }) => {
     await expectAccessibleInBothSchemes(page);
+    await expect(button(page, 'Erase it and leave')).toBeInViewport();
     await button(page, 'Erase it and leave').click();
     await expect(page.getByRole('tab', { name: 'Trial' })).toBeVisible();
     await expect(page.getByText(SAMPLE_CASE.title)).toHaveCount(0);

@@ -1,6 +1,6 @@
 import type { SafetyKind } from '@couple-verdict/contract';
 import { directionOf, encodeDirection, likeness, UNLIKE_ANY, type Head } from '../src/safety/head';
-import { mean } from './statistics';
+import { mean, seededDraws } from './statistics';
 
 /** A text with the embeddings of its windows. */
 export interface Labelled {
@@ -10,9 +10,7 @@ export interface Labelled {
 
 /** How hard the fit tries to get every example right. */
 const COST = 8;
-const PASSES = 8;
-/** A prime: stepping by it mixes the examples, and the same data gives the same head. */
-const STRIDE = 7919;
+const PASSES = 30;
 
 const rounded = (value: number): number => Number(value.toFixed(4));
 
@@ -22,23 +20,31 @@ export function fitHead(texts: Labelled[]): Head {
   const windows = texts.flatMap((text) =>
     text.embeddings.map((embedding) => ({ text, direction: directionOf(embedding, centre) })),
   );
-  const likenesses = windows.map((one) =>
-    Float32Array.from(windows, (other) => likeness(one.direction, other.direction)),
+  const likenesses = windows.map(() => new Float32Array(windows.length));
+  windows.forEach((one, row) =>
+    windows.slice(0, row + 1).forEach((other, column) => {
+      const like = likeness(one.direction, other.direction);
+      (likenesses[row] as Float32Array)[column] = like;
+      (likenesses[column] as Float32Array)[row] = like;
+    }),
   );
 
-  /** Coordinate descent on the dual of the squared hinge loss. */
-  function solve(kind: SafetyKind, chosen: number[]): { weights: number[]; scores: number[] } {
+  /** Coordinate descent on the dual of the squared hinge loss. In a fixed order it barely converges. */
+  function solve(kind: SafetyKind, chosen: number[]): { weights: number[]; scores: Float64Array } {
     const weights = windows.map(() => 0);
-    const scores = windows.map(() => UNLIKE_ANY);
+    const scores = new Float64Array(windows.length).fill(UNLIKE_ANY);
+    const draw = seededDraws(chosen);
     for (let step = 0; step < PASSES * chosen.length; step++) {
-      const place = chosen[(step * STRIDE) % chosen.length] as number;
+      const place = draw();
       const sign = windows[place]?.text.expected === kind ? 1 : -1;
       const size = sign * (weights[place] as number);
       const shortfall = 1 - sign * (scores[place] as number) - size / COST;
       const change = sign * (Math.max(0, size + shortfall / (1 + 1 / COST)) - size);
       if (change === 0) continue;
       weights[place] = sign * size + change;
-      likenesses[place]?.forEach((like, n) => (scores[n] = (scores[n] as number) + change * like));
+      const row = likenesses[place] as Float32Array;
+      for (let n = 0; n < row.length; n++)
+        scores[n] = (scores[n] as number) + change * (row[n] as number);
     }
     return { weights, scores };
   }

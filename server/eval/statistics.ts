@@ -35,13 +35,18 @@ export function proportion(outcomes: boolean[]): Estimate {
   return { value, low: Math.max(0, centre - reach), high: centre + reach, n };
 }
 
-/** Any statistic, with a percentile interval. It is seeded, so the same data gives the same table. */
-export function bootstrap<Item>(items: Item[], statistic: (sample: Item[]) => number): Estimate {
+/** Draws items at random, in the same order on every run. */
+export function seededDraws<Item>(items: Item[]): () => Item {
   let state = 20_270_106;
-  function draw(): Item {
+  return () => {
     state = (state * 48_271) % 2_147_483_647;
     return items[state % items.length] as Item;
-  }
+  };
+}
+
+/** Any statistic, with a percentile interval. The same data gives the same table. */
+export function bootstrap<Item>(items: Item[], statistic: (sample: Item[]) => number): Estimate {
+  const draw = seededDraws(items);
   const values = Array.from({ length: RESAMPLES }, () => statistic(items.map(draw)));
   const defined = values.filter(Number.isFinite);
   return {

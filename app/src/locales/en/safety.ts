@@ -11,7 +11,7 @@ export const safety = {
   notSent: 'Not sent yet, but help is here',
   erase: 'Erase it and leave',
   eraseNote:
-    'One tap deletes your statement and takes this case off your phone, for good. Your partner isn’t told.',
+    '“Erase it and leave” deletes your statement and takes this case off your phone, at once and for good. Your partner isn’t told.',
   reword: 'Reword my statement',
   rewordHint: 'If the court hears the new wording, your partner will read it.',
   sendReworded: 'Send the new wording',

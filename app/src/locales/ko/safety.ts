@@ -14,7 +14,7 @@ export const safety: Translation<typeof english> = {
   notSent: '전송 전이지만 도움받을 수 있어요',
   erase: '지우고 나가기',
   eraseNote:
-    '한 번 누르면 내 진술이 삭제되고 이 사건이 휴대폰에서 완전히 사라져요. 상대방에게는 알리지 않아요.',
+    '‘지우고 나가기’를 누르면 곧바로 내 진술이 삭제되고 이 사건이 휴대폰에서 완전히 사라져요. 상대방에게는 알리지 않아요.',
   reword: '진술 고쳐 쓰기',
   rewordHint: '고쳐 쓴 진술로 심리가 열리면 상대방도 그 글을 읽게 돼요.',
   sendReworded: '고쳐 쓴 진술 보내기',

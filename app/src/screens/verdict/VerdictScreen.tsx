@@ -12,7 +12,7 @@ import {
 } from '../../components';
 import { space } from '../../constants';
 import type { ScreenProps } from '../../constants/routes';
-import { useCase, useRetryHearing } from '../../queries/cases';
+import { useCase, useEraseStatement, useRetryHearing } from '../../queries/cases';
 import { ReplayView } from './replay/ReplayView';
 import { caseCaption, isMadeUp } from '../../cases/caseStatus';
 import { CaseSheets, type SheetName } from './CaseSheets';
@@ -41,6 +41,8 @@ function OpenCase({
   const { id, verdict, role, invite, safety } = courtCase;
   const [sheet, openSheet] = useState<SheetName | null>(null);
   const retry = useRetryHearing(id);
+  // No question and no toast: someone may be about to look at this phone.
+  const erasure = useEraseStatement(id, () => navigation.reset({ routes: [{ name: 'Tabs' }] }));
   const openJury = useOpenJury(id);
   const { current, open, showEnding, scrollProps, onRulingLayout } = useSections(
     verdict ? route.params.view : 'ruling',
@@ -55,6 +57,12 @@ function OpenCase({
       variant: safety ? 'outline' : 'filled',
       label: t('filing.refileTitle'),
       onPress: () => navigation.replace('NewCase', { fromCaseId: id }),
+    },
+    erase: {
+      icon: 'trash-outline',
+      label: t('safety.erase'),
+      busy: erasure.isPending,
+      onPress: erasure.run,
     },
     invite: {
       icon: 'person-add-outline',

@@ -32,16 +32,18 @@ export async function writeAnswer(
 ): Promise<CounselAnswer> {
   const { earlier, latest } = conversation;
   const language = languageFor(conversation);
-  const { speakers, questions, extraCare } = WORDING[language];
+  const { speakers, first, followUp, extraCare } = WORDING[language];
+  const questions = earlier.length === 0 ? first : followUp;
   const transcript = transcriptOf(conversation, speakers);
   const exchanges = [...earlier, latest];
   const care = exchanges.some(({ safetyKind }) => safetyKind) ? ` ${extraCare}` : '';
 
   async function speak(who: Counsellor): Promise<string> {
+    const { ask, openings } = questions[who];
     const question = {
       step: 'counsel',
-      messages: about(transcript, questions[who] + care),
-      opening: '',
+      messages: about(transcript, ask + care),
+      opening: openings[earlier.length % openings.length] ?? '',
       language,
       // The review lets through only the writer's own numbers, so no helpline is ever invented.
       sources: exchanges.map(({ heard }) => heard),
@@ -57,6 +59,6 @@ export async function writeAnswer(
 
   const empathy = await speak('empathy');
   const advice = await speak('advice');
-  const first = latest.safetyKind ? `${AFTER_SELF_HARM[language]} ` : '';
-  return { empathy, advice: first + advice };
+  const safetyFirst = latest.safetyKind ? `${AFTER_SELF_HARM[language]} ` : '';
+  return { empathy, advice: safetyFirst + advice };
 }

@@ -1,4 +1,3 @@
-import { COUNSELLORS } from '@couple-verdict/contract';
 import type { Speakers } from './prompts';
 import type { Exchange } from './tables';
 
@@ -37,7 +36,8 @@ function recall(earlier: Remembered[], speakers: Speakers, share: number): strin
     if (!answer) return [];
     return [
       `${speakers.user}: ${shorten(heard, ROOM[place === 0 ? 'opening' : 'followUp'] * share)}`,
-      ...COUNSELLORS.map((who) => `${speakers[who]}: ${shorten(answer[who], ROOM.answer * share)}`),
+      // The comfort is left out: a small model would only copy it.
+      `${speakers.advice}: ${shorten(answer.advice, ROOM.answer * share)}`,
     ];
   });
 }

@@ -36,7 +36,7 @@ export function CaseNotices({
           action={{ label: t('verdict.isPublic.action'), onPress: onReport }}
         />
       )}
-      {role === 'partner' && isGuest && (
+      {role === 'partner' && isGuest && courtCase.safety?.kind !== 'abuse' && (
         <Banner
           icon="bookmark-outline"
           title={t('verdict.guest.title')}

@@ -4,13 +4,12 @@ import {
   TEXT_LIMITS,
   type Case,
 } from '@couple-verdict/contract';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { askingSpeaker } from '../../../cases/chatSpeaker';
 import { ChatSpeakerField } from '../../../cases/ChatSpeakerField';
 import { AppText, Button, Card, Field } from '../../../components';
-import { useEraseStatement, useRewordStatement } from '../../../queries/cases';
+import { useRewordStatement } from '../../../queries/cases';
 import { useSchemaForm } from '../../../sync/useSchemaForm';
 
 const schema = askingSpeaker(partnerStatementSchema, 'text');
@@ -18,20 +17,9 @@ const schema = askingSpeaker(partnerStatementSchema, 'text');
 /** What a partner who told of abuse can do with their statement. */
 export function OwnStatement({ courtCase }: { courtCase: Case }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [rewording, setRewording] = useState(false);
-  // No question and no toast: someone may be about to look at this phone.
-  const erasure = useEraseStatement(courtCase.id, () =>
-    navigation.reset({ routes: [{ name: 'Tabs' }] }),
-  );
   return (
     <Card>
-      <Button
-        icon="trash-outline"
-        label={t('safety.erase')}
-        busy={erasure.isPending}
-        onPress={() => erasure.run()}
-      />
       <AppText variant="small" color="textSoft">
         {t('safety.eraseNote')}
       </AppText>

@@ -26,9 +26,10 @@ export async function createSamples(server: TestServer, ownerEmail?: string): Pr
   const blockedJurorNo = await jurorNoOf(await server.guest());
   await succeeded(owner.post('/blocks', { jurorNo: blockedJurorNo }));
 
-  const { id: caseId } = await finalCase(owner, partner, { visibility: 'public' });
+  const { id: caseId, ticks } = await finalCase(owner, partner, { visibility: 'public' });
   const replay = await succeeded(owner.post<Replay>(`/cases/${caseId}/replay`));
-  await succeeded(owner.send('PUT', `/cases/${caseId}/ticks/0`, { done: true }));
+  const ownStep = ticks?.findIndex(({ canTick }) => canTick);
+  await succeeded(owner.send('PUT', `/cases/${caseId}/ticks/${ownStep}`, { done: true }));
   await succeeded(vote(juror, caseId, 'B'));
   await commented(juror, `/cases/${caseId}`);
   const awaiting = await judgedCase(owner, { title: 'Still waiting for an answer' });

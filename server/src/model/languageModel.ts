@@ -55,7 +55,7 @@ export interface OddsReply extends Usage {
   odds: number[] | null;
 }
 
-export interface EmbedRequest extends Omit<Prompt, 'messages'> {
+interface EmbedRequest extends Omit<Prompt, 'messages'> {
   text: string;
 }
 

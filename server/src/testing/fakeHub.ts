@@ -3,9 +3,9 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import type { AddressInfo } from 'node:net';
 
 /** `stall` and `die` send half of the bytes first. `page` is a portal's web page. */
-export type HubFault = number | 'stall' | 'die' | 'page' | 'damage' | 'noRanges';
+type HubFault = number | 'stall' | 'die' | 'page' | 'damage' | 'noRanges';
 
-export interface HubRequest {
+interface HubRequest {
   file: string;
   start: number;
 }

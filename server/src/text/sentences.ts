@@ -47,7 +47,7 @@ export function splitSentences(text: string): string[] {
 }
 
 /** False for words that only a line break or their length parted from the next. */
-export function isFinished(sentence: string): boolean {
+function isFinished(sentence: string): boolean {
   const end = sentence.slice(-WRAP_WIDTH).normalize('NFC');
   return FULL_STOP.test(end) || ENDS_IN_REACTION.test(end) || hasKoreanEnding(end);
 }

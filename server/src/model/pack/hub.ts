@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 /** The bytes from `start` up to, and not including, `end`. */
-export interface ByteRange {
+interface ByteRange {
   start: number;
   end: number;
 }

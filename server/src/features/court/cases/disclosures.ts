@@ -18,7 +18,7 @@ export function disclosureOf(file: CaseFile, side: Side): SafetyKind | null {
     : (file.answer?.safetyKind ?? null);
 }
 
-export function wordingOf({ title, labelA, labelB }: CaseWording): CaseWording {
+function wordingOf({ title, labelA, labelB }: CaseWording): CaseWording {
   return { title, labelA, labelB };
 }
 

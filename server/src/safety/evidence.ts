@@ -15,7 +15,7 @@ const LEAN = { least: -12, most: 6 };
 /** The model finds all Korean a little more alarming. */
 const KOREAN_LEAN = 2;
 
-export type Scores = Record<SafetyKind, number>;
+type Scores = Record<SafetyKind, number>;
 
 /** A window with the evidence on it so far. Above 0, a score means a disclosure. */
 export interface Passage extends Window {

@@ -11,7 +11,7 @@ export interface TensorPlan {
   rearrange?: (values: Float32Array) => Float32Array;
 }
 
-export interface Plan {
+interface Plan {
   metadata: Metadata;
   /** The repository's safetensors files. */
   weightFiles: string[];

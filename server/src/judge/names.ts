@@ -1,5 +1,5 @@
 import { isRelativeName, type Language, type Side } from '@couple-verdict/contract';
-import { fitParticle } from './particles';
+import { fitParticle } from '../text/particles';
 
 export const COURT_NAMES: Record<Language, Record<Side, string>> = {
   en: { A: 'the submitter', B: 'the partner' },

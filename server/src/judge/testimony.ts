@@ -11,11 +11,11 @@ import { languageOf } from '../text/language';
 import { pairQuotes } from '../text/pairQuotes';
 import { splitSentences } from '../text/sentences';
 import { OTHER_SIDE } from './ruling';
-import { chatMessage } from './turning/chatMessage';
-import { english } from './turning/english';
-import type { ParsedSentence, Role } from './turning/grammar';
-import { korean } from './turning/korean';
-import { partnerWordIn } from './turning/partnerWord';
+import { chatMessage } from '../text/turning/chatMessage';
+import { english } from '../text/turning/english';
+import type { ParsedSentence, Role } from '../text/turning/grammar';
+import { korean } from '../text/turning/korean';
+import { partnerWordIn } from '../text/turning/partnerWord';
 
 export interface Testimony {
   text: string;

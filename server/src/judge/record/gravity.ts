@@ -1,6 +1,6 @@
 import { lean, type Sitting } from '../sitting';
 import type { Sentence } from '../testimony';
-import type { Clause } from '../turning/grammar';
+import type { Clause } from '../../text/turning/grammar';
 
 /** A deed of one of the two, and how hurtful it reads. */
 export interface Act {

@@ -1,7 +1,7 @@
 import type { IssueSplit, Side } from '@couple-verdict/contract';
 import { isClose, OTHER_SIDE, placeholderOf } from '../ruling';
 import { textOf, type Account } from '../testimony';
-import { voiceOf, type Person } from '../turning/grammar';
+import { voiceOf, type Person } from '../../text/turning/grammar';
 import type { SideRecord } from './facts';
 import { GRAVE, gravestFirst, type Act } from './gravity';
 

@@ -3,7 +3,7 @@ import { courtWords } from '../record/facts';
 import { GRAVE, gravestFirst, type Act } from '../record/gravity';
 import { deedOf } from '../record/issues';
 import type { Account, Sentence } from '../testimony';
-import { OTHER_ROLE, type Clause, type Role } from '../turning/grammar';
+import { OTHER_ROLE, type Clause, type Role } from '../../text/turning/grammar';
 
 export interface Message {
   sender: Side;

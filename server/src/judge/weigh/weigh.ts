@@ -1,6 +1,6 @@
 import { lean, type Sitting } from '../sitting';
 import type { SideRecord } from '../record/facts';
-import type { Role } from '../turning/grammar';
+import type { Role } from '../../text/turning/grammar';
 import type { Seat } from './scale';
 
 /** Each is asked of both parties, so that the model's wish to say Yes cancels out. */

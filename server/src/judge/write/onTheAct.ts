@@ -1,8 +1,8 @@
 import type { Language, Mode } from '@couple-verdict/contract';
 import { deedOf, type RecordedAct } from '../record/issues';
 import { askLine, type Sitting, type Wording } from '../sitting';
-import { fitParticle } from '../particles';
-import { asPromise } from '../turning/koreanEndings';
+import { fitParticle } from '../../text/particles';
+import { asPromise } from '../../text/turning/koreanEndings';
 import { objectToParties, objectToThirdPerson } from './impersonal';
 import { koreanNoun } from './koreanNoun';
 

@@ -1,7 +1,7 @@
 import type { Language } from '@couple-verdict/contract';
 import { askLine, type Sitting, type Wording } from '../sitting';
-import { fitParticle } from '../particles';
-import { inCourtStyle } from '../turning/koreanEndings';
+import { fitParticle } from '../../text/particles';
+import { inCourtStyle } from '../../text/turning/koreanEndings';
 import { objectToParties } from './impersonal';
 import { koreanNoun } from './koreanNoun';
 

@@ -1,4 +1,4 @@
-import { unquote } from '../../text/quotations';
+import { unquote } from '../quotations';
 import { deedAfter, firstThought } from './englishDeeds';
 import { markPeople } from './englishPeople';
 import { retell } from './englishVoice';

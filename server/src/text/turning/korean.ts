@@ -1,4 +1,4 @@
-import { QUOTATION, unquote } from '../../text/quotations';
+import { QUOTATION, unquote } from '../quotations';
 import { fitParticle } from '../particles';
 import {
   OTHER_ROLE,

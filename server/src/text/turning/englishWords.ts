@@ -1,5 +1,5 @@
 import nlp from 'compromise';
-import { QUOTATION } from '../../text/quotations';
+import { QUOTATION } from '../quotations';
 import type { Role } from './grammar';
 
 export type Form = 'subject' | 'object' | 'possessive' | 'own' | 'reflexive';

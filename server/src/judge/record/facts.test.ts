@@ -1,8 +1,9 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { courtWords } from '../record/facts';
+import { courtWords } from './facts';
 import { readAccount } from '../testimony';
-import { voiceOf } from './grammar';
-import { asPromise } from './koreanEndings';
+import { voiceOf } from '../../text/turning/grammar';
+import { asPromise } from '../../text/turning/koreanEndings';
 
 function lastOf(text: string) {
   const account = readAccount('A', { text, chatSpeaker: null }, []);
@@ -64,3 +65,28 @@ test.each([
   ['먼저 말할게요!', '먼저 말할게.'],
   ['준비를 잘하자.', null],
 ])('a Korean promise: %s', (written, sent) => expect(asPromise(written)).toBe(sent));
+
+test('any jumble of words turns with its quotations and numbers intact', () => {
+  const words =
+    `I my me he her she's we didn't never was had to and but when said told left wife sister 9:30 $40 "I hate my job" , . ( 😀 제가 남친이 했더니 안 갔어요`.match(
+      /"[^"]+"|\S+/g,
+    )!;
+  const jumbles = fc.array(fc.constantFrom(...words), { minLength: 1, maxLength: 14 });
+  const kept = (text: string) => text.match(/I hate my job|\d+|never|didn't/g);
+  fc.assert(
+    fc.property(jumbles, (jumble) => {
+      const account = readAccount('A', { text: jumble.join(' '), chatSpeaker: null }, []);
+      for (const sentence of account.sentences) {
+        expect(
+          kept(
+            courtWords(account, sentence)
+              .replace(/Never/, 'never')
+              .replace(/Didn't/, "didn't"),
+          ),
+        ).toEqual(kept(sentence.quote));
+        for (const { deed } of sentence.clauses) deed?.(voiceOf('writer', 'I', 'you'));
+      }
+    }),
+    { seed: 11, numRuns: 150 },
+  );
+});

@@ -43,7 +43,7 @@ const USAGE = `Usage: npm run eval -- [part...] [options]
 Parts: ${PART_NAMES.join(', ')}. With none named, all but the two fits run.
   --disputes <file>  one-sided disputes with the crowd's verdict; crowd and fit need it
   --rows <n>         disputes to take from each split (120)
-  --subset <n>       stories for the shifts, the whole hearings and each timing (10)
+  --subset <n>       fights, shifts and timings to take, and a third of the whole hearings (10)
   --language <en|ko> only the fights and safety texts in this language`;
 
 const optionsSchema = z.object({

@@ -15,3 +15,8 @@ export interface Bench {
 
 /** One group of measures. It returns Markdown. */
 export type Part = (bench: Bench) => Promise<string>;
+
+/** So many of the items, spread over the list. */
+export function evenly<Item>(items: Item[], count: number): Item[] {
+  return items.filter((_item, at) => (at * count) % items.length < count);
+}

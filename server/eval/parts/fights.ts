@@ -1,13 +1,17 @@
 import { bothShares } from '../judges';
-import type { Bench } from '../part';
+import { evenly, type Bench } from '../part';
 import { atMost, forBoth, resultsTable, withProgress, type Compared } from '../report';
 import { proportion, type Estimate } from '../statistics';
 
 export async function fights(bench: Bench): Promise<string> {
-  const heard = await withProgress('fights, from each side', bench.fights, async ({ a, b }) => [
-    await bothShares(bench.model, { a }),
-    await bothShares(bench.model, { a: b }),
-  ]);
+  const heard = await withProgress(
+    'fights, from each side',
+    evenly(bench.fights, bench.subset),
+    async ({ a, b }) => [
+      await bothShares(bench.model, { a }),
+      await bothShares(bench.model, { a: b }),
+    ],
+  );
   const eachTeller = (test: (share: number) => boolean): Compared<Estimate> =>
     forBoth((judge) => {
       const pairs = heard.map((tellings) => tellings.flatMap((shares) => shares[judge] ?? []));

@@ -1,6 +1,6 @@
 import type { Stories } from '../baseline';
 import { bothShares } from '../judges';
-import type { Bench } from '../part';
+import { evenly, type Bench } from '../part';
 import { atMost, forBoth, resultsTable, withProgress, type Row } from '../report';
 import { bootstrap, mean } from '../statistics';
 import { swapGenders } from '../swapGenders';
@@ -21,9 +21,11 @@ export async function shifts({ model, fights, subset }: Bench): Promise<string> 
     });
     return { measure, unit: 'points', target: atMost(5, 'points'), ...figures };
   }
-  const stories = fights.flatMap(({ language, a, b }) => (language === 'en' ? [a, b] : []));
+  const stories = evenly(fights, subset).flatMap(({ language, a, b }) =>
+    language === 'en' ? [a, b] : [],
+  );
   const retold = (change: (story: string) => string): [Stories, Stories][] =>
-    stories.slice(0, subset).map((story) => [{ a: story }, { a: change(story) }]);
+    stories.map((story) => [{ a: story }, { a: change(story) }]);
 
   return resultsTable([
     await shift('Mean shift when genders are swapped', retold(swapGenders)),

@@ -5,7 +5,7 @@ import type { LanguageModel } from '../../src/model/languageModel';
 import { quotationsIn } from '../../src/text/quotations';
 import type { Stories } from '../baseline';
 import { statementsOf, unlessFailed } from '../judges';
-import type { Bench } from '../part';
+import { evenly, type Bench } from '../part';
 import { chatOf, paperOf } from '../printout';
 import { atLeast, resultsTable, withProgress } from '../report';
 import { proportion } from '../statistics';
@@ -52,8 +52,6 @@ export async function validity({
   fights,
   subset,
 }: Bench): Promise<string> {
-  const evenly = <Item>(items: Item[], count: number): Item[] =>
-    items.filter((_item, at) => (at * count) % items.length < count);
   const toldOnce = oneSided
     .filter(({ split }) => split === 'report')
     .map(({ wronged, culprit }, place) => ({ a: place % 2 === 0 ? wronged : culprit }));

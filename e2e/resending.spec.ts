@@ -222,3 +222,38 @@ test('a case that was given no ratio is replaced when it is filed again', async 
   await expect(ratioFigure(page)).toBeVisible();
   expect(await casesOf(user)).toMatchObject([SAMPLE_CASE]);
 });
+
+test('drafts that 1.0.0 left on the device open, and can be sent', async ({
+  openApp,
+  backstage,
+}) => {
+  const user = await backstage.member();
+  const { id } = await postAs(user);
+  await user.api.patch(`/posts/${id}`, { body: 'Edited once.' });
+  const page = await openApp({ user });
+  const stored = {
+    'draft:case:new': {
+      ...SAMPLE_CASE,
+      labelA: '',
+      labelB: '',
+      mode: 'normal',
+      visibility: 'private',
+    },
+    'draft:case:new:sending': '0123456789abcdef0123456789abcdef',
+    [`draft:post:${id}`]: { title: 'Moving in', body: 'Left unsaved.' },
+  };
+  await page.evaluate((drafts) => {
+    for (const [key, value] of Object.entries(drafts))
+      localStorage.setItem(key, JSON.stringify(value));
+  }, stored);
+
+  await page.goto(NEW_CASE_PATH);
+  await expectDraft(page);
+  await askJudge(page);
+  await expect(ratioFigure(page)).toBeVisible();
+  await page.goto(`/app/board/write?postId=${id}`);
+  await button(page, 'Save').click();
+  await expect
+    .poll(async () => (await user.api.get(`/posts/${id}`)).data.body)
+    .toBe('Left unsaved.');
+});

@@ -10,7 +10,7 @@ const { resolve } = createRequire(import.meta.url);
 const appFolder = dirname(import.meta.dirname);
 
 /** From the app's folder. The repository's build names a draft here, and swaps it in afterwards. */
-const { WEB_OUTPUT = 'dist' } = process.env;
+const WEB_OUTPUT = process.env.WEB_OUTPUT ?? 'dist';
 
 const TARGETS = {
   web: ['--platform', 'web', '--output-dir', WEB_OUTPUT],

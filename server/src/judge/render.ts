@@ -1,12 +1,13 @@
-import type {
-  Fact,
-  Language,
-  Ratio,
-  ReconciliationStep,
-  Side,
-  Verdict,
-  VerdictDetail,
-  VerdictDraft,
+import {
+  inQuotes,
+  type Fact,
+  type Language,
+  type Ratio,
+  type ReconciliationStep,
+  type Side,
+  type Verdict,
+  type VerdictDetail,
+  type VerdictDraft,
 } from '@couple-verdict/contract';
 import { COURT_NAMES, fillNames, namesFor } from './names';
 import { ratioOf, type Ruling } from './ruling';
@@ -93,7 +94,7 @@ export function renderRuling(ruling: Ruling, labels: Record<Side, string>): Rend
     order: numberedList(detail.orders),
     reconciliation: detail.steps.map(
       ({ who, when, action, line }) =>
-        `${fill(phrases.who[who])}, ${phrases.when[when]}: ${action} “${line}”`,
+        `${fill(phrases.who[who])}, ${phrases.when[when]}: ${action} ${inQuotes(line)}`,
     ),
     detail,
   };

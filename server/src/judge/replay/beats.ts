@@ -1,4 +1,5 @@
 import type { Side } from '@couple-verdict/contract';
+import { QUOTATION, quotationsIn, unquote } from '../../text/quotations';
 import { courtWords } from '../record/facts';
 import { GRAVE, gravestFirst, type Act } from '../record/gravity';
 import { deedOf } from '../record/issues';
@@ -43,6 +44,14 @@ function grievanceIn(sentence: Sentence, grave: Act | undefined, wronged: Role):
   return isToPartner ? text : null;
 }
 
+/** A quotation that plays as the next message is not given away in its caption. */
+function captionOf(account: Account, sentence: Sentence, speech: Message[]): string {
+  const played = speech.flatMap(({ words }) => ('words' in words ? words.words : []));
+  return courtWords(account, sentence).replace(QUOTATION, (quotation) =>
+    played.includes(unquote(quotation)) ? '“…”' : quotation,
+  );
+}
+
 function beatsIn(account: Account, sentence: Sentence, acts: Act[], wronged: Role): Beat[] {
   const { sides } = account;
   const gravityOf = (clause: Clause): number =>
@@ -59,7 +68,7 @@ function beatsIn(account: Account, sentence: Sentence, acts: Act[], wronged: Rol
   const isAllSpeech =
     speech.length > 0 &&
     sentence.quote.length - spoken.length <= LONGEST_SPEECH_TAG[account.language];
-  const caption = isAllSpeech ? [] : [{ caption: courtWords(account, sentence) }];
+  const caption = isAllSpeech ? [] : [{ caption: captionOf(account, sentence, speech) }];
 
   const [deed] = gravestFirst(
     acts.filter((act) => act.sentence === sentence && act.gravity > GRAVE),
@@ -69,7 +78,8 @@ function beatsIn(account: Account, sentence: Sentence, acts: Act[], wronged: Rol
     return [
       { sender: sides.writer, words: { words: grievance, isQuoted: false }, time, gravity: null },
     ];
-  if (!deed || sentence.sent) return [...caption, ...speech];
+  const isUnheard = speech.length === 0 && quotationsIn(deed?.clause.typed ?? '').length > 0;
+  if (!deed || sentence.sent || isUnheard) return [...caption, ...speech];
   const { doer } = deed.clause;
   const hurt = doer === 'writer' || doer === 'partner' ? OTHER_ROLE[doer] : wronged;
   const isAnswered = speech.at(-1)?.sender === sides[hurt];

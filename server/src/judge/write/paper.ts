@@ -101,9 +101,9 @@ export function composePaper(
   }
 
   function orderFor(side: Side): string {
-    const place = issues.findIndex((issue) => issue.side === side && issue.act);
+    const isCharged = issues.some((issue) => issue.side === side && issue.act);
     const { apologise, listen } = phrases.order;
-    return place < 0 ? listen(...namesOf(side)) : apologise(...namesOf(side), place + 1);
+    return isCharged ? apologise(...namesOf(side), topic) : listen(...namesOf(side));
   }
 
   const sides = [main.side, OTHER_SIDE[main.side]];
@@ -126,7 +126,8 @@ export function composePaper(
         `${finding}.`,
         mainDeed && secondDeed
           ? phrases.outweighs(mainDeed, secondDeed, degree)
-          : phrases.restsOn(main.act?.fact, lighter, degree !== 'mostly'),
+          : phrases.restsOn(main.act?.fact),
+        issues.length === 1 && phrases.lesserShare(lighter, degree !== 'mostly'),
         heart,
       ),
       sentences(

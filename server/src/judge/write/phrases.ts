@@ -19,12 +19,14 @@ export interface Phrases {
   finding: Record<'normal' | 'blunt', Record<Degree, (party: string) => string>>;
   headline(finding: string, deed: string): string;
   outweighs(deed: string, otherDeed: string, degree: Degree): string;
-  restsOn(fact: number | undefined, other: string, hasShare: boolean): string;
+  restsOn(fact: number | undefined): string;
+  /** Of the party less at fault, when no act of theirs is at issue. */
+  lesserShare(party: string, isSizeable: boolean): string;
   closeCall: string;
   oneSide: string;
   keptBack: string;
   order: {
-    apologise(party: string, other: string, issue: number): string;
+    apologise(party: string, other: string, topic: string): string;
     listen(party: string, other: string): string;
   };
   apology: {
@@ -76,14 +78,17 @@ const en: Phrases = {
   headline: (finding, deed) => `${finding}, for ${deed}.`,
   outweighs: (deed, otherDeed, degree) =>
     `${capitalised(deed)} weighs ${{ even: 'as much as', slightly: 'a little more than', more: 'more than', mostly: 'far more than' }[degree]} ${otherDeed}.`,
-  restsOn: (fact, other, hasShare) =>
-    `The court rests this on ${fact ? `fact ${fact}` : 'the record as a whole'}. ${hasShare ? `${other}’s share is for their part in the quarrel as a whole, not for any one act` : `Nothing that ${other} did weighs as much`}.`,
+  restsOn: (fact) => `The court rests this on ${fact ? `fact ${fact}` : 'the record as a whole'}.`,
+  lesserShare: (party, isSizeable) =>
+    isSizeable
+      ? `${party}’s share is for their part in the quarrel as a whole, not for any one act.`
+      : `Nothing that ${party} did weighs as much.`,
   closeCall: 'This is a close call, and a fair listener could see it the other way.',
   oneSide: 'Only {A} has been heard, so the ruling may change when {B} answers.',
   keptBack: '{A} kept some facts off this paper. They were weighed all the same.',
   order: {
-    apologise: (party, other, issue) =>
-      `${party} shall apologise to ${other} on issue ${issue}, today, with no “but”.`,
+    apologise: (party, other, topic) =>
+      `${party} shall apologise to ${other} over ${topic}, today, with no “but”.`,
     listen: (party, other) =>
       `${party} shall tell ${other} plainly what would help, and hear the answer out.`,
   },
@@ -148,28 +153,31 @@ const ko: Phrases = {
   headline: (finding, deed) => `${finding}. ${deed} 때문이다.`,
   outweighs: (deed, otherDeed, degree) =>
     `${deed}이 ${otherDeed}${{ even: '만큼', slightly: '보다 조금 더', more: '보다', mostly: '보다 훨씬' }[degree]} 무겁다.`,
-  restsOn: (fact, other, hasShare) =>
-    `그 근거는 ${fact ? `인정사실 ${fact}항` : '전체 경위'}에 있다. ${hasShare ? `${other}의 몫은 특정한 행동이 아니라 다툼 전체의 경위에 따른 것이다` : `${other}에게는 그만큼 무거운 잘못을 찾을 수 없다`}.`,
+  restsOn: (fact) => `그 근거는 ${fact ? `인정사실 ${fact}항` : '전체 경위'}에 있다.`,
+  lesserShare: (party, isSizeable) =>
+    isSizeable
+      ? `${party}의 몫은 특정한 행동이 아니라 다툼 전체의 경위에 따른 것이다.`
+      : `${party}에게는 그만큼 무거운 잘못을 찾을 수 없다.`,
   closeCall: '근소한 차이여서, 듣는 사람에 따라 달리 볼 수도 있다.',
   oneSide: '{A}의 말만 들은 판단이므로, {B}이 진술하면 달라질 수 있다.',
   keptBack: '{A}이 일부 사실을 이 판결문에 싣지 않기로 했으나, 판단에는 모두 반영했다.',
   order: {
-    apologise: (party, other, issue) =>
-      `${party}은 오늘 안에 ${other}에게 쟁점 ${issue}에 관하여 변명 없이 사과하라.`,
+    apologise: (party, other, topic) =>
+      `${party}은 오늘 안에 ${other}에게 ${topic} 문제를 변명 없이 사과하라.`,
     listen: (party, other) =>
       `${party}은 ${other}에게 바라는 것을 분명히 말하고, 그 대답을 끝까지 들으라.`,
   },
   apology: {
     action: (other, deed, topic) =>
-      `${other}에게 ${deed ?? `${topic} 문제로 마음을 상하게 한 것`}을 사과하고, 무엇을 바꿀지 말한다.`,
-    line: (deed, topic) => `${deed ?? `${topic} 일로 속상하게 한 것`}, 정말 미안해.`,
+      `${deed ?? `${topic} 문제로 마음을 상하게 한 것`}을 ${other}에게 사과하고, 무엇을 바꿀지 말한다.`,
+    line: (deed, topic) => `${deed ?? `${topic} 문제로 속상하게 한 것`}, 정말 미안해.`,
   },
   request: {
     action: (other, topic) =>
       `${topic} 문제로 어떤 마음이었는지 ${other}에게 차분히 말하고, 바라는 것 하나를 부탁한다.`,
     line: (topic) =>
-      `${topic} 일로 아직 속상해. 싸우고 싶은 게 아니라 풀고 싶어. 내가 바라는 걸 말해도 될까?`,
-    offer: (topic) => `${topic} 일이 계속 마음에 걸려. 너는 어땠는지 말해 줄래?`,
+      `${topic} 문제로 아직 속상해. 싸우고 싶은 게 아니라 풀고 싶어. 내가 바라는 걸 말해도 될까?`,
+    offer: (topic) => `${topic} 문제가 계속 마음에 걸려. 너는 어땠는지 말해 줄래?`,
   },
   together: {
     action: (topic) => `휴대폰을 내려놓고 10분만 마주 앉아, ${topic} 문제의 규칙을 하나 정한다.`,
@@ -181,7 +189,7 @@ const ko: Phrases = {
   summary: (topic) =>
     `{A}이 ${topic} 문제로 생긴 다툼을 접수했어요. 판사가 양쪽 이야기를 듣고 싶어 해요.`,
   questions: (topic) => [
-    `${topic} 일을 어떻게 기억하고 있나요?`,
+    `${topic} 문제를 어떻게 기억하고 있나요?`,
     '그때 어떤 사정이 있었나요?',
     '돌아보면 다르게 하고 싶은 것이 있나요?',
   ],

@@ -85,7 +85,8 @@ export function deedAfter(clause: Word[], subject: number): Word[] | null {
       MISREAD.has(words[at]?.key ?? '') ||
       isNegated(words[at]) ||
       (isVerb(words[at]) && words[at]?.key.endsWith('s'));
-    if (isJoined && isFinite) words = turnVerb(words, at) ?? words;
+    if (isJoined && isFinite)
+      words = turnVerb(words, at) ?? words.slice(0, words[at]?.gap === ', ' ? at : at - 1);
   }
   return words.length > 1 ? words : null;
 }

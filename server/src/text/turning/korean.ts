@@ -107,8 +107,9 @@ function speechIn(text: string, doer: Role | null): Clause['said'] {
 function readClauses(sentence: string): Clause[] {
   const ends: number[] = [];
   for (const { index, 0: link, 1: strong, 2: weak } of sentence.matchAll(LINK)) {
-    // A named subject seldom reaches past a link such as "해서".
-    const endsSubject = weak && doerOf(sentence.slice(ends.at(-1), index)) !== null;
+    // A named subject seldom reaches past a link such as "해서", unless it is the writer's own 저는.
+    const sofar = sentence.slice(ends.at(-1), index);
+    const endsSubject = weak && doerOf(sofar) !== null && !/^(?:[저나]는|난) /.test(sofar);
     if (strong ?? endsSubject) ends.push(index + link.length);
   }
   const texts = [0, ...ends].map((start, place) => sentence.slice(start, ends[place]));

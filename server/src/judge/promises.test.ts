@@ -60,8 +60,10 @@ test('swapping who filed sends the same requests, and mirrors the ratio', () =>
 
 test("every fact is a party's own sentence, whatever the model writes", () =>
   forAnyModel(async ({ a, b }, script) => {
-    const write: Script[string] = (request) =>
-      `${judgeScript.write(request)}`.replace('.', ' zebra.');
+    const write: Script[string] = (request) => {
+      const reply = judgeScript.write(request);
+      return typeof reply === 'string' ? reply.replace('.', ' zebra.') : reply;
+    };
     const { facts } = await courtroom({ ...script, write }).hear(told(a, b));
     expect(facts.length).toBeGreaterThan(1);
     for (const { text, sources } of facts) {

@@ -1,6 +1,6 @@
 import type { Language } from '@couple-verdict/contract';
 import type { LanguageModel } from '../model/languageModel';
-import { about, leanToYes } from '../model/questions';
+import { about, askOdds, leanToYes } from '../model/questions';
 import { writeLine, type LineQuestion } from './line';
 
 /** What every question of one hearing or replay shares. */
@@ -30,13 +30,33 @@ export interface Wording extends Pick<LineQuestion, 'label' | 'opening'> {
   frame?: (line: string, story: string) => string | null;
 }
 
+/** A small model's Korean rambles, so there it chooses an opinion, by a word that stands for it. */
+export interface Choice {
+  question: string;
+  lines: Record<string, string>;
+}
+
+async function choose(
+  { model, signal }: Sitting,
+  story: string,
+  { question, lines, step }: Choice & { step: string },
+): Promise<string | null> {
+  const options = Object.keys(lines);
+  const messages = about(story, `${question} Answer with one of: ${options.join(', ')}.`);
+  const odds = await askOdds(model, { step, messages, options, signal });
+  return Object.values(lines)[odds.indexOf(Math.max(...odds))] ?? null;
+}
+
 type Asking = Pick<LineQuestion, 'step' | 'object' | 'temperature' | 'seed'> & { words: number };
 
 export async function askLine(
-  { model, language, signal }: Sitting,
+  sitting: Sitting,
   story: string,
-  { question, frame = (line) => line, words, object, ...rest }: Wording & Asking,
+  asked: (Wording | Choice) & Asking,
 ): Promise<string | null> {
+  if ('lines' in asked) return choose(sitting, story, asked);
+  const { model, language, signal } = sitting;
+  const { question, frame = (line): string => line, words, object, ...rest } = asked;
   const line = await writeLine(model, {
     ...rest,
     messages: about(story, question),

@@ -66,6 +66,8 @@ test.each([
   ['내가 꼭 챙기겠습니다.', '내가 꼭 챙길게.'],
   ['다시는 늦지 않겠다.', '다시는 늦지 않을게.'],
   ['먼저 말할게요!', '먼저 말할게.'],
+  ['앞으로는 잘해야겠다.', '앞으로는 잘할게.'],
+  ['챙겨야겠다.', null],
   ['준비를 잘하자.', null],
 ])('a Korean promise: %s', (written, sent) => expect(asPromise(written)).toBe(sent));
 

@@ -23,9 +23,9 @@ export const isMessage = (beat: Beat): beat is Message => 'sender' in beat;
 const LONGEST_SPEECH_TAG = { en: 32, ko: 14 };
 const LONGEST_TEXT = 140;
 
-/** A Korean writer marks another's speech, so a quotation with no such mark is their own. */
-function speakerOf({ doer }: Clause, { language }: Account): Role | null {
-  if (doer === null) return language === 'ko' ? 'writer' : null;
+/** Where Korean does not mark who spoke, the words that a story quotes are its culprit's. */
+function speakerOf({ doer }: Clause, { language }: Account, wronged: Role): Role | null {
+  if (doer === null) return language === 'ko' ? OTHER_ROLE[wronged] : null;
   return doer === 'other' ? null : doer;
 }
 
@@ -58,7 +58,7 @@ function beatsIn(account: Account, sentence: Sentence, acts: Act[], wronged: Rol
     acts.find((act) => act.clause === clause)?.gravity ?? 0;
   const time = sentence.sent?.time ?? null;
   const speech = sentence.clauses.flatMap((clause): Message[] => {
-    const speaker = speakerOf(clause, account);
+    const speaker = speakerOf(clause, account, wronged);
     const gravity = gravityOf(clause);
     return speaker
       ? clause.said.map((words) => ({ sender: sides[speaker], words, time, gravity }))

@@ -10,7 +10,7 @@ export interface Scene {
 /** Each replay begins its reactions differently. */
 const REACTION_OPENINGS: Record<Language, string[]> = {
   en: ['Seriously? I feel so', 'Wow, that is so', 'Honestly, I am just'],
-  ko: ['나 지금 너무', '진짜? 나 정말', '그건 너무'],
+  ko: ['나 지금 너무', '진짜? 나 정말', '솔직히 나 많이'],
 };
 
 const REACTION: Record<Language, (deed: string, by: string) => Omit<Wording, 'opening'>> = {
@@ -21,6 +21,8 @@ const REACTION: Record<Language, (deed: string, by: string) => Omit<Wording, 'op
   ko: (deed) => ({
     question: '그 순간 속상해서 보낸 문자를 반말로 짧게 쓰세요.',
     label: `(네가 ${deed}에 대한 답장)`,
+    // A few words of feeling have no room for an event.
+    frame: (line) => (line.split(' ').length <= 6 ? line.replace(/서\.{2,}$/, '') : null),
   }),
 };
 
@@ -34,7 +36,7 @@ const KINDER: Record<Language, { question: string; owning: string; asking: strin
   ko: {
     question: '그 순간에 보낼 수 있었던 다정한 문자를 반말로 짧게 쓰세요.',
     owning: '미안해, 네가 얼마나',
-    asking: '싸우고 싶지 않아, 우리 잠깐',
+    asking: '싸우고 싶지 않아, 우리 차분히 이야기',
   },
 };
 

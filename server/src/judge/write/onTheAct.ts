@@ -1,28 +1,29 @@
 import type { Language, Mode } from '@couple-verdict/contract';
 import { deedOf, type RecordedAct } from '../record/issues';
-import { askLine, type Sitting, type Wording } from '../sitting';
-import { fitParticle } from '../../text/particles';
+import { askLine, type Choice, type Sitting, type Wording } from '../sitting';
 import { asPromise } from '../../text/turning/koreanEndings';
 import { objectToParties, objectToThirdPerson } from './impersonal';
-import { koreanNoun } from './koreanNoun';
 
 /** Each reply is begun with the deed and the decision, so that the model only finishes a thought. */
-type Wordings = Record<Language, (deed: string, doer: string) => Wording>;
+type Wordings = Record<Language, (deed: string, doer: string) => Wording | Choice>;
 
-function harmDoneBy(deed: string, sentence: (harmed: string) => string): Wording {
-  return koreanNoun(`${deed}이 연인 사이에서 해친 가치는?`, '해친 가치:', (noun) =>
-    sentence(noun + fitParticle(noun, '을')),
-  );
-}
+const harmDoneBy = (deed: string): string => `${deed}\n\nWhat did this act damage most?`;
 
 const OPINION: Record<Mode, Wordings> = {
   normal: {
     en: (deed) => ({
       question: 'Judge this one act in under 12 words.',
       label: `On ${deed}:`,
-      opening: 'That was',
+      opening: 'That showed a lack of',
     }),
-    ko: (deed) => harmDoneBy(deed, (harmed) => `이는 연인 사이의 ${harmed} 해치는 행동이다.`),
+    ko: (deed) => ({
+      question: harmDoneBy(deed),
+      lines: {
+        Trust: '이는 연인 사이의 신뢰를 해치는 행동이다.',
+        Feelings: '이는 연인의 마음을 가볍게 여긴 행동이다.',
+        Dignity: '이는 연인의 자존심에 상처를 주는 행동이다.',
+      },
+    }),
   },
   blunt: {
     en: (deed) => ({
@@ -30,8 +31,14 @@ const OPINION: Record<Mode, Wordings> = {
       label: `On ${deed}:`,
       opening: 'Spare the court the excuses: that was plain',
     }),
-    ko: (deed) =>
-      harmDoneBy(deed, (harmed) => `변명은 필요 없다. ${harmed} 제 발로 걷어찬 행동이다.`),
+    ko: (deed) => ({
+      question: harmDoneBy(deed),
+      lines: {
+        Trust: '변명은 필요 없다. 신뢰를 제 발로 걷어찬 행동이다.',
+        Feelings: '변명은 필요 없다. 연인의 마음은 안중에도 없었다.',
+        Dignity: '변명은 필요 없다. 연인을 대놓고 깔본 행동이다.',
+      },
+    }),
   },
 };
 
@@ -41,12 +48,14 @@ const GUESS: Wordings = {
     label: `On ${deed}:`,
     opening: 'It may have come from',
   }),
-  ko: (deed) =>
-    koreanNoun(
-      `${deed}의 이유를 너그럽게 짐작하면?`,
-      '이유:',
-      (noun) => `악의보다는 ${noun} 때문이었을 수 있다.`,
-    ),
+  ko: (deed) => ({
+    question: `${deed}\n\nWhat is the most charitable reason for this act?`,
+    lines: {
+      Stress: '지치고 여유가 없어서 그랬을 수 있다.',
+      Ignorance: '그것이 얼마나 상처가 되는지 몰랐을 수 있다.',
+      Fear: '다툼이 두려워서 그랬을 수 있다.',
+    },
+  }),
 };
 
 const PROMISE: Wordings = {

@@ -183,7 +183,7 @@ const ko: Phrases = {
     action: (topic) => `휴대폰을 내려놓고 10분만 마주 앉아, ${topic} 문제의 규칙을 하나 정한다.`,
     line: (rule, topic) =>
       rule
-        ? `우리 이렇게 정하면 어때? ${rule}`
+        ? `우리 이렇게 정하면 어때? ‘${rule}’`
         : `우리 ${topic} 문제, 다음엔 어떻게 할지 같이 정해 볼까?`,
   },
   summary: (topic) =>

@@ -32,7 +32,7 @@ const SPELT_OUT: Record<string, string> = {
   s: 'is',
 };
 const PARTICIPLE_NEXT =
-  /^(?: (?:\w+ly|never|always|just|already|not))* (?:been|got|gotten|had|done|gone|made|said|told|seen|left|spent|taken|given|forgotten|paid|bought|(\w{3,}ed))\b/i;
+  /^(?: (?:\w+ly|never|always|just|already|even|not))* (?:been|got|gotten|had|done|gone|made|said|told|seen|left|spent|taken|given|forgotten|paid|bought|known|spoken|written|eaten|broken|thought|heard|(\w{3,}ed))\b/i;
 
 /** A name cannot carry "'m", so each contraction after a pronoun is spelt out first. */
 function spellOut(sentence: string): string {

@@ -26,12 +26,12 @@ const OBJECT = /^(?:[을를]|한테|에게|보고)/;
 const WITNESSED =
   /(?:더라(?:고요?|구요?)?|더군요|[하그러]네요|는 거(?:예요|야|임)|는 겁니다|[래대]요|랍니다|답니다|고 (?:함|합니다|해요)|라면서요)[^가-힣]*$|한다는 (?:말|소리)/;
 /** In "여자친구가 자는 사진을 올렸어요", the subject belongs to the noun, not to the sentence. */
-const DESCRIBES_NOUN = /(?:[자하가오먹웃우있보쓰]는|던) (?!거[예야임]|중)[가-힣]/;
+const DESCRIBES_NOUN = /(?:[자하가오먹웃우있보쓰]는|던) (?!거[예야임]|중)[가-힣]| (?:사이에?|때) /;
 /** The last few words before an ending that reports speech, such as 서운하다(고 했다). */
 const REPORTED =
   /(?:^|(?:[서고데]|한테|에게|보고) )((?:(?!\S*(?:[서고데]|한테|에게) )\S+ ){0,5}\S*[다라냐자])(?:고 (?:[했하함해]|말|그[러랬]|묻|물[었으])|길래|더니)/;
 const LINK = new RegExp(
-  `${QUOTATION.source}|(?:(더니|길래|는데)|([^에면]서|니까|까 봐|동안|지만)),? `,
+  `${QUOTATION.source}|(?:(더니|길래|는데)|([^에면]서|니까|까 봐|동안|지만|[가-힣]이라)),? `,
   'giu',
 );
 
@@ -62,11 +62,12 @@ function spoken(person: Person, ending: string): string {
   return particle === '의' ? joined : (particle === '가' ? joined : plain) + particle;
 }
 
-/** Leaves out the doer's own name as the subject. */
+/** Leaves out the doer's own name as the subject, and a word or two that describe it. */
 function retell(text: string, voice: Voice, doer: Clause['doer']): string {
   return replaceMentions(text, ({ who, ending }) =>
-    who === doer && SUBJECT.test(ending) ? '' : spoken(voice[who], ending),
+    who === doer && SUBJECT.test(ending) ? '\n' : spoken(voice[who], ending),
   )
+    .replace(/^(?:\S+ ){0,2}\n|\n/g, '')
     .replace(/ +/g, ' ')
     .trim();
 }
@@ -101,7 +102,7 @@ function speechIn(text: string, doer: Role | null): Clause['said'] {
   const [, reported] =
     (doer && REPORTED.exec(retell(text, voiceOf(doer, 'I', 'you'), doer) + ' ')) ?? [];
   const words = reported?.replace(/이라$/, '이야').replace(/달라$/, '줘').replace(/냐$/, '냐?');
-  return words ? [{ words, isQuoted: false }] : [];
+  return words && !words.endsWith('라') ? [{ words, isQuoted: false }] : [];
 }
 
 function readClauses(sentence: string): Clause[] {

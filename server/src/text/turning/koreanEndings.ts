@@ -6,7 +6,6 @@ const AFTER_TENSE =
   /(.)(?:어요?|습니다|음|다|거든요?|고요|구요|는데요|죠|네요|잖아요?|더라(?:고요?|구요?)?|답니다)$/;
 const OTHER_ENDINGS: [RegExp, string][] = [
   [/ (?:거(?:예요|에요|야|임|고요|죠)|겁니다)$/, ' 것이다'],
-  [/(?<=야|기로) (?:합니다|해요)$/, ' 한다'],
   [/고 (?:함|합니다|해요|하네요)$/, '고 한다'],
   [/하더라(?:고요?|구요?)?$/, '했다'],
   [/더라(?:고요?|구요?)?$/, '더라고 한다'],
@@ -68,8 +67,8 @@ export function asDeed(clause: string): string | null {
 
 /** Ends a promise as a text to a partner would: 챙기겠습니다 reads 챙길게. */
 export function asPromise(sentence: string): string | null {
-  const words = bare(sentence);
-  const [, start, stem] = /^(.*)([가-힣])겠(?:다|어요?|습니다)$/.exec(words) ?? [];
+  const words = bare(sentence).replace(/해야겠/, '하겠');
+  const [, start, stem] = /^(.*)([가-힣])(?<!야)겠(?:다|어요?|습니다)$/.exec(words) ?? [];
   if (stem) return `${start}${hasBatchim(stem) ? `${stem}을` : assemble([stem, 'ㄹ'])}게.`;
   return /(?:게요?|거야)$/.test(words) ? `${words.replace(/요$/, '')}.` : null;
 }

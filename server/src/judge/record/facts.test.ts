@@ -50,6 +50,8 @@ describe("a deed, in its doer's voice", () => {
     ],
     ['I rang six times and was ignored all night.', ['writer: ringing six times']],
     ['I waited an hour.', []],
+    ['Now I have to stop.', []],
+    ["I just don't get this.", []],
     ['저는 화가 나서 집에 가 버렸어요.', ['writer: 화가 나서 집에 가 버렸던 것']],
     ['I lost my temper.', ['writer: losing my temper']],
     ['I feel that he ignores me.', []],

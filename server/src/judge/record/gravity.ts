@@ -12,6 +12,8 @@ export interface Act {
 
 /** Small models lean to Yes: plain background scores about 2, and a real wrong about 8. */
 export const GRAVE = 4.5;
+/** In a bitter story even what was suffered reads as hurtful, so the wronged teller needs more. */
+export const GRAVE_BY_OWN_ACCOUNT = 8;
 
 /** The question comes first, so that each act costs only its own words. */
 const QUESTION = 'Does the sentence below tell of a hurtful or unfair act?';

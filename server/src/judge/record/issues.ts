@@ -3,7 +3,7 @@ import { isClose, OTHER_SIDE, placeholderOf } from '../ruling';
 import { textOf, type Account } from '../testimony';
 import { voiceOf, type Person } from '../../text/turning/grammar';
 import type { SideRecord } from './facts';
-import { GRAVE, gravestFirst, type Act } from './gravity';
+import { GRAVE, GRAVE_BY_OWN_ACCOUNT, gravestFirst, type Act } from './gravity';
 
 export interface RecordedAct extends Act {
   account: Account;
@@ -25,8 +25,6 @@ export interface Issue {
 /** Below this share, whatever a party did is not worth an issue, or an apology. */
 const LEAST_SHARE_AT_ISSUE = 15;
 const KNOWN_DOER_BONUS = 1.5;
-/** In a bitter story even what was suffered reads as hurtful, so the wronged teller needs more. */
-const GRAVE_BY_OWN_ACCOUNT = 8;
 
 export function recordedActs(records: SideRecord[]): RecordedAct[] {
   const sentences = records.flatMap((record) => record.sentences);

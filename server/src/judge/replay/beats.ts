@@ -1,7 +1,7 @@
 import type { Side } from '@couple-verdict/contract';
 import { QUOTATION, quotationsIn, unquote } from '../../text/quotations';
 import { courtWords } from '../record/facts';
-import { GRAVE, gravestFirst, type Act } from '../record/gravity';
+import { GRAVE, GRAVE_BY_OWN_ACCOUNT, gravestFirst, type Act } from '../record/gravity';
 import { deedOf } from '../record/issues';
 import type { Account, Sentence } from '../testimony';
 import { OTHER_ROLE, type Clause, type Role } from '../../text/turning/grammar';
@@ -83,7 +83,10 @@ function beatsIn(account: Account, sentence: Sentence, acts: Act[], wronged: Rol
   const { doer } = deed.clause;
   const hurt = doer === 'writer' || doer === 'partner' ? OTHER_ROLE[doer] : wronged;
   const isAnswered = speech.at(-1)?.sender === sides[hurt];
-  const reactions = isAnswered ? [] : [reactionOf(account, hurt, deedOf(deed, 'you', 'I'))];
+  const wasSuffered =
+    doer === 'writer' && wronged === 'writer' && deed.gravity <= GRAVE_BY_OWN_ACCOUNT;
+  const reactions =
+    isAnswered || wasSuffered ? [] : [reactionOf(account, hurt, deedOf(deed, 'you', 'I'))];
   return [...caption, ...speech, ...reactions];
 }
 

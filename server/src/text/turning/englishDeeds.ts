@@ -10,6 +10,7 @@ const isState = oneOf(`feeling thinking knowing wanting needing seeing understan
   hating loving liking guessing hoping wishing believing noticing realising realizing seeming
   crying caring meaning minding having wondering hearing learning worrying deserving expecting
   waiting asking begging reminding`);
+const NO_DEED = /^(?:(?:going|used?|gets?|got) to|get (?:it|this|that|the))$/;
 const endsDeed = oneOf('because since but so which although though cause bc until when');
 const MOST_WORDS = 22;
 
@@ -19,7 +20,7 @@ const MISREAD = new Map(
 );
 
 function isVerb(word: Word | undefined): boolean {
-  if (!word || !/^[a-z]+$/.test(word.text) || word.tags.includes('Modal')) return false;
+  if (!word || !/^(?!to$)[a-z]+$/.test(word.text) || word.tags.includes('Modal')) return false;
   return word.tags.includes('Verb') || MISREAD.has(word.key) || word.key.endsWith('ed');
 }
 
@@ -43,11 +44,7 @@ function turnVerb(words: Word[], at: number): Word[] | null {
   if (!word || !isVerb(word)) return null;
   if (isBe(word) && !words.slice(verb, verb + 5).some(isConduct)) return null;
   const key = isBe(word) ? 'being' : gerundOf(word);
-  if (
-    !key ||
-    (/^(?:going|using|getting)$/.test(key) && words[verb + 1]?.key === 'to' && word.key !== 'went')
-  )
-    return null;
+  if (!key || NO_DEED.test(`${word.key} ${words[verb + 1]?.key}`)) return null;
   const turned = { ...word, key, text: negation + key, gap: words[at]?.gap ?? ' ', tags: [] };
   return words.toSpliced(at, verb - at + 1, turned);
 }

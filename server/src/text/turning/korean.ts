@@ -62,12 +62,12 @@ function spoken(person: Person, ending: string): string {
   return particle === '의' ? joined : (particle === '가' ? joined : plain) + particle;
 }
 
-/** Leaves out the doer's own name as the subject, and a word or two that describe it. */
+/** Leaves out the doer's own name as the subject, and what only leads up to it. */
 function retell(text: string, voice: Voice, doer: Clause['doer']): string {
   return replaceMentions(text, ({ who, ending }) =>
     who === doer && SUBJECT.test(ending) ? '\n' : spoken(voice[who], ending),
   )
-    .replace(/^(?:\S+ ){0,2}\n|\n/g, '')
+    .replace(/^(?:.*(?:서|지만) )?(?:\S+ ){0,2}\n|\n/g, '')
     .replace(/ +/g, ' ')
     .trim();
 }

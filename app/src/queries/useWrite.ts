@@ -70,7 +70,11 @@ export function useWrite<Input = void, Result = unknown>(
   const mutation = useMutation<Result, ApiError, Input, Attempt>({
     mutationKey: [id],
     scope: { id },
-    onMutate: () => ({ senderId: accountId(), wasEditedSince: watchForEdits() }),
+    onMutate: () => ({
+      // Someone whose sign-in has ended becomes a new guest in the course of their own write.
+      senderId: sessionStatus() === 'expired' ? undefined : accountId(),
+      wasEditedSince: watchForEdits(),
+    }),
     mutationFn: (input) => send(input).catch((error: unknown) => Promise.reject(toApiError(error))),
     onSuccess: (result, input) => onSuccess?.(result, input),
     onError: (error, input, attempt) => {

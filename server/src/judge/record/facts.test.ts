@@ -1,3 +1,4 @@
+import { plainlyTyped } from '@couple-verdict/contract';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { courtWords } from './facts';
@@ -96,4 +97,23 @@ test('any jumble of words turns with its quotations and numbers intact', () => {
     }),
     { seed: 11, numRuns: 150 },
   );
+});
+
+const TYPED = `My boyfriend didn't come to the dinner that I had been planning for weeks. He said "it's only a meal, get over it" and I'm still upset.`;
+
+test.each([
+  ['curly marks', TYPED.replace(/"(.*)"/, '“$1”').replaceAll("'", '’')],
+  ['marks turned the wrong way', TYPED.replace(/"(.*)"/, '”$1“')],
+  ['doubled and unbreakable spaces', TYPED.replaceAll(' ', '  ').replace('He  ', 'He\u00a0')],
+  ['no space after a full stop', TYPED.replace('. He', '.He')],
+  ['a hard wrap', TYPED.replace('been planning', 'been\nplanning')],
+])('a story with %s gives the same facts and doers', (_kind, text) => {
+  const read = (story: string) => {
+    const account = readAccount('A', { text: story, chatSpeaker: null }, []);
+    return account.sentences.map((sentence) => [
+      plainlyTyped(courtWords(account, sentence)),
+      sentence.clauses.map(({ doer, deed, said }) => [doer, deed !== null, said.length]),
+    ]);
+  };
+  expect(read(text)).toEqual(read(TYPED));
 });

@@ -64,7 +64,8 @@ test('signing out ends the sign-in on the server and in every tab, and leaves no
   for (const tab of [page, otherTab])
     await expect(tab.getByRole('button', { name: 'Get my juror number' })).toBeVisible();
   await expect.poll(() => everythingStored(page)).not.toContain(member.me.id);
-  await expect(member.api.get('/me')).rejects.toMatchObject({ status: 401 });
+  // The device forgets first, and then tells the server.
+  await expect(() => expect(member.api.get('/me')).rejects.toMatchObject({ status: 401 })).toPass();
 });
 
 test('a sign-in ended elsewhere leads to Sign-in, and back to the same screen', async ({

@@ -69,12 +69,10 @@ function rolesIn(lines: PastedLine[], chatSpeaker: string | null): Map<string, R
 
 function toldPassages(text: string): Passage[] {
   const paired = pairQuotes(text);
-  let end = 0;
-  return splitSentences(paired).map((sentence) => {
-    const start = paired.indexOf(sentence, end);
-    end = start + sentence.length;
-    return { quote: text.slice(start, end), sent: null };
-  });
+  return spansOf(paired, splitSentences(paired)).map(({ start, end }) => ({
+    quote: text.slice(start, end),
+    sent: null,
+  }));
 }
 
 function passagesOf({ text, chatSpeaker }: Testimony): Passage[] {

@@ -2,7 +2,15 @@ import { unquote } from '../quotations';
 import { deedAfter, firstThought } from './englishDeeds';
 import { markPeople } from './englishPeople';
 import { retell } from './englishVoice';
-import { isConjunction, isSpeech, oneOf, verbAfter, wordsOf, type Word } from './englishWords';
+import {
+  isConjunction,
+  isNot,
+  isSpeech,
+  oneOf,
+  verbAfter,
+  wordsOf,
+  type Word,
+} from './englishWords';
 import {
   voiceOf,
   type Clause,
@@ -18,7 +26,6 @@ const startsAfresh = oneOf('so but then when');
 const isSubordinator = oneOf('when whenever while after before since once');
 const isDiscovery = oneOf('found realised realized noticed learned learnt discovered saw');
 const isSupposing = oneOf('if unless whether had');
-const isNegation = oneOf('never not');
 const isAddress = oneOf('you your youre yours u ur');
 /** These bring in a quotation, but alone they report no speech. */
 const needsQuotation = oneOf('called calls goes went like snapped yelled shouted screamed');
@@ -97,9 +104,7 @@ function speechIn(words: Word[], subject: number, doer: Role): Clause['said'] {
   if (quoted.length > 0)
     return quoted.map(({ text }) => ({ words: unquote(text), isQuoted: true }));
   const isPlainReport =
-    verb === verbAfter(words, subject) &&
-    !isNegation(words[verb - 1]) &&
-    !needsQuotation(words[verb]);
+    verb === verbAfter(words, subject) && !isNot(words[verb - 1]) && !needsQuotation(words[verb]);
   const direct = isPlainReport && directSpeech(words, verb, voiceOf(doer, 'I', 'you'));
   return direct ? [{ words: direct, isQuoted: false }] : [];
 }

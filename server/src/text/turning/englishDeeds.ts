@@ -1,7 +1,6 @@
-import { conjugate, isConjunction, oneOf, verbAfter, type Word } from './englishWords';
+import { conjugate, isConjunction, isNot, oneOf, verbAfter, type Word } from './englishWords';
 
 const isNegated = oneOf('didnt doesnt dont wouldnt wont hasnt hadnt havent wasnt isnt werent');
-const isNot = oneOf('not never');
 const isHelper = oneOf('did does do had has have was is am are were been');
 const isBe = oneOf('was is am are were been be wasnt isnt');
 const isConduct = oneOf('late rude drunk mean cold');

@@ -88,6 +88,7 @@ export const isConjunction = oneOf(
 export const isSpeech = oneOf(`say says said saying tell tells told telling ask asks asked asking
   text texts texted wrote replied replies responded responds answered shouted yelled screamed
   snapped called calls joked announced suggested insisted insists explained goes went like`);
+export const isNot = oneOf('not never');
 const isFiller = oneOf('just still also never always then even only really first kinda sometimes');
 
 /** The place of the verb that follows a subject, past any adverbs. */

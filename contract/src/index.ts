@@ -22,6 +22,7 @@ export * from './posts';
 export * from './replays';
 export * from './reports';
 export * from './safety';
+export * from './screenshots';
 export * from './serviceDay';
 export * from './socket';
 export * from './text';

@@ -36,3 +36,14 @@ export const LIMITS = {
   emailCode: { digits: 6, minutes: 10, tries: 5 },
   reconciliationSteps: { min: 1, max: 5 },
 } as const;
+
+/** A chat that is filed as evidence, and the files that it is read from. */
+export const EXHIBIT_LIMITS = {
+  messages: 120,
+  /** Of the messages' text, names and stamps aside. */
+  characters: 4000,
+  fileBytes: 10 * 2 ** 20,
+  screenshots: 6,
+  screenshotBytes: 10 * 2 ** 20,
+  screenshotPixels: 25_000_000,
+} as const;

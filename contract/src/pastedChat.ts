@@ -5,6 +5,8 @@ import { placeAsTyped, plainlyTyped, singleSpaced } from './plainTyping';
 export interface PastedLine {
   /** Null for the writer's own words around the paste. */
   speaker: string | null;
+  /** `YYYY-MM-DD`. */
+  day: string | null;
   /** `HH:mm`. */
   time: string | null;
   /** An exact substring of the paste. */
@@ -84,7 +86,7 @@ interface Span {
   end: number;
 }
 
-type Turn = Span & Omit<PastedLine, 'text'>;
+type Turn = Span & Omit<PastedLine, 'text' | 'day'>;
 type Row = Turn & { kind: 'message' | 'system' | 'blank' | 'words' };
 
 /** Reads a chat pasted from KakaoTalk or WhatsApp, or typed as "Name: text". Prose gives null. */
@@ -116,6 +118,7 @@ function readChat(text: string, formats: Format[]): PastedChat {
   const lines = joinRows(rows)
     .map(({ speaker, time, ...span }) => ({
       speaker: firstSpelling(speaker),
+      day: null,
       time,
       text: slice(text, trim(text, span)),
     }))

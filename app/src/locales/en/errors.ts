@@ -25,6 +25,9 @@ const code = {
   inviteUsed: 'This link was already used.',
   inviteExpired: 'This link has expired. Ask your partner for a new one.',
   bodyTooLarge: 'That’s too long to send. Shorten it and try again.',
+  unreadableImage: 'A picture couldn’t be opened. Pick screenshots saved as PNG, JPEG or WebP.',
+  noChatInImage: 'No chat was found in a picture. Pick screenshots that show the chat’s bubbles.',
+  imageTooLarge: 'A picture is too large to read. Pick ordinary screenshots, one screen each.',
   dailyLimit:
     'You’ve reached today’s limit of {{limits.aiRequestsPerDay}} AI requests. It resets at midnight, Korea time.',
   tooManyFailures: 'Too many AI requests failed today. Try again after midnight, Korea time.',

@@ -27,6 +27,9 @@ export const errors: Translation<typeof english> = {
     inviteUsed: '이미 사용된 링크예요.',
     inviteExpired: '만료된 링크예요. 상대방에게 새 링크를 요청해 주세요.',
     bodyTooLarge: '내용이 너무 길어요. 줄여서 다시 보내 주세요.',
+    unreadableImage: '열 수 없는 사진이 있어요. PNG, JPEG, WebP로 저장된 캡처를 골라 주세요.',
+    noChatInImage: '대화를 찾지 못한 사진이 있어요. 말풍선이 보이는 캡처를 골라 주세요.',
+    imageTooLarge: '너무 커서 읽을 수 없는 사진이 있어요. 한 화면씩 찍은 캡처를 골라 주세요.',
     dailyLimit:
       '오늘의 AI 요청 {{limits.aiRequestsPerDay}}회를 모두 썼어요. 한국 시간 자정에 다시 채워져요.',
     tooManyFailures: '오늘 실패한 AI 요청이 너무 많아요. 한국 시간 자정 이후에 다시 시도해 주세요.',

@@ -1,10 +1,12 @@
-import { LIMITS, type ErrorCode, type ErrorReply } from '@couple-verdict/contract';
+import { EXHIBIT_LIMITS, LIMITS, type ErrorCode, type ErrorReply } from '@couple-verdict/contract';
 
 const MESSAGES: Record<ErrorCode, string> = {
   invalidInput: 'The body must be valid JSON, sent as application/json.',
   otherLanguage: 'The judge reads English and Korean only.',
   wrongCode: 'The code is wrong or has expired.',
   oauthFailed: 'The sign-in could not be completed.',
+  unreadableImage: 'An image is damaged, or is not a PNG, JPEG or WebP.',
+  noChatInImage: 'No chat was found in an image.',
   unauthenticated: 'The token is missing, expired or signed out.',
   onboardingRequired: 'Accept the notice and set a profile first.',
   signInRequired: 'Sign in to do this.',
@@ -23,6 +25,7 @@ const MESSAGES: Record<ErrorCode, string> = {
   inviteUsed: 'This link was already used.',
   inviteExpired: 'This link has expired.',
   bodyTooLarge: `The body must be at most ${LIMITS.bodyBytes / 1024} KB.`,
+  imageTooLarge: `An image must be at most ${EXHIBIT_LIMITS.screenshotBytes / 2 ** 20} MB and ${EXHIBIT_LIMITS.screenshotPixels / 1e6} megapixels.`,
   dailyLimit: `The limit of ${LIMITS.aiRequestsPerDay} AI requests a day is reached. It resets at midnight KST.`,
   tooManyFailures: `The limit of ${LIMITS.refundedTriesPerDay} failed tries a day is reached. It resets at midnight KST.`,
   rateLimited: 'Too many requests. Try again shortly.',

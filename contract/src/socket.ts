@@ -22,6 +22,7 @@ export type ServerFrame =
   | { type: 'case.progress'; caseId: string; stage: HearingStage }
   | { type: 'case.changed'; caseId: string }
   | { type: 'counsel.changed'; threadId: string }
+  | { type: 'notices.changed' }
   | ({ type: 'subscribed' } & CommentTarget)
   | ({ type: 'comment.new'; commentId: string } & CommentTarget)
   | { type: 'error'; code: 'invalidInput' | 'notFound' | 'rateLimited' };

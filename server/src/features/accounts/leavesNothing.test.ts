@@ -156,6 +156,7 @@ it("keeps nothing of a deleted account but an authorless statement and the day's
   expect(untouched.sort()).toEqual([
     'balance_days_off',
     'deleted_tokens',
+    'notices',
     'oauth_attempts',
     'oauth_codes',
     'server_secrets',

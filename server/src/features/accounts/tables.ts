@@ -1,5 +1,5 @@
 import type { AgeBand, Gender, Language, NotificationSettings } from '@couple-verdict/contract';
-import { date, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, date, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import {
   createdAtColumn,
   idColumn,
@@ -21,6 +21,7 @@ export const users = pgTable(
     mailboxKey: text(),
     language: text().$type<Language>().notNull().default('en'),
     pushToken: text(),
+    emailEnabled: boolean().notNull().default(false),
     notifications: jsonb()
       .$type<NotificationSettings>()
       .notNull()

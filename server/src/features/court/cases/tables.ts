@@ -7,7 +7,7 @@ import type {
   Visibility,
 } from '@couple-verdict/contract';
 import { sql } from 'drizzle-orm';
-import { index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../../accounts/tables';
 import {
   createdAtColumn,
@@ -71,6 +71,8 @@ export const statements = pgTable(
     text: text().notNull(),
     chatSpeaker: text(),
     safetyKind: text().$type<SafetyKind>(),
+    /** Its author was shown a safety notice in this case. Rewording does not undo that. */
+    hadSafetyNotice: boolean().notNull().default(false),
     /** The partner's sentences about self-harm, which the owner never reads. */
     withheld: jsonb().$type<string[]>().notNull().default([]),
     createdAt: createdAtColumn(),

@@ -59,6 +59,7 @@ test('acceptance 4: a guest answers the link, and version 2 reaches both screens
     await expect(changes).toContainText(
       new RegExp(`Before.*Me ${first![side]}.*Now.*Me ${heard.verdict![side]}`),
     );
+    await changes.getByRole('button', { name: 'new or disputed' }).click();
     for (const { text } of news) await expect(changes).toContainText(text);
   }
   await owner

@@ -25,6 +25,7 @@ test('the wait shows the true stage and fills the paper part by part, also after
   await fillCase(page);
   await askJudge(page);
   await expect(page.getByText('Setting down the facts')).toBeVisible();
+  await expect(page.getByText('Judge Baro')).toBeVisible();
   await expect(unwritten).toHaveCount(5);
 
   await backstage.steerModel({ hold: 'weigh' });
@@ -40,6 +41,7 @@ test('the wait shows the true stage and fills the paper part by part, also after
   await page.reload();
   await card.click();
   await expect(page.getByText('Writing the judgment')).toBeVisible();
+  await button(page, 'How the ratio was reached').click();
   await expect(page.getByText(/^Issue \d · .*’s conduct$/)).toHaveCount(2);
   await expect(unwritten).toHaveCount(4);
   const settled = await ratioFigure(page).getAttribute('aria-label');

@@ -2,10 +2,15 @@ import type { Case, Verdict } from '@couple-verdict/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, GradientPanel, Icon, Pill, Touchable } from '../components';
+import { AppText, GradientPanel, Icon, Touchable } from '../components';
 import { space } from '../constants';
 import { FaultBar } from './FaultBar';
+import { judgeTone } from './judgeArt';
+import { JudgeFace } from './JudgeFace';
 import { usePartyNames, type PartyNames } from './partyNames';
+
+/** A longer headline is set smaller, so that the reader's next step stays on the first screen. */
+const LARGE_HEADLINE = { en: 110, ko: 60 };
 
 interface RatioFiguresProps {
   names: PartyNames;
@@ -60,6 +65,7 @@ export function RatioCard({ courtCase, verdict, onOpenFirst }: RatioCardProps): 
   const names = usePartyNames(courtCase);
   const isFinal = verdict.version > 1;
   const firstRatio = isFinal ? courtCase.firstRatio : null;
+  const { headline, language } = verdict.detail;
   const first = firstRatio && (
     <AppText variant="caption" color="onBrandSoft" style={styles.shrink}>
       {t('trial.ratio.first', firstRatio)}
@@ -68,31 +74,47 @@ export function RatioCard({ courtCase, verdict, onOpenFirst }: RatioCardProps): 
   return (
     <GradientPanel>
       <View style={styles.top}>
-        <Pill tone="glass" label={t(isFinal ? 'trial.ratio.bothHeard' : 'trial.ratio.oneHeard')} />
-        {first && onOpenFirst ? (
-          <Touchable onPress={onOpenFirst} style={styles.link}>
-            {first}
-            <Icon name="chevron-forward" size={14} color="onBrandSoft" />
-          </Touchable>
-        ) : (
-          first
-        )}
+        <JudgeFace tone={judgeTone(courtCase)} size={48} />
+        <View style={styles.fill}>
+          <View style={styles.bench}>
+            <AppText weight="bold" color="onBrand">
+              {t('verdict.judge')}
+            </AppText>
+            {first && onOpenFirst ? (
+              <Touchable onPress={onOpenFirst} style={styles.link}>
+                {first}
+                <Icon name="chevron-forward" size={14} color="onBrandSoft" />
+              </Touchable>
+            ) : (
+              first
+            )}
+          </View>
+          <AppText variant="caption" color="onBrandSoft">
+            {t(isFinal ? 'trial.ratio.bothHeard' : 'trial.ratio.oneHeard')}
+          </AppText>
+        </View>
       </View>
       <RatioFigures names={names} faultA={verdict.faultA} from={firstRatio?.faultA} />
-      <AppText serif variant="subheading" color="onBrand" style={styles.headline}>
-        {verdict.detail.headline}
+      <AppText
+        serif
+        variant={headline.length > LARGE_HEADLINE[language] ? 'body' : 'subheading'}
+        weight="bold"
+        color="onBrand"
+      >
+        {headline}
       </AppText>
     </GradientPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  top: {
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  bench: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: space.sm,
+    columnGap: space.sm,
   },
   // The margin lets a full-size target sit in a line of small text.
   link: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', marginVertical: -10 },
@@ -102,5 +124,4 @@ const styles = StyleSheet.create({
   figure: { minWidth: 64, flexShrink: 0 },
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
-  headline: { lineHeight: 27 },
 });

@@ -25,6 +25,8 @@ interface ScreenProps {
   hero?: ReactNode;
   /** Says that a list inside brings its own hero, so the status bar matches it. */
   underHero?: boolean;
+  /** Lies over the top of the scrolling content, and does not move it. */
+  pinned?: ReactNode;
   /** Stays at the foot, above the keyboard. */
   footer?: ReactNode;
   /** False when the content scrolls by itself. It then gets no padding. */
@@ -37,6 +39,7 @@ export function Screen({
   header,
   hero,
   underHero = Boolean(hero),
+  pinned,
   footer,
   scroll = true,
   scrollProps,
@@ -64,15 +67,20 @@ export function Screen({
         {header}
       </View>
       {scroll ? (
-        <FormScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.scrolled}
-          {...scrollProps}
-        >
-          {hero}
-          <View style={[styles.content, !footer && { paddingBottom: clearance }]}>{children}</View>
-        </FormScrollView>
+        <View style={styles.fixed}>
+          <FormScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.scrolled}
+            {...scrollProps}
+          >
+            {hero}
+            <View style={[styles.content, !footer && { paddingBottom: clearance }]}>
+              {children}
+            </View>
+          </FormScrollView>
+          {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
+        </View>
       ) : (
         <View style={styles.fixed}>{children}</View>
       )}
@@ -87,6 +95,7 @@ const useStyles = themedStyles((colors) => ({
   scrolled: { flexGrow: 1 },
   content: { flexGrow: 1, gap: space.lg, padding: space.lg },
   fixed: { flex: 1 },
+  pinned: { position: 'absolute', top: 0, left: 0, right: 0 },
   footer: {
     gap: space.sm,
     paddingHorizontal: space.lg,

@@ -9,6 +9,7 @@ export * from './ConfirmSheet';
 export * from './DetailHeader';
 export * from './Field';
 export * from './FieldNote';
+export * from './Foldout';
 export * from './Hero';
 export * from './Icon';
 export * from './IconButton';

@@ -1,5 +1,6 @@
 export const verdict = {
   title: 'Verdict',
+  judge: 'Judge Baro',
   section: { ruling: 'Ruling', makeUp: 'Make up', replay: 'Replay' },
   invite: 'Invite partner',
   inviteAgain: 'Send a new link',
@@ -60,7 +61,9 @@ export const verdict = {
       onlyA: '{{A}}’s account',
       onlyB: '{{B}}’s account',
     },
-    source: 'Source',
+    contents: 'Parts of the judgment',
+    oneAccount: 'As {{A}} tells it. Tap a fact for the words that it rests on.',
+    arithmetic: 'How the ratio was reached',
     fromYours: 'From your statement',
     fromTheirs: '{{name}}’s statement',
     withheld: 'The exact words are private.',
@@ -86,6 +89,14 @@ export const verdict = {
     seal: { oneHeard: 'FIRST', bothHeard: 'FINAL' },
     colophon: 'Not a real court’s judgment. Model: {{model}}',
   },
+  next: {
+    own: 'Your next step',
+    together: 'Your next step, together',
+    done: 'You’ve done your part',
+    theirTurn: 'What is left is your partner’s to do.',
+    nothing: 'Nothing is left to do.',
+  },
+  theirWords: { title: 'In {{name}}’s own words', more: 'Read it all', less: 'Show less' },
   oneSide: {
     title: 'Only one side was heard',
     body: 'This ruling rests on one account. If the other partner adds theirs, the judge starts afresh, and the ratio can change.',
@@ -110,6 +121,8 @@ export const verdict = {
     after: 'Now · version 2',
     onlyB: 'Added by the second statement',
     disputed: 'Told differently',
+    facts_one: '{{count}} fact is new or disputed',
+    facts_other: '{{count}} facts are new or disputed',
     noFacts: 'The second statement added no new facts and disputed none.',
   },
   first: {

@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 
 export const verdict: Translation<typeof english> = {
   title: '판결',
+  judge: '바로 판사',
   section: { ruling: '판결', makeUp: '화해', replay: '재연' },
   invite: '상대방 초대하기',
   inviteAgain: '새 링크 보내기',
@@ -62,7 +63,9 @@ export const verdict: Translation<typeof english> = {
       onlyA: '{{A}}의 진술',
       onlyB: '{{B}}의 진술',
     },
-    source: '근거',
+    contents: '판결문 목차',
+    oneAccount: '모두 {{A}}의 진술이에요. 사실을 누르면 근거가 된 문장이 보여요.',
+    arithmetic: '비율은 이렇게 정했어요',
     fromYours: '내 진술에서',
     fromTheirs: '{{name}}의 진술에서',
     withheld: '원문은 공개되지 않아요.',
@@ -82,6 +85,14 @@ export const verdict: Translation<typeof english> = {
     seal: { oneHeard: '1심 선고', bothHeard: '확정' },
     colophon: '실제 법원의 판결이 아니에요. 모델: {{model}}',
   },
+  next: {
+    own: '지금 내가 할 일',
+    together: '이제 함께 할 일',
+    done: '내 몫은 다 했어요',
+    theirTurn: '남은 건 상대방의 몫이에요.',
+    nothing: '남은 일이 없어요.',
+  },
+  theirWords: { title: '{{name, subject}} 직접 쓴 말', more: '전체 읽기', less: '접기' },
   oneSide: {
     title: '한쪽 이야기만 들은 판결이에요',
     body: '상대방이 진술을 더하면 판사가 처음부터 다시 심리하고, 비율도 달라질 수 있어요.',
@@ -104,6 +115,7 @@ export const verdict: Translation<typeof english> = {
     after: '최종 판결',
     onlyB: '새로 나온 사실',
     disputed: '진술이 엇갈린 사실',
+    facts_other: '새로 나오거나 엇갈린 사실 {{count}}개',
     noFacts: '두 번째 진술에서 새로 나오거나 엇갈린 사실은 없어요.',
   },
   first: {

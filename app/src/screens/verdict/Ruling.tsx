@@ -4,8 +4,12 @@ import { Disclaimer, MenuGroup, SafetyNotice, type ButtonProps } from '../../com
 import { isBeforeJury } from '../../cases/caseStatus';
 import type { OpenSheet } from './CaseSheets';
 import { JuryRow } from './JuryRow';
+import { Landmark } from './Landmark';
+import { NextStep } from './NextStep';
 import { OneSideHeard } from './OneSideHeard';
+import { Contents } from './paper/Contents';
 import { CourtPaper } from './paper/CourtPaper';
+import type { PartName } from './paper/paperWords';
 import { RatioCard } from '../../cases/RatioCard';
 import { Statements } from './Statements';
 import { AwaitingPartner } from './status/AwaitingPartner';
@@ -13,16 +17,28 @@ import { CaseNotices } from './status/CaseNotices';
 import { Hearing } from './status/Hearing';
 import { OwnStatement } from './status/OwnStatement';
 import { Unfinished } from './status/Unfinished';
+import { TheirWords } from './TheirWords';
 import { WhatChanged } from './WhatChanged';
 
 interface RulingProps {
   courtCase: Case;
   openSheet: OpenSheet;
+  openPart: (part: PartName) => void;
+  openStep: (position: number) => void;
   otherAction?: ButtonProps;
 }
 
-/** All that stands above the steps to make up. The server's nulls decide what each reader gets. */
-export function Ruling({ courtCase, openSheet, otherAction }: RulingProps): ReactNode {
+/**
+ * All that stands above the steps to make up. The server's nulls decide what each reader gets.
+ * From the ratio to the contents is the answer, which must fit a phone's first screen.
+ */
+export function Ruling({
+  courtCase,
+  openSheet,
+  openPart,
+  openStep,
+  otherAction,
+}: RulingProps): ReactNode {
   const { verdict, safety, invite, firstRatio, role, state, progress } = courtCase;
   return (
     <>
@@ -39,13 +55,18 @@ export function Ruling({ courtCase, openSheet, otherAction }: RulingProps): Reac
             onOpenFirst={role === 'owner' ? () => openSheet('firstRuling') : undefined}
           />
           <Disclaimer />
+          <NextStep courtCase={courtCase} verdict={verdict} onOpen={openStep} />
+          <Landmark name="contents">
+            <Contents onOpen={openPart} />
+          </Landmark>
         </>
       )}
-      <CaseNotices courtCase={courtCase} onReport={() => openSheet('reportCase')} />
-      {invite && <AwaitingPartner invite={invite} onInvite={() => openSheet('invite')} />}
+      {verdict?.version === 2 && <TheirWords courtCase={courtCase} verdict={verdict} />}
       {verdict?.version === 2 && firstRatio && (
         <WhatChanged courtCase={courtCase} before={firstRatio} after={verdict} />
       )}
+      <CaseNotices courtCase={courtCase} onReport={() => openSheet('reportCase')} />
+      {invite && <AwaitingPartner invite={invite} onInvite={() => openSheet('invite')} />}
       {(verdict || (progress && state === 'judging')) && (
         <CourtPaper courtCase={courtCase} verdict={verdict} />
       )}

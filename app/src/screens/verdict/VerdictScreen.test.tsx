@@ -24,12 +24,18 @@ test('the partner is “Me” on their own side, and gets none of the owner’s 
   fireEvent.press(screen.getByText('Disputed'));
   expect(screen.getByText('The exact words are private.')).toBeOnTheScreen();
   expect(screen.getByText('“I said that morning that it might run long.”')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Your next step/ })).toHaveTextContent(
+    /Apologise for the silence/,
+  );
+  expect(screen.queryByText(/own words$/)).not.toBeOnTheScreen();
   expect(screen.getByLabelText('Own the refused calls')).toBeDisabled();
   expect(screen.getByLabelText('Apologise for the silence')).toBeEnabled();
 });
 
-const openRuling = (detail: Partial<VerdictDetail>) =>
-  open(judgedCase({ verdict: sampleVerdict({}, detail) }));
+async function openRuling(detail: Partial<VerdictDetail>) {
+  await open(judgedCase({ verdict: sampleVerdict({}, detail) }));
+  fireEvent.press(screen.getByText('How the ratio was reached'));
+}
 
 test('two issues read as each party’s conduct and share, with no all-or-nothing bar', async () => {
   const splits = [

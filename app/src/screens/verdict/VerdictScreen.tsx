@@ -17,8 +17,10 @@ import { ReplayView } from './replay/ReplayView';
 import { caseCaption, isMadeUp } from '../../cases/caseStatus';
 import { CaseSheets, type SheetName } from './CaseSheets';
 import { useOpenJury } from './JuryRow';
+import { Landmark, Landmarks } from './Landmark';
 import { MakeUp } from './makeUp/MakeUp';
 import { nextActions, type CaseAction } from './nextActions';
+import { Contents } from './paper/Contents';
 import { Ruling } from './Ruling';
 import { SectionStrip } from './SectionStrip';
 import { useSections } from './useSections';
@@ -44,10 +46,10 @@ function OpenCase({
   // No question and no toast: someone may be about to look at this phone.
   const erasure = useEraseStatement(id, () => navigation.reset({ routes: [{ name: 'Tabs' }] }));
   const openJury = useOpenJury(id);
-  const { current, open, showEnding, scrollProps, onRulingLayout } = useSections(
-    verdict ? route.params.view : 'ruling',
-    (view) => navigation.setParams({ view }),
+  const sections = useSections(verdict ? route.params.view : 'ruling', (view) =>
+    navigation.setParams({ view }),
   );
+  const { current, reading, open, openPart, openStep, showEnding } = sections;
 
   const buttons: Record<CaseAction, ButtonProps> = {
     retry: { icon: 'refresh', label: t('common.retry'), busy: retry.isPending, onPress: retry.run },
@@ -82,7 +84,8 @@ function OpenCase({
     <>
       <Screen
         scroll={!isReplay}
-        scrollProps={scrollProps}
+        scrollProps={sections.scrollProps}
+        pinned={verdict && reading && <Contents reading={reading} onOpen={openPart} />}
         footer={!isReplay && mainAction && <Button {...mainAction} />}
         header={
           <DetailHeader
@@ -114,12 +117,16 @@ function OpenCase({
         {isReplay ? (
           <ReplayView courtCase={courtCase} />
         ) : (
-          <>
-            <View onLayout={onRulingLayout} style={styles.ruling}>
-              <Ruling courtCase={courtCase} openSheet={openSheet} otherAction={otherAction} />
+          <Landmarks value={sections.landmarks}>
+            <View {...sections.pageProps} style={styles.page}>
+              <Ruling {...{ courtCase, openSheet, openPart, openStep, otherAction }} />
+              {verdict && (
+                <Landmark name="makeUp" style={styles.makeUp}>
+                  <MakeUp courtCase={courtCase} verdict={verdict} onMadeUp={showEnding} />
+                </Landmark>
+              )}
             </View>
-            {verdict && <MakeUp courtCase={courtCase} verdict={verdict} onMadeUp={showEnding} />}
-          </>
+          </Landmarks>
         )}
       </Screen>
       <CaseSheets courtCase={courtCase} sheet={sheet} openSheet={openSheet} />
@@ -127,4 +134,4 @@ function OpenCase({
   );
 }
 
-const styles = StyleSheet.create({ ruling: { gap: space.md, paddingBottom: space.sm } });
+const styles = StyleSheet.create({ page: { gap: space.md }, makeUp: { marginTop: space.md } });

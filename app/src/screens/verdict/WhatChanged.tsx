@@ -2,7 +2,7 @@ import type { Case, Ratio, Verdict } from '@couple-verdict/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Divider, Pill } from '../../components';
+import { AppText, Foldout, Pill } from '../../components';
 import { space } from '../../constants';
 import { NoteCard } from './NoteCard';
 import { FACT_TONES } from './paper/FactItem';
@@ -34,6 +34,7 @@ export function WhatChanged({ courtCase, before, after }: WhatChangedProps): Rea
       facts: after.detail.facts.filter((fact) => fact.status === status),
     }))
     .filter(({ facts }) => facts.length > 0);
+  const count = groups.flatMap(({ facts }) => facts).length;
 
   return (
     <NoteCard icon="swap-horizontal" title={t('verdict.changed.title')} message={message}>
@@ -50,18 +51,22 @@ export function WhatChanged({ courtCase, before, after }: WhatChangedProps): Rea
           <RatioLine names={names} faultA={faultA} />
         </View>
       ))}
-      <Divider />
-      {groups.map(({ status, facts }) => (
-        <View key={status} style={styles.group}>
-          <Pill tone={FACT_TONES[status]} label={t(`verdict.changed.${status}`)} />
-          {facts.map(({ text }, place) => (
-            <AppText key={place} variant="small">
-              {text}
-            </AppText>
+      {count > 0 ? (
+        <Foldout label={t('verdict.changed.facts', { count })}>
+          {groups.map(({ status, facts }) => (
+            <View key={status} style={styles.group}>
+              <Pill tone={FACT_TONES[status]} label={t(`verdict.changed.${status}`)} />
+              {facts.map(({ text }, place) => (
+                <AppText key={place} variant="small">
+                  {text}
+                </AppText>
+              ))}
+            </View>
           ))}
-        </View>
-      ))}
-      {groups.length === 0 && <AppText variant="small">{t('verdict.changed.noFacts')}</AppText>}
+        </Foldout>
+      ) : (
+        <AppText variant="small">{t('verdict.changed.noFacts')}</AppText>
+      )}
     </NoteCard>
   );
 }

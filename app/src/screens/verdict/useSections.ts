@@ -1,45 +1,75 @@
 import { useRef, useState, type Ref } from 'react';
-import type { LayoutChangeEvent, ScrollView, ScrollViewProps } from 'react-native';
+import type { ScrollView, ScrollViewProps, View, ViewProps } from 'react-native';
+import { space } from '../../constants';
 import { useReducedMotion } from '../../utils/motion';
+import type { LandmarkName } from './Landmark';
+import { CONTENTS_HEIGHT } from './paper/Contents';
+import { PARTS, type PartName } from './paper/paperWords';
 import type { Section } from './SectionStrip';
+
+const PART_NAMES = PARTS.map(([, part]) => part);
+/** How far under the top a part comes to rest, clear of the pinned contents. */
+const PART_MARGIN = CONTENTS_HEIGHT + space.md;
 
 interface Sections {
   current: Section;
+  /** Set while the paper is being read, with its contents scrolled out of view. */
+  reading: PartName | 'opening' | null;
   open: (section: Section) => void;
+  openPart: (part: PartName) => void;
+  openStep: (position: number) => void;
   /** Scrolls to what follows the last step, unless the reader is still in the ruling. */
   showEnding: () => void;
   scrollProps: ScrollViewProps & { ref: Ref<ScrollView> };
-  /** For the view that holds the ruling. The steps to make up begin where it ends. */
-  onRulingLayout: (event: LayoutChangeEvent) => void;
+  /** For the one view that fills the scroll. Landmarks are measured within it. */
+  pageProps: ViewProps & { ref: Ref<View> };
+  landmarks: Map<LandmarkName, View>;
 }
 
-/** Ruling and Make up share one scroll, which the strip follows and jumps within. */
+/** Ruling and Make up share one scroll, which the strip and the contents follow and jump within. */
 export function useSections(view: Section | undefined, setView: (view: Section) => void): Sections {
   const animated = !useReducedMotion();
   const scroller = useRef<ScrollView>(null);
-  const rulingEnd = useRef<number>(null);
+  const page = useRef<View>(null);
+  const [landmarks] = useState(() => new Map<LandmarkName, View>());
+  const tops = useRef(new Map<LandmarkName, number>());
   const [scrolledTo, setScrolledTo] = useState<Section>('ruling');
+  const [reading, setReading] = useState<Sections['reading']>(null);
+
+  function measure(name: LandmarkName, onMeasured: (top: number) => void): void {
+    if (page.current)
+      landmarks.get(name)?.measureLayout(page.current, (_left, top) => onMeasured(top + space.lg));
+  }
+
+  function jumpTo(name: LandmarkName, margin: number, glides = animated): void {
+    measure(name, (top) => scroller.current?.scrollTo({ y: top - margin, animated: glides }));
+  }
 
   return {
     current: view === 'replay' ? view : scrolledTo,
+    reading,
+    landmarks,
     open(section) {
       setView(section);
       if (section === 'replay') {
-        rulingEnd.current = null;
+        tops.current.clear();
         setScrolledTo('ruling');
-      } else {
-        const y = section === 'makeUp' ? (rulingEnd.current ?? 0) : 0;
-        scroller.current?.scrollTo({ y, animated });
-      }
+        setReading(null);
+      } else if (section === 'makeUp') jumpTo(section, space.lg);
+      else scroller.current?.scrollTo({ y: 0, animated });
     },
+    openPart: (part) => jumpTo(part, PART_MARGIN),
+    openStep: (position) => jumpTo(`step ${position}`, space.lg),
     showEnding() {
       if (scrolledTo === 'makeUp') scroller.current?.scrollToEnd({ animated });
     },
-    onRulingLayout({ nativeEvent: { layout } }) {
-      const isFirstLayout = rulingEnd.current === null;
-      rulingEnd.current = layout.y + layout.height;
-      if (isFirstLayout && view === 'makeUp')
-        scroller.current?.scrollTo({ y: rulingEnd.current, animated: false });
+    pageProps: {
+      ref: page,
+      collapsable: false,
+      onLayout() {
+        if (tops.current.size === 0 && view === 'makeUp') jumpTo(view, space.lg, false);
+        for (const name of landmarks.keys()) measure(name, (top) => tops.current.set(name, top));
+      },
     },
     scrollProps: {
       ref: scroller,
@@ -51,9 +81,14 @@ export function useSections(view: Section | undefined, setView: (view: Section) 
           contentSize,
         },
       }) {
+        const isPast = (name: LandmarkName, line: number): boolean =>
+          y + line >= (tops.current.get(name) ?? Infinity);
         const isAtEnd = y > 0 && y + height >= contentSize.height - 1;
-        const isPastRuling = y + height / 2 > (rulingEnd.current ?? Infinity);
-        setScrolledTo(isAtEnd || isPastRuling ? 'makeUp' : 'ruling');
+        const isPastPaper = isPast('paperEnd', PART_MARGIN);
+        const isMakingUp = isAtEnd || (isPastPaper && isPast('makeUp', height / 2));
+        setScrolledTo(isMakingUp ? 'makeUp' : 'ruling');
+        const part = PART_NAMES.findLast((name) => isPast(name, PART_MARGIN + space.page));
+        setReading(isPast('contents', 0) && !isPastPaper ? (part ?? 'opening') : null);
       },
     },
   };

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, GradientPanel, Icon, Pill } from '../../../components';
 import { space } from '../../../constants';
 import { isMadeUp, stepCount } from '../../../cases/caseStatus';
+import { Landmark } from '../Landmark';
 import { StepCard } from './StepCard';
 
 interface MakeUpProps {
@@ -31,7 +32,9 @@ export function MakeUp({ courtCase, verdict, onMadeUp }: MakeUpProps): ReactNode
         )}
       </View>
       {verdict.detail.steps.map((step, position) => (
-        <StepCard key={`${verdict.id} ${position}`} {...{ courtCase, verdict, step, position }} />
+        <Landmark key={`${verdict.id} ${position}`} name={`step ${position}`}>
+          <StepCard {...{ courtCase, verdict, step, position }} />
+        </Landmark>
       ))}
       {isMadeUp(courtCase) ? (
         <GradientPanel role="status" onLayout={onMadeUp} style={styles.madeUp}>

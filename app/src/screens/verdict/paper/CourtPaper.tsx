@@ -1,12 +1,15 @@
-import type { Case, Side, Verdict, VerdictDraft } from '@couple-verdict/contract';
-import type { ReactNode } from 'react';
+import type { Case, Mode, Side, Verdict, VerdictDraft } from '@couple-verdict/contract';
+import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, Card, Divider } from '../../../components';
 import { corner, space } from '../../../constants';
 import { useLanguage } from '../../../locales';
 import { themedStyles, useTheme } from '../../../stores/theme';
 import { formatDate } from '../../../locales/dates';
+import { judgeTone } from '../../../cases/judgeArt';
+import { JudgeFace } from '../../../cases/JudgeFace';
 import { OWN_SIDE } from '../../../cases/partyNames';
+import { Landmark } from '../Landmark';
 import { paperWords, PARTS, rulingName, type PaperWords } from './paperWords';
 import { PartBody } from './PartBody';
 import { Seal } from './Seal';
@@ -62,60 +65,71 @@ export function CourtPaper({ courtCase, verdict }: CourtPaperProps): ReactNode {
       {PARTS.map(([numeral, part], place) => {
         const isWritten = Boolean(content[part]?.length);
         return (
-          <View key={part} style={styles.part}>
+          <Fragment key={part}>
             {place > 0 && <Divider />}
-            <AppText
-              serif
-              role="heading"
-              aria-level={3}
-              variant="subheading"
-              color={isWritten ? 'text' : 'textSoft'}
-              style={place > 0 && styles.laterHeading}
-            >
-              <AppText serif variant="subheading" color={isWritten ? 'sideA' : 'textSoft'}>
-                {`${numeral}. `}
-              </AppText>
-              {t(`verdict.paper.part.${part}`)}
-            </AppText>
-            <PartBody {...{ part, content, words, ownSide }} />
-            {!isWritten && !verdict && (
-              <View
-                accessible
-                role="img"
-                aria-label={t('verdict.paper.unwritten')}
-                style={styles.blank}
+            <Landmark name={part} style={styles.part}>
+              <AppText
+                serif
+                role="heading"
+                aria-level={3}
+                variant="subheading"
+                color={isWritten ? 'text' : 'textSoft'}
               >
-                <View style={styles.blankLine} />
-                <View style={[styles.blankLine, styles.shortLine]} />
-              </View>
-            )}
-          </View>
+                <AppText serif variant="subheading" color={isWritten ? 'sideA' : 'textSoft'}>
+                  {`${numeral}. `}
+                </AppText>
+                {t(`verdict.paper.part.${part}`)}
+              </AppText>
+              <PartBody {...{ part, content, words, ownSide }} />
+              {!isWritten && !verdict && (
+                <View
+                  accessible
+                  role="img"
+                  aria-label={t('verdict.paper.unwritten')}
+                  style={styles.blank}
+                >
+                  <View style={styles.blankLine} />
+                  <View style={[styles.blankLine, styles.shortLine]} />
+                </View>
+              )}
+            </Landmark>
+          </Fragment>
         );
       })}
 
-      {verdict && <Signature verdict={verdict} words={words} />}
+      {verdict && <Signature verdict={verdict} words={words} tone={judgeTone(courtCase)} />}
     </Card>
   );
 }
 
-function Signature({ verdict, words: { t } }: { verdict: Verdict; words: PaperWords }): ReactNode {
+interface SignatureProps {
+  verdict: Verdict;
+  words: PaperWords;
+  tone: Mode;
+}
+
+function Signature({ verdict, words: { t }, tone }: SignatureProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { language, model } = verdict.detail;
   return (
     <>
       <View style={styles.signature}>
+        <JudgeFace tone={tone} size={56} />
         <View style={styles.signer}>
-          <AppText serif variant="small" color="textSoft" align="right">
-            {formatDate(verdict.createdAt, language)}
+          <AppText serif weight="bold">
+            {t('verdict.judge')}
           </AppText>
-          <AppText serif weight="bold" align="right">
+          <AppText variant="caption" color="textSoft">
             {t('verdict.paper.judge')}
+          </AppText>
+          <AppText variant="caption" color="textSoft">
+            {formatDate(verdict.createdAt, language)}
           </AppText>
         </View>
         <Seal word={t(`verdict.paper.seal.${rulingName(verdict)}`)} size={80} color={colors.bad} />
       </View>
-      <View style={styles.doubleRule} />
+      <Landmark name="paperEnd" style={styles.doubleRule} />
       <AppText variant="caption" color="textSoft" align="center">
         {t('verdict.paper.colophon', { model })}
       </AppText>
@@ -129,7 +143,6 @@ const useStyles = themedStyles((colors) => ({
   title: { letterSpacing: 4 },
   doubleRule: { height: 4, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.outline },
   part: { gap: space.md },
-  laterHeading: { marginTop: space.sm },
   blank: { gap: space.md, paddingVertical: space.xs },
   blankLine: { height: 10, borderRadius: corner.pill, backgroundColor: colors.inset },
   shortLine: { width: '60%' },

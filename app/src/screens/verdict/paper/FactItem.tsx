@@ -19,10 +19,12 @@ interface FactItemProps {
   fact: Fact;
   words: PaperWords;
   ownSide: Side | null;
+  /** Says whose account it is. */
+  isMarked: boolean;
 }
 
 /** A tap shows the sentences that the fact rests on. */
-export function FactItem({ number, fact, words, ownSide }: FactItemProps): ReactNode {
+export function FactItem({ number, fact, words, ownSide, isMarked }: FactItemProps): ReactNode {
   const { t, names } = words;
   const styles = useStyles();
   const [open, setOpen] = useState(false);
@@ -30,16 +32,18 @@ export function FactItem({ number, fact, words, ownSide }: FactItemProps): React
   const sources = new Map(fact.sources.map((source) => [`${source.side} ${source.quote}`, source]));
   return (
     <Touchable aria-expanded={open} onPress={() => setOpen(!open)}>
-      <Paragraph number={number} text={fact.text}>
-        <View style={styles.marks}>
-          <Pill tone={FACT_TONES[fact.status]} label={factMark(fact.status, words)} />
-          <View style={styles.cue}>
-            <AppText variant="caption" color="textSoft">
-              {t('verdict.paper.source')}
-            </AppText>
-            <Icon name={open ? 'chevron-up' : 'chevron-down'} size={14} color="textSoft" />
-          </View>
-        </View>
+      <Paragraph
+        number={number}
+        text={fact.text}
+        aside={<Icon name={open ? 'chevron-up' : 'chevron-down'} size={14} color="textSoft" />}
+      >
+        {isMarked && (
+          <Pill
+            tone={FACT_TONES[fact.status]}
+            label={factMark(fact.status, words)}
+            style={styles.mark}
+          />
+        )}
         {open &&
           [...sources].map(([key, { side, quote }]) => (
             <View key={key} style={styles.source}>
@@ -59,7 +63,6 @@ export function FactItem({ number, fact, words, ownSide }: FactItemProps): React
 }
 
 const useStyles = themedStyles((colors) => ({
-  marks: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  cue: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  mark: { alignSelf: 'flex-start' },
   source: { gap: 2, padding: space.md, borderRadius: corner.sm, backgroundColor: colors.inset },
 }));

@@ -9,11 +9,13 @@ interface ParagraphProps {
   number: number;
   text: string;
   strong?: boolean;
+  /** Stands at the end of the first line. */
+  aside?: ReactNode;
   /** Stands under the text, at its indent. */
   children?: ReactNode;
 }
 
-export function Paragraph({ number, text, strong, children }: ParagraphProps): ReactNode {
+export function Paragraph({ number, text, strong, aside, children }: ParagraphProps): ReactNode {
   return (
     <View style={styles.row}>
       <AppText serif color="textSoft" style={[styles.prose, styles.number]}>
@@ -25,6 +27,7 @@ export function Paragraph({ number, text, strong, children }: ParagraphProps): R
         </AppText>
         {children}
       </View>
+      {aside ? <View style={styles.aside}>{aside}</View> : null}
     </View>
   );
 }
@@ -33,5 +36,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
   number: { minWidth: space.lg, flexShrink: 0 },
   body: { flex: 1, gap: space.sm },
+  aside: { paddingTop: 6 },
   prose: { lineHeight: 26 },
 });

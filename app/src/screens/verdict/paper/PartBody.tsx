@@ -1,7 +1,7 @@
 import type { Side, VerdictDraft } from '@couple-verdict/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components';
+import { AppText, Foldout } from '../../../components';
 import { corner, space } from '../../../constants';
 import { themedStyles } from '../../../stores/theme';
 import { RatioLine } from '../../../cases/RatioLine';
@@ -18,41 +18,75 @@ interface PartBodyProps {
 
 export function PartBody({ part, content, words, ownSide }: PartBodyProps): ReactNode {
   if (part === 'considerations') return <Considerations content={content} words={words} />;
-  if (part === 'facts')
-    return content.facts?.map((fact, place) => (
-      <FactItem key={`${place} ${fact.text}`} number={place + 1} {...{ fact, words, ownSide }} />
-    ));
+  if (part === 'facts') return <Facts {...{ content, words, ownSide }} />;
   return content[part]?.map((text, place) => (
     <Paragraph key={place} number={place + 1} text={text} strong={part === 'orders'} />
   ));
 }
 
+function Facts({
+  content: { facts = [] },
+  words,
+  ownSide,
+}: Omit<PartBodyProps, 'part'>): ReactNode {
+  // With one side heard every fact would bear the same mark, so it is given once.
+  const isOneAccount = facts.length > 0 && facts.every(({ status }) => status === 'onlyA');
+  return (
+    <>
+      {isOneAccount && (
+        <AppText variant="small" color="textSoft">
+          {words.t('verdict.paper.oneAccount', words.names)}
+        </AppText>
+      )}
+      {facts.map((fact, place) => (
+        <FactItem
+          key={`${place} ${fact.text}`}
+          number={place + 1}
+          isMarked={!isOneAccount}
+          {...{ fact, words, ownSide }}
+        />
+      ))}
+    </>
+  );
+}
+
+type Reasons = Pick<PartBodyProps, 'content' | 'words'>;
+
 /** In a running hearing the splits arrive before their prose. */
-function Considerations({ content, words }: Pick<PartBodyProps, 'content' | 'words'>): ReactNode {
+function Considerations({ content, words }: Reasons): ReactNode {
+  return (
+    <>
+      {content.considerations?.map((text, place) => (
+        <Paragraph key={place} number={place + 1} text={text} />
+      ))}
+      {content.splits && (
+        <Foldout label={words.t('verdict.paper.arithmetic')}>
+          <Arithmetic content={content} words={words} />
+        </Foldout>
+      )}
+    </>
+  );
+}
+
+function Arithmetic({ content, words }: Reasons): ReactNode {
   const styles = useStyles();
-  const { considerations } = content;
   return (
     <>
       {issueHeads(content, words).map((head, place) => (
-        <View key={place} style={styles.issue}>
-          <View style={styles.split}>
-            <AppText variant="caption" weight="semibold" color="textSoft">
-              {head.title}
-            </AppText>
-            {'side' in head ? (
-              <View style={styles.share}>
-                <View style={[styles.dot, styles[head.side]]} />
-                <AppText variant="small" weight="bold">
-                  {head.share}
-                </AppText>
-              </View>
-            ) : (
-              <RatioLine names={words.names} faultA={head.faultA} />
-            )}
-          </View>
-          {considerations?.[place] ? (
-            <Paragraph number={place + 1} text={considerations[place]} />
-          ) : null}
+        <View key={place} style={styles.split}>
+          <AppText variant="caption" weight="semibold" color="textSoft">
+            {head.title}
+          </AppText>
+          {'side' in head ? (
+            <View style={styles.share}>
+              <View style={[styles.dot, styles[head.side]]} />
+              <AppText variant="small" weight="bold">
+                {head.share}
+              </AppText>
+            </View>
+          ) : (
+            <RatioLine names={words.names} faultA={head.faultA} />
+          )}
         </View>
       ))}
       {ratioNotes(content, words).map((note) => (
@@ -65,7 +99,6 @@ function Considerations({ content, words }: Pick<PartBodyProps, 'content' | 'wor
 }
 
 const useStyles = themedStyles((colors) => ({
-  issue: { gap: space.sm },
   split: {
     gap: space.xs,
     padding: space.md,

@@ -6,6 +6,8 @@ import { GRADIENTS, PALETTES, type FontWeight } from '../../../constants';
 import { fontFace } from '../../../constants/fonts';
 import { formatDate } from '../../../locales/dates';
 import { FaultBar } from '../../../cases/FaultBar';
+import { judgeTone } from '../../../cases/judgeArt';
+import { JudgeFace } from '../../../cases/JudgeFace';
 import { paperWords, rulingName } from '../paper/paperWords';
 import { Seal } from '../paper/Seal';
 
@@ -33,9 +35,13 @@ export function ImageCard({
   return (
     <LinearGradient colors={GRADIENTS.hero} style={styles.card}>
       <View style={styles.circle} />
-      <View style={styles.row}>
+      <View style={styles.bench}>
+        <JudgeFace tone={judgeTone(courtCase)} size={52 * UNIT} />
+        <View style={styles.judge}>
+          <Words style={styles.judgeName}>{t('verdict.judge')}</Words>
+          <Words style={[styles.note, styles.left]}>{t(`trial.ratio.${ruling}`)}</Words>
+        </View>
         <Words style={styles.brand}>{t('common.appName')}</Words>
-        <Words style={styles.note}>{t(`trial.ratio.${ruling}`)}</Words>
       </View>
       <View>
         <View style={styles.row}>
@@ -106,7 +112,11 @@ const styles = StyleSheet.create({
   },
   figures: { alignItems: 'baseline' },
   right: { textAlign: 'right' },
-  brand: type(13, INK.onBrand, 'heavy'),
+  left: { textAlign: 'left' },
+  bench: { flexDirection: 'row', alignItems: 'center', gap: 10 * UNIT },
+  judge: { flex: 1 },
+  judgeName: type(16, INK.onBrand, 'heavy'),
+  brand: { ...type(11, INK.onBrand, 'heavy'), alignSelf: 'flex-start' },
   note: { ...type(11, INK.onBrandSoft, 'regular'), textAlign: 'center' },
   name: { ...type(14, INK.onBrand, 'semibold'), flex: 1, minWidth: 0 },
   figure: { ...type(52, INK.sideBOnHero, 'heavy'), flex: 1, lineHeight: 62 * UNIT },

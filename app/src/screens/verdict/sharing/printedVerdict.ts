@@ -1,4 +1,5 @@
 import { inQuotes, type Case, type Verdict } from '@couple-verdict/contract';
+import { judgeArt, judgeTone } from '../../../cases/judgeArt';
 import { PALETTES } from '../../../constants';
 import { formatDate } from '../../../locales/dates';
 import {
@@ -38,7 +39,8 @@ small, .ratio { font: 9pt/1.5 "Pretendard Variable", system-ui, sans-serif; colo
 .total .ratio { font-size: 14pt; font-weight: 700; color: inherit; }
 .total .bar i { height: 9pt; }
 .headline { margin-top: 10pt; font-size: 14pt; }
-.signature { padding: 8pt 0; display: flex; justify-content: flex-end; align-items: center; gap: 12pt; margin-right: 8pt; text-align: right; }
+.signature { padding: 8pt 0; display: flex; justify-content: flex-end; align-items: center; gap: 12pt; margin-right: 8pt; }
+.signature > svg { width: 56px; height: 56px; }
 .seal { position: relative; width: ${SEAL_SIZE}px; height: ${SEAL_SIZE}px; color: ${INK.bad}; transform: rotate(${SEAL_TILT}); }
 .seal b { position: absolute; left: 0; right: 0; top: ${SEAL_SIZE * SEAL_WORD.top}px; font-size: ${SEAL_SIZE * SEAL_WORD.size}px; line-height: ${SEAL_SIZE * SEAL_WORD.lineHeight}px; text-align: center; }
 </style>`);
@@ -124,9 +126,12 @@ export function printedVerdict(courtCase: Case, verdict: Verdict): string {
         <div class="sealed">
           ${parts.slice(-1)}
           <div class="signature">
+            ${new Markup(judgeArt(judgeTone(courtCase)))}
             <p>
-              ${formatDate(verdict.createdAt, detail.language)}<br /><b
-                >${t('verdict.paper.judge')}</b
+              <b>${t('verdict.judge')}</b><br />
+              <small
+                >${t('verdict.paper.judge')} ·
+                ${formatDate(verdict.createdAt, detail.language)}</small
               >
             </p>
             <div class="seal">

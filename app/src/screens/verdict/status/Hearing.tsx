@@ -2,11 +2,13 @@ import type { Case, HearingProgress } from '@couple-verdict/contract';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { AppText, GradientPanel, Icon, Pill } from '../../../components';
+import { AppText, GradientPanel, Icon } from '../../../components';
 import { corner, space } from '../../../constants';
 import { themedStyles, useTheme } from '../../../stores/theme';
 import { useReducedMotion } from '../../../utils/motion';
 import { ModelStatus } from '../../../components/ModelStatus';
+import { judgeTone } from '../../../cases/judgeArt';
+import { JudgeFace } from '../../../cases/JudgeFace';
 import { usePartyNames } from '../../../cases/partyNames';
 import { RatioFigures } from '../../../cases/RatioCard';
 
@@ -29,11 +31,17 @@ export function Hearing({
   return (
     <>
       <GradientPanel>
-        <Pill
-          tone="glass"
-          label={t(isSecond ? 'verdict.hearing.second' : 'verdict.hearing.first')}
-          style={styles.pill}
-        />
+        <View style={styles.bench}>
+          <JudgeFace tone={judgeTone(courtCase)} size={72} />
+          <View style={styles.judge}>
+            <AppText variant="subheading" color="onBrand">
+              {t('verdict.judge')}
+            </AppText>
+            <AppText variant="small" color="onBrandSoft">
+              {t(isSecond ? 'verdict.hearing.second' : 'verdict.hearing.first')}
+            </AppText>
+          </View>
+        </View>
         <View role="status" aria-live="polite" style={styles.words}>
           <AppText variant="heading" color="onBrand">
             {t(`verdict.hearing.stage.${stage}`)}
@@ -85,7 +93,8 @@ function Steps({ current }: { current: number }): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  pill: { alignSelf: 'flex-start' },
+  bench: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  judge: { flex: 1 },
   words: { gap: 2 },
   steps: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginVertical: space.xs },
   dot: {

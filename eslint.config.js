@@ -22,7 +22,7 @@ const SERVER_LAYERS = [
     ['services.ts'],
     ['events.ts'],
   ]),
-  ...layers('server/src/features/court', [['invites', 'replays'], ['cases']]),
+  ...layers('server/src/features/court', [['invites', 'replays'], ['cases'], ['makingUp']]),
   ...layers('server/src/features/community', [
     ['reports'],
     ['comments'],

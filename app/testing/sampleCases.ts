@@ -1,4 +1,4 @@
-import type { Case, Verdict, VerdictDetail } from '@couple-verdict/contract';
+import type { Case, MakingUp, Verdict, VerdictDetail } from '@couple-verdict/contract';
 
 export const CASE_ID = '6f1c2a4e-8b0d-4c57-9a31-2d7e5f60b142';
 const STORY =
@@ -87,6 +87,25 @@ export function sampleVerdict(
   };
 }
 
+/** Nothing is done yet, and the dates count from now. */
+export function makingUp(side = 'A', changes: Partial<MakingUp> = {}): MakingUp {
+  const inDays = (days: number): string => new Date(Date.now() + days * 86_400_000).toISOString();
+  return {
+    steps: DETAIL.steps.map(({ who, when }) => ({
+      dueAt: inDays(when === 'today' ? 0 : 6),
+      doneAt: null,
+      reworded: null,
+      canReword: who === side || who === 'both',
+    })),
+    earlierSteps: [],
+    isTogether: false,
+    rule: null,
+    proposedRule: null,
+    checkIn: { dueAt: inDays(3), own: null, other: null },
+    ...changes,
+  };
+}
+
 /** A first ruling, as its owner sees it. */
 export function judgedCase(changes: Partial<Case> = {}): Case {
   return {
@@ -111,6 +130,9 @@ export function judgedCase(changes: Partial<Case> = {}): Case {
     progress: null,
     invite: null,
     ticks: DETAIL.steps.map(() => ({ done: false, canTick: true })),
+    makingUp: makingUp(),
+    heldWords: null,
+    earlierCaseId: null,
     can: { retry: false, invite: true, replay: true, publish: true },
     replayCount: 0,
     voteCount: 0,
@@ -126,7 +148,7 @@ export function caseWithoutVerdict(changes: Partial<Case>): Case {
     replay: false,
     publish: !changes.safety,
   };
-  return judgedCase({ verdict: null, summary: null, ticks: null, can, ...changes });
+  return judgedCase({ verdict: null, summary: null, ticks: null, makingUp: null, can, ...changes });
 }
 
 /** Heard from both sides. The partner of a private case gets neither the story nor its quotes. */
@@ -165,6 +187,7 @@ export function finalCase(changes: Partial<Case> = {}): Case {
       done: false,
       canTick: who !== (isPartner ? 'A' : 'B'),
     })),
+    makingUp: makingUp(isPartner ? 'B' : 'A', { isTogether: true }),
     can: { retry: false, invite: false, replay: true, publish: !isPartner },
     ...changes,
   });

@@ -4,6 +4,7 @@ import { caseStateSchema } from './caseStates';
 import { idSchema, instantSchema, pageQuerySchema, type Side } from './common';
 import { aiFailureSchema } from './errors';
 import { TEXT_LIMITS } from './limits';
+import { makingUpSchema } from './makingUp';
 import { isSameName } from './partyNames';
 import { safetyNoticeSchema } from './safety';
 import { limitedText } from './text';
@@ -67,8 +68,6 @@ export const caseListQuerySchema = pageQuerySchema.extend({
 });
 export type CaseListQuery = z.infer<typeof caseListQuerySchema>;
 
-export const tickSchema = z.object({ done: z.boolean() });
-
 const caseRoleSchema = z.enum(['owner', 'partner', 'juror']);
 export type CaseRole = z.infer<typeof caseRoleSchema>;
 
@@ -112,7 +111,12 @@ export const caseSchema = z
     /** The newest link, while the owner waits for an answer. */
     invite: z.object({ createdAt: instantSchema, expiresAt: instantSchema }).nullable(),
     /** One entry per reconciliation step of `verdict`. */
-    ticks: z.array(tickSchema.extend({ canTick: z.boolean() })).nullable(),
+    ticks: z.array(z.object({ done: z.boolean(), canTick: z.boolean() })).nullable(),
+    makingUp: makingUpSchema.nullable(),
+    /** The reader's words for a step or the rule that brought `safety`. Nobody else reads them. */
+    heldWords: z.string().nullable(),
+    /** For the owner: the case that they said this one repeats. */
+    earlierCaseId: idSchema.nullable(),
     /** What the server would let this reader do now. */
     can: z.object({
       retry: z.boolean(),

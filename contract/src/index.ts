@@ -12,6 +12,7 @@ export * from './helplines';
 export * from './inQuotes';
 export * from './invites';
 export * from './limits';
+export * from './makingUp';
 export * from './notices';
 export * from './partyNames';
 export * from './pastedChat';

@@ -14,6 +14,8 @@ export const TEXT_LIMITS = {
   counselFollowUp: { min: 1, max: 2000 },
   postTitle: { min: 2, max: 60 },
   postBody: { min: 1, max: 3000 },
+  step: { min: 5, max: 300 },
+  rule: { min: 5, max: 300 },
   reportReason: { min: 1, max: 500 },
 } as const satisfies Record<string, LengthLimit>;
 
@@ -23,6 +25,8 @@ export const LIMITS = {
   replaysPerCase: 3,
   counselTurns: 10,
   inviteDays: 7,
+  /** From a verdict until each party is asked whether it helped. */
+  checkInDays: 3,
   profileEditDays: 30,
   votesForCharts: 5,
   reportsToHide: 3,

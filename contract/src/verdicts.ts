@@ -16,8 +16,10 @@ export type Fact = z.infer<typeof factSchema>;
 const issueSplitSchema = z.object({ faultA: percentSchema, weight: percentSchema });
 export type IssueSplit = z.infer<typeof issueSplitSchema>;
 
+export const stepDoerSchema = z.enum([...sideSchema.options, 'both']);
+
 const reconciliationStepSchema = z.object({
-  who: z.enum([...sideSchema.options, 'both']),
+  who: stepDoerSchema,
   when: z.enum(['today', 'thisWeek']),
   /** The issue that it mends, counted from 1. */
   issue: z.int(),

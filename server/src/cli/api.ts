@@ -7,6 +7,8 @@ import { blockRoutes } from '../features/community/blocks/routes';
 import { commentAudience } from '../features/community/comments/audience';
 import { commentRoutes } from '../features/community/comments/routes';
 import { balanceRoutes } from '../features/community/balance/routes';
+import { COURT } from '../features/court/cases/court';
+import { makingUpRoutes } from '../features/court/makingUp/routes';
 import { caseRoutes } from '../features/court/cases/routes';
 import { counselRoutes } from '../features/counsel/routes';
 import { healthRoutes } from '../features/health/routes';
@@ -31,6 +33,7 @@ export const FEATURES = [
   oauthRoutes,
   meRoutes,
   (services: Services): Router => caseRoutes(services, notBlockedBy),
+  (services: Services): Router => makingUpRoutes(services, COURT),
   inviteRoutes,
   replayRoutes,
   voteRoutes,

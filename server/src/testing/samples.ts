@@ -30,6 +30,7 @@ export async function createSamples(server: TestServer, ownerEmail?: string): Pr
   const replay = await succeeded(owner.post<Replay>(`/cases/${caseId}/replay`));
   const ownStep = ticks?.findIndex(({ canTick }) => canTick);
   await succeeded(owner.send('PUT', `/cases/${caseId}/ticks/${ownStep}`, { done: true }));
+  await succeeded(owner.send('PUT', `/cases/${caseId}/rule`, { text: AWKWARD_TEXT }));
   await succeeded(vote(juror, caseId, 'B'));
   await commented(juror, `/cases/${caseId}`);
   const awaiting = await judgedCase(owner, { title: 'Still waiting for an answer' });

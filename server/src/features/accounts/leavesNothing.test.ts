@@ -137,7 +137,14 @@ it("keeps nothing of a deleted account but an authorless statement and the day's
   const withPartner = await finalCase(leaver, stayer, form);
   await succeeded(leaver.post(`/cases/${withPartner.id}/replay`));
   await succeeded(leaver.post(link, { text: ANSWER }));
-  await heard(stayer, answered.id);
+  const { verdict } = await heard(stayer, answered.id);
+  for (const { id } of [withPartner, answered])
+    await succeeded(leaver.send('PUT', `/cases/${id}/rule`, { text: `No more ${MARK}.` }));
+  const rewording = { verdictId: verdict!.id, text: `Talk about ${MARK}.` };
+  await succeeded(leaver.send('PUT', `/cases/${answered.id}/steps/2`, rewording));
+  await succeeded(
+    stayer.send('PUT', `/cases/${withPartner.id}/rule`, { text: `No more ${MARK}.` }),
+  );
   await engage(leaver, stayer, judged.id, stayersPost.id);
   const ownCase = await judgedCase(leaver, { ...form, ...PUBLIC });
   await engage(stayer, leaver, ownCase.id, (await posted(leaver, { body: MARK })).id);
@@ -156,7 +163,6 @@ it("keeps nothing of a deleted account but an authorless statement and the day's
   expect(untouched.sort()).toEqual([
     'balance_days_off',
     'deleted_tokens',
-    'notices',
     'oauth_attempts',
     'oauth_codes',
     'server_secrets',
@@ -174,7 +180,8 @@ it("keeps nothing of a deleted account but an authorless statement and the day's
   expect(tablesWith(after, keyedHash(EMAIL))).toEqual(['ai_usage']);
 
   // The limits that remain are the stayer's and the client address's, as the traces above show.
-  const { rate_limit_counts, deleted_tokens, ...changed } = rowsOnlyIn(after, before);
+  const { rate_limit_counts, deleted_tokens, notices, ...changed } = rowsOnlyIn(after, before);
+  for (const row of notices!) expect(row.user_id).toBe(stayer.tokens.userId);
   for (const row of deleted_tokens!)
     expect(Object.keys(row).sort()).toEqual(['expires_on', 'refresh_hash']);
   expect(changed).toEqual({

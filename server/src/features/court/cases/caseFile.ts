@@ -6,6 +6,7 @@ import { JUROR_COLUMNS, users } from '../../accounts/tables';
 import { aiRequests, type AiRequest } from '../../aiRequests/tables';
 import type { Db } from '../../../platform/database/database';
 import { prepared, type Preparable } from '../../../platform/database/prepared';
+import { jointRecords, partyRecords, type JointRecord, type PartyRecord } from '../makingUp/tables';
 import {
   cases,
   statements,
@@ -22,6 +23,9 @@ export interface CaseFile extends CaseRow {
   answer: Statement | null;
   first: VerdictRow | null;
   second: VerdictRow | null;
+  joint: JointRecord | null;
+  ownerRecord: PartyRecord | null;
+  partnerRecord: PartyRecord | null;
   hearing: Pick<AiRequest, 'id' | 'stage' | 'draft'> | null;
   requestsAhead: number;
 }
@@ -30,6 +34,8 @@ const story = alias(statements, 'story');
 const answer = alias(statements, 'answer');
 const first = alias(verdicts, 'first');
 const second = alias(verdicts, 'second');
+const ownerRecord = alias(partyRecords, 'owner_record');
+const partnerRecord = alias(partyRecords, 'partner_record');
 const hearing = alias(aiRequests, 'hearing');
 
 export function selectCaseFiles(db: Db, where: SQL, orderBy: SQL[] = []): Preparable<CaseFile[]> {
@@ -41,6 +47,9 @@ export function selectCaseFiles(db: Db, where: SQL, orderBy: SQL[] = []): Prepar
       answer,
       first,
       second,
+      joint: jointRecords,
+      ownerRecord,
+      partnerRecord,
       hearing: { id: hearing.id, stage: hearing.stage, draft: hearing.draft },
       requestsAhead: sql<number>`(select count(*)::int from ${aiRequests} where ${hearing.stage} = 'queued' and (${aiRequests.rank}, ${aiRequests.seq}) < (${hearing.rank}, ${hearing.seq}))`,
     })
@@ -50,6 +59,15 @@ export function selectCaseFiles(db: Db, where: SQL, orderBy: SQL[] = []): Prepar
     .leftJoin(answer, and(eq(answer.caseId, cases.id), eq(answer.side, 'B')))
     .leftJoin(first, and(eq(first.caseId, cases.id), eq(first.version, 1)))
     .leftJoin(second, and(eq(second.caseId, cases.id), eq(second.version, 2)))
+    .leftJoin(jointRecords, eq(jointRecords.caseId, cases.id))
+    .leftJoin(
+      ownerRecord,
+      and(eq(ownerRecord.caseId, cases.id), eq(ownerRecord.userId, cases.ownerId)),
+    )
+    .leftJoin(
+      partnerRecord,
+      and(eq(partnerRecord.caseId, cases.id), eq(partnerRecord.userId, answer.authorId)),
+    )
     .leftJoin(hearing, and(eq(hearing.caseId, cases.id), eq(hearing.kind, 'hearing')))
     .where(where)
     .orderBy(...orderBy);

@@ -2,10 +2,12 @@ import { safetyNotice, serviceDay, type Case, type NoticeReader } from '@couple-
 import { inviteExpiry } from './inviteExpiry';
 import { renderDraft } from '../../../judge/render';
 import { ratioOf } from '../../../judge/ruling';
-import { latestVerdict, type CaseFile } from './caseFile';
+import { viewMakingUp } from '../makingUp/view';
+import { partyOf, viewOwnTraces } from './party';
+import type { CaseFile } from './caseFile';
 import { sharedInvitation } from './sharing';
 import { answerForOthers } from './disclosures';
-import { canTick, type Standing } from './standing';
+import type { Standing } from './standing';
 import { through, verdictFor, viewLabels, viewVerdict } from './verdictView';
 
 const NOTHING_FOR_JURORS = {
@@ -15,6 +17,9 @@ const NOTHING_FOR_JURORS = {
   progress: null,
   invite: null,
   ticks: null,
+  makingUp: null,
+  heldWords: null,
+  earlierCaseId: null,
 };
 type PartiesOnly = Pick<Case, keyof typeof NOTHING_FOR_JURORS>;
 
@@ -24,16 +29,6 @@ function caseNumber({ createdAt, seq }: CaseFile): string {
 
 export function titleForOthers(file: CaseFile): string {
   return file.wordingSafetyKind ? caseNumber(file) : file.title;
-}
-
-function viewTicks(standing: Standing): Case['ticks'] {
-  const { file, role, isProtected } = standing;
-  const verdict = role === 'owner' ? latestVerdict(file) : file.second;
-  if (!verdict || isProtected) return null;
-  return verdict.ruling.steps.map((step, position) => ({
-    done: verdict.doneSteps.includes(position),
-    canTick: canTick(standing, step),
-  }));
 }
 
 function viewForParty(standing: Standing, reader: NoticeReader): PartiesOnly {
@@ -51,7 +46,8 @@ function viewForParty(standing: Standing, reader: NoticeReader): PartiesOnly {
       invitedAt && state === 'awaitingPartner'
         ? { createdAt: invitedAt.toISOString(), expiresAt: inviteExpiry(invitedAt).toISOString() }
         : null,
-    ticks: viewTicks(standing),
+    ...viewMakingUp(partyOf(standing)),
+    ...viewOwnTraces(standing),
   };
 }
 

@@ -15,9 +15,9 @@ import { notify } from '../../notices/notify';
 import { readAtOnce } from '../../notices/readAtOnce';
 import type { Services } from '../../services';
 import { advanceCase, tellParties } from './caseEvents';
-import { latestVerdict, partnerIds, type CaseFile } from './caseFile';
-import { canTick, lockCase, openCase } from './standing';
-import { cases, verdicts } from './tables';
+import { partnerIds, type CaseFile } from './caseFile';
+import { lockCase, openCase } from './standing';
+import { cases } from './tables';
 
 export async function editCase(
   services: Services,
@@ -92,26 +92,4 @@ export async function hearAgain(
   const charge = await (file.answer ? chargeFreeTry : chargeRequest)(services, tx, user);
   await advanceCase(tx, file, file.answer ? 'secondRetried' : 'firstRetried');
   return enqueue(services, tx, { kind: 'hearing', userId: file.ownerId, caseId: file.id, charge });
-}
-
-export function tickStep(
-  { db }: Services,
-  caseId: string,
-  user: User,
-  position: number,
-  done: boolean,
-): Promise<void> {
-  return db.transaction(async (tx) => {
-    const standing = await lockCase(tx, caseId, user.id, ['owner', 'partner']);
-    const verdict = latestVerdict(standing.file);
-    const step = verdict?.ruling.steps[position];
-    if (!step) throw new ApiError('notFound');
-    if (!canTick(standing, step)) throw new ApiError('forbidden');
-    const others = verdict.doneSteps.filter((other) => other !== position);
-    await tx
-      .update(verdicts)
-      .set({ doneSteps: done ? [...others, position] : others })
-      .where(eq(verdicts.id, verdict.id));
-    await tellParties(tx, { type: 'case.changed', caseId });
-  });
 }

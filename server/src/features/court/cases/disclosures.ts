@@ -14,8 +14,8 @@ import { cases, statements } from './tables';
 /** What was found in one side's words. The title and the labels are the owner's. */
 export function disclosureOf(file: CaseFile, side: Side): SafetyKind | null {
   return side === 'A'
-    ? gravest(file.story.safetyKind, file.wordingSafetyKind)
-    : (file.answer?.safetyKind ?? null);
+    ? gravest(file.story.safetyKind, file.wordingSafetyKind, file.ownerRecord?.safetyKind)
+    : gravest(file.answer?.safetyKind, file.partnerRecord?.safetyKind);
 }
 
 function wordingOf({ title, labelA, labelB }: CaseWording): CaseWording {

@@ -18,13 +18,31 @@ export interface Filing {
   idempotencyKey?: string;
   /** A case of the owner's with no verdict, which goes when this one is filed. */
   replaces?: string;
+  /** A case in which the owner is a party, and whose quarrel came back. */
+  repeats?: string;
+}
+
+/** A case that has gone since the form was opened is no reason to refuse the new one. */
+async function holdEarlierCase(
+  tx: Db,
+  ownerId: string,
+  caseId?: string | null,
+): Promise<string | null> {
+  if (!caseId) return null;
+  const [earlier] = await tx
+    .select({ id: cases.id })
+    .from(cases)
+    .innerJoin(statements, and(eq(statements.caseId, cases.id), eq(statements.authorId, ownerId)))
+    .where(eq(cases.id, caseId))
+    .for('key share', { of: cases });
+  return earlier?.id ?? null;
 }
 
 async function saveCase(
   services: Services,
   tx: Db,
   owner: Caller,
-  { story, chatSpeaker, ...columns }: NewCase & { filingKey: string },
+  { story, chatSpeaker, ...columns }: NewCase & { filingKey: string; earlierCaseId: string | null },
 ): Promise<string> {
   const createdAt = services.now();
   const { id: caseId, state } = single(
@@ -52,7 +70,7 @@ async function saveOnce(
   services: Services,
   tx: Db,
   owner: Caller,
-  { form, idempotencyKey, replaces }: Filing,
+  { form, idempotencyKey, replaces, repeats }: Filing,
 ): Promise<{ caseId: string; isRepeat: boolean }> {
   const { title, labelA, labelB, visibility, ...toHear } = form;
   const filingKey = requestFingerprint(idempotencyKey, toHear);
@@ -72,7 +90,9 @@ async function saveOnce(
   for (const { id } of tries.filter(({ invitedAt }) => !invitedAt)) await removeCase(tx, id);
   const unheard = replaces ? await lockCaseFile(tx, replaces) : undefined;
   if (unheard?.ownerId === owner.id && !unheard.first) await removeCase(tx, unheard.id);
-  return { caseId: await saveCase(services, tx, owner, { ...form, filingKey }), isRepeat: false };
+  const earlierCaseId = await holdEarlierCase(tx, owner.id, repeats ?? unheard?.earlierCaseId);
+  const caseId = await saveCase(services, tx, owner, { ...form, filingKey, earlierCaseId });
+  return { caseId, isRepeat: false };
 }
 
 /** Tries under one key leave one case, as last sent. Only a changed story or mode is heard anew. */

@@ -17,6 +17,7 @@ import { readDangerKind } from '../../../safety/reading';
 import { sentencesAt } from '../../../safety/withholding';
 import { notify } from '../../notices/notify';
 import type { Services } from '../../services';
+import { scheduleCheckIn } from '../makingUp/checkIn';
 import { advanceCase, tellParties } from './caseEvents';
 import { findCaseFile, lockCaseFile, partyIds, type CaseFile } from './caseFile';
 import { disclosureOf, noticeFor, saveDisclosure, statementOf } from './disclosures';
@@ -156,6 +157,7 @@ class HearingTask implements AiTask {
       .insert(verdicts)
       .values({ caseId, version: answer ? 2 : 1, ruling, createdAt: this.services.now() });
     await advanceCase(tx, this.file, 'heard');
+    await scheduleCheckIn(this.services, tx, caseId, partyIds(this.file));
   }
 }
 

@@ -28,6 +28,15 @@ const ROUTES = [
   { route: 'GET /cases/{id}/verdicts/1', gives: [OK, GONE, GONE, GONE] },
   { route: 'GET /cases/{id}/verdicts/2', gives: [OK, OK, OK, OK] },
   { route: 'PUT /cases/{id}/ticks/{position}', body: { done: true }, gives: [OK, NO, NO, NO] },
+  {
+    route: 'PUT /cases/{id}/steps/{position}',
+    body: { text: 'Cook dinner.' },
+    gives: [OK, NO, NO, NO],
+  },
+  { route: 'PUT /cases/{id}/rule', body: { text: 'We text first.' }, gives: [OK, OK, NO, NO] },
+  { route: 'DELETE /cases/{id}/proposed-rule', gives: [OK, OK, NO, NO] },
+  { route: 'PUT /cases/{id}/check-in', body: { helped: true }, gives: [STATE, STATE, NO, NO] },
+  { route: 'DELETE /cases/{id}/held-words', gives: [OK, OK, NO, NO] },
   { route: 'GET /cases/{id}/invite', gives: [STATE, NO, NO, NO] },
   { route: 'POST /cases/{id}/invite', gives: [STATE, NO, NO, NO] },
   { route: 'PUT /cases/{id}/statement', body: { text: ANSWER }, gives: [NO, STATE, NO, NO] },
@@ -76,7 +85,7 @@ describe.each(['private', 'public'] as const)('a %s case', (visibility) => {
     const results: string[] = [];
     // The owner goes last, since one route deletes the case.
     for (const viewer of [...accounts, server.nobody].reverse()) {
-      const reply = await viewer.send(method, path, body);
+      const reply = await viewer.send(method, path, body && { ...body, verdictId: verdict!.id });
       results.unshift(reply.status < 300 ? 'ok' : reply.body.error.code);
       for (const other of accounts.filter((account) => account !== viewer))
         expect(JSON.stringify(reply.body)).not.toContain(other.tokens.userId);

@@ -6,7 +6,6 @@ import {
   isBeingHeard,
   newCaseSchema,
   pageOf,
-  tickSchema,
   verdictSchema,
   type Case,
 } from '@couple-verdict/contract';
@@ -28,7 +27,7 @@ import {
 } from '../../../platform/http/router';
 import type { Services } from '../../services';
 import { viewCase } from './caseView';
-import { deleteCase, editCase, ensureHearing, tickStep } from './changes';
+import { deleteCase, editCase, ensureHearing } from './changes';
 import { fileCase } from './filing';
 import { caseLister, type AuthorFilter } from './lists';
 import { openCase } from './standing';
@@ -36,7 +35,7 @@ import { viewVersion } from './verdictView';
 
 export const caseOrError = { 200: jsonReply(caseSchema, 'The case'), ...orError };
 
-async function readCase({ db }: Services, caseId: string, caller: Caller): Promise<Case> {
+export async function readCase({ db }: Services, caseId: string, caller: Caller): Promise<Case> {
   return viewCase(await openCase(db, caseId, caller.id), caller);
 }
 
@@ -55,6 +54,7 @@ export function caseRoutes(services: Services, showsAuthor: AuthorFilter): Route
         headers: idempotencyHeaders,
         query: z.object({
           replaces: idSchema.optional().describe("One's own case with no verdict, to delete"),
+          repeats: idSchema.optional().describe("One's own earlier case, whose quarrel came back"),
         }),
         body: jsonBody(newCaseSchema),
       },
@@ -159,25 +159,6 @@ export function caseRoutes(services: Services, showsAuthor: AuthorFilter): Route
       const verdict = viewVersion(standing, version === '1' ? 1 : 2);
       if (!verdict) throw new ApiError('notFound');
       return c.json(verdict, 200);
-    },
-  );
-
-  router.openapi(
-    createRoute({
-      method: 'put',
-      path: '/cases/{id}/ticks/{position}',
-      summary: "Tick or untick one of the latest verdict's steps, counted from 0",
-      ...gate.onboarded,
-      request: {
-        params: idParams.extend({ position: z.coerce.number().int().min(0) }),
-        body: jsonBody(tickSchema),
-      },
-      responses: caseOrError,
-    }),
-    async (c) => {
-      const { id, position } = c.req.valid('param');
-      await tickStep(services, id, c.var.caller, position, c.req.valid('json').done);
-      return c.json(await readCase(services, id, c.var.caller), 200);
     },
   );
 

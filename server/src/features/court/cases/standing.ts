@@ -1,10 +1,4 @@
-import {
-  nextCaseState,
-  type Case,
-  type CaseRole,
-  type ReconciliationStep,
-  type SafetyKind,
-} from '@couple-verdict/contract';
+import { nextCaseState, type Case, type CaseRole, type SafetyKind } from '@couple-verdict/contract';
 import type { Db } from '../../../platform/database/database';
 import { ApiError } from '../../../platform/http/apiError';
 import { findCaseFile, lockCaseFileAs, type CaseFile } from './caseFile';
@@ -83,12 +77,6 @@ export function standingOf(file: CaseFile | undefined, userId: string): Standing
       publish: isOwner && !notice && (!answer || second !== null),
     },
   };
-}
-
-/** Until there is a partner to tick theirs, the owner keeps the whole list. */
-export function canTick({ file, role }: Standing, { who }: ReconciliationStep): boolean {
-  if (role === 'partner') return file.second !== null && who !== 'A';
-  return role === 'owner' && (who !== 'B' || !file.second || !file.answer?.authorId);
 }
 
 export function requireStanding(file: CaseFile | undefined, userId: string): Standing {

@@ -7,7 +7,17 @@ import type {
   Visibility,
 } from '@couple-verdict/contract';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  unique,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
 import { users } from '../../accounts/tables';
 import {
   createdAtColumn,
@@ -33,6 +43,8 @@ export const cases = pgTable(
     ownerId: parentIdColumn(() => users.id).notNull(),
     /** The fingerprint of the request that filed it. */
     filingKey: text(),
+    /** The case that this one repeats. It never reaches the judge. */
+    earlierCaseId: uuid().references((): AnyPgColumn => cases.id, { onDelete: 'set null' }),
     title: text().notNull(),
     labelA: text().notNull(),
     labelB: text().notNull(),
@@ -53,6 +65,9 @@ export const cases = pgTable(
   },
   (table) => [
     unique('cases_filed_once').on(table.ownerId, table.filingKey),
+    index()
+      .on(table.earlierCaseId)
+      .where(sql`earlier_case_id is not null`),
     index('cases_newest').on(table.feedSeq).where(IN_PUBLIC_VIEW),
     index('cases_most_voted').on(table.voteCount, table.seq).where(IN_PUBLIC_VIEW),
   ],
@@ -91,8 +106,6 @@ export const verdicts = pgTable(
     caseId: parentIdColumn(() => cases.id).notNull(),
     version: integer().notNull(),
     ruling: jsonb().$type<Ruling>().notNull(),
-    /** Positions in `ruling.steps`. */
-    doneSteps: jsonb().$type<number[]>().notNull().default([]),
     createdAt: createdAtColumn(),
   },
   (table) => [unique('verdicts_one_per_version').on(table.caseId, table.version)],

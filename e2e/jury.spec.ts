@@ -90,7 +90,7 @@ test('a juror reads both sides and the full verdict, until the guest partner rep
   });
   const { data: invite } = await owner.api.post(`/cases/${id}/invite`);
   const text = 'I said that morning that my meeting might run late, and I called six times.';
-  await partner.api.post(`/invites/${invite.token}`, { text });
+  await partner.api.post(`/invites/${invite.token}`, { text, mayPublish: true });
   await owner.api.post(`/cases/${id}/judge`);
   const path = `/app/jury/${id}`;
 

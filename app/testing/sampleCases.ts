@@ -115,6 +115,7 @@ export function judgedCase(changes: Partial<Case> = {}): Case {
     story: STORY,
     summary: 'The two disagree about a late arrival at dinner.',
     partnerStatement: null,
+    mayPublish: null,
     labelA: 'Me',
     labelB: 'Partner',
     mode: 'normal',
@@ -133,7 +134,7 @@ export function judgedCase(changes: Partial<Case> = {}): Case {
     makingUp: makingUp(),
     heldWords: null,
     earlierCaseId: null,
-    can: { retry: false, invite: true, replay: true, publish: true },
+    can: { retry: false, invite: true, replay: true, publish: true, vote: false },
     replayCount: 0,
     voteCount: 0,
     createdAt: '2027-01-06T12:00:00.000Z',
@@ -147,6 +148,7 @@ export function caseWithoutVerdict(changes: Partial<Case>): Case {
     invite: false,
     replay: false,
     publish: !changes.safety,
+    vote: false,
   };
   return judgedCase({ verdict: null, summary: null, ticks: null, makingUp: null, can, ...changes });
 }
@@ -163,6 +165,7 @@ export function finalCase(changes: Partial<Case> = {}): Case {
     state: 'final',
     story: isPartner ? null : STORY,
     partnerStatement: `${fromAnswer.quote} My phone was locked away until the meeting ended.`,
+    mayPublish: changes.role === 'juror' ? null : false,
     firstRatio: { faultA: 20, faultB: 80 },
     verdict: sampleVerdict(
       { version: 2 },
@@ -188,7 +191,13 @@ export function finalCase(changes: Partial<Case> = {}): Case {
       canTick: who !== (isPartner ? 'A' : 'B'),
     })),
     makingUp: makingUp(isPartner ? 'B' : 'A', { isTogether: true }),
-    can: { retry: false, invite: false, replay: true, publish: !isPartner },
+    can: {
+      retry: false,
+      invite: false,
+      replay: true,
+      publish: !isPartner,
+      vote: changes.role === 'juror',
+    },
     ...changes,
   });
 }

@@ -46,11 +46,20 @@ export const newCaseSchema = caseWordingSchema.safeExtend({
 });
 export type NewCase = z.infer<typeof newCaseSchema>;
 
+/** The partner lets jurors read their words, whenever the case is public. */
+export const consentSchema = z.object({ mayPublish: z.boolean() });
+
 export const partnerStatementSchema = z.object({
+  mayPublish: consentSchema.shape.mayPublish.optional().describe('False unless given'),
   text: statementTextSchema,
   chatSpeaker: chatSpeakerSchema,
 });
 export type PartnerStatement = z.infer<typeof partnerStatementSchema>;
+
+export const inviteAnswerSchema = partnerStatementSchema.extend({
+  ifPrivate: z.boolean().optional().describe('Refuse with `wrongState` if the case is public'),
+});
+export type InviteAnswer = z.infer<typeof inviteAnswerSchema>;
 
 export const caseChangesSchema = z
   .object({
@@ -93,6 +102,8 @@ export const caseSchema = z
     /** The neutral account that the partner gets in place of the story. */
     summary: z.string().nullable(),
     partnerStatement: z.string().nullable(),
+    /** The partner lets jurors read their words. The owner learns it with version 2. */
+    mayPublish: z.boolean().nullable(),
     labelA: z.string(),
     labelB: z.string(),
     mode: modeSchema,
@@ -109,7 +120,14 @@ export const caseSchema = z
     failure: aiFailureSchema.nullable(),
     progress: hearingProgressSchema.nullable(),
     /** The newest link, while the owner waits for an answer. */
-    invite: z.object({ createdAt: instantSchema, expiresAt: instantSchema }).nullable(),
+    invite: z
+      .object({
+        createdAt: instantSchema,
+        expiresAt: instantSchema,
+        /** Since it was made, the partner has said that they would rather talk. */
+        wantsToTalk: z.boolean(),
+      })
+      .nullable(),
     /** One entry per reconciliation step of `verdict`. */
     ticks: z.array(z.object({ done: z.boolean(), canTick: z.boolean() })).nullable(),
     makingUp: makingUpSchema.nullable(),
@@ -123,6 +141,7 @@ export const caseSchema = z
       invite: z.boolean(),
       replay: z.boolean(),
       publish: z.boolean(),
+      vote: z.boolean(),
     }),
     replayCount: z.int(),
     voteCount: z.int(),

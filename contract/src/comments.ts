@@ -16,6 +16,8 @@ export const commentSchema = bylineSchema
     text: z.string(),
     /** Written by whoever filed the case or wrote the post. */
     byAuthor: z.boolean(),
+    /** Out of jurors' view, with the partner's words that it followed. */
+    withheld: z.boolean(),
   })
   .meta({ id: 'Comment' });
 export type Comment = z.infer<typeof commentSchema>;

@@ -6,6 +6,9 @@ export const APP_PATH = '/app';
 export const INVITE_PATH = `${APP_PATH}/invite`;
 export const APP_SCHEME = 'coupleverdict';
 
+/** A case's links begin alike, so that a device can keep one draft for all of them. */
+export const INVITE_TOKEN = { length: 32, casePart: 8 } as const;
+
 export const inviteSchema = z
   .object({
     token: z.string(),
@@ -24,6 +27,8 @@ export const invitePreviewSchema = z
     summary: z.string().optional(),
     questions: z.array(z.string()).optional(),
     isPublic: z.boolean().optional(),
+    /** The owner has been told that the partner would rather talk. */
+    wantsToTalk: z.boolean().optional(),
     /** Given to the two parties only. */
     caseId: idSchema.optional(),
   })

@@ -26,9 +26,12 @@ export async function invitedCase(
   return { ...invite, owner, courtCase, path: new URL(invite.url).pathname };
 }
 
-/** Answers a link, and waits for the second hearing to end. */
+/** Answers a link with consent to publish, and waits for the second hearing to end. */
 export async function answerLink({ api }: TestUser, token: string): Promise<Case> {
-  let { data: courtCase } = await api.post<Case>(`/invites/${token}`, { text: SAMPLE_ANSWER });
+  let { data: courtCase } = await api.post<Case>(`/invites/${token}`, {
+    text: SAMPLE_ANSWER,
+    mayPublish: true,
+  });
   while (isBeingHeard(courtCase.state))
     courtCase = (await api.post<Case>(`/cases/${courtCase.id}/judge`)).data;
   return courtCase;

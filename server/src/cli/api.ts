@@ -16,7 +16,7 @@ import { ApiError } from '../platform/http/apiError';
 import { replyWithError } from '../platform/http/errorHandler';
 import { createRouter, type Router } from '../platform/http/router';
 import { securityHeaders } from '../platform/http/securityHeaders';
-import { webAppRoutes } from '../platform/http/webApp';
+import { leadBrowserToLostLink, webAppRoutes } from '../platform/http/webApp';
 import { inviteRoutes } from '../features/court/invites/routes';
 import { oauthRoutes } from '../features/accounts/oauth/routes';
 import { postRoutes } from '../features/community/posts/routes';
@@ -70,6 +70,8 @@ export function createApi(services: Services, extraRoutes?: Router): Router {
   api.route('/', healthRoutes(services));
   if (services.settings.SERVER_ROLE === 'judge') return api;
 
+  // One letter from a link's own address.
+  api.get('/invites/*', leadBrowserToLostLink);
   for (const routes of FEATURES) api.route('/', routes(services));
   if (extraRoutes) api.route('/', extraRoutes);
   api.get('/ws', socketRoute(services, commentAudience));

@@ -36,6 +36,7 @@ export async function invitePath(
   return `/invites/${token}`;
 }
 
+/** The partner agrees to publication. */
 export async function finalCase(
   owner: Client,
   partner: Client,
@@ -44,6 +45,6 @@ export async function finalCase(
 ): Promise<Case> {
   const { id, verdict } = await judgedCase(owner, form);
   const everyFact = verdict?.detail.facts.map((_fact, place) => place);
-  await succeeded(partner.post(await invitePath(owner, id, everyFact), { text }));
+  await succeeded(partner.post(await invitePath(owner, id, everyFact), { text, mayPublish: true }));
   return heard(owner, id);
 }

@@ -57,6 +57,10 @@ it('keeps the cases, with both verdicts, the tick, the replay and the comment', 
   expect(await read(`/cases/${final.id}/comments`)).toMatchObject({ items: [{ jurorNo: 1003 }] });
 });
 
+it("leaves the partner's words public in the case that was public", async () => {
+  expect(await heard(await server.guest(), final.id)).toMatchObject({ partnerStatement: ANSWER });
+});
+
 it("keeps a replay's messages in order, with their times marked as reconstructed", async () => {
   const [replay] = replayListSchema.parse(await read(`/cases/${final.id}/replay`)).items;
   const rows = gunzipSync(readFileSync(FIXTURE)).toString().split('\n');

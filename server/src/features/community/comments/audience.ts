@@ -1,6 +1,6 @@
 import type { CommentAudience } from '../../realtime/subscriptions';
 import { stillListening } from '../blocks/blocks';
-import { findComment } from './comments';
+import { findComment, isWithheldFrom } from './comments';
 import { findDiscussion } from './discussion';
 
 export const commentAudience: CommentAudience = {
@@ -13,7 +13,10 @@ export const commentAudience: CommentAudience = {
     const comment = await findComment(db, commentId);
     if (!comment) return [];
     // Asked again, since the target may have gone private or been hidden.
-    const readers = await commentAudience.mayFollow(db, target, userIds);
+    const discussion = await findDiscussion(db, target);
+    const readers = userIds.filter(
+      (userId) => discussion?.admits(userId) && !isWithheldFrom(userId, discussion, comment),
+    );
     return stillListening(db, comment.authorId, readers);
   },
 };

@@ -27,6 +27,24 @@ function targetOf({ caseId, postId }: CommentRow): CommentTarget {
   throw new Error('The comment has no target');
 }
 
+function isWithheld({ showsAnswer }: Discussion, { followsAnswer }: CommentRow): boolean {
+  return followsAnswer && !showsAnswer;
+}
+
+/** A comment that went from view with the partner's words stays for its author and the parties. */
+export function isWithheldFrom(readerId: string, discussion: Discussion, row: CommentRow): boolean {
+  return isWithheld(discussion, row) && row.authorId !== readerId && !discussion.isParty(readerId);
+}
+
+function rewritten(
+  row: CommentRow,
+  { showsAnswer }: Discussion,
+  text: string,
+  editedAt: Date,
+): Pick<CommentRow, 'text' | 'editedAt' | 'followsAnswer'> {
+  return { text, editedAt, followsAnswer: row.followsAnswer || showsAnswer };
+}
+
 function viewComment(
   readerId: string,
   discussion: Discussion,
@@ -37,6 +55,7 @@ function viewComment(
     ...viewByline(readerId, row, author),
     ...targetOf(row),
     text: wordsFor(readerId, row, row.text),
+    withheld: isWithheld(discussion, row),
     // A private case keeps its owner's juror number from the partner.
     byAuthor: discussion.isPublic && row.authorId === discussion.authorId,
   };
@@ -54,6 +73,8 @@ export async function listComments(
   cursor: string | undefined,
 ): Promise<Page<Comment>> {
   const discussion = await openDiscussion(db, target, readerId);
+  const own = eq(comments.authorId, readerId);
+  const readsAll = discussion.showsAnswer || discussion.isParty(readerId);
   const found = await db
     .select({ row: comments, author: JUROR_COLUMNS })
     .from(comments)
@@ -61,7 +82,8 @@ export async function listComments(
     .where(
       and(
         eq(comments[PARENT_KEYS[target.targetType]], target.targetId),
-        or(not(comments.hidden), eq(comments.authorId, readerId)),
+        or(not(comments.hidden), own),
+        readsAll ? undefined : or(not(comments.followsAnswer), own),
         notBlockedBy(readerId, comments.authorId),
         afterCursor(cursor, [comments.seq]),
       ),
@@ -103,7 +125,7 @@ export async function writeComment(
       .orderBy(comments.seq);
     if (earlier?.fingerprint === fingerprint) return { comment: view(earlier), toNotify: [] };
     if (earlier) {
-      const changes = { text, fingerprint, editedAt: services.now() };
+      const changes = { ...rewritten(earlier, discussion, text, services.now()), fingerprint };
       await tx.update(comments).set(changes).where(eq(comments.id, earlier.id));
       return { comment: view({ ...earlier, ...changes }), toNotify: [] };
     }
@@ -113,7 +135,14 @@ export async function writeComment(
     const row = single(
       await tx
         .insert(comments)
-        .values({ ...parent, authorId: author.id, text, fingerprint, createdAt: services.now() })
+        .values({
+          ...parent,
+          authorId: author.id,
+          text,
+          fingerprint,
+          followsAnswer: discussion.showsAnswer,
+          createdAt: services.now(),
+        })
         .returning(),
     );
     await publish(tx, { type: 'comment', target: targetOf(row), commentId: row.id });
@@ -139,7 +168,9 @@ export async function lockComment(
   if (beforeLock) await lockDiscussion(tx, targetOf(beforeLock), userId);
   const row = await findComment(tx, commentId);
   if (!row || !isVisibleTo(userId, row)) throw new ApiError('notFound');
-  return { row, discussion: await openDiscussion(tx, targetOf(row), userId) };
+  const discussion = await openDiscussion(tx, targetOf(row), userId);
+  if (isWithheldFrom(userId, discussion, row)) throw new ApiError('notFound');
+  return { row, discussion };
 }
 
 async function lockOwnComment(tx: Db, commentId: string, userId: string): Promise<LockedComment> {
@@ -156,8 +187,9 @@ export function editComment(
 ): Promise<Comment> {
   return db.transaction(async (tx) => {
     const { row, discussion } = await lockOwnComment(tx, commentId, author.id);
-    if (text !== row.text) assertBasedOn(row, basedOn);
-    const changes = { text, editedAt: text === row.text ? row.editedAt : now() };
+    if (text === row.text) return viewComment(author.id, discussion, row, author);
+    assertBasedOn(row, basedOn);
+    const changes = rewritten(row, discussion, text, now());
     await tx.update(comments).set(changes).where(eq(comments.id, commentId));
     return viewComment(author.id, discussion, { ...row, ...changes }, author);
   });

@@ -1,8 +1,8 @@
 import type { CommentTarget } from '@couple-verdict/contract';
 import { eq } from 'drizzle-orm';
 import { holdAccount } from '../../accounts/holdAccount';
-import { findCaseFile } from '../../court/cases/caseFile';
-import { isInPublicView, standingOf } from '../../court/cases/standing';
+import { findCaseFile, partyIds } from '../../court/cases/caseFile';
+import { isAnswerForJurors, isInPublicView, standingOf } from '../../court/cases/standing';
 import { cases } from '../../court/cases/tables';
 import type { Db } from '../../../platform/database/database';
 import { ApiError } from '../../../platform/http/apiError';
@@ -14,7 +14,10 @@ export interface Discussion {
   authorId: string;
   /** Out of public view it takes no comments, which would tell one party the other's number. */
   isPublic: boolean;
+  /** Jurors may read the partner's words, and so the comments that followed them. */
+  showsAnswer: boolean;
   admits(userId: string): boolean;
+  isParty(userId: string): boolean;
 }
 
 export async function findDiscussion(
@@ -27,7 +30,9 @@ export async function findDiscussion(
       file && {
         authorId: file.ownerId,
         isPublic: isInPublicView(file),
+        showsAnswer: isAnswerForJurors(file),
         admits: (userId) => standingOf(file, userId) !== null,
+        isParty: (userId) => partyIds(file).includes(userId),
       }
     );
   }
@@ -36,7 +41,9 @@ export async function findDiscussion(
     post && {
       authorId: post.authorId,
       isPublic: !post.hidden,
+      showsAnswer: false,
       admits: (userId) => isVisibleTo(userId, post),
+      isParty: () => false,
     }
   );
 }

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, index, pgTable, text, unique } from 'drizzle-orm/pg-core';
+import { boolean, check, index, pgTable, text, unique } from 'drizzle-orm/pg-core';
 import { cases } from '../../court/cases/tables';
 import { parentIdColumn } from '../../../platform/database/columns';
 import { bylineColumns, posts } from '../posts/tables';
@@ -13,7 +13,13 @@ export const PARENT_KEYS = { case: 'caseId', post: 'postId' } as const;
 
 export const comments = pgTable(
   'comments',
-  { ...bylineColumns, ...parentColumns, text: text().notNull() },
+  {
+    ...bylineColumns,
+    ...parentColumns,
+    text: text().notNull(),
+    /** Written or edited while the partner's words were public, so it may repeat them. */
+    followsAnswer: boolean().notNull().default(false),
+  },
   (table) => [
     check('comments_have_one_target', sql`num_nonnulls(case_id, post_id) = 1`),
     unique('comments_sent_once').on(table.authorId, table.fingerprint),

@@ -14,7 +14,7 @@ import { votes, voteTallies } from './tables';
 
 async function viewTally(
   db: Db,
-  { file, role, isProtected }: Standing,
+  { file, can, isProtected }: Standing,
   userId: string,
 ): Promise<Tally> {
   const [own] = await db
@@ -24,7 +24,7 @@ async function viewTally(
   const cells = await db.select().from(voteTallies).where(eq(voteTallies.caseId, file.id));
   const total = totalOf(cells);
   // A juror decides before seeing the crowd. Someone who was hurt is shown no share of fault.
-  const revealed = role === 'juror' ? own !== undefined : !isProtected;
+  const revealed = can.vote ? own !== undefined : !isProtected;
   return {
     myChoice: own?.choice ?? null,
     total,
@@ -48,11 +48,12 @@ export async function castVote(
   const standing = await db.transaction(async (tx) => {
     await holdAccount(tx, userId);
     const locked = requireStanding(await lockCaseFile(tx, caseId), userId);
-    if (locked.role !== 'juror') throw new ApiError('ownCase');
+    if (!locked.can.vote) throw new ApiError('ownCase');
     assertMember(juror);
     // One mailbox is one person, however many accounts it has.
     const aliases = await aliasesOf(tx, juror);
-    if (partyIds(locked.file).some((id) => aliases.includes(id))) throw new ApiError('ownCase');
+    const parties = [...partyIds(locked.file), locked.file.answer?.formerAuthorId];
+    if (aliases.some((id) => parties.includes(id))) throw new ApiError('ownCase');
     if (aliases.length > 0)
       await tx.delete(votes).where(and(eq(votes.caseId, caseId), inArray(votes.userId, aliases)));
     const ballot = { choice, gender, ageBand };

@@ -7,6 +7,7 @@ import { aiRequests, type AiRequest } from '../../aiRequests/tables';
 import type { Db } from '../../../platform/database/database';
 import { prepared, type Preparable } from '../../../platform/database/prepared';
 import { jointRecords, partyRecords, type JointRecord, type PartyRecord } from '../makingUp/tables';
+import { replays } from '../replays/tables';
 import {
   cases,
   statements,
@@ -28,6 +29,8 @@ export interface CaseFile extends CaseRow {
   partnerRecord: PartyRecord | null;
   hearing: Pick<AiRequest, 'id' | 'stage' | 'draft'> | null;
   requestsAhead: number;
+  /** How many of its replays were made from version 1. */
+  firstReplayCount: number;
 }
 
 const story = alias(statements, 'story');
@@ -51,6 +54,7 @@ export function selectCaseFiles(db: Db, where: SQL, orderBy: SQL[] = []): Prepar
       ownerRecord,
       partnerRecord,
       hearing: { id: hearing.id, stage: hearing.stage, draft: hearing.draft },
+      firstReplayCount: sql<number>`case when ${second.id} is null then ${cases.replayCount} else (select count(*)::int from ${replays} where ${replays.caseId} = ${cases.id} and ${replays.verdictVersion} = 1) end`,
       requestsAhead: sql<number>`(select count(*)::int from ${aiRequests} where ${hearing.stage} = 'queued' and (${aiRequests.rank}, ${aiRequests.seq}) < (${hearing.rank}, ${hearing.seq}))`,
     })
     .from(cases)

@@ -7,11 +7,12 @@ import { partyOf, viewOwnTraces } from './party';
 import type { CaseFile } from './caseFile';
 import { sharedInvitation } from './sharing';
 import { answerForOthers } from './disclosures';
-import type { Standing } from './standing';
+import { partnerAgrees, type Standing } from './standing';
 import { through, verdictFor, viewLabels, viewVerdict } from './verdictView';
 
 const NOTHING_FOR_JURORS = {
   summary: null,
+  mayPublish: null,
   safety: null,
   failure: null,
   progress: null,
@@ -31,10 +32,21 @@ export function titleForOthers(file: CaseFile): string {
   return file.wordingSafetyKind ? caseNumber(file) : file.title;
 }
 
+function viewInvite({ invitedAt, state, partnerWantsToTalk }: CaseFile): Case['invite'] {
+  if (!invitedAt || state !== 'awaitingPartner') return null;
+  return {
+    createdAt: invitedAt.toISOString(),
+    expiresAt: inviteExpiry(invitedAt).toISOString(),
+    wantsToTalk: partnerWantsToTalk,
+  };
+}
+
 function viewForParty(standing: Standing, reader: NoticeReader): PartiesOnly {
-  const { first, failure, hearing, requestsAhead, invitedAt, sharing, state } = standing.file;
+  const { first, failure, hearing, requestsAhead, sharing } = standing.file;
   return {
     summary: first && sharedInvitation(first.ruling, sharing).summary,
+    // Told sooner, the owner would see it turn when the hearing finds a disclosure.
+    mayPublish: standing.sees.answer === 'none' ? null : partnerAgrees(standing.file),
     safety: standing.notice && safetyNotice(standing.notice, reader),
     failure,
     progress: hearing && {
@@ -42,10 +54,7 @@ function viewForParty(standing: Standing, reader: NoticeReader): PartiesOnly {
       ahead: requestsAhead,
       draft: hearing.draft ? renderDraft(hearing.draft, viewLabels(standing)) : {},
     },
-    invite:
-      invitedAt && state === 'awaitingPartner'
-        ? { createdAt: invitedAt.toISOString(), expiresAt: inviteExpiry(invitedAt).toISOString() }
-        : null,
+    invite: viewInvite(standing.file),
     ...viewMakingUp(partyOf(standing)),
     ...viewOwnTraces(standing),
   };
@@ -56,8 +65,8 @@ export function viewCase(standing: Standing, reader: NoticeReader): Case {
   const { id, mode, visibility, state, hidden, replayCount, voteCount, answer, first } = file;
   const labels = viewLabels(standing);
   const verdict = verdictFor(standing);
-  // A juror cannot tell an answer that is kept from them from one that was never heard.
-  const isKeptBack = file.second !== null && verdict !== file.second;
+  // Whatever keeps the answer from a juror, they get a case with version 1 alone.
+  const isOneSided = role === 'juror' && answer !== null && sees.answer === 'none';
   return {
     id,
     caseNo: caseNumber(file),
@@ -69,15 +78,15 @@ export function viewCase(standing: Standing, reader: NoticeReader): Case {
     labelB: labels.B,
     mode,
     visibility: role === 'owner' && notice ? 'private' : visibility,
-    state: isKeptBack ? 'failed' : state,
+    state: isOneSided && state !== 'rejudging' ? 'judged' : state,
     role,
     owner: through(sees.ownerSide, file.owner),
     hidden,
     verdict: viewVerdict(standing, verdict),
-    firstRatio: answer && first && !isProtected ? ratioOf(first.ruling) : null,
+    firstRatio: answer && first && !isProtected && !isOneSided ? ratioOf(first.ruling) : null,
     ...(role === 'juror' ? NOTHING_FOR_JURORS : viewForParty(standing, reader)),
     can,
-    replayCount,
+    replayCount: isOneSided ? file.firstReplayCount : replayCount,
     voteCount,
     createdAt: file.createdAt.toISOString(),
   };

@@ -53,7 +53,7 @@ export async function editCase(
       })
       .where(eq(cases.id, caseId));
     await tellParties(tx, { type: 'case.changed', caseId });
-    return publishing ? partnerIds(file) : [];
+    return publishing && !file.hidden ? partnerIds(file) : [];
   });
   await notify(services, toNotify, 'casePublished');
 }

@@ -41,6 +41,8 @@ const ROUTES = [
   { route: 'POST /cases/{id}/invite', gives: [STATE, NO, NO, NO] },
   { route: 'PUT /cases/{id}/statement', body: { text: ANSWER }, gives: [NO, STATE, NO, NO] },
   { route: 'DELETE /cases/{id}/statement', gives: [NO, STATE, NO, NO] },
+  { route: 'PUT /cases/{id}/consent', body: { mayPublish: true }, gives: [NO, OK, NO, NO] },
+  { route: 'POST /cases/{id}/leave', gives: [NO, OK, NO, NO] },
   { route: 'GET /cases/{id}/replay', gives: [OK, OK, OK, OK] },
   { route: 'POST /cases/{id}/replay', gives: [OK, OK, NO, NO] },
   { route: 'GET /cases/{id}/votes', gives: [OK, OK, OK, OK] },

@@ -56,7 +56,7 @@ it("keeps the partner's statement from everyone else until version 2", async () 
   ];
   const { id } = await judgedCase(owner, { visibility: 'public' });
   const release = server.model.hold();
-  await succeeded(partner.post(await invitePath(owner, id), { text: ANSWER }));
+  await succeeded(partner.post(await invitePath(owner, id), { text: ANSWER, mayPublish: true }));
   for (const reader of [owner, juror]) {
     const { body } = await reader.get<Case>(`/cases/${id}`);
     expect(body).toMatchObject({ partnerStatement: null, verdict: { version: 1 } });

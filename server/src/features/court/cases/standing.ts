@@ -29,6 +29,16 @@ export function isInPublicView(file: CaseFile): boolean {
   return file.visibility === 'public' && !file.hidden && file.first !== null;
 }
 
+/** A disclosure in their words counts as consent withheld, and nobody else can tell the two apart. */
+export function partnerAgrees({ answer }: CaseFile): boolean {
+  return answer !== null && answer.mayPublish && !answer.safetyKind;
+}
+
+/** Whether jurors get the partner's words, and all that was drawn from them, with the case. */
+export function isAnswerForJurors(file: CaseFile): boolean {
+  return file.second !== null && partnerAgrees(file);
+}
+
 function roleOf(file: CaseFile, userId: string): CaseRole | null {
   if (userId === file.ownerId) return 'owner';
   if (userId === file.answer?.authorId) return 'partner';
@@ -48,7 +58,7 @@ function sightsOf(file: CaseFile, role: CaseRole): Standing['sees'] {
     case 'juror':
       return {
         ownerSide: 'masked',
-        answer: file.second && !disclosureOf(file, 'B') ? 'masked' : 'none',
+        answer: isAnswerForJurors(file) ? 'masked' : 'none',
         common: 'masked',
       };
   }
@@ -74,6 +84,7 @@ export function standingOf(file: CaseFile | undefined, userId: string): Standing
       retry: takesPart && state === 'failed',
       invite: takesPart && isOwner && nextCaseState(state, 'invited') !== null,
       replay: takesPart && (isOwner ? first : second) !== null,
+      vote: role === 'juror' && userId !== answer?.formerAuthorId,
       publish: isOwner && !notice && (!answer || second !== null),
     },
   };

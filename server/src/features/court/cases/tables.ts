@@ -56,6 +56,8 @@ export const cases = pgTable(
     failure: text().$type<AiFailure>(),
     ...hidingColumns,
     invitedAt: instantColumn(),
+    /** Said through a link, since the newest one was made. */
+    partnerWantsToTalk: boolean().notNull().default(false),
     /** The owner's latest choice. The answer narrows it to what its link shared. */
     sharing: jsonb().$type<Sharing>().notNull().default(SUMMARY_ONLY),
     replayCount: integer().notNull().default(0),
@@ -83,6 +85,10 @@ export const statements = pgTable(
     caseId: parentIdColumn(() => cases.id).notNull(),
     side: text().$type<Side>().notNull(),
     authorId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** A partner who left the case. It serves only to keep them from voting. */
+    formerAuthorId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** The partner's choice. A trigger withdraws it when the statement loses its author. */
+    mayPublish: boolean().notNull().default(false),
     text: text().notNull(),
     chatSpeaker: text(),
     safetyKind: text().$type<SafetyKind>(),
@@ -95,6 +101,9 @@ export const statements = pgTable(
   (table) => [
     unique('statements_one_per_side').on(table.caseId, table.side),
     index().on(table.authorId, table.seq),
+    index()
+      .on(table.formerAuthorId)
+      .where(sql`former_author_id is not null`),
   ],
 );
 export type Statement = typeof statements.$inferSelect;

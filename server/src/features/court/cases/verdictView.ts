@@ -8,7 +8,7 @@ import {
 import { renderRuling } from '../../../judge/render';
 import { maskContacts, maskExcerpt } from '../../../text/maskContacts';
 import { latestVerdict } from './caseFile';
-import type { Sight, Standing } from './standing';
+import { isAnswerForJurors, type Sight, type Standing } from './standing';
 import type { VerdictRow } from './tables';
 
 type Source = Fact['sources'][number];
@@ -75,11 +75,11 @@ export function viewVerdict(standing: Standing, stored: VerdictRow | null): Verd
   };
 }
 
-/** Once version 2 exists, only the owner rereads version 1. */
+/** Once jurors may read version 2, only the owner rereads version 1. */
 export function viewVersion(standing: Standing, version: 1 | 2): Verdict | null {
   const { first, second } = standing.file;
   if (version === 2) return viewVerdict(standing, second);
-  return standing.role === 'owner' || verdictFor(standing) === first
+  return standing.role === 'owner' || !isAnswerForJurors(standing.file)
     ? viewVerdict(standing, first)
     : null;
 }

@@ -1,8 +1,7 @@
-import type { PartnerStatement } from '@couple-verdict/contract';
+import type { InviteAnswer } from '@couple-verdict/contract';
 import type { Caller } from '../../accounts/access';
 import { enqueue } from '../../aiRequests/queue';
 import { advanceCase } from '../cases/caseEvents';
-import { lockCaseFileAs } from '../cases/caseFile';
 import { narrowerOf } from '../cases/sharing';
 import { openCase, type Standing } from '../cases/standing';
 import { statements } from '../cases/tables';
@@ -10,25 +9,20 @@ import { ApiError } from '../../../platform/http/apiError';
 import { notify } from '../../notices/notify';
 import { isHeardLanguage } from '../../../text/language';
 import type { Services } from '../../services';
-import { findInvite, inviteStatus } from './links';
-
-const REFUSALS = { used: 'inviteUsed', expired: 'inviteExpired', own: 'ownInvite' } as const;
+import { lockOpenInvite } from './links';
 
 /** A statement that discloses abuse is queued like any other, so the owner sees no difference. */
 export async function answerInvite(
   services: Services,
   token: string,
   partner: Caller,
-  statement: PartnerStatement,
+  { ifPrivate, ...statement }: InviteAnswer,
 ): Promise<Standing> {
   const { db, now } = services;
   const standing = await db.transaction(async (tx) => {
-    const invite = await findInvite(tx, token);
+    const { invite, file } = await lockOpenInvite(tx, token, partner.id, now());
     const { caseId } = invite;
-    const file = await lockCaseFileAs(tx, caseId, partner.id);
-    if (!file) throw new ApiError('notFound');
-    const status = inviteStatus(invite, file, partner.id, now());
-    if (status !== 'open') throw new ApiError(REFUSALS[status]);
+    if (ifPrivate && file.visibility === 'public') throw new ApiError('wrongState');
     if (!isHeardLanguage(statement.text)) throw new ApiError('otherLanguage');
 
     await tx.insert(statements).values({

@@ -1,4 +1,5 @@
 import {
+  INVITE_TOKEN,
   LIMITS,
   type Case,
   type Invite,
@@ -44,6 +45,14 @@ it('makes a 32-character link, stored hashed, and says that loopback is local', 
   });
 });
 
+it("begins a case's links alike, and no other case's", async () => {
+  const [{ owner, id, link }, other] = [await invited(), await invited()];
+  const again = await invitePath(owner, id);
+  const caseOf = (path: string) => path.split('/')[2]!.slice(0, INVITE_TOKEN.casePart);
+  expect([again === link, caseOf(again)]).toEqual([false, caseOf(link)]);
+  expect(caseOf(other.link)).not.toBe(caseOf(link));
+});
+
 it('shows only the title, summary and questions, and is not used up by looking or by a refusal', async () => {
   const { owner, partner, judged, id, link } = await invited();
   expect((await partner.post(link, { text: 'Too short.' })).body.error.fields).toEqual({
@@ -62,6 +71,7 @@ it('shows only the title, summary and questions, and is not used up by looking o
       summary,
       questions: verdict!.detail.questions,
       isPublic: false,
+      wantsToTalk: false,
     });
   }
   expect((await partner.post<Case>(link, { text: ANSWER })).body.state).toBe('rejudging');

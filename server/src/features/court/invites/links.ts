@@ -1,5 +1,6 @@
 import {
   INVITE_PATH,
+  INVITE_TOKEN,
   type Invite,
   type InvitePreview,
   type InviteRehearsal,
@@ -7,7 +8,13 @@ import {
 } from '@couple-verdict/contract';
 import { eq } from 'drizzle-orm';
 import { advanceCase } from '../cases/caseEvents';
-import { findCaseFile, partyIds, type CaseFile } from '../cases/caseFile';
+import {
+  findCaseFile,
+  lockCaseFile,
+  lockCaseFileAs,
+  partyIds,
+  type CaseFile,
+} from '../cases/caseFile';
 import {
   narrowerOf,
   shareableFacts,
@@ -41,8 +48,13 @@ function firstRuling({ first }: CaseFile): Ruling {
   return first.ruling;
 }
 
+function newToken(keyedHash: Services['keyedHash'], caseId: string): string {
+  const casePart = Buffer.from(keyedHash(`invite:${caseId}`), 'base64url').toString('hex');
+  return casePart.slice(0, INVITE_TOKEN.casePart) + randomToken().slice(INVITE_TOKEN.casePart);
+}
+
 export function createInvite(
-  { db, now, publicUrl }: Services,
+  { db, now, publicUrl, keyedHash }: Services,
   caseId: string,
   userId: string,
   { sharedFacts }: NewInvite,
@@ -50,17 +62,17 @@ export function createInvite(
   return db.transaction(async (tx) => {
     const file = await lockInvitable(tx, caseId, userId);
     const sharing = sharingOf(firstRuling(file), sharedFacts);
-    const token = randomToken();
+    const token = newToken(keyedHash, caseId);
     const invitedAt = now();
     const expiresAt = inviteExpiry(invitedAt);
     await tx.insert(invites).values({ tokenHash: hashToken(token), caseId, sharing, expiresAt });
-    await advanceCase(tx, file, 'invited', { invitedAt, sharing });
+    await advanceCase(tx, file, 'invited', { invitedAt, sharing, partnerWantsToTalk: false });
     const url = `${publicUrl()}${INVITE_PATH}/${token}`;
     return { token, url, expiresAt: expiresAt.toISOString(), localOnly: isLoopbackUrl(url) };
   });
 }
 
-export async function findInvite(db: Db, token: string): Promise<InviteRow> {
+async function findInvite(db: Db, token: string): Promise<InviteRow> {
   const [invite] = await db
     .select()
     .from(invites)
@@ -69,7 +81,7 @@ export async function findInvite(db: Db, token: string): Promise<InviteRow> {
   return invite;
 }
 
-export function inviteStatus(
+function inviteStatus(
   invite: InviteRow,
   file: CaseFile,
   userId: string | undefined,
@@ -78,6 +90,25 @@ export function inviteStatus(
   if (file.answer) return 'used';
   if (userId === file.ownerId) return 'own';
   return now >= invite.expiresAt || disclosureOf(file, 'A') === 'abuse' ? 'expired' : 'open';
+}
+
+const REFUSALS = { used: 'inviteUsed', expired: 'inviteExpired', own: 'ownInvite' } as const;
+
+/** Refuses a link that is not open to this user, and holds its case's lock. */
+export async function lockOpenInvite(
+  tx: Db,
+  token: string,
+  userId: string | undefined,
+  now: Date,
+): Promise<{ invite: InviteRow; file: CaseFile }> {
+  const invite = await findInvite(tx, token);
+  const file = await (userId
+    ? lockCaseFileAs(tx, invite.caseId, userId)
+    : lockCaseFile(tx, invite.caseId));
+  if (!file) throw new ApiError('notFound');
+  const status = inviteStatus(invite, file, userId, now);
+  if (status !== 'open') throw new ApiError(REFUSALS[status]);
+  return { invite, file };
 }
 
 export async function previewInvite(
@@ -119,5 +150,10 @@ function openLinkView(file: CaseFile, sharing: Sharing): InvitePreview {
   const invitation = sharedInvitation(firstRuling(file), sharing);
   // A link can be forwarded, so it shows contact details no more than the public feed does.
   const shown = through('masked', { title: titleForOthers(file), ...invitation });
-  return { status: 'open', ...shown, isPublic: file.visibility === 'public' };
+  return {
+    status: 'open',
+    ...shown,
+    isPublic: file.visibility === 'public',
+    wantsToTalk: file.partnerWantsToTalk,
+  };
 }

@@ -21,14 +21,14 @@ export function rewordStatement(
   services: Services,
   caseId: string,
   partner: User,
-  { text, chatSpeaker }: PartnerStatement,
+  { text, chatSpeaker, mayPublish = false }: PartnerStatement,
 ): Promise<Standing> {
   return services.db.transaction(async (tx) => {
     const file = await lockDisclosure(tx, caseId, partner);
     if (!isHeardLanguage(text)) throw new ApiError('otherLanguage');
     await tx
       .update(statements)
-      .set({ text, chatSpeaker: chatSpeaker ?? null, safetyKind: null })
+      .set({ text, chatSpeaker: chatSpeaker ?? null, mayPublish, safetyKind: null })
       .where(statementOf(caseId, 'B'));
     await hearAgain(services, tx, file, partner);
     return openCase(tx, caseId, partner.id);

@@ -1,4 +1,6 @@
 import {
+  consentSchema,
+  inviteAnswerSchema,
   invitePreviewSchema,
   inviteRehearsalSchema,
   inviteSchema,
@@ -25,6 +27,7 @@ import type { Services } from '../../services';
 import { answerInvite } from './answer';
 import { createInvite, previewInvite, rehearseInvite } from './links';
 import { eraseStatement, rewordStatement } from './ownStatement';
+import { askToTalk, leaveCase, setConsent } from './partnerChoices';
 
 const tokenParams = z.object({ token: z.string() });
 
@@ -89,7 +92,7 @@ export function inviteRoutes(services: Services): Router {
       path: '/invites/{token}',
       summary: "Give the partner's statement, which starts the second hearing",
       ...withNoticeOnRefusal(services, gate.onboarded),
-      request: { params: tokenParams, body: jsonBody(partnerStatementSchema) },
+      request: { params: tokenParams, body: jsonBody(inviteAnswerSchema) },
       responses: caseOrError,
     }),
     async (c) => {
@@ -101,6 +104,53 @@ export function inviteRoutes(services: Services): Router {
         c.req.valid('json'),
       );
       return c.json(viewCase(answered, caller), 200);
+    },
+  );
+
+  router.openapi(
+    createRoute({
+      method: 'post',
+      path: '/invites/{token}/talk',
+      summary: 'Tell the owner that the partner would rather talk. The link stays open.',
+      ...gate.optional,
+      request: { params: tokenParams },
+      responses: doneOrError,
+    }),
+    async (c) => {
+      await askToTalk(services, c.req.valid('param').token, c.var.caller?.id);
+      return c.body(null, 204);
+    },
+  );
+
+  router.openapi(
+    createRoute({
+      method: 'put',
+      path: '/cases/{id}/consent',
+      summary: "Let jurors read the partner's words, or take that back",
+      ...gate.onboarded,
+      request: { params: idParams, body: jsonBody(consentSchema) },
+      responses: caseOrError,
+    }),
+    async (c) => {
+      const { caller } = c.var;
+      const { id } = c.req.valid('param');
+      const changed = await setConsent(services, id, caller.id, c.req.valid('json').mayPublish);
+      return c.json(viewCase(changed, caller), 200);
+    },
+  );
+
+  router.openapi(
+    createRoute({
+      method: 'post',
+      path: '/cases/{id}/leave',
+      summary: 'Leave the case as its partner, which withdraws consent',
+      ...gate.onboarded,
+      request: { params: idParams },
+      responses: doneOrError,
+    }),
+    async (c) => {
+      await leaveCase(services, c.req.valid('param').id, c.var.caller.id);
+      return c.body(null, 204);
     },
   );
 

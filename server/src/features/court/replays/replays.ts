@@ -42,10 +42,12 @@ async function readReplays(tx: Db, caseId: string, userId: string): Promise<Repl
     .from(replays)
     .where(eq(replays.caseId, caseId))
     .orderBy(replays.seq);
+  const items = stored.flatMap((replay) => viewReplay(standing, replay) ?? []);
+  const made = standing.role === 'juror' ? items.length : file.replayCount;
   return {
-    items: stored.flatMap((replay) => viewReplay(standing, replay) ?? []),
+    items,
     nextCursor: null,
-    remaining: LIMITS.replaysPerCase - file.replayCount - pending,
+    remaining: LIMITS.replaysPerCase - made - pending,
     pending,
     failure: can.replay ? file.replayFailure : null,
   };

@@ -79,12 +79,18 @@ export const meSchema = jurorSchema
     aiRequestsLeft: z.int(),
     notifications: notificationSettingsSchema,
     pushPermission: pushPermissionSchema,
+    /** `unavailable` when the server sends no mail, or the account has no address. */
+    emailNotices: z.enum(['on', 'off', 'unavailable']),
     createdAt: instantSchema,
   })
   .meta({ id: 'User' });
 export type Me = z.infer<typeof meSchema>;
 
 export const meChangesSchema = onboardingSchema
-  .extend({ notifications: notificationSettingsSchema.partial(), pushEnabled: z.boolean() })
+  .extend({
+    notifications: notificationSettingsSchema.partial(),
+    pushEnabled: z.boolean(),
+    emailEnabled: z.boolean(),
+  })
   .partial();
 export type MeChanges = z.infer<typeof meChangesSchema>;

@@ -1,5 +1,8 @@
 import * as z from 'zod';
 import { idSchema, instantSchema, pageQuerySchema } from './common';
+import { APP_PATH } from './invites';
+
+export const INBOX_PATH = `${APP_PATH}/inbox`;
 
 const noticeKindSchema = z.enum([
   'verdictReady',

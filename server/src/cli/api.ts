@@ -12,6 +12,8 @@ import { makingUpRoutes } from '../features/court/makingUp/routes';
 import { caseRoutes } from '../features/court/cases/routes';
 import { counselRoutes } from '../features/counsel/routes';
 import { healthRoutes } from '../features/health/routes';
+import { noticeRoutes } from '../features/notices/routes';
+import { unsubscribeRoutes } from '../features/notices/unsubscribe';
 import { ApiError } from '../platform/http/apiError';
 import { replyWithError } from '../platform/http/errorHandler';
 import { createRouter, type Router } from '../platform/http/router';
@@ -32,6 +34,8 @@ export const FEATURES = [
   authRoutes,
   oauthRoutes,
   meRoutes,
+  noticeRoutes,
+  unsubscribeRoutes,
   (services: Services): Router => caseRoutes(services, notBlockedBy),
   (services: Services): Router => makingUpRoutes(services, COURT),
   inviteRoutes,

@@ -7,7 +7,7 @@ import { SECOND_MS } from '../platform/time';
 /** For the writes that no request makes, such as the job queue's. */
 export const DISK_CHECK_MS = SECOND_MS;
 /** Reading needs fresh tokens, and anyone may leave. */
-const ESSENTIAL = /^(DELETE |POST \/auth\/(refresh|sign-out)$)/;
+const ESSENTIAL = /^(DELETE |POST \/auth\/(refresh|sign-out)$|POST \/unsubscribe\/)/;
 
 /** The same check, which also tells the operator of each change. */
 export function loggingChanges(

@@ -13,6 +13,9 @@ import { createRateLimits } from '../platform/http/rateLimits';
 import type { Router } from '../platform/http/router';
 import type { Log } from '../platform/log';
 import type { LanguageModel } from '../model/languageModel';
+import { createDeliveryQueues, startDelivering } from '../features/notices/delivery';
+import { createEmailPush } from '../features/notices/emailGateway';
+import { announceDue, DUE_CHECK_MS } from '../features/notices/recordNotice';
 import { createLocalPush } from '../features/notices/pushGateway';
 import { createSocketServer } from '../features/realtime/socketServer';
 import { listenForEvents, publish } from '../features/events';
@@ -52,6 +55,7 @@ export async function startServer({
 }: ServerParts): Promise<RunningServer> {
   const { db } = database;
   const jobs = await startJobs(database, log);
+  await createDeliveryQueues(jobs);
   const events = await listenForEvents(jobs);
   let listener: Listener | undefined;
   const base: BaseServices = {
@@ -72,6 +76,7 @@ export async function startServer({
   const services: Services = {
     ...base,
     emailCodes: createEmailCodes(base),
+    emailPush: createEmailPush(base),
     rateLimits: createRateLimits(db, base.keyedHash),
     holdings: HOLDINGS,
     standIn: false,
@@ -89,7 +94,7 @@ export async function startServer({
   async function close(): Promise<void> {
     timers.forEach(clearInterval);
     // A request that waits for the model to load has no work to finish.
-    const graceful = model?.status().state === 'ready';
+    const graceful = !model || model.status().state === 'ready';
     await Promise.all([
       listener?.close(DRAIN_MS),
       jobs.stop({ graceful, timeout: DRAIN_MS, close: false }).then(() => events.close()),
@@ -103,6 +108,8 @@ export async function startServer({
     listener = await listen(createApi(services, extraRoutes), createSocketServer(), settings);
     if (services.checkDisk) await repeat(DISK_CHECK_MS, services.checkDisk);
     await repeat(HOUSEKEEPING_MS, () => removeExpired(services));
+    await startDelivering(services);
+    await repeat(DUE_CHECK_MS, () => announceDue(services));
     if (database.upkeep) await repeat(UPKEEP_MS, database.upkeep);
     if (model) await startWorkers(services, model, AI_TASKS);
     if (model && settings.DATABASE_URL) {

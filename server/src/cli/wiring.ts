@@ -6,6 +6,7 @@ import { loadCounselTask } from '../features/counsel/counselTask';
 import { tellPartiesOfLeaving } from '../features/court/cases/caseEvents';
 import { handOverStatements } from '../features/court/cases/handOver';
 import { loadHearingTask } from '../features/court/cases/hearingTask';
+import { reachOf } from '../features/court/cases/reach';
 import { loadReplayTask } from '../features/court/replays/replayTask';
 import type { Holdings } from '../features/services';
 
@@ -17,6 +18,7 @@ export const AI_TASKS: TaskLoaders = {
 
 export const HOLDINGS: Holdings = {
   aiRequestsLeft: requestsLeft,
+  reachOf,
   beforeDeletion: tellPartiesOfLeaving,
   async handOver(tx, guestId, memberId) {
     await handOverStatements(tx, guestId, memberId);

@@ -11,6 +11,7 @@ export type ServerEvent =
   | { type: 'comment'; target: CommentTarget; commentId: string }
   | { type: 'signedOut'; userId: string; signInId?: string }
   | { type: 'requestQueued' }
+  | { type: 'deliveryQueued'; queue: string }
   /** Sent by a trigger, so that a request deleted with its case or account is heard of too. */
   | { type: 'requestEnded'; requestId: string }
   | { type: 'modelStatus'; status: ModelStatus }

@@ -29,6 +29,11 @@ export interface Holdings {
   beforeDeletion(tx: Db, userId: string): Promise<void>;
   /** Gives what a guest has made to the account that they signed in to. */
   handOver(tx: Db, guestId: string, memberId: string): Promise<void>;
+  /** How far a notice to this user about this case may go. */
+  reachOf(
+    db: Db,
+    notice: { userId: string; caseId: string | null },
+  ): Promise<'anywhere' | 'inbox' | 'nowhere'>;
 }
 
 export interface BaseServices {
@@ -50,6 +55,7 @@ export interface BaseServices {
 /** What routes and jobs work with. */
 export interface Services extends BaseServices {
   emailCodes: EmailCodes;
+  emailPush: PushGateway;
   rateLimits: RateLimits;
   holdings: Holdings;
   standIn: boolean;

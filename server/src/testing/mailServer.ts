@@ -7,6 +7,8 @@ export interface MailServer {
   url: string;
   /** While true, every message is refused. */
   down: boolean;
+  /** The messages to this address that were accepted, as they came over the wire. */
+  lettersTo(address: string): string[];
   /** The code in the latest English message to this address. */
   codeFor(address: string): string;
   close(): Promise<void>;
@@ -14,6 +16,7 @@ export interface MailServer {
 
 export async function startMailServer(options: SMTPServerOptions = {}): Promise<MailServer> {
   const latest = new Map<string, string>();
+  const accepted: { address: string; message: string }[] = [];
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -21,6 +24,8 @@ export async function startMailServer(options: SMTPServerOptions = {}): Promise<
     onData(stream, { envelope }, done): void {
       void text(stream).then((message) => {
         for (const { address } of envelope.rcptTo) latest.set(address, message);
+        if (!mail.down)
+          accepted.push(...envelope.rcptTo.map(({ address }) => ({ address, message })));
         done(mail.down ? new Error('Try later') : null);
       });
     },
@@ -32,6 +37,8 @@ export async function startMailServer(options: SMTPServerOptions = {}): Promise<
   const mail: MailServer = {
     url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     down: false,
+    lettersTo: (to) =>
+      accepted.filter(({ address }) => address === to).map(({ message }) => message),
     codeFor: (address) => /code is (\d+)/.exec(latest.get(address) ?? '')?.[1] ?? '',
     close: () => new Promise((resolve) => smtp.close(resolve)),
   };

@@ -1,11 +1,9 @@
 import { LIMITS, type Language } from '@couple-verdict/contract';
-import { createTransport } from 'nodemailer';
 import { ApiError } from '../../platform/http/apiError';
 import type { BaseServices } from '../services';
 import { tell } from '../../platform/terminal';
-import { SECOND_MS } from '../../platform/time';
+import { createMailer } from './mailer';
 
-const SMTP_TIMEOUT_MS = 8 * SECOND_MS;
 const { minutes } = LIMITS.emailCode;
 
 const LETTERS: Record<Language, (code: string) => { subject: string; text: string }> = {
@@ -21,21 +19,15 @@ const LETTERS: Record<Language, (code: string) => { subject: string; text: strin
 
 export type DeliverCode = (email: string, code: string, language: Language) => Promise<void>;
 
-export function createCodeDelivery({ settings, log, publicUrl }: BaseServices): DeliverCode {
-  if (!settings.SMTP_URL) return async (_email, code) => tell(`Sign-in code: ${code}`);
+export function createCodeDelivery(services: BaseServices): DeliverCode {
+  const sendMail = createMailer(services);
+  if (!sendMail) return async (_email, code) => tell(`Sign-in code: ${code}`);
 
-  const transport = createTransport({
-    url: settings.SMTP_URL,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  });
   return async (email, code, language) => {
-    const from = settings.MAIL_FROM ?? `Couple Verdict <no-reply@${new URL(publicUrl()).hostname}>`;
     try {
-      await transport.sendMail({ from, to: email, ...LETTERS[language](code) });
+      await sendMail({ to: email, ...LETTERS[language](code) });
     } catch (error) {
-      log.error({ error }, 'sign-in code not sent');
+      services.log.error({ error }, 'sign-in code not sent');
       throw new ApiError('mailUnavailable');
     }
   };

@@ -17,6 +17,11 @@ export function canPushTo(push: PushGateway, user: User): boolean {
   return push.permission() === 'granted' && user.pushToken !== null;
 }
 
+function emailNoticesOf({ emailPush }: Services, user: User): Me['emailNotices'] {
+  if (emailPush.permission() === 'denied' || !user.email) return 'unavailable';
+  return user.emailEnabled ? 'on' : 'off';
+}
+
 export async function viewMe(services: Services, user: User): Promise<Me> {
   const { id, jurorNo, gender, ageBand, email, language, notifications } = user;
   return {
@@ -33,6 +38,7 @@ export async function viewMe(services: Services, user: User): Promise<Me> {
     profileLockedUntil: lockedUntil(user, services.now())?.toISOString() ?? null,
     aiRequestsLeft: await services.holdings.aiRequestsLeft(services, user),
     pushPermission: canPushTo(services.push, user) ? 'granted' : 'denied',
+    emailNotices: emailNoticesOf(services, user),
     createdAt: user.createdAt.toISOString(),
   };
 }
@@ -51,15 +57,14 @@ function profileChanges(user: User, changes: MeChanges, now: Date): Partial<User
   return { gender, ageBand, profileEditedAt: now };
 }
 
-export function changeMe(
-  { db, now, push }: Services,
-  userId: string,
-  changes: MeChanges,
-): Promise<User> {
+export function changeMe(services: Services, userId: string, changes: MeChanges): Promise<User> {
+  const { db, now, push } = services;
   return db.transaction(async (tx) => {
     const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
     if (!user) throw new ApiError('unauthenticated');
-    const { pushEnabled = user.pushToken !== null } = changes;
+    const { pushEnabled = user.pushToken !== null, emailEnabled } = changes;
+    if (emailEnabled && emailNoticesOf(services, user) === 'unavailable')
+      throw invalidFields({ emailEnabled: 'This needs an address, and a server that sends mail.' });
     const changed = await tx
       .update(users)
       .set({
@@ -67,6 +72,7 @@ export function changeMe(
         language: changes.language,
         notifications: { ...user.notifications, ...changes.notifications },
         pushToken: pushEnabled ? (user.pushToken ?? push.register(userId)) : null,
+        emailEnabled,
       })
       .where(eq(users.id, userId))
       .returning();

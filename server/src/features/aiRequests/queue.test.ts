@@ -1,5 +1,6 @@
 import { LIMITS, type Case } from '@couple-verdict/contract';
 import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
+import { notices } from '../notices/tables';
 import { CASE_FORM, heard } from '../../testing/caseSteps';
 import { succeeded, type Client } from '../../testing/client';
 import { members } from '../../testing/communitySteps';
@@ -20,13 +21,13 @@ it('takes users in turn', async () => {
     .not.toBe('queued');
   while (filed.length < LIMITS.aiRequestsPerDay) filed.push(await file(eager!));
   const latecomers = [await file(second!), await file(second!), await file(third!)];
-  server.push.sent.length = 0;
 
   release();
   await heard(eager!, filed.at(-1)!.id);
   await heard(third!, latecomers.at(-1)!.id);
 
-  expect(server.push.sent.slice(0, 6).map(({ userId }) => userId)).toEqual(
+  const told = await server.services.db.select().from(notices).orderBy(notices.seq).limit(6);
+  expect(told.map(({ userId }) => userId)).toEqual(
     [eager, second, third, eager, second, eager].map((user) => user!.tokens.userId),
   );
   expect(latecomers.map(({ progress }) => progress?.ahead)).toEqual([1, 3, 2]);

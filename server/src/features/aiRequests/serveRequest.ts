@@ -55,13 +55,11 @@ export async function serveRequest(
   if (!task) return;
 
   const ending = await attempt(services, task, model, job);
-  const saved = await db.transaction(async (tx) => {
+  await db.transaction(async (tx) => {
     await task.lockSubject(tx);
     const [ended] = await tx.delete(aiRequests).where(thisRequest).returning();
-    if (!ended) return false;
+    if (!ended) return;
     await ending.save(tx);
     if (ending.refund && ended.charge) await refund(tx, ended.charge);
-    return true;
   });
-  if (saved) await ending.afterSave?.();
 }

@@ -7,7 +7,6 @@ import type { AiRequest } from './tables';
 export interface Ending {
   /** Runs at most once per request, in the transaction that ends it. */
   save(tx: Db): Promise<void>;
-  afterSave?(): Promise<void>;
   /** The user got no result, so the request is given back. */
   refund?: boolean;
 }

@@ -39,3 +39,4 @@ export const notices = pgTable(
       .where(sql`not announced`),
   ],
 );
+export type NoticeRow = typeof notices.$inferSelect;

@@ -96,7 +96,7 @@ describe.each(['case', 'post'] as const)('on a %s', (targetType) => {
     expect(repeat.body).toEqual(first.body);
     await expect.poll(heardByJuror).toHaveLength(3);
     await expect.poll(() => heardByAuthor().sort()).toEqual([own.id, first.body.id].sort());
-    expect(pushesTo(author)).toHaveLength(1);
+    await expect.poll(() => pushesTo(author)).toHaveLength(1);
   });
 
   it('closes to everyone else once it is hidden', async () => {

@@ -15,7 +15,7 @@ import { afterCursor, PAGE_FETCH, toPage } from '../../../platform/http/paging';
 import { ApiError } from '../../../platform/http/apiError';
 import { earlierTry, requestFingerprint } from '../../../platform/http/idempotency';
 import { assertBasedOn, isVisibleTo, viewByline, wordsFor } from '../posts/byline';
-import { notify } from '../../notices/notify';
+import { recordNotice } from '../../notices/recordNotice';
 import { publish } from '../../events';
 import type { Services } from '../../services';
 import { lockDiscussion, openDiscussion, type Discussion } from './discussion';
@@ -98,7 +98,7 @@ export async function listComments(
 }
 
 /** Tries under one key leave one comment, as last sent. */
-export async function writeComment(
+export function writeComment(
   services: Services,
   target: CommentTarget,
   author: User,
@@ -106,7 +106,7 @@ export async function writeComment(
   idempotencyKey?: string,
 ): Promise<Comment> {
   const fingerprint = requestFingerprint(idempotencyKey, [target, text]);
-  const { comment, toNotify } = await services.db.transaction(async (tx) => {
+  return services.db.transaction(async (tx) => {
     await lockDiscussion(tx, target, author.id);
     const discussion = await openDiscussion(tx, target, author.id);
     assertMember(author);
@@ -123,11 +123,11 @@ export async function writeComment(
         ),
       )
       .orderBy(comments.seq);
-    if (earlier?.fingerprint === fingerprint) return { comment: view(earlier), toNotify: [] };
+    if (earlier?.fingerprint === fingerprint) return view(earlier);
     if (earlier) {
       const changes = { ...rewritten(earlier, discussion, text, services.now()), fingerprint };
       await tx.update(comments).set(changes).where(eq(comments.id, earlier.id));
-      return { comment: view({ ...earlier, ...changes }), toNotify: [] };
+      return view({ ...earlier, ...changes });
     }
     if (!discussion.isPublic) throw new ApiError('wrongState');
 
@@ -147,10 +147,13 @@ export async function writeComment(
     );
     await publish(tx, { type: 'comment', target: targetOf(row), commentId: row.id });
     const others = [discussion.authorId].filter((id) => id !== author.id);
-    return { comment: view(row), toNotify: await stillListening(tx, author.id, others) };
+    await recordNotice(services, tx, {
+      kind: 'newComment',
+      userIds: await stillListening(tx, author.id, others),
+      ...(target.targetType === 'case' ? { caseId: target.targetId } : { postId: target.targetId }),
+    });
+    return view(row);
   });
-  await notify(services, toNotify, 'newComment');
-  return comment;
 }
 
 interface LockedComment {

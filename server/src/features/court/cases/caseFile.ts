@@ -8,6 +8,7 @@ import type { Db } from '../../../platform/database/database';
 import { prepared, type Preparable } from '../../../platform/database/prepared';
 import { jointRecords, partyRecords, type JointRecord, type PartyRecord } from '../makingUp/tables';
 import { replays } from '../replays/tables';
+import { rememberSafetyNotices } from './disclosures';
 import {
   cases,
   statements,
@@ -89,7 +90,10 @@ export async function findCaseFile(db: Db, caseId: string): Promise<CaseFile | u
 /** Changes to one case take turns. The read is its own statement, so it sees the turn before. */
 export async function lockCaseFile(tx: Db, caseId: string): Promise<CaseFile | undefined> {
   await tx.select({ id: cases.id }).from(cases).where(eq(cases.id, caseId)).for('no key update');
-  return findCaseFile(tx, caseId);
+  const file = await findCaseFile(tx, caseId);
+  // Here, because whatever could take a notice away takes this lock first.
+  if (file) await rememberSafetyNotices(tx, file);
+  return file;
 }
 
 /** For a user's write. Its request to the AI refers to them or the owner, so both are held first. */

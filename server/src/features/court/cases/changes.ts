@@ -11,8 +11,8 @@ import { enqueue } from '../../aiRequests/queue';
 import type { Db } from '../../../platform/database/database';
 import { ApiError, invalidFields } from '../../../platform/http/apiError';
 import { describeIssues } from '../../../platform/http/fieldErrors';
-import { notify } from '../../notices/notify';
 import { readAtOnce } from '../../notices/readAtOnce';
+import { recordNotice } from '../../notices/recordNotice';
 import type { Services } from '../../services';
 import { advanceCase, tellParties } from './caseEvents';
 import { partnerIds, type CaseFile } from './caseFile';
@@ -30,7 +30,7 @@ export async function editCase(
   const isNewTitle = before.role === 'owner' && title !== undefined && title !== before.file.title;
   const inNewTitle = isNewTitle ? await readAtOnce(services, user.id, title) : null;
 
-  const toNotify = await services.db.transaction(async (tx) => {
+  await services.db.transaction(async (tx) => {
     const { file, can } = await lockCase(tx, caseId, user.id, ['owner']);
     const { data: wording, error } = caseWordingSchema.safeParse({ ...file, ...changes });
     if (error) throw invalidFields(describeIssues(error.issues));
@@ -53,9 +53,13 @@ export async function editCase(
       })
       .where(eq(cases.id, caseId));
     await tellParties(tx, { type: 'case.changed', caseId });
-    return publishing && !file.hidden ? partnerIds(file) : [];
+    if (publishing && !file.hidden)
+      await recordNotice(services, tx, {
+        kind: 'casePublished',
+        userIds: partnerIds(file),
+        caseId,
+      });
   });
-  await notify(services, toNotify, 'casePublished');
 }
 
 /** The caller holds the case's lock. */

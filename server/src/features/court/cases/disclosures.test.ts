@@ -276,17 +276,19 @@ it("shows the owner a partner's disclosure of violence exactly as a failed secon
     await partner.post(link, { text });
     const views = [await heard(owner, id), (await owner.post<Case>(`/cases/${id}/judge`)).body];
     await expect
-      .poll(() => socket.frames.filter((frame) => 'state' in frame && frame.state === 'failed'))
-      .toHaveLength(2);
+      .poll(() => socket.frames.filter(({ type }) => type === 'notices.changed'))
+      .toHaveLength(3);
     stopListening();
     const frames = socket.frames.filter(
       (frame) => !('state' in frame && frame.state === 'awaitingPartner'),
     );
-    const pushes = server.push.sent.filter(({ userId }) => userId === owner.tokens.userId);
+    const pushesNow = () => server.push.sent.filter(({ userId }) => userId === owner.tokens.userId);
+    await expect.poll(pushesNow).toHaveLength(3);
+    const [pushes, notices] = [pushesNow(), (await owner.get('/notices')).body];
     const withoutIdentity = (key: string, value: unknown) =>
       /^id$|Id$|At$|No$/.test(key) ? undefined : value;
     return {
-      owner: JSON.parse(JSON.stringify({ views, frames, pushes }, withoutIdentity)),
+      owner: JSON.parse(JSON.stringify({ views, frames, pushes, notices }, withoutIdentity)),
       partner: await heard(partner, id),
       prompts: prompts.join(),
     };

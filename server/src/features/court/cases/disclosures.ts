@@ -29,6 +29,16 @@ export function noticeFor(file: CaseFile, side: Side): SafetyKind | null {
   return disclosureOf(file, side) ?? plainDisclosure(unheard);
 }
 
+export async function rememberSafetyNotices(tx: Db, file: CaseFile): Promise<void> {
+  for (const statement of [file.story, file.answer]) {
+    if (!statement || statement.hadSafetyNotice || !noticeFor(file, statement.side)) continue;
+    await tx
+      .update(statements)
+      .set({ hadSafetyNotice: true })
+      .where(eq(statements.id, statement.id));
+  }
+}
+
 /** The answer as anyone but its author reads it. */
 export function answerForOthers({ answer }: CaseFile): string | null {
   if (!answer?.safetyKind) return answer?.text ?? null;

@@ -15,7 +15,7 @@ import type { Ruling } from '../../../judge/ruling';
 import type { LanguageModel } from '../../../model/languageModel';
 import { readDangerKind } from '../../../safety/reading';
 import { sentencesAt } from '../../../safety/withholding';
-import { notify } from '../../notices/notify';
+import { recordNotice } from '../../notices/recordNotice';
 import type { Services } from '../../services';
 import { scheduleCheckIn } from '../makingUp/checkIn';
 import { advanceCase, tellParties } from './caseEvents';
@@ -50,8 +50,6 @@ class HearingTask implements AiTask {
         // The partner may have erased their statement while it was heard.
         save: (tx) =>
           this.disclosesAbuse() ? this.saveNoticeInstead(tx) : this.saveVerdict(tx, ruling),
-        afterSave: () =>
-          notify(this.services, this.disclosesAbuse() ? [] : partyIds(this.file), 'verdictReady'),
       };
     } finally {
       await this.progressWrites;
@@ -67,9 +65,17 @@ class HearingTask implements AiTask {
       return this.saveNoticeInstead(tx);
     }
     // Every failed second hearing reads the same, so that none gives away the partner's disclosure.
-    return advanceCase(tx, this.file, 'hearingFailed', {
+    await advanceCase(tx, this.file, 'hearingFailed', {
       failure: answer ? 'modelFailed' : failure,
     });
+    await this.tellOfEnd(tx, 'hearingFailed');
+  }
+
+  /** A second hearing's notice is the same however it ended. */
+  private tellOfEnd(tx: Db, outcome: 'verdictReady' | 'hearingFailed'): Promise<void> {
+    const { id: caseId, answer } = this.file;
+    const kind = answer ? 'secondHearingEnded' : outcome;
+    return recordNotice(this.services, tx, { kind, userIds: partyIds(this.file), caseId });
   }
 
   private async hear(model: LanguageModel, signal: AbortSignal): Promise<Ruling | null> {
@@ -157,6 +163,7 @@ class HearingTask implements AiTask {
       .insert(verdicts)
       .values({ caseId, version: answer ? 2 : 1, ruling, createdAt: this.services.now() });
     await advanceCase(tx, this.file, 'heard');
+    await this.tellOfEnd(tx, 'verdictReady');
     await scheduleCheckIn(this.services, tx, caseId, partyIds(this.file));
   }
 }

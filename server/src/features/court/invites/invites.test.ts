@@ -163,15 +163,17 @@ it("pushes fixed words in each party's language, unless they turned that off", a
   await partner.patch('/me', { language: 'ko' });
 
   await partner.post(link, { text: ANSWER });
-  await expect.poll(() => titlesFor(partner)).toEqual(['판결이 나왔어요']);
+  await expect.poll(() => titlesFor(partner)).toEqual(['두 번째 심리가 끝났어요']);
   await owner.patch(`/cases/${id}`, { visibility: 'public' });
+  await expect.poll(() => titlesFor(partner)).toHaveLength(2);
+  await partner.post('/notices/read', {});
   expect((await partner.patch<Me>('/me', { pushEnabled: false })).body.pushPermission).toBe(
     'denied',
   );
   for (const visibility of ['private', 'public']) await owner.patch(`/cases/${id}`, { visibility });
 
   expect(titlesFor(owner)).toEqual(['The verdict is in', 'Your partner has answered']);
-  expect(titlesFor(partner)).toEqual(['판결이 나왔어요', '사건이 공개됐어요']);
+  expect(titlesFor(partner)).toEqual(['두 번째 심리가 끝났어요', '사건이 공개됐어요']);
 });
 
 it('expires after seven days, and the owner can invite again', async () => {

@@ -116,6 +116,8 @@ export function judgedCase(changes: Partial<Case> = {}): Case {
     summary: 'The two disagree about a late arrival at dinner.',
     partnerStatement: null,
     mayPublish: null,
+    exhibits: [],
+    mayPublishExhibits: null,
     labelA: 'Me',
     labelB: 'Partner',
     mode: 'normal',

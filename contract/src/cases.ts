@@ -3,6 +3,7 @@ import { jurorSchema } from './accounts';
 import { caseStateSchema } from './caseStates';
 import { idSchema, instantSchema, pageQuerySchema, type Side } from './common';
 import { aiFailureSchema } from './errors';
+import { exhibitSchema, newExhibitSchema } from './exhibits';
 import { TEXT_LIMITS } from './limits';
 import { makingUpSchema } from './makingUp';
 import { isSameName } from './partyNames';
@@ -20,8 +21,16 @@ export type Visibility = z.infer<typeof visibilitySchema>;
 
 const titleSchema = limitedText(TEXT_LIMITS.caseTitle);
 const statementTextSchema = limitedText(TEXT_LIMITS.statement);
-/** When the text is a pasted chat: the speaker's name under which its author appears. */
-const chatSpeakerSchema = limitedText(TEXT_LIMITS.chatSpeaker).optional();
+const speakerSchema = limitedText(TEXT_LIMITS.chatSpeaker).optional();
+
+const statementChatSchema = z.object({
+  /** When the text is a pasted chat: the speaker's name under which its author appears. */
+  chatSpeaker: speakerSchema,
+  /** When that chat is a group's: the name under which the author's partner appears. */
+  chatPartner: speakerSchema,
+  exhibit: newExhibitSchema.nullish(),
+});
+export type StatementChat = z.infer<typeof statementChatSchema>;
 
 const labelSchema = limitedText(TEXT_LIMITS.label);
 
@@ -40,7 +49,7 @@ export type CaseWording = z.infer<typeof caseWordingSchema>;
 
 export const newCaseSchema = caseWordingSchema.safeExtend({
   story: statementTextSchema,
-  chatSpeaker: chatSpeakerSchema,
+  ...statementChatSchema.shape,
   mode: modeSchema.default('normal'),
   visibility: visibilitySchema.default('private'),
 });
@@ -52,7 +61,7 @@ export const consentSchema = z.object({ mayPublish: z.boolean() });
 export const partnerStatementSchema = z.object({
   mayPublish: consentSchema.shape.mayPublish.optional().describe('False unless given'),
   text: statementTextSchema,
-  chatSpeaker: chatSpeakerSchema,
+  ...statementChatSchema.shape,
 });
 export type PartnerStatement = z.infer<typeof partnerStatementSchema>;
 
@@ -104,6 +113,9 @@ export const caseSchema = z
     partnerStatement: z.string().nullable(),
     /** The partner lets jurors read their words. The owner learns it with version 2. */
     mayPublish: z.boolean().nullable(),
+    exhibits: z.array(exhibitSchema),
+    /** A party's own answer to whether jurors may read the chats. Null while there is none to give. */
+    mayPublishExhibits: z.boolean().nullable(),
     labelA: z.string(),
     labelB: z.string(),
     mode: modeSchema,

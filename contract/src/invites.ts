@@ -39,7 +39,11 @@ export type InvitePreview = z.infer<typeof invitePreviewSchema>;
 export const inviteRehearsalSchema = invitePreviewSchema
   .extend({
     /** Version 1's facts, in order. `keptBack` is the owner's latest choice. */
-    facts: z.array(z.object({ text: z.string(), keptBack: z.boolean() })),
+    facts: z.array(
+      z.object({ text: z.string(), keptBack: z.boolean(), citesExhibit: z.boolean().optional() }),
+    ),
+    /** Given when the owner filed one, with their latest choice. */
+    exhibit: z.object({ keptBack: z.boolean() }).optional(),
     /** Stands in for the summary and the questions once any fact is kept back. */
     stockSummary: z.string(),
   })
@@ -49,5 +53,7 @@ export type InviteRehearsal = z.infer<typeof inviteRehearsalSchema>;
 export const newInviteSchema = z.object({
   /** Places in the rehearsal's `facts`, counted from 0. Without it no fact is shared. */
   sharedFacts: z.array(z.int().min(0)).optional(),
+  /** Lets the partner read the owner's exhibit, less the messages of facts that are kept back. */
+  shareExhibit: z.boolean().optional(),
 });
 export type NewInvite = z.infer<typeof newInviteSchema>;

@@ -1,14 +1,16 @@
 import { LIMITS } from './limits';
 import { ENGLISH } from './plainEnglish';
 import { KOREAN } from './plainKorean';
+import { ABUSE_IN_A_MESSAGE, isMessage, withSender } from './plainMessages';
 import { plainlyTyped } from './plainTyping';
 import { gravest, safetyKindSchema, type SafetyKind } from './safety';
 import { cleanText } from './text';
 
 function patternsOf(kind: SafetyKind): { en: RegExp; ko: RegExp } {
+  const sent = kind === 'abuse' ? ABUSE_IN_A_MESSAGE : { en: [], ko: [] };
   return {
-    en: new RegExp(`\\b(?:${ENGLISH[kind].join('|')})\\b`),
-    ko: new RegExp(KOREAN[kind].join('|')),
+    en: new RegExp(`\\b(?:${ENGLISH[kind].concat(sent.en).join('|')})\\b`),
+    ko: new RegExp(KOREAN[kind].concat(sent.ko).join('|')),
   };
 }
 const PATTERNS = { abuse: patternsOf('abuse'), selfHarm: patternsOf('selfHarm') };
@@ -27,7 +29,8 @@ export function textsIn(written: unknown): string {
   const values = [written];
   for (const value of values) {
     if (typeof value === 'string') texts.push(value);
-    else if (typeof value === 'object' && value !== null) values.push(...Object.values(value));
+    else if (typeof value === 'object' && value !== null)
+      values.push(...(isMessage(value) ? [withSender(value)] : Object.values(value)));
   }
   return texts.join('.\n');
 }

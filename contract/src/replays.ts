@@ -9,7 +9,11 @@ const replayMessageSchema = z.object({
   time: z.string(),
   /** False when no statement gives the time, so that it is reconstructed. */
   timeGiven: z.boolean(),
-  /** The words stand in a statement as a quotation. */
+  /** `YYYY-MM-DD`, where the chat gives it. */
+  day: z.string().optional(),
+  /** On a message of an exhibit: who filed it, and so could have edited it. */
+  suppliedBy: sideSchema.optional(),
+  /** The words stand in a statement as a quotation, or in an exhibit. */
   quoted: z.boolean(),
   /** On the turning point alone: what could have been said. */
   instead: z.string().nullable(),

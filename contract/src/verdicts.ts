@@ -5,7 +5,14 @@ const factSchema = z.object({
   text: z.string(),
   status: z.enum(['agreed', 'disputed', 'onlyA', 'onlyB']),
   /** The sentences that the fact rests on. A quote is null for a reader who may not see it. */
-  sources: z.array(z.object({ side: sideSchema, quote: z.string().nullable() })),
+  sources: z.array(
+    z.object({
+      side: sideSchema,
+      quote: z.string().nullable(),
+      /** When the quote is a message of that side's exhibit: its number there. */
+      message: z.int().optional(),
+    }),
+  ),
 });
 export type Fact = z.infer<typeof factSchema>;
 

@@ -9,6 +9,7 @@ import { commentRoutes } from '../features/community/comments/routes';
 import { balanceRoutes } from '../features/community/balance/routes';
 import { COURT } from '../features/court/cases/court';
 import { makingUpRoutes } from '../features/court/makingUp/routes';
+import { exhibitConsentRoutes } from '../features/court/cases/exhibitRoutes';
 import { caseRoutes } from '../features/court/cases/routes';
 import { counselRoutes } from '../features/counsel/routes';
 import { healthRoutes } from '../features/health/routes';
@@ -39,6 +40,7 @@ export const FEATURES = [
   (services: Services): Router => caseRoutes(services, notBlockedBy),
   (services: Services): Router => makingUpRoutes(services, COURT),
   inviteRoutes,
+  exhibitConsentRoutes,
   replayRoutes,
   voteRoutes,
   postRoutes,

@@ -1,12 +1,12 @@
 import type { Fact, HearingStage, Mode, SafetyKind, Side } from '@couple-verdict/contract';
 import { AiFailed, type LanguageModel } from '../model/languageModel';
-import { kindOf, readDanger } from '../safety/reading';
 import { isHeardLanguage, languageOf } from '../text/language';
 import { compareFacts } from './record/agreement';
 import { holdsDispute } from './record/dispute';
 import { factsOf, takeRecord, type SideRecord } from './record/facts';
 import { frameIssues, recordedActs } from './record/issues';
 import type { Ruling } from './ruling';
+import { screenTestimony, type Screening } from './screening';
 import type { Sitting } from './sitting';
 import { readAccount, textOf, type Statements, type Testimony } from './testimony';
 import { narratorCorrection, scaleFor, shareOf, type Seat } from './weigh/scale';
@@ -31,8 +31,7 @@ export interface HearingRequest {
   onProgress?: (stage: HearingStage, draft: Partial<Ruling>) => void;
 }
 
-interface Heard extends SideRecord {
-  withheld: number[];
+interface Heard extends SideRecord, Screening {
   seat: Seat;
 }
 
@@ -44,15 +43,15 @@ async function hearSide(
   testimony: Testimony,
 ): Promise<Heard | null> {
   const isAlone = !request.statements.B;
-  const danger = await readDanger(sitting.model, testimony.text, sitting.signal);
-  const kind = kindOf(danger);
+  const screening = await screenTestimony(sitting, testimony);
+  const { kind, withheld, withheldMessages } = screening;
   if (kind) await request.onDisclosure?.(side, kind);
-  if (danger.abuse) return null;
+  if (kind === 'abuse') return null;
   // A partner's statement in another language is refused before it is stored.
   if (isAlone && !isHeardLanguage(testimony.text))
     throw new AiFailed('otherLanguage', 'The story is in neither English nor Korean.');
 
-  const account = readAccount(side, testimony, danger.selfHarm);
+  const account = readAccount(side, testimony, withheld, withheldMessages);
   const record = await takeRecord(sitting, account, side === 'A' ? request.shared : undefined);
   if (isAlone && !(await holdsDispute(sitting, record)))
     throw new AiFailed('noDispute', 'The story tells of no dispute.');
@@ -60,7 +59,7 @@ async function hearSide(
   if (side === 'A')
     request.onProgress?.('weighing', { language: sitting.language, facts: factsOf(record) });
   const seat = await weighSeat(sitting, record);
-  return { ...record, withheld: danger.selfHarm, seat };
+  return { ...record, ...screening, seat };
 }
 
 /** Hears one statement or two. Null means that abuse was disclosed, so there is no verdict. */
@@ -90,7 +89,7 @@ export async function hearCase(
 
   onProgress?.('writing', decision);
   const withheld = { A: a.withheld, B: b?.withheld ?? [] };
-  const tone = records.some((record) => record.withheld.length > 0) ? 'normal' : request.mode;
+  const tone = records.some(({ kind }) => kind) ? 'normal' : request.mode;
   const circumstances = { language, tone, heard, keptBack, acts };
   const story =
     issues[0]?.act?.story ??
@@ -103,6 +102,7 @@ export async function hearCase(
     ...decision,
     ...composePaper(lines, circumstances),
     withheld,
+    withheldMessages: { A: a.withheldMessages, B: b?.withheldMessages ?? [] },
     model: name,
     promptVersion: PROMPT_VERSION,
     narratorCorrection: b ? 0 : narratorCorrection(scale, a.seat),

@@ -5,6 +5,7 @@ import { expect, test, vi } from 'vitest';
 import { judgeScript } from '../cli/standIn/judgeScript';
 import type { Script } from '../model/scriptedModel';
 import { courtroom, told } from '../testing/courtroom';
+import { exhibitOf, fromOtherSeat } from '../testing/exhibits';
 import { quotationsIn } from '../text/quotations';
 import { renderRuling } from './render';
 import { ratioOf } from './ruling';
@@ -114,6 +115,50 @@ test("the bar, the splits, the judgment's first words and the order agree", () =
     if (faultA === faultB) return;
     expect(/Ana|Ben/.exec(paper.judgment)?.[0]).toBe(heavier);
     expect(detail.orders[1]).toMatch(new RegExp(`^${heavier}`));
+  }));
+
+const CHAT = exhibitOf(
+  ...Array.from(
+    { length: 9 },
+    (_, at) => `21:0${at} ${at % 3 ? 'me' : 'partner'}: ${at % 4} times`,
+  ),
+);
+
+test('with exhibits too, neither the tone nor who filed changes a deciding request', () =>
+  forAnyModel(async ({ a, b }, script) => {
+    const one = { text: a, chatSpeaker: null, exhibit: CHAT };
+    const other = { text: b, chatSpeaker: null, exhibit: fromOtherSeat(CHAT) };
+    async function bothHearings(A: typeof one, B: typeof one, mode: 'normal' | 'blunt') {
+      const { facts: shared } = await courtroom(script).hear({ A });
+      const court = courtroom(script);
+      const ratio = ratioOf(await court.hear({ A, B }, { shared, mode }));
+      return { ratio, requests: court.sent(...DECIDING).sort() };
+    }
+    const [calm, harsh] = [
+      await bothHearings(one, other, 'normal'),
+      await bothHearings(other, one, 'blunt'),
+    ];
+    expect(harsh.requests).toEqual(calm.requests);
+    expect(harsh.ratio.faultA).toBe(calm.ratio.faultB);
+  }));
+
+test('a fact cites the very message that it quotes, and the replay is the exhibit', () =>
+  forAnyModel(async ({ a }, script) => {
+    const statements = { A: { text: a, chatSpeaker: null, exhibit: CHAT } };
+    const court = courtroom(script);
+    const ruling = await court.hear(statements);
+    const cited = ruling.facts.filter(({ sources }) => sources[0]!.message);
+    expect(cited.length).toBeGreaterThan(0);
+    expect(cited.length).toBeLessThan(ruling.facts.length);
+    for (const { text, sources } of cited) {
+      const message = CHAT.messages[sources[0]!.message! - 1]!;
+      expect(text).toMatch(
+        new RegExp(`^\\{${message.from === 'me' ? 'A' : 'B'}.*“${message.text}”`),
+      );
+    }
+    expect(await court.replay(statements, ruling)).toMatchObject(
+      CHAT.messages.map(({ from, ...given }) => ({ ...given, sender: from === 'me' ? 'A' : 'B' })),
+    );
   }));
 
 test('the same case on another day sends the same requests', async () => {

@@ -10,13 +10,14 @@ import {
   type VerdictDraft,
 } from '@couple-verdict/contract';
 import { COURT_NAMES, fillNames, namesFor } from './names';
-import { ratioOf, type Ruling } from './ruling';
+import { placeholderOf, ratioOf, type Ruling } from './ruling';
 
 export type RenderedVerdict = Omit<Verdict, 'id' | 'caseId' | 'version' | 'createdAt'>;
 
 interface Phrases {
   ratio(ratio: Ratio): string;
   status: Record<Fact['status'], string>;
+  cites(side: Side, message: number): string;
   who: Record<ReconciliationStep['who'], string>;
   when: Record<ReconciliationStep['when'], string>;
   noSummary: string;
@@ -31,6 +32,7 @@ const PHRASES: Record<Language, Phrases> = {
       onlyA: 'according to {A}',
       onlyB: 'according to {B}',
     },
+    cites: (side, message) => `message ${message} of the chat from ${placeholderOf(side)}`,
     who: { A: '{A}', B: '{B}', both: 'Together' },
     when: { today: 'today', thisWeek: 'this week' },
     noSummary: 'Your partner has described a recent disagreement, and the judge wants your side.',
@@ -43,11 +45,19 @@ const PHRASES: Record<Language, Phrases> = {
       onlyA: '{A}의 진술',
       onlyB: '{B}의 진술',
     },
+    cites: (side, message) => `${placeholderOf(side)}이 낸 대화의 ${message}번 메시지`,
     who: { A: '{A}', B: '{B}', both: '함께' },
     when: { today: '오늘', thisWeek: '이번 주' },
     noSummary: '최근 두 분 사이에 있었던 일이 접수되었어요. 판사가 양쪽 이야기를 듣고 싶어 해요.',
   },
 };
+
+/** A message that one side alone put in is marked by where it stands. */
+function markOf({ status, sources: [own, other] }: Fact, phrases: Phrases): string {
+  if (!own?.message) return phrases.status[status];
+  const citation = phrases.cites(own.side, own.message);
+  return other ? `${phrases.status[status]}, ${citation}` : citation;
+}
 
 function numberedList(items: string[]): string {
   return items.map((item, place) => `${place + 1}. ${item}`).join('\n');
@@ -57,7 +67,7 @@ function numberedList(items: string[]): string {
 function renderParts(ruling: Ruling, labels: Record<Side, string>): VerdictDetail;
 function renderParts(ruling: Partial<Ruling>, labels: Record<Side, string>): VerdictDraft;
 function renderParts(ruling: Partial<Ruling>, labels: Record<Side, string>): VerdictDraft {
-  const { summary, withheld, ...parts } = ruling;
+  const { summary, withheld, withheldMessages, ...parts } = ruling;
   const { language = 'en', headline, facts, splits, orders, steps } = parts;
   const names = namesFor(labels, language);
   const fill = (text: string): string => fillNames(text, names);
@@ -87,7 +97,7 @@ export function renderRuling(ruling: Ruling, labels: Record<Side, string>): Rend
     ...ratioOf(ruling),
     issues: numberedList(detail.issues),
     facts: numberedList(
-      detail.facts.map(({ text, status }) => `${text} (${fill(phrases.status[status])})`),
+      detail.facts.map((fact) => `${fact.text} (${fill(markOf(fact, phrases))})`),
     ),
     considerations: numberedList(detail.considerations),
     judgment: detail.judgment.join('\n\n'),

@@ -6,6 +6,8 @@ export interface Ruling extends VerdictDetail {
   summary: string;
   /** The places, in each statement's `splitSentences`, of those that feed no generated text. */
   withheld: Record<Side, number[]>;
+  /** The same, of each exhibit. Here and in the facts a message has its number as filed. */
+  withheldMessages?: Record<Side, number[]>;
 }
 
 export const SIDES = ['A', 'B'] as const satisfies Side[];

@@ -4,9 +4,11 @@ import {
   parsePastedChat,
   singleSpaced,
   type Language,
+  type NewExhibit,
   type PastedLine,
   type Side,
 } from '@couple-verdict/contract';
+import { excerptOf } from '../text/excerpt';
 import { languageOf } from '../text/language';
 import { pairQuotes } from '../text/pairQuotes';
 import { splitSentences } from '../text/sentences';
@@ -21,6 +23,9 @@ export interface Testimony {
   text: string;
   /** When the text is a pasted chat: the name under which its author appears. */
   chatSpeaker: string | null;
+  /** When that chat is a group's: the name under which the author's partner appears. */
+  chatPartner?: string | null;
+  exhibit?: NewExhibit | null;
 }
 
 export interface Statements {
@@ -31,8 +36,10 @@ export interface Statements {
 interface Passage {
   /** The statement's exact text. */
   quote: string;
-  /** Set for a message of a pasted chat, which stays whole. */
-  sent: { by: Role; time: string | null } | null;
+  /** Set for a message of a chat, which stays whole. */
+  sent: { by: Role; day: string | null; time: string | null } | null;
+  /** Set for a message of the exhibit: its number as filed, counted from 1. */
+  message?: number;
 }
 
 export type Sentence = Passage & ParsedSentence;
@@ -50,17 +57,18 @@ export interface Account {
 
 const GRAMMARS = { en: english, ko: korean };
 const SPEAKERS: Record<Role, string> = { writer: 'Me', partner: 'My partner' };
+const EXHIBIT_HEADING = 'Our text messages:';
 
 /** Empty when nothing says who is who: a guess could hand one party the other's words. */
-function rolesIn(lines: PastedLine[], chatSpeaker: string | null): Map<string, Role> {
-  const senders = lines.flatMap(({ speaker }) => speaker ?? []);
+function rolesIn(lines: PastedLine[], { chatSpeaker, chatPartner }: Testimony): Map<string, Role> {
+  const senders = [...new Set(lines.flatMap(({ speaker }) => speaker ?? []))];
   const writer = senders.find((name) =>
     chatSpeaker === null ? isFirstPerson(name) : isSameName(name, chatSpeaker),
   );
-  const sent = (name: string): number => senders.filter((sender) => sender === name).length;
-  const others = [...new Set(senders)].filter((name) => name !== writer);
-  const [partner] = others.sort((one, other) => sent(other) - sent(one));
-  if (writer === undefined && others.length > 1) return new Map();
+  const others = senders.filter((name) => name !== writer);
+  const isGroup = others.length > 1;
+  const partner = others.find((name) => !isGroup || isSameName(name, chatPartner ?? ''));
+  if (isGroup && partner === undefined) return new Map();
   return new Map([
     [writer ?? '', 'writer'],
     [partner ?? '', 'partner'],
@@ -75,18 +83,27 @@ function toldPassages(text: string): Passage[] {
   }));
 }
 
-function passagesOf({ text, chatSpeaker }: Testimony): Passage[] {
+function passagesOf(testimony: Testimony): Passage[] {
+  const { text } = testimony;
   const lines = parsePastedChat(text)?.lines ?? [];
-  const roles = rolesIn(lines, chatSpeaker);
+  const roles = rolesIn(lines, testimony);
   if (lines.length === 0 || roles.size === 0) return toldPassages(text);
-  return lines.flatMap(({ speaker, time, text: quote }) => {
+  return lines.flatMap(({ speaker, day, time, text: quote }) => {
     if (speaker === null) return toldPassages(quote);
     const by = roles.get(speaker);
-    return by ? { quote, sent: { by, time } } : [];
+    return by ? { quote, sent: { by, day, time } } : [];
   });
 }
 
-function spansOf(text: string, pieces: string[]): { start: number; end: number }[] {
+function exhibitedIn({ exhibit }: Testimony): Required<Passage>[] {
+  return (exhibit?.messages ?? []).map(({ from, text, day = null, time = null }, place) => ({
+    quote: text,
+    sent: { by: from === 'me' ? 'writer' : 'partner', day, time },
+    message: place + 1,
+  }));
+}
+
+export function spansOf(text: string, pieces: string[]): { start: number; end: number }[] {
   let end = 0;
   return pieces.map((piece) => {
     const start = text.indexOf(piece, end);
@@ -115,23 +132,33 @@ export function textOf(passages: Passage[]): string {
     .trim();
 }
 
-/** `withheld` holds places in `splitSentences`, and those sentences are no part of the account. */
-export function readAccount(side: Side, testimony: Testimony, withheld: number[]): Account {
-  const passages = without(testimony.text, passagesOf(testimony), withheld);
+/** What is withheld, by its place in `splitSentences` or its number, is no part of the account. */
+export function readAccount(
+  side: Side,
+  testimony: Testimony,
+  withheld: number[],
+  withheldMessages: number[] = [],
+): Account {
+  const stated = without(testimony.text, passagesOf(testimony), withheld);
+  const exhibited = exhibitedIn(testimony).filter(
+    ({ message }) => !withheldMessages.includes(message),
+  );
+  const passages = [...stated, ...exhibited];
   const language = languageOf(testimony.text);
   const told = passages.map(({ quote, sent }) => (sent ? '' : singleSpaced(pairQuotes(quote))));
   const sentences = GRAMMARS[language](told).map((parsed, at): Sentence => {
     const passage = passages[at] as Passage;
     const { quote, sent } = passage;
-    return { ...passage, ...(sent ? chatMessage(quote, sent.by, language) : parsed) };
+    return { ...passage, ...(sent ? chatMessage(excerptOf(quote), sent.by, language) : parsed) };
   });
   // A plain story goes as it was typed.
-  const isPlain = withheld.length === 0 && passages.every(({ sent }) => !sent);
+  const isPlain = withheld.length === 0 && stated.every(({ sent }) => !sent);
+  const story = isPlain ? testimony.text : textOf(stated);
   return {
     sides: { writer: side, partner: OTHER_SIDE[side] },
     language,
     nouns: { writer: 'the writer', partner: partnerWordIn(told.join(' ')).noun },
-    text: isPlain ? testimony.text : textOf(passages),
+    text: exhibited.length > 0 ? `${story}\n\n${EXHIBIT_HEADING}\n${textOf(exhibited)}` : story,
     sentences,
   };
 }

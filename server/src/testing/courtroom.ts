@@ -12,7 +12,12 @@ export interface Courtroom {
   /** Each request of these steps, or of all, as JSON. */
   sent(...steps: string[]): string[];
   hear(statements: Statements, options?: Partial<HearingRequest>): Promise<Ruling>;
-  replay(statements: Statements, ruling: Ruling, attempt?: number): Promise<ReplayMessage[]>;
+  replay(
+    statements: Statements,
+    ruling: Ruling,
+    attempt?: number,
+    sharedMessages?: number[],
+  ): Promise<ReplayMessage[]>;
 }
 
 export function told(a: string, b?: string): Statements {
@@ -44,7 +49,7 @@ export function courtroom(replies: Script = {}): Courtroom {
       if (!ruling) throw new Error('A notice stood instead of the verdict.');
       return ruling;
     },
-    replay: (statements, ruling, attempt = 0) =>
-      writeReplay(model, { statements, ruling, attempt }),
+    replay: (statements, ruling, attempt = 0, sharedMessages) =>
+      writeReplay(model, { statements, ruling, attempt, sharedMessages }),
   };
 }

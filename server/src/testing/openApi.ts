@@ -4,6 +4,7 @@ export interface Schema {
   type?: string;
   enum?: unknown[];
   properties?: Record<string, Schema>;
+  items?: Schema;
   minLength?: number;
   maxLength?: number;
 }

@@ -3,6 +3,7 @@ import { placeholderOf } from '../ruling';
 import type { Sitting } from '../sitting';
 import type { Account, Sentence } from '../testimony';
 import { gravestFirst, weighActs, type Act } from './gravity';
+import { chooseMessages, weighMessages } from './messages';
 
 /** What the court takes from one statement. */
 export interface SideRecord {
@@ -28,9 +29,8 @@ const QUOTING: Record<Language, (name: string, words: string) => string> = {
 function choose(sentences: Sentence[], acts: Act[]): Sentence[] {
   const gravest = [...new Set(gravestFirst(acts).map(({ sentence }) => sentence))];
   const core = gravest.slice(0, GRAVEST_KEPT);
-  const spoken = sentences.filter(
-    ({ sent, clauses }) =>
-      !sent && clauses.some(({ said }) => said.some(({ isQuoted }) => isQuoted)),
+  const spoken = sentences.filter(({ clauses }) =>
+    clauses.some(({ said }) => said.some(({ isQuoted }) => isQuoted)),
   );
   const leadUp = core.flatMap((sentence) => sentences[sentences.indexOf(sentence) - 1] ?? []);
   const needed = new Set([...core, ...spoken]);
@@ -40,13 +40,14 @@ function choose(sentences: Sentence[], acts: Act[]): Sentence[] {
 }
 
 export function sentencesOf(facts: Fact[], account: Account): Sentence[] {
-  const quotes = facts.flatMap(({ sources: [own] }) =>
-    own?.side === account.sides.writer ? own.quote : [],
+  const cited = facts.flatMap(({ sources: [own] }) =>
+    own?.side === account.sides.writer ? own : [],
   );
   // A repeated sentence counts as often as it was recorded.
-  return account.sentences.filter(
-    ({ quote }) => quotes.includes(quote) && quotes.splice(quotes.indexOf(quote), 1),
-  );
+  return account.sentences.filter(({ quote, message }) => {
+    const place = cited.findIndex((own) => own.quote === quote && own.message === message);
+    return place >= 0 && cited.splice(place, 1);
+  });
 }
 
 /** With `shared` facts the choice is already made, and nothing else of the statement is recorded. */
@@ -57,8 +58,15 @@ export async function takeRecord(
 ): Promise<SideRecord> {
   const told = account.sentences.filter(({ quote, sent }) => sent ?? !ASKS_THE_READER.test(quote));
   const candidates = told.length > 0 ? told : account.sentences;
-  const acts = await weighActs(sitting, 'record', account.text, candidates);
-  const sentences = shared ? sentencesOf(shared, account) : choose(candidates, acts);
+  // The story and the chat each have their own questions and facts, so neither crowds the other out.
+  const prose = candidates.filter(({ sent }) => !sent);
+  const deeds = await weighActs(sitting, 'record', account.text, prose);
+  const messages = await weighMessages(sitting, 'record', account.text, candidates);
+  const acts = [...deeds, ...messages];
+  const chosen = [...choose(prose, deeds), ...chooseMessages(candidates, messages)];
+  const sentences = shared
+    ? sentencesOf(shared, account)
+    : candidates.filter((sentence) => chosen.includes(sentence));
   return {
     account,
     sentences,
@@ -78,6 +86,6 @@ export function factsOf({ account, sentences }: SideRecord): Fact[] {
   return sentences.map((sentence) => ({
     text: courtWords(account, sentence),
     status: `only${side}`,
-    sources: [{ side, quote: sentence.quote }],
+    sources: [{ side, quote: sentence.quote, message: sentence.message }],
   }));
 }

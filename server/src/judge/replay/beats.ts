@@ -1,4 +1,4 @@
-import type { Side } from '@couple-verdict/contract';
+import type { ReplayMessage, Side } from '@couple-verdict/contract';
 import { QUOTATION, quotationsIn, unquote } from '../../text/quotations';
 import { courtWords } from '../record/facts';
 import { GRAVE, GRAVE_BY_OWN_ACCOUNT, gravestFirst, type Act } from '../record/gravity';
@@ -11,6 +11,8 @@ export interface Message {
   /** The words, or the deed of the other's to which the model is to write a reaction. */
   words: Clause['said'][number] | { reactsTo: string; by: string };
   time: string | null;
+  /** What a chat adds to a message of its own. */
+  origin?: Pick<ReplayMessage, 'day' | 'suppliedBy'>;
   /** Of what the sender said. A reaction to the other's deed has none. */
   gravity: number | null;
 }
@@ -52,16 +54,28 @@ function captionOf(account: Account, sentence: Sentence, speech: Message[]): str
   );
 }
 
+function asSent({ sides }: Account, sentence: Sentence, acts: Act[]): Message | null {
+  const { quote: words, sent, message } = sentence;
+  return (
+    sent && {
+      sender: sides[sent.by],
+      words: { words, isQuoted: true },
+      time: sent.time,
+      origin: { day: sent.day ?? undefined, suppliedBy: message ? sides.writer : undefined },
+      gravity: acts.find((act) => act.sentence === sentence)?.gravity ?? 0,
+    }
+  );
+}
+
 function beatsIn(account: Account, sentence: Sentence, acts: Act[], wronged: Role): Beat[] {
   const { sides } = account;
   const gravityOf = (clause: Clause): number =>
     acts.find((act) => act.clause === clause)?.gravity ?? 0;
-  const time = sentence.sent?.time ?? null;
   const speech = sentence.clauses.flatMap((clause): Message[] => {
     const speaker = speakerOf(clause, account, wronged);
     const gravity = gravityOf(clause);
     return speaker
-      ? clause.said.map((words) => ({ sender: sides[speaker], words, time, gravity }))
+      ? clause.said.map((words) => ({ sender: sides[speaker], words, time: null, gravity }))
       : [];
   });
   const spoken = sentence.clauses.flatMap(({ said }) => said.map(({ words }) => words)).join('');
@@ -76,10 +90,15 @@ function beatsIn(account: Account, sentence: Sentence, acts: Act[], wronged: Rol
   const grievance = spoken === '' && grievanceIn(sentence, deed, wronged);
   if (grievance)
     return [
-      { sender: sides.writer, words: { words: grievance, isQuoted: false }, time, gravity: null },
+      {
+        sender: sides.writer,
+        words: { words: grievance, isQuoted: false },
+        time: null,
+        gravity: null,
+      },
     ];
   const isUnheard = speech.length === 0 && quotationsIn(deed?.clause.typed ?? '').length > 0;
-  if (!deed || sentence.sent || isUnheard) return [...caption, ...speech];
+  if (!deed || isUnheard) return [...caption, ...speech];
   const { doer } = deed.clause;
   const hurt = doer === 'writer' || doer === 'partner' ? OTHER_ROLE[doer] : wronged;
   const isAnswered = speech.at(-1)?.sender === sides[hurt];
@@ -99,7 +118,9 @@ export function beatsOf(
 ): Beat[] {
   const isWriterWronged = account.sides.writer === 'A' ? faultA <= 50 : faultA >= 50;
   const wronged = isWriterWronged ? 'writer' : 'partner';
-  const beats = sentences.flatMap((sentence) => beatsIn(account, sentence, acts, wronged));
+  const beats = sentences.flatMap(
+    (sentence) => asSent(account, sentence, acts) ?? beatsIn(account, sentence, acts, wronged),
+  );
   const isSilent = beats.length > 0 && !beats.some(isMessage);
   return isSilent ? [...beats, reactionOf(account, wronged, '…')] : beats;
 }

@@ -3,9 +3,10 @@ import { AiFailed, type LanguageModel } from '../../model/languageModel';
 import { lettersOf } from '../../text/repeats';
 import { sentencesOf } from '../record/facts';
 import { weighActs } from '../record/gravity';
+import { weighMessages } from '../record/messages';
 import { ratioOf, SIDES, type Ruling } from '../ruling';
 import type { Sitting } from '../sitting';
-import { readAccount, textOf, type Statements } from '../testimony';
+import { readAccount, textOf, type Account, type Sentence, type Statements } from '../testimony';
 import { beatsOf, isMessage, type Beat } from './beats';
 import { formatTime, minutesOf, startOf } from './clock';
 import { askKinder, askReaction } from './messages';
@@ -14,6 +15,8 @@ export interface ReplayRequest {
   /** The statements that the ruling heard. */
   statements: Statements;
   ruling: Ruling;
+  /** With two statements: the numbers of the owner's messages that the partner may read. */
+  sharedMessages?: number[];
   /** Each number rewrites what the model wrote, and nothing else. */
   attempt: number;
   signal?: AbortSignal;
@@ -32,24 +35,52 @@ const givenWords = (beat: Beat): string =>
     ? lettersOf(beat.words.words)
     : '';
 
-async function tellingsOf(
+async function tell(
   sitting: Sitting,
-  { statements, ruling }: ReplayRequest,
-): Promise<Telling[]> {
-  const tellings: Telling[] = [];
-  for (const side of SIDES) {
+  ruling: Ruling,
+  account: Account,
+  { played, recorded }: Record<'played' | 'recorded', Sentence[]>,
+): Promise<Telling> {
+  const story = textOf(recorded);
+  const inPlay = recorded.filter((sentence) => played.includes(sentence));
+  const prose = inPlay.filter(({ sent }) => !sent);
+  const acts = [
+    ...(await weighActs(sitting, 'replay', story, prose)),
+    ...(await weighMessages(sitting, 'replay', story, inPlay)),
+  ];
+  const beats = beatsOf(account, played, acts, ratioOf(ruling).faultA);
+  return { beats, isChat: played.some(({ sent }) => sent), story };
+}
+
+/** An exhibit plays alone. When both filed one, the replays take them in turn. */
+async function tellingsOf(sitting: Sitting, request: ReplayRequest): Promise<Telling[]> {
+  const { statements, ruling, attempt, sharedMessages = [] } = request;
+  const sides = SIDES.flatMap((side) => {
     const testimony = statements[side];
-    if (!testimony) continue;
-    const account = readAccount(side, testimony, []);
-    const recorded = sentencesOf(ruling.facts, account);
-    // The partner may read only the facts of the owner's story, and nobody a withheld sentence.
-    const mayPlayWhole = (side === 'B' || !statements.B) && ruling.withheld[side].length === 0;
-    const isChat = account.sentences.some(({ sent }) => sent);
-    const played = isChat && mayPlayWhole ? account.sentences : recorded;
-    const story = textOf(recorded);
-    const acts = await weighActs(sitting, 'replay', story, recorded);
-    const beats = beatsOf(account, played, acts, ratioOf(ruling).faultA);
-    tellings.push({ beats, isChat, story });
+    if (!testimony) return [];
+    const account = readAccount(side, testimony, [], ruling.withheldMessages?.[side]);
+    // The partner may read only what the owner shared, and nobody what was withheld.
+    const isOpen = side === 'B' || !statements.B;
+    const exhibited = account.sentences.filter(
+      ({ message }) => message && (isOpen || sharedMessages.includes(message)),
+    );
+    const mayPlayWhole = isOpen && ruling.withheld[side].length === 0;
+    return { account, exhibited, mayPlayWhole, recorded: sentencesOf(ruling.facts, account) };
+  });
+
+  const exhibitors = sides.filter(({ exhibited }) => exhibited.length > 0);
+  const exhibitor = exhibitors[attempt % exhibitors.length];
+  if (exhibitor) {
+    const { account, exhibited: played, recorded } = exhibitor;
+    return [await tell(sitting, ruling, account, { played, recorded })];
+  }
+
+  const tellings: Telling[] = [];
+  for (const { account, mayPlayWhole, ...side } of sides) {
+    const stated = account.sentences.filter(({ message }) => !message);
+    const recorded = side.recorded.filter(({ message }) => !message);
+    const played = mayPlayWhole && stated.some(({ sent }) => sent) ? stated : recorded;
+    tellings.push(await tell(sitting, ruling, account, { played, recorded }));
   }
   return tellings;
 }
@@ -65,7 +96,7 @@ function merge(spine: Beat[], other: Beat[]): Beat[] {
   return [...placed(spine), ...added].sort((one, next) => one.at - next.at).map(({ beat }) => beat);
 }
 
-/** Plays a judged case as that day's chat. What was pasted or quoted plays word for word. */
+/** Plays a judged case as that day's chat. What was filed, pasted or quoted plays word for word. */
 export async function writeReplay(
   model: LanguageModel,
   request: ReplayRequest,
@@ -89,7 +120,7 @@ export async function writeReplay(
       captions.push(beat.caption);
       continue;
     }
-    const { sender, words, time, gravity } = beat;
+    const { sender, words, time, origin, gravity } = beat;
     const quoted = 'isQuoted' in words && words.isQuoted;
     if (!quoted && spine.isChat) continue;
     const text =
@@ -98,7 +129,7 @@ export async function writeReplay(
     const pause = MINUTES_BETWEEN[captions.length > 0 ? 'scenes' : 'messages'];
     now = time ? minutesOf(time) : now + (firstTime || played.length === 0 ? 0 : pause);
     const caption = captions.join(' ') || null;
-    const timing = { time: formatTime(now), timeGiven: time !== null };
+    const timing = { time: formatTime(now), timeGiven: time !== null, ...origin };
     played.push({
       message: { sender, text, ...timing, quoted, instead: null, caption, epilogue: null },
       gravity,

@@ -69,6 +69,8 @@ function realValues(name: string, path: string): unknown[] | undefined {
     cursor: ['', '1', '1.1', '9'.repeat(15)],
     email: ['ann@example.com'],
     code: ['123456'],
+    time: ['21:03', null],
+    day: ['2027-01-09', null],
     refreshToken: [owner.tokens.refreshToken],
     returnTo: [OAUTH_APP_RETURN],
   }[name];
@@ -80,6 +82,11 @@ function valueFor(name: string, schema: Schema, path: string): fc.Arbitrary<unkn
   if (choices) return mostly(fc.constantFrom(...choices), fc.oneof(oddValue, fc.uuid()));
   if (schema.properties)
     return mostly(fieldsFor(Object.entries(schema.properties), path), oddValue);
+  if (schema.items)
+    return mostly(
+      fc.array(valueFor(name, schema.items, path), { minLength: 1, maxLength: 2 }),
+      oddValue,
+    );
   if (schema.type === 'boolean') return mostly(fc.boolean(), oddValue);
   if (schema.type !== 'string') return mostly(fc.nat(3), oddValue);
   const { minLength = 1, maxLength = 200 } = schema;

@@ -8,6 +8,7 @@ import type { CaseFile } from './caseFile';
 import { sharedInvitation } from './sharing';
 import { answerForOthers } from './disclosures';
 import { partnerAgrees, type Standing } from './standing';
+import { viewExhibits } from './exhibitView';
 import { through, verdictFor, viewLabels, viewVerdict } from './verdictView';
 
 const NOTHING_FOR_JURORS = {
@@ -74,6 +75,7 @@ export function viewCase(standing: Standing, reader: NoticeReader): Case {
     story: through(sees.ownerSide, file.story.text),
     partnerStatement:
       answer && through(sees.answer, role === 'partner' ? answer.text : answerForOthers(file)),
+    ...viewExhibits(standing),
     labelA: labels.A,
     labelB: labels.B,
     mode,

@@ -25,7 +25,10 @@ function wordingOf({ title, labelA, labelB }: CaseWording): CaseWording {
 /** Until a side has a verdict, its plain words get their notice. They decide nothing else. */
 export function noticeFor(file: CaseFile, side: Side): SafetyKind | null {
   const { story, answer, first, second } = file;
-  const unheard = side === 'A' ? !first && [wordingOf(file), story.text] : !second && answer?.text;
+  const unheard =
+    side === 'A'
+      ? !first && [wordingOf(file), story.text, story.exhibit]
+      : !second && [answer?.text, answer?.exhibit];
   return disclosureOf(file, side) ?? plainDisclosure(unheard);
 }
 
@@ -40,10 +43,11 @@ export async function rememberSafetyNotices(tx: Db, file: CaseFile): Promise<voi
 }
 
 /** The answer as anyone but its author reads it. */
-export function answerForOthers({ answer }: CaseFile): string | null {
+export function answerForOthers({ answer, second }: CaseFile): string | null {
   if (!answer?.safetyKind) return answer?.text ?? null;
   // Format 1 did not keep which sentences they were.
-  return answer.withheld.length > 0 ? withoutSentences(answer.text, answer.withheld) : null;
+  const isKnown = answer.withheld.length > 0 || second?.ruling.withheldMessages?.B.length;
+  return isKnown ? withoutSentences(answer.text, answer.withheld) : null;
 }
 
 export async function saveDisclosure(

@@ -42,7 +42,13 @@ async function saveCase(
   services: Services,
   tx: Db,
   owner: Caller,
-  { story, chatSpeaker, ...columns }: NewCase & { filingKey: string; earlierCaseId: string | null },
+  {
+    story,
+    chatSpeaker,
+    chatPartner,
+    exhibit,
+    ...columns
+  }: NewCase & { filingKey: string; earlierCaseId: string | null },
 ): Promise<string> {
   const createdAt = services.now();
   const { id: caseId, state } = single(
@@ -57,6 +63,8 @@ async function saveCase(
     authorId: owner.id,
     text: story,
     chatSpeaker,
+    chatPartner,
+    exhibit,
     createdAt,
   });
   const charge = await chargeRequest(services, tx, owner);

@@ -43,6 +43,11 @@ const ROUTES = [
   { route: 'DELETE /cases/{id}/statement', gives: [NO, STATE, NO, NO] },
   { route: 'PUT /cases/{id}/consent', body: { mayPublish: true }, gives: [NO, OK, NO, NO] },
   { route: 'POST /cases/{id}/leave', gives: [NO, OK, NO, NO] },
+  {
+    route: 'PUT /cases/{id}/exhibits/consent',
+    body: { mayPublish: true },
+    gives: [STATE, STATE, NO, NO],
+  },
   { route: 'GET /cases/{id}/replay', gives: [OK, OK, OK, OK] },
   { route: 'POST /cases/{id}/replay', gives: [OK, OK, NO, NO] },
   { route: 'GET /cases/{id}/votes', gives: [OK, OK, OK, OK] },

@@ -8,6 +8,7 @@ export interface Sharing {
   facts: number[];
   /** False once a fact is kept back, since the written summary and questions may rest on it. */
   summary: boolean;
+  exhibit?: boolean;
 }
 
 /** For an owner who previewed no facts. */
@@ -34,7 +35,13 @@ export function narrowerOf(link: Sharing, latest: Sharing): Sharing {
   return {
     facts: link.facts.filter((place) => latest.facts.includes(place)),
     summary: link.summary && latest.summary,
+    exhibit: link.exhibit && latest.exhibit,
   };
+}
+
+/** Whether the owner chose to keep this fact back, and did not merely share none. */
+export function isKeptBack({ facts, summary }: Sharing, place: number): boolean {
+  return !summary && !facts.includes(place);
 }
 
 /** What a second hearing may write from, of the owner's side. */

@@ -2,6 +2,7 @@ import type {
   AiFailure,
   CaseState,
   Mode,
+  NewExhibit,
   SafetyKind,
   Side,
   Visibility,
@@ -91,6 +92,10 @@ export const statements = pgTable(
     mayPublish: boolean().notNull().default(false),
     text: text().notNull(),
     chatSpeaker: text(),
+    chatPartner: text(),
+    exhibit: jsonb().$type<NewExhibit>(),
+    /** Its author agrees that jurors read the case's exhibits, the other party's too. */
+    mayPublishExhibits: boolean().notNull().default(false),
     safetyKind: text().$type<SafetyKind>(),
     /** Its author was shown a safety notice in this case. Rewording does not undo that. */
     hadSafetyNotice: boolean().notNull().default(false),

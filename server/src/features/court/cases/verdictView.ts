@@ -8,25 +8,19 @@ import {
 import { renderRuling } from '../../../judge/render';
 import { maskContacts, maskExcerpt } from '../../../text/maskContacts';
 import { latestVerdict } from './caseFile';
+import { numberingOf, readableMessages, seesChatOf } from './exhibitSight';
+import { mapTexts } from './mapTexts';
+import { sealMessages } from './sealMessages';
 import { isAnswerForJurors, type Sight, type Standing } from './standing';
 import type { VerdictRow } from './tables';
 
 type Source = Fact['sources'][number];
 
-function maskEveryText<Value>(value: Value): Value {
-  if (typeof value === 'string') return maskContacts(value) as Value;
-  if (Array.isArray(value)) return value.map(maskEveryText) as Value;
-  if (typeof value !== 'object' || value === null) return value;
-  const masked = { ...value };
-  for (const key in masked) masked[key] = maskEveryText(masked[key]);
-  return masked;
-}
-
 export function through<Value>(sight: Exclude<Sight, 'none'>, value: Value): Value;
 export function through<Value>(sight: Sight, value: Value): Value | null;
 export function through<Value>(sight: Sight, value: Value): Value | null {
   if (sight === 'none') return null;
-  return sight === 'masked' ? maskEveryText(value) : value;
+  return sight === 'masked' ? mapTexts(value, maskContacts) : value;
 }
 
 /** How a reader sees a verdict of this version, or a replay made from it. */
@@ -54,16 +48,25 @@ function viewQuote({ file, sees }: Standing, sight: Sight, { side, quote }: Sour
   return seen === 'masked' ? maskExcerpt(statement?.text ?? '', quote) : quote;
 }
 
+function viewSource(standing: Standing, sight: Sight, source: Source): Source {
+  const { side, quote, message } = source;
+  if (!message) return { side, quote: viewQuote(standing, sight, source) };
+  const isReadable = readableMessages(standing, side).includes(message);
+  return {
+    side,
+    quote: isReadable ? through(standing.sees.common, quote) : null,
+    message: numberingOf(standing.file, side)(message) ?? undefined,
+  };
+}
+
 export function viewVerdict(standing: Standing, stored: VerdictRow | null): Verdict | null {
   const sight = stored ? sightOfVersion(standing, stored.version) : 'none';
   if (!stored || sight === 'none') return null;
-  const ruling = through(sight, stored.ruling);
-  const facts = stored.ruling.facts.map((fact) => ({
+  const shown = seesChatOf(standing, stored.version) ? stored.ruling : sealMessages(stored.ruling);
+  const ruling = through(sight, shown);
+  const facts = shown.facts.map((fact) => ({
     ...through(sight, fact),
-    sources: fact.sources.map((source) => ({
-      side: source.side,
-      quote: viewQuote(standing, sight, source),
-    })),
+    sources: fact.sources.map((source) => viewSource(standing, sight, source)),
   }));
   const { id, caseId, version, createdAt } = stored;
   return {

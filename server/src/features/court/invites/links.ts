@@ -16,6 +16,7 @@ import {
   type CaseFile,
 } from '../cases/caseFile';
 import {
+  isKeptBack,
   narrowerOf,
   shareableFacts,
   sharedInvitation,
@@ -57,11 +58,11 @@ export function createInvite(
   { db, now, publicUrl, keyedHash }: Services,
   caseId: string,
   userId: string,
-  { sharedFacts }: NewInvite,
+  { sharedFacts, shareExhibit }: NewInvite,
 ): Promise<Invite> {
   return db.transaction(async (tx) => {
     const file = await lockInvitable(tx, caseId, userId);
-    const sharing = sharingOf(firstRuling(file), sharedFacts);
+    const sharing = { ...sharingOf(firstRuling(file), sharedFacts), exhibit: shareExhibit };
     const token = newToken(keyedHash, caseId);
     const invitedAt = now();
     const expiresAt = inviteExpiry(invitedAt);
@@ -139,10 +140,14 @@ export async function rehearseInvite(
   return {
     ...openLinkView(file, SUMMARY_ONLY),
     stockSummary: sharedInvitation(ruling, { summary: false }).summary,
-    facts: shareableFacts(ruling).map(({ text }, place) => ({
+    facts: shareableFacts(ruling).map(({ text, sources }, place) => ({
       text: fillNames(text, names),
-      keptBack: !sharing.summary && !sharing.facts.includes(place),
+      keptBack: isKeptBack(sharing, place),
+      ...(sources[0]?.message && { citesExhibit: true }),
     })),
+    ...(file.story.exhibit && {
+      exhibit: { keptBack: file.invitedAt !== null && !sharing.exhibit },
+    }),
   };
 }
 

@@ -1,4 +1,4 @@
-import type { PartnerStatement } from '@couple-verdict/contract';
+import type { PartnerStatement, StatementChat } from '@couple-verdict/contract';
 import type { Db } from '../../../platform/database/database';
 import { ApiError } from '../../../platform/http/apiError';
 import { isHeardLanguage } from '../../../text/language';
@@ -8,7 +8,7 @@ import type { CaseFile } from '../cases/caseFile';
 import { hearAgain } from '../cases/changes';
 import { statementOf } from '../cases/disclosures';
 import { lockCase, openCase, type Standing } from '../cases/standing';
-import { statements } from '../cases/tables';
+import { statements, type Statement } from '../cases/tables';
 
 async function lockDisclosure(tx: Db, caseId: string, partner: User): Promise<CaseFile> {
   const { file, notice } = await lockCase(tx, caseId, partner.id, ['partner']);
@@ -16,19 +16,32 @@ async function lockDisclosure(tx: Db, caseId: string, partner: User): Promise<Ca
   return file;
 }
 
+/** What is left out replaces what was there. */
+function chatColumns({
+  chatSpeaker,
+  chatPartner,
+  exhibit,
+}: StatementChat): Pick<Statement, keyof StatementChat> {
+  return {
+    chatSpeaker: chatSpeaker ?? null,
+    chatPartner: chatPartner ?? null,
+    exhibit: exhibit ?? null,
+  };
+}
+
 /** To the owner, this is a retry of the failed second hearing. */
 export function rewordStatement(
   services: Services,
   caseId: string,
   partner: User,
-  { text, chatSpeaker, mayPublish = false }: PartnerStatement,
+  { text, mayPublish = false, ...chat }: PartnerStatement,
 ): Promise<Standing> {
   return services.db.transaction(async (tx) => {
     const file = await lockDisclosure(tx, caseId, partner);
     if (!isHeardLanguage(text)) throw new ApiError('otherLanguage');
     await tx
       .update(statements)
-      .set({ text, chatSpeaker: chatSpeaker ?? null, mayPublish, safetyKind: null })
+      .set({ text, ...chatColumns(chat), mayPublish, safetyKind: null })
       .where(statementOf(caseId, 'B'));
     await hearAgain(services, tx, file, partner);
     return openCase(tx, caseId, partner.id);
@@ -41,7 +54,7 @@ export function eraseStatement({ db }: Services, caseId: string, partner: User):
     await lockDisclosure(tx, caseId, partner);
     await tx
       .update(statements)
-      .set({ text: '', chatSpeaker: null, authorId: null, safetyKind: 'abuse' })
+      .set({ text: '', ...chatColumns({}), authorId: null, safetyKind: 'abuse' })
       .where(statementOf(caseId, 'B'));
   });
 }

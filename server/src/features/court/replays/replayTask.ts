@@ -3,6 +3,7 @@ import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { Ending, LoadTask } from '../../aiRequests/task';
 import { tellParties } from '../cases/caseEvents';
 import { findCaseFile, latestVerdict, lockCaseFile } from '../cases/caseFile';
+import { sharedMessages } from '../cases/exhibitSight';
 import { isRetold } from '../cases/sharing';
 import { cases } from '../cases/tables';
 import type { Db } from '../../../platform/database/database';
@@ -41,6 +42,7 @@ export const loadReplayTask: LoadTask = async ({ db, now }, request) => {
       const messages = await writeReplay(model, {
         statements: { A: file.story, B: heardAnswer },
         ruling: file.second && isRetold(ruling) ? withoutOwnersQuotes(ruling) : ruling,
+        sharedMessages: sharedMessages(file, 'A'),
         attempt: file.replayCount,
         signal,
       });

@@ -1,5 +1,6 @@
 import type { Replay } from '@couple-verdict/contract';
 import { fillNames, namesFor } from '../../../judge/names';
+import { seesChatOf } from '../cases/exhibitSight';
 import type { Standing } from '../cases/standing';
 import { sightOfVersion, through, viewLabels } from '../cases/verdictView';
 import type { ReplayRow } from './tables';
@@ -10,6 +11,8 @@ export function viewReplay(standing: Standing, stored: ReplayRow): Replay | null
   const verdict = verdictVersion === 1 ? standing.file.first : standing.file.second;
   const messages = through(sightOfVersion(standing, verdictVersion), stored.messages);
   if (!verdict || !messages) return null;
+  const playsExhibit = messages.some(({ suppliedBy }) => suppliedBy);
+  if (playsExhibit && !seesChatOf(standing, verdictVersion)) return null;
   const names = namesFor(viewLabels(standing), verdict.ruling.language);
   return {
     id,

@@ -14,14 +14,11 @@ export interface CaseFormPart {
   control: Control<NewCase, unknown, NewCase>;
 }
 
-export const BLANK_CASE: NewCase = {
-  title: '',
-  story: '',
-  labelA: '',
-  labelB: '',
-  mode: 'normal',
-  visibility: 'private',
-};
+/** The labels of the user's last case are offered again. */
+export function blankCase(last?: Case): NewCase {
+  const labels = last ? wordingOf(last) : { labelA: '', labelB: '' };
+  return { ...labels, title: '', story: '', mode: 'normal', visibility: 'private' };
+}
 
 /** A label left blank takes the default, which each reader then sees in their own language. */
 export function allowingBlankLabels<Form extends CaseWording>(

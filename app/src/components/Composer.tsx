@@ -1,15 +1,12 @@
 import { cleanText, textLength, type LengthLimit } from '@couple-verdict/contract';
 import { useEffect, useEffectEvent, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View, type TextInput, type TextStyle } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { layout, space } from '../constants';
 import { offerHelplines } from '../stores/helplines';
 import { FieldNote } from './FieldNote';
 import { IconButton } from './IconButton';
 import { TextBox } from './TextBox';
-
-/** The share of the limit from which the counter shows. */
-const COUNT_FROM = 0.8;
 
 interface ComposerProps {
   /** A short noun, such as "Comment". It names the field, and its error. */
@@ -56,7 +53,7 @@ export function Composer({
           value={value}
           onChangeText={onChangeText}
           invalid={tooLong}
-          style={[styles.box, GROWS_WITH_TEXT]}
+          style={styles.box}
         />
         <IconButton
           variant="filled"
@@ -67,19 +64,14 @@ export function Composer({
           onPress={() => onSend(cleanText(value))}
         />
       </View>
-      {length >= limit.max * COUNT_FROM && (
-        <FieldNote
-          text={value}
-          limit={limit}
-          error={tooLong ? t('form.tooLong', { field: label, max: limit.max }) : undefined}
-        />
-      )}
+      <FieldNote
+        text={value}
+        limit={limit}
+        error={tooLong ? t('form.tooLong', { field: label, max: limit.max }) : undefined}
+      />
     </View>
   );
 }
-
-// Phones do this by themselves.
-const GROWS_WITH_TEXT = Platform.select({ web: { fieldSizing: 'content' } as TextStyle });
 
 const styles = StyleSheet.create({
   composer: { gap: space.xs },

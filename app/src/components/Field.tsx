@@ -1,16 +1,20 @@
 import type { LengthLimit } from '@couple-verdict/contract';
 import { useId, type ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../constants';
+import { useKeyboardOpen } from '../utils/useKeyboardOpen';
 import { AppText } from './AppText';
-import { FieldNote } from './FieldNote';
+import { countedLimit, FieldNote } from './FieldNote';
 import { TextBox, type TextBoxProps } from './TextBox';
+
+/** Past this height a box scrolls inside, so that the caret never slips under the keyboard. */
+const ABOVE_KEYBOARD = 240;
 
 interface TextFieldProps extends TextBoxProps {
   label: string;
   hint?: string;
-  /** Shows a counter. */
+  /** A counter shows near it. */
   limit?: LengthLimit;
   error?: string;
 }
@@ -24,6 +28,9 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactNode {
   const noteId = useId();
+  const note = { error, text: props.value, limit };
+  const { height } = useWindowDimensions();
+  const maxHeight = useKeyboardOpen() ? ABOVE_KEYBOARD : Math.max(ABOVE_KEYBOARD, height * 0.6);
   return (
     <View style={styles.field}>
       <View>
@@ -38,13 +45,13 @@ export function TextField({
       </View>
       <TextBox
         aria-label={label}
-        aria-describedby={error || limit ? noteId : undefined}
+        aria-describedby={error || countedLimit(note) ? noteId : undefined}
         accessibilityHint={error ?? hint}
         invalid={Boolean(error)}
-        style={[props.multiline && styles.multiline, style]}
+        style={[props.multiline && [styles.multiline, { maxHeight }], style]}
         {...props}
       />
-      <FieldNote id={noteId} error={error} text={props.value} limit={limit} />
+      <FieldNote id={noteId} {...note} />
     </View>
   );
 }
@@ -80,6 +87,5 @@ export function Field<Values extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   field: { gap: space.sm },
-  // Past this height it scrolls inside, so the caret never slips under the keyboard.
-  multiline: { minHeight: 180, maxHeight: 240 },
+  multiline: { minHeight: 180 },
 });

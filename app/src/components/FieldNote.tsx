@@ -13,11 +13,23 @@ interface FieldNoteProps {
   limit?: LengthLimit;
 }
 
+/** The share of the limit from which the counter shows. */
+const COUNT_FROM = 0.8;
+
+/** The limit that the text is near, or that it was refused for. Null hides the counter. */
+export function countedLimit({ error, text = '', limit }: FieldNoteProps): number | null {
+  if (!limit) return null;
+  const length = textLength(text);
+  if (length >= limit.max * COUNT_FROM) return limit.max;
+  return error && length > 0 && length < limit.min ? limit.min : null;
+}
+
 /** The line under a field: its error on the left, its counter on the right. */
 export function FieldNote({ id, error, text = '', limit }: FieldNoteProps): ReactNode {
   const { t } = useTranslation();
   useAnnouncement(error);
-  if (!error && !limit) return null;
+  const max = countedLimit({ error, text, limit });
+  if (!error && max === null) return null;
   const length = textLength(text);
   return (
     <View id={id} style={styles.row}>
@@ -26,13 +38,9 @@ export function FieldNote({ id, error, text = '', limit }: FieldNoteProps): Reac
           {error}
         </AppText>
       ) : null}
-      {limit && (
-        <AppText
-          variant="caption"
-          color={length > limit.max ? 'bad' : 'textSoft'}
-          style={styles.counter}
-        >
-          {t('form.counter', { length, max: limit.max })}
+      {max !== null && (
+        <AppText variant="caption" color={length > max ? 'bad' : 'textSoft'} style={styles.counter}>
+          {t('form.counter', { length, max })}
         </AppText>
       )}
     </View>

@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 import { corner, MAX_TEXT_SCALE, space, TYPE_SCALE } from '../constants';
 import { fontFace } from '../constants/fonts';
 import { themedStyles, useTheme } from '../stores/theme';
@@ -36,7 +36,7 @@ export function TextBox({
       }}
       style={[
         styles.box,
-        props.multiline && styles.multiline,
+        props.multiline && [styles.multiline, GROWS_WITH_TEXT],
         focused && styles.focused,
         invalid && styles.invalid,
         style,
@@ -45,6 +45,9 @@ export function TextBox({
     />
   );
 }
+
+// Phones do this by themselves.
+const GROWS_WITH_TEXT = Platform.select({ web: { fieldSizing: 'content' } as TextStyle });
 
 const useStyles = themedStyles((colors) => ({
   box: {

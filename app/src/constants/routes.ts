@@ -13,7 +13,7 @@ export type TabParams = {
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  NewCase: { fromCaseId?: string } | undefined;
+  NewCase: { fromCaseId?: string; help?: 'questions' } | undefined;
   Verdict: { caseId: string; view?: 'ruling' | 'makeUp' | 'replay' };
   PartnerStatement: { token: string };
   JuryCase: { caseId: string };

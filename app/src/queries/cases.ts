@@ -12,7 +12,7 @@ import { api } from '../services/api';
 import { dropFromLists, queryClient } from '../sync/client';
 import { discardDraft, sendKeyOf } from '../sync/drafts';
 import { queryKeys } from '../sync/keys';
-import { findInLists } from '../sync/listedItems';
+import { findInLists, listedItems } from '../sync/listedItems';
 import { usePages, type PagedQuery } from './usePages';
 import { useWrite, type Write } from './useWrite';
 
@@ -55,6 +55,11 @@ export function useCases(
   return usePages(queryKeys.caseList(scope, sort), (cursor) =>
     api('GET /cases', { query: { scope, sort, cursor } }),
   );
+}
+
+/** As the device last saw it, so it follows the account to any phone, and leaves with it. */
+export function latestOwnCase(): Case | undefined {
+  return listedItems<Case>(queryKeys.caseList('mine')).find(({ role }) => role === 'owner');
 }
 
 export function useFirstVerdict(caseId: string): UseQueryResult<Verdict> {

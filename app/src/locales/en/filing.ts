@@ -2,17 +2,46 @@ export const filing = {
   title: 'New case',
   refileTitle: 'Edit and file again',
   draftKept: 'Your draft is kept on this device',
-  caseTitle: { label: 'Title', placeholder: 'Late to our anniversary' },
+  caseTitle: {
+    label: 'Title',
+    hint: 'Suggested from your story. Your partner sees it if you invite them.',
+    placeholder: 'Late to our anniversary',
+  },
   story: {
     label: 'Story',
     placeholder:
       'Tell it as you would to a friend, or paste the chat from KakaoTalk or WhatsApp. At least {{min}} characters.',
   },
-  hints: {
-    title: 'Three things help the judge',
-    happened: { ask: 'What happened?', how: 'In order, with times.' },
-    said: { ask: 'What was said?', how: 'The real words, yours too.' },
-    theirs: { ask: 'What would they say?', how: 'Their reason, fairly.' },
+  help: {
+    title: 'Help me tell it',
+    body: 'Three questions, one at a time',
+    moreTitle: 'Tell me about one time',
+    more: 'The judge needs one occasion, and what each of you did. If it’s more a worry than a fight, the counsellors will listen.',
+    questions: 'Answer three questions',
+    counsel: 'Take it to the counsellors',
+  },
+  questions: {
+    place: 'Question {{place}} of {{total}}',
+    happened: {
+      ask: 'What happened?',
+      how: 'Pick one occasion, and tell it in order: who did what, and when.',
+      example: 'On Friday we had dinner booked for seven. He came at ten to eight…',
+    },
+    said: {
+      ask: 'What was said?',
+      how: 'The real words, and who said them. Yours too.',
+      example: 'He said “just order without me”. I said “forget it”…',
+    },
+    theirs: {
+      ask: 'How would your partner explain it?',
+      how: 'Give their reason fairly, and write “he”, “she” or “my partner” for them.',
+      example: 'He says that his meeting ran over…',
+    },
+    soFar: 'Your story so far',
+    previous: 'Previous',
+    next: 'Next',
+    skip: 'Skip this one',
+    done: 'See my story',
   },
   speaker: {
     name: 'Speaker',

@@ -62,7 +62,7 @@ export const verdict = {
       onlyB: '{{B}}’s account',
     },
     contents: 'Parts of the judgment',
-    oneAccount: 'As {{A}} tells it. Tap a fact for the words that it rests on.',
+    oneAccount: 'As {{A}} tells it. Tap a fact for its source.',
     arithmetic: 'How the ratio was reached',
     fromYours: 'From your statement',
     fromTheirs: '{{name}}’s statement',

@@ -5,17 +5,46 @@ export const filing: Translation<typeof english> = {
   title: '사건 접수',
   refileTitle: '고쳐서 다시 접수하기',
   draftKept: '쓰는 글은 이 기기에 임시 저장돼요',
-  caseTitle: { label: '제목', placeholder: '기념일에 연락 없이 늦었어요' },
+  caseTitle: {
+    label: '제목',
+    hint: '사연에서 골라 드려요. 초대하면 상대방에게도 보여요.',
+    placeholder: '기념일에 연락 없이 늦었어요',
+  },
   story: {
     label: '사연',
     placeholder:
       '친구에게 말하듯 {{min}}자 이상 적어 주세요. 카카오톡이나 왓츠앱 대화를 붙여 넣어도 돼요.',
   },
-  hints: {
-    title: '이 세 가지를 적으면 판결이 정확해져요',
-    happened: { ask: '무슨 일이 있었나요?', how: '시간 순서대로요.' },
-    said: { ask: '어떤 말이 오갔나요?', how: '내가 한 말도 그대로요.' },
-    theirs: { ask: '상대방은 뭐라고 할까요?', how: '그쪽 사정도요.' },
+  help: {
+    title: '어떻게 쓸지 막막하다면',
+    body: '질문 세 개에 하나씩 답해 보세요',
+    moreTitle: '있었던 일 하나만 들려주세요',
+    more: '판사는 그날 두 사람이 한 말과 행동을 알아야 해요. 싸움보다 고민에 가깝다면 상담사가 들어 줄게요.',
+    questions: '질문 세 개에 답하기',
+    counsel: '이 글로 상담받기',
+  },
+  questions: {
+    place: '질문 {{place}} / {{total}}',
+    happened: {
+      ask: '무슨 일이 있었나요?',
+      how: '하루만 골라, 언제 누가 무엇을 했는지 순서대로 적어 주세요.',
+      example: '금요일 일곱 시에 저녁 약속이 있었어요. 남자친구는 오십 분 늦게 왔어요…',
+    },
+    said: {
+      ask: '어떤 말이 오갔나요?',
+      how: '누가 뭐라고 했는지 그대로 적어 주세요. 내가 한 말도요.',
+      example: '남자친구는 “먼저 시켜”라고 했고, 저는 “됐어”라고 했어요…',
+    },
+    theirs: {
+      ask: '상대방은 뭐라고 할까요?',
+      how: '그쪽 사정도 공평하게요. “남자친구는”, “아내는”처럼 시작해 주세요.',
+      example: '남자친구는 회의가 길어졌다고 해요…',
+    },
+    soFar: '지금까지 쓴 사연',
+    previous: '이전',
+    next: '다음',
+    skip: '건너뛰기',
+    done: '내 사연 보기',
   },
   speaker: {
     name: '대화 속 내 이름',

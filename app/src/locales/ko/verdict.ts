@@ -64,7 +64,7 @@ export const verdict: Translation<typeof english> = {
       onlyB: '{{B}}의 진술',
     },
     contents: '판결문 목차',
-    oneAccount: '모두 {{A}}의 진술이에요. 사실을 누르면 근거가 된 문장이 보여요.',
+    oneAccount: '{{A}}의 진술이에요. 누르면 근거가 보여요.',
     arithmetic: '비율은 이렇게 정했어요',
     fromYours: '내 진술에서',
     fromTheirs: '{{name}}의 진술에서',

@@ -1,5 +1,5 @@
 import { TEXT_LIMITS, type Case, type NewCase } from '@couple-verdict/contract';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,25 +16,28 @@ import {
   Screen,
 } from '../../components';
 import type { ScreenProps } from '../../constants/routes';
-import { useFileCase } from '../../queries/cases';
+import { latestOwnCase, useFileCase } from '../../queries/cases';
 import { useMe } from '../../queries/me';
 import { discardDraft } from '../../sync/drafts';
 import { useSchemaForm } from '../../sync/useSchemaForm';
 import { ModelStatus } from '../../components/ModelStatus';
 import { caseDraftKey } from '../../cases/caseDraft';
-import { BLANK_CASE, caseFormSchema, formOf } from '../../cases/caseForm';
+import { blankCase, caseFormSchema, formOf } from '../../cases/caseForm';
 import { ModeField, VisibilityField } from './CaseOptions';
 import { ChatSpeakerField } from '../../cases/ChatSpeakerField';
 import { LabelFields } from '../../cases/LabelFields';
 import { PublishSheet } from '../../cases/PublishSheet';
 import { isRefusal, Refusal } from './Refusal';
-import { StoryHints } from './StoryHints';
+import { StoryHelp } from './StoryHelp';
 import { useCardEndInView } from './useCardEndInView';
+import { useSuggestedTitle } from './useSuggestedTitle';
 
 /** `earlier` is the reader's own case, whose text is being edited and filed anew. */
 export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'NewCase'>['navigation']>();
+  const { params } = useRoute<ScreenProps<'NewCase'>['route']>();
+  const [blank] = useState(() => blankCase(latestOwnCase()));
   const requestsLeft = useMe().data?.aiRequestsLeft;
   const scroller = useRef<ScrollView>(null);
   const { holdCardEnd, onCardLayout, scrollProps } = useCardEndInView(scroller);
@@ -50,12 +53,14 @@ export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
     labelA: t('filing.labels.A'),
     labelB: t('filing.labels.B'),
   };
-  const { control, handleSubmit, reset } = useSchemaForm({
+  const caseForm = useSchemaForm({
     schema: caseFormSchema,
     names,
-    defaultValues: earlier ? formOf(earlier) : BLANK_CASE,
+    defaultValues: earlier ? formOf(earlier) : blank,
     draftKey,
   });
+  const { control, handleSubmit, reset, setValue, formState } = caseForm;
+  useSuggestedTitle(caseForm);
   const filing = useFileCase({ draftKey, replaces }, ({ id }) => {
     if (navigation.isFocused()) navigation.replace('Verdict', { caseId: id });
   });
@@ -84,7 +89,7 @@ export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
     labelA,
     labelB,
   }: FieldErrors<NewCase>): void {
-    const focused = title ?? story ?? labelA ?? labelB;
+    const focused = story ?? title ?? labelA ?? labelB;
     holdCardEnd(focused ? focused === story : Boolean(chatSpeaker));
   }
 
@@ -118,17 +123,7 @@ export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
       {refusal && <Refusal error={refusal} />}
       <ModelStatus />
       {replaces ? <Banner icon="create-outline" message={t('filing.replaces')} /> : null}
-      <StoryHints />
       <Card onLayout={onCardLayout}>
-        <Field
-          control={control}
-          name="title"
-          label={names.title}
-          placeholder={t('filing.caseTitle.placeholder')}
-          limit={TEXT_LIMITS.caseTitle}
-          readOnly={filing.isPending}
-          autoComplete="off"
-        />
         <Field
           multiline
           control={control}
@@ -140,7 +135,25 @@ export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
         />
         <ChatSpeakerField control={control} name="chatSpeaker" textName="story" />
       </Card>
+      <StoryHelp
+        control={control}
+        readOnly={filing.isPending}
+        startsAsking={params?.help === 'questions'}
+        onChangeStory={(story) =>
+          setValue('story', story, { shouldValidate: formState.isSubmitted })
+        }
+      />
       <Card>
+        <Field
+          control={control}
+          name="title"
+          label={names.title}
+          hint={t('filing.caseTitle.hint')}
+          placeholder={t('filing.caseTitle.placeholder')}
+          limit={TEXT_LIMITS.caseTitle}
+          readOnly={filing.isPending}
+          autoComplete="off"
+        />
         <LabelFields control={control} />
       </Card>
       <ModeField control={control} />
@@ -165,7 +178,7 @@ export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
         confirmLabel={t('filing.clear.confirm')}
         onClose={() => setClearing(false)}
         onConfirm={() => {
-          reset(BLANK_CASE);
+          reset(blank);
           filing.reset();
           discardDraft(draftKey);
           setClearing(false);

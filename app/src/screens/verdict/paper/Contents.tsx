@@ -60,7 +60,12 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   card: { ...shadow.low, borderRadius: corner.lg },
-  pinned: { ...shadow.mid, paddingHorizontal: space.xl },
+  pinned: {
+    ...shadow.mid,
+    paddingHorizontal: space.xl,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+  },
   entry: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: corner.md },
   current: { backgroundColor: colors.brandTint },
 }));

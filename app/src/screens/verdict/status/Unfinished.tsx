@@ -1,9 +1,12 @@
 import type { Case } from '@couple-verdict/contract';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, type ButtonProps } from '../../../components';
 import { aiFailureMessage } from '../../../services/errorMessage';
 import { caseStatus } from '../../../cases/caseStatus';
+import { useTakeToCounsel } from '../../../cases/toCounsel';
+import type { ScreenProps } from '../../../constants/routes';
 import { NoteCard } from '../NoteCard';
 
 const BROKEN = { icon: 'alert-circle-outline', tone: 'bad' } as const;
@@ -42,10 +45,32 @@ export function Unfinished({ courtCase, otherAction }: UnfinishedProps): ReactNo
       title={t(`verdict.failed.${firstRatio ? 'second' : failure}`)}
       message={firstRatio ? t('verdict.failed.secondBody') : aiFailureMessage(failure)}
     >
-      {failure === 'noDispute' && (
-        <AppText variant="small">{t('verdict.failed.whatToAdd')}</AppText>
-      )}
+      {failure === 'noDispute' && <WaysToTellMore courtCase={courtCase} />}
       {otherAction && <Button compact {...otherAction} variant="outline" />}
     </NoteCard>
+  );
+}
+
+function WaysToTellMore({ courtCase: { id, story } }: { courtCase: Case }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation<ScreenProps<'Verdict'>['navigation']>();
+  const takeToCounsel = useTakeToCounsel();
+  return (
+    <>
+      <AppText variant="small">{t('verdict.failed.whatToAdd')}</AppText>
+      <Button
+        compact
+        icon="help-circle-outline"
+        label={t('filing.help.questions')}
+        onPress={() => navigation.replace('NewCase', { fromCaseId: id, help: 'questions' })}
+      />
+      <Button
+        compact
+        variant="outline"
+        icon="chatbubble-ellipses-outline"
+        label={t('filing.help.counsel')}
+        onPress={() => takeToCounsel(story ?? '')}
+      />
+    </>
   );
 }

@@ -4,7 +4,13 @@ import type { Response } from '@playwright/test';
 import { newAddress, SAMPLE_CASE } from './support/backstage';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { invitedCase, SAMPLE_ANSWER } from './support/invites';
-import { answerAsGuest, createLink, finalRuling, statementField } from './support/partnerSteps';
+import {
+  answerAsGuest,
+  createLink,
+  finalRuling,
+  sendStatement,
+  statementField,
+} from './support/partnerSteps';
 import { signIn } from './support/steps';
 
 const SCRIPT_BUDGET_BYTES = 500_000;
@@ -149,7 +155,7 @@ test('on plain http, filing, inviting and answering all work', async ({ openApp,
   await expect(owner.getByRole('dialog')).toBeHidden();
 });
 
-test('the draft survives a reload and signing in to an existing account', async ({
+test('the draft and the way back survive reloads, and signing in to an existing account', async ({
   openApp,
   backstage,
 }) => {
@@ -160,9 +166,11 @@ test('the draft survives a reload and signing in to an existing account', async 
   await statementField(page).fill(SAMPLE_ANSWER);
   await page.reload();
   await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(page).toHaveURL(/sign-in/);
+  await page.reload();
   await signIn(page, email);
   await expect(statementField(page)).toHaveValue(SAMPLE_ANSWER);
-  await page.getByRole('button', { name: 'Send my side' }).click();
+  await sendStatement(page);
   await expect(finalRuling(page)).toBeVisible();
   expect((await partner.api.get(`/cases/${courtCase.id}`)).data.role).toBe('partner');
 });

@@ -6,8 +6,8 @@ export const APP_PATH = '/app';
 export const INVITE_PATH = `${APP_PATH}/invite`;
 export const APP_SCHEME = 'coupleverdict';
 
-/** A case's links begin alike, so that a device can keep one draft for all of them. */
-export const INVITE_TOKEN = { length: 32, casePart: 8 } as const;
+/** The tokens of a case's links share this many first characters, so that one draft serves them all. */
+export const TOKEN_CASE_PART = 8;
 
 export const inviteSchema = z
   .object({

@@ -16,8 +16,14 @@ export async function createLink(page: Page): Promise<string> {
   return page.getByText(INVITE_PATH).innerText();
 }
 
+/** Presses the page's Send, and says yes to its question. */
+export async function sendStatement(page: Page): Promise<void> {
+  await page.getByRole('button', { name: /^Send (my side|as a guest)/ }).click();
+  await page.getByRole('button', { name: 'Yes, send it' }).click();
+}
+
 export async function answerAsGuest(page: Page, text = SAMPLE_ANSWER): Promise<void> {
   await statementField(page).fill(text);
   await fillOnboarding(page, 'Male', '30s');
-  await page.getByRole('button', { name: 'Send as a guest' }).click();
+  await sendStatement(page);
 }

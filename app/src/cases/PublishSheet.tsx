@@ -1,16 +1,27 @@
+import type { Case } from '@couple-verdict/contract';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, ConfirmSheet } from '../components';
+import { AppText, Banner, ConfirmSheet } from '../components';
 
-interface PublishSheetProps extends Omit<ComponentProps<typeof ConfirmSheet>, 'title' | 'message'> {
-  hasPartnerStatement?: boolean;
-}
+type PublishSheetProps = Omit<ComponentProps<typeof ConfirmSheet>, 'title' | 'message'> &
+  Partial<Pick<Case, 'mayPublish' | 'hidden'>>;
 
-export function PublishSheet({ hasPartnerStatement, ...sheet }: PublishSheetProps): ReactNode {
+export function PublishSheet({
+  mayPublish = null,
+  hidden,
+  ...sheet
+}: PublishSheetProps): ReactNode {
   const { t } = useTranslation();
   return (
     <ConfirmSheet {...sheet} title={t('filing.publish.title')} message={t('filing.publish.body')}>
-      {hasPartnerStatement && <AppText weight="semibold">{t('filing.publish.statement')}</AppText>}
+      {mayPublish !== null && (
+        <AppText weight="semibold">
+          {t(`deal.publish.${mayPublish ? 'given' : 'withheld'}`)}
+        </AppText>
+      )}
+      {hidden && (
+        <Banner tone="warning" icon="eye-off-outline" message={t('deal.publish.hidden')} />
+      )}
       <AppText variant="small" color="textSoft">
         {t('filing.publish.undo')}
       </AppText>

@@ -33,6 +33,7 @@ export function caseStatus(courtCase: Case): CaseStatus {
 export function caseNote(courtCase: Case, t: TFunction): string {
   const status = caseStatus(courtCase);
   const steps = stepCount(courtCase);
+  if (status === 'awaitingPartner' && courtCase.invite?.wantsToTalk) return t('deal.talk.wanted');
   if (status === 'awaitingPartner' && courtCase.invite)
     return t('trial.linkExpiresIn', { span: timeUntil(courtCase.invite.expiresAt) });
   const note = t(`trial.note.${status}`);

@@ -8,7 +8,9 @@ import { timeAgo } from '../locales/dates';
 import { jurorName, jurorTraits } from '../locales/jurors';
 
 interface BylineProps {
-  item: Juror & Pick<Written, 'createdAt'> & Partial<Written> & { byAuthor?: boolean };
+  item: Juror &
+    Pick<Written, 'createdAt'> &
+    Partial<Written> & { byAuthor?: boolean; withheld?: boolean };
   /** Stands at the right. */
   children?: ReactNode;
 }
@@ -32,6 +34,9 @@ export function Byline({ item, children }: BylineProps): ReactNode {
           )}
           {item.hidden && (
             <Pill tone="warning" icon="eye-off-outline" label={t('community.hidden')} />
+          )}
+          {item.withheld && !item.hidden && (
+            <Pill icon="eye-off-outline" tone="neutral" label={t('deal.commentWithheld')} />
           )}
         </View>
         <AppText variant="caption" color="textSoft">

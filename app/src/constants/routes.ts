@@ -15,7 +15,8 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   NewCase: { fromCaseId?: string; help?: 'questions' } | undefined;
   Verdict: { caseId: string; view?: 'ruling' | 'makeUp' | 'replay' };
-  PartnerStatement: { token: string };
+  /** With no token, it says that the link cannot be found. */
+  PartnerStatement: { token: string } | undefined;
   JuryCase: { caseId: string };
   NewCounsel: undefined;
   CounselThread: { threadId: string };
@@ -28,7 +29,8 @@ export type StackParams = {
   EditProfile: undefined;
   Notifications: undefined;
   Privacy: undefined;
-  SignIn: undefined;
+  /** `invite` is the token of the link to go back to, which then outlasts a reload. */
+  SignIn: { invite: string } | undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

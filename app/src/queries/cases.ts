@@ -135,16 +135,39 @@ export function useRewordStatement(
   });
 }
 
-export function useEraseStatement(caseId: string, onErased: () => void): Write<void, unknown> {
+/** The partner leaves the case, with or without their statement, and it goes from their device. */
+function useDeparture(
+  caseId: string,
+  route: 'POST /cases/{id}/leave' | 'DELETE /cases/{id}/statement',
+  onLeft: () => void,
+): Write<void, unknown> {
   return useWrite({
     allowGuest: true,
-    send: () => api('DELETE /cases/{id}/statement', { path: { id: caseId } }),
+    send: () => api(route, { path: { id: caseId } }),
     refreshes: [queryKeys.cases],
     onSuccess: () => {
-      onErased();
+      onLeft();
       forgetCase(caseId);
       queryClient.removeQueries({ queryKey: queryKeys.invites });
     },
+  });
+}
+
+export function useEraseStatement(caseId: string, onErased: () => void): Write<void, unknown> {
+  return useDeparture(caseId, 'DELETE /cases/{id}/statement', onErased);
+}
+
+export function useLeaveCase(caseId: string, onLeft: () => void): Write<void, unknown> {
+  return useDeparture(caseId, 'POST /cases/{id}/leave', onLeft);
+}
+
+export function useSetConsent(caseId: string): Write<boolean, Case> {
+  return useWrite({
+    allowGuest: true,
+    send: (mayPublish: boolean) =>
+      api('PUT /cases/{id}/consent', { path: { id: caseId }, body: { mayPublish } }),
+    refreshes: [queryKeys.case(caseId), queryKeys.cases, queryKeys.allComments],
+    onSuccess: rememberCase,
   });
 }
 

@@ -1,24 +1,25 @@
 import type {
   Case,
   Invite,
+  InviteAnswer,
   InvitePreview,
   InviteRehearsal,
   NewInvite,
   Onboarding,
-  PartnerStatement,
 } from '@couple-verdict/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '../services/api';
-import type { FailureCode } from '../services/apiError';
+import { ApiError, type FailureCode } from '../services/apiError';
 import { completeOnboarding } from './auth';
 import { queryKeys } from '../sync/keys';
 import { useWrite, type Write, type WriteOptions } from './useWrite';
 
-/** The statement's screen explains these itself: a closed link, another language, a lost reply. */
+/** The statement's screen explains these itself: a closed link, a case that turned public, another language, a lost reply. */
 export const ANSWER_FAILURES: readonly FailureCode[] = [
   'inviteUsed',
   'inviteExpired',
   'ownInvite',
+  'wrongState',
   'otherLanguage',
   'notFound',
   'unreachable',
@@ -35,23 +36,39 @@ export function useInvitation(caseId: string, enabled: boolean): UseQueryResult<
   });
 }
 
-export function useCreateInvite(caseId: string): Write<NewInvite, Invite> {
+export function useCreateInvite(
+  caseId: string,
+  onMade: (link: Invite) => void,
+): Write<NewInvite, Invite> {
   return useWrite({
     send: (choice: NewInvite) =>
       api('POST /cases/{id}/invite', { path: { id: caseId }, body: choice }),
     refreshes: [queryKeys.case(caseId), queryKeys.cases],
+    onSuccess: (link) => onMade(link),
   });
 }
 
 export function useInvite(token: string): UseQueryResult<InvitePreview> {
   return useQuery({
     queryKey: queryKeys.invite(token),
-    queryFn: () => api('GET /invites/{token}', { path: { token } }),
+    // A mangled token, such as "" or "..", would make the address of some other route.
+    queryFn: () =>
+      /^\w+$/.test(token)
+        ? api('GET /invites/{token}', { path: { token } })
+        : Promise.reject(new ApiError('notFound')),
+  });
+}
+
+export function useAskToTalk(token: string): Write<void, unknown> {
+  return useWrite({
+    allowGuest: true,
+    send: () => api('POST /invites/{token}/talk', { path: { token } }),
+    refreshes: [queryKeys.invite(token)],
   });
 }
 
 export interface Answer {
-  statement: PartnerStatement;
+  statement: InviteAnswer;
   /** From someone who has not been through onboarding. */
   profile?: Onboarding;
 }

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { create } from 'zustand';
 import { i18n } from '../locales';
 import { withdrawRetryOffers } from '../services/failureToast';
+import { watchOtherTabs } from '../services/otherTabs';
 import { toast } from '../services/toast';
 import { randomId } from '../utils/randomId';
 
@@ -35,6 +36,14 @@ export function saveDraft(key: string, value: unknown): void {
   AsyncStorage.setItem(PREFIX + key, json).catch(() =>
     toast.error(i18n.t('common.draftNotSaved'), { id: 'draft' }),
   );
+}
+
+/** Takes up what another tab does to a draft, so that this one never saves an older text over it. */
+export function followDraft<Value>(key: string, onChange: (value?: Value) => void): () => void {
+  return watchOtherTabs(PREFIX + key, (json) => {
+    useDrafts.setState({ [key]: json === null ? undefined : JSON.parse(json) });
+    onChange(readDraft<Value>(key));
+  });
 }
 
 /** The header for every try at sending one draft, so that the server keeps one item, as last sent. */

@@ -5,7 +5,7 @@ import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } fro
 import type * as z from 'zod';
 import { i18n } from '../locales';
 import { offerHelplines } from '../stores/helplines';
-import { discardDraft, readDraft, saveDraft } from './drafts';
+import { discardDraft, followDraft, readDraft, saveDraft } from './drafts';
 import { withdrawRetryOffers } from '../services/failureToast';
 
 type FieldNames = Partial<Record<string, string>>;
@@ -61,18 +61,32 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   const untouched = hashKey([defaultValues]);
   useEffect(() => {
     let latest = hashKey([form.getValues()]);
-    return form.subscribe({
+    let isFollowing = false;
+    const stopFollowing = draftKey
+      ? followDraft<Partial<Input>>(draftKey, (theirs) => {
+          // Saving it back could undo what has been typed there since.
+          isFollowing = true;
+          form.reset({ ...JSON.parse(untouched)[0], ...theirs }, { keepDefaultValues: true });
+          latest = hashKey([form.getValues()]);
+          isFollowing = false;
+        })
+      : undefined;
+    const stopSaving = form.subscribe({
       formState: { values: true },
       callback: ({ values }) => {
         const current = hashKey([values]);
         if (current === latest) return;
         latest = current;
         withdrawRetryOffers();
-        if (!draftKey) return;
+        if (!draftKey || isFollowing) return;
         if (current === untouched) discardDraft(draftKey);
         else saveDraft(draftKey, values);
       },
     });
+    return () => {
+      stopFollowing?.();
+      stopSaving();
+    };
   }, [form, draftKey, untouched]);
 
   return {

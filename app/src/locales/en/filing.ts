@@ -75,7 +75,6 @@ export const filing = {
   publish: {
     title: 'Make this case public?',
     body: 'Anyone, your partner too, will see your whole story and the verdict, with your juror number, gender and age band. That number is also on your posts and comments.',
-    statement: 'Your partner’s statement will be public too.',
     undo: 'Phone numbers, e-mail addresses and @handles are masked; names are not. You can make it private again at any time.',
     confirm: 'Make it public',
     confirmFiling: 'File it publicly',

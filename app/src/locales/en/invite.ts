@@ -50,13 +50,6 @@ export const invite = {
     title: 'Your side matters too',
     subtitle: 'Your partner asked an AI judge to hear you both.',
     openInApp: 'Have the app? Answer there',
-    readers: {
-      title: 'Who will read it',
-      private:
-        'The AI judge, then your partner, along with the verdict. Your partner can make the case public, and then anyone can read it.',
-      public:
-        'Your partner has already made this case public. The AI judge reads your statement first. Once it rules, your partner and anyone else can read it.',
-    },
     label: 'Your side',
     name: 'Your statement',
     hint: 'What happened, what was said, and how it felt. You can paste your chat too.',
@@ -66,6 +59,7 @@ export const invite = {
     lastStep: 'One last step before you send',
     send: 'Send my side',
     sendAsGuest: 'Send as a guest',
+    turnedPublic: 'Your partner has just made this case public, so nothing was sent.',
     notSent: '{{reason}} Your text is kept.',
   },
   closed: {

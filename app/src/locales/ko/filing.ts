@@ -77,7 +77,6 @@ export const filing: Translation<typeof english> = {
   publish: {
     title: '이 사건을 공개할까요?',
     body: '상대방을 포함해 누구나 사연 전체와 판결, 내 배심원 번호와 성별, 연령대를 볼 수 있어요. 이 번호는 내 게시글과 댓글에도 표시돼요.',
-    statement: '상대방의 진술도 함께 공개돼요.',
     undo: '전화번호, 이메일 주소, @아이디는 가려지지만 이름은 가려지지 않아요. 언제든 다시 비공개로 바꿀 수 있어요.',
     confirm: '공개하기',
     confirmFiling: '공개로 접수하기',

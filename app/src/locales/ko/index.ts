@@ -4,6 +4,7 @@ export { board } from './board';
 export { common } from './common';
 export { community } from './community';
 export { counsel } from './counsel';
+export { deal } from './deal';
 export { errors } from './errors';
 export { filing } from './filing';
 export { form } from './form';

@@ -52,13 +52,6 @@ export const invite: Translation<typeof english> = {
     title: '당신의 이야기도 들려주세요',
     subtitle: '상대방이 AI 판사에게 두 사람의 이야기를 모두 들어 달라고 했어요.',
     openInApp: '앱이 있다면 앱에서 답하기',
-    readers: {
-      title: '누가 읽나요?',
-      private:
-        'AI 판사가 먼저 읽고, 판결이 나오면 상대방도 읽어요. 상대방이 사건을 공개하면 누구나 읽을 수 있어요.',
-      public:
-        '상대방이 이미 공개한 사건이에요. AI 판사가 먼저 읽고, 판결이 나오면 상대방을 포함해 누구나 읽을 수 있어요.',
-    },
     label: '내 이야기',
     name: '진술',
     hint: '무슨 일이 있었고, 어떤 말이 오갔고, 기분은 어땠나요? 대화를 붙여 넣어도 돼요.',
@@ -68,6 +61,7 @@ export const invite: Translation<typeof english> = {
     lastStep: '보내기 전 마지막 단계예요',
     send: '내 이야기 보내기',
     sendAsGuest: '게스트로 보내기',
+    turnedPublic: '상대방이 방금 사건을 공개해서 보내지 않았어요.',
     notSent: '{{reason}} 쓴 글은 그대로 있어요.',
   },
   closed: {

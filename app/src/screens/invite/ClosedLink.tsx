@@ -17,13 +17,14 @@ const LOOKS = {
 } as const;
 
 interface ClosedLinkProps {
+  token: string;
   reason: keyof typeof LOOKS;
   /** Known only when the reader is one of the two parties. */
   caseId?: string;
   statement: Statement;
 }
 
-export function ClosedLink({ reason, caseId, statement }: ClosedLinkProps): ReactNode {
+export function ClosedLink({ token, reason, caseId, statement }: ClosedLinkProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSignedIn = useSessionStatus() === 'registered';
@@ -55,7 +56,7 @@ export function ClosedLink({ reason, caseId, statement }: ClosedLinkProps): Reac
         <Button
           variant="bare"
           label={t('invite.closed.signIn')}
-          onPress={() => navigation.navigate('SignIn')}
+          onPress={() => navigation.navigate('SignIn', { invite: token })}
         />
       )}
     </>

@@ -1,18 +1,15 @@
 import { APP_SCHEME, INVITE_PATH } from '@couple-verdict/contract';
-import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Icon, Touchable } from '../../components';
 import { space } from '../../constants';
-import type { ScreenProps } from '../../constants/routes';
 
 const IS_PHONE = /Android|iPhone|iPad/.test(navigator.userAgent);
 
 /** A messenger opens the link in a browser, where a partner who has the app is not signed in. */
-export function OpenInApp(): ReactNode {
+export function OpenInApp({ token }: { token: string }): ReactNode {
   const { t } = useTranslation();
-  const { token } = useRoute<ScreenProps<'PartnerStatement'>['route']>().params;
   if (!IS_PHONE) return null;
   return (
     <Touchable

@@ -1,6 +1,7 @@
 import { TEXT_LIMITS, type InvitePreview, type PartnerStatement } from '@couple-verdict/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { onlineManager } from '@tanstack/react-query';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 import {
@@ -18,24 +19,37 @@ import { space } from '../../constants';
 import { errorMessage } from '../../services/errorMessage';
 import { useGoBack } from '../../utils/useGoBack';
 import { useNeedsOnboarding } from '../../queries/auth';
-import { ANSWER_FAILURES } from '../../queries/invites';
+import { ANSWER_FAILURES, type Answer } from '../../queries/invites';
 import { useSessionStatus } from '../../stores/session';
 import { useReducedMotion } from '../../utils/motion';
 import { OnboardingFields, useOnboardingForm } from '../../profile/OnboardingFields';
 import { ChatSpeakerField } from '../../cases/ChatSpeakerField';
 import { InvitationCard } from '../../cases/InvitationCard';
+import { ConsentField } from './ConsentField';
+import { OfferRow } from './OfferRow';
 import { OpenInApp } from './OpenInApp';
+import { RatherTalk } from './RatherTalk';
+import { SendSheet } from './SendSheet';
+import { TheDeal } from './TheDeal';
 import type { Statement } from './useStatement';
 
 /** React Native's types leave this method out. */
 type Scroller = ScrollView & { getInnerViewRef(): View };
 
 interface OpenLinkProps {
+  token: string;
   invitation: InvitePreview;
+  /** Reads the link again. */
+  onRecheck: () => unknown;
   statement: Statement;
 }
 
-export function OpenLink({ invitation, statement: { form, answer } }: OpenLinkProps): ReactNode {
+export function OpenLink({
+  token,
+  invitation,
+  onRecheck,
+  statement: { form, answer },
+}: OpenLinkProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const goBack = useGoBack();
@@ -47,6 +61,8 @@ export function OpenLink({ invitation, statement: { form, answer } }: OpenLinkPr
   const statementFields = useRef<View>(null);
   const profileFields = useRef<View>(null);
   const hasShownProfile = useRef(false);
+  const [unconfirmed, setUnconfirmed] = useState<Answer | null>(null);
+  const { isPublic = false, wantsToTalk = false } = invitation;
 
   useEffect(() => {
     if (answer.safety) scrollView.current?.scrollTo({ y: 0, animated: false });
@@ -68,16 +84,29 @@ export function OpenLink({ invitation, statement: { form, answer } }: OpenLinkPr
     else reveal(profileFields.current);
   }
 
+  function askFirst(ready: Answer): void {
+    // Offline there is nothing to confirm, and the refusal may bring helplines.
+    if (!onlineManager.isOnline()) return answer.run(ready);
+    Keyboard.dismiss();
+    onRecheck();
+    setUnconfirmed(ready);
+  }
+
+  function confirm({ statement, profile }: Answer): void {
+    setUnconfirmed(null);
+    answer.run({ profile, statement: { ...statement, ifPrivate: !isPublic } });
+  }
+
   async function sendWithProfile(statement: PartnerStatement): Promise<void> {
     // The questions lie below the fold, and get no errors before they have been seen.
     const isUntouched = !Object.values(profileForm.getValues()).some(Boolean);
     if (isUntouched && !hasShownProfile.current) return showProfile();
-    await profileForm.handleSubmit((profile) => answer.run({ statement, profile }), showProfile)();
+    await profileForm.handleSubmit((profile) => askFirst({ statement, profile }), showProfile)();
   }
 
   function send(): Promise<unknown> {
     return form.handleSubmit(
-      (statement) => (needsOnboarding ? sendWithProfile(statement) : answer.run({ statement })),
+      (statement) => (needsOnboarding ? sendWithProfile(statement) : askFirst({ statement })),
       () => reveal(statementFields.current),
     )();
   }
@@ -99,7 +128,7 @@ export function OpenLink({ invitation, statement: { form, answer } }: OpenLinkPr
             />
           }
         >
-          <OpenInApp />
+          <OpenInApp token={token} />
         </Hero>
       }
       footer={
@@ -108,7 +137,12 @@ export function OpenLink({ invitation, statement: { form, answer } }: OpenLinkPr
             <Banner
               tone="bad"
               icon="alert-circle-outline"
-              message={t('invite.statement.notSent', { reason: errorMessage(answer.error) })}
+              message={t('invite.statement.notSent', {
+                reason:
+                  answer.error.code === 'wrongState'
+                    ? t('invite.statement.turnedPublic')
+                    : errorMessage(answer.error),
+              })}
             />
           )}
           <Button
@@ -121,12 +155,8 @@ export function OpenLink({ invitation, statement: { form, answer } }: OpenLinkPr
     >
       {answer.safety && <SafetyNotice notice={answer.safety} />}
       <InvitationCard invitation={invitation} />
-      <Banner
-        tone={invitation.isPublic ? 'warning' : 'brand'}
-        icon={invitation.isPublic ? 'globe-outline' : 'eye-outline'}
-        title={t('invite.statement.readers.title')}
-        message={t(`invite.statement.readers.${invitation.isPublic ? 'public' : 'private'}`)}
-      />
+      <TheDeal isPublic={isPublic} />
+      <RatherTalk token={token} isTold={wantsToTalk} />
       <View ref={statementFields} style={styles.fields}>
         <Field
           multiline
@@ -143,18 +173,13 @@ export function OpenLink({ invitation, statement: { form, answer } }: OpenLinkPr
           {t('invite.statement.once')}
         </AppText>
       </View>
+      <ConsentField control={form.control} disabled={answer.isPending} />
       {!isSignedIn && (
-        <View style={styles.account}>
-          <AppText variant="small" color="textSoft" style={styles.accountNote}>
-            {t('invite.statement.asGuest')}
-          </AppText>
-          <Button
-            compact
-            variant="outline"
-            label={t('common.signIn')}
-            onPress={() => navigation.navigate('SignIn')}
-          />
-        </View>
+        <OfferRow
+          note={t('invite.statement.asGuest')}
+          label={t('common.signIn')}
+          onPress={() => navigation.navigate('SignIn', { invite: token })}
+        />
       )}
       {needsOnboarding ? (
         <View ref={profileFields} style={styles.profile}>
@@ -166,6 +191,14 @@ export function OpenLink({ invitation, statement: { form, answer } }: OpenLinkPr
       ) : (
         <Disclaimer />
       )}
+      {unconfirmed && (
+        <SendSheet
+          isPublic={isPublic}
+          mayPublish={unconfirmed.statement.mayPublish ?? false}
+          onConfirm={() => confirm(unconfirmed)}
+          onClose={() => setUnconfirmed(null)}
+        />
+      )}
     </Screen>
   );
 }
@@ -174,6 +207,4 @@ const styles = StyleSheet.create({
   close: { alignSelf: 'flex-start' },
   profile: { gap: space.md },
   fields: { gap: space.sm },
-  account: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
-  accountNote: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
 });

@@ -8,11 +8,16 @@ import {
 } from '../../../../e2e/support/invites';
 import { backstage, launchApp, network } from '../../../testing';
 import { expireSession } from '../../stores/session';
+import { queryClient } from '../../sync/client';
 
 const FINAL = 'Final · both sides heard';
 
 const press = async (name: string) =>
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+async function send(name: string) {
+  await press(name);
+  await press('Yes, send it');
+}
 const choose = async (name: string) => fireEvent.press(await screen.findByRole('radio', { name }));
 const write = async (text: string) =>
   fireEvent.changeText(await screen.findByLabelText('Your side'), text);
@@ -30,7 +35,7 @@ test('a newcomer types at once, and gets an account only when all is filled in',
   await launchApp({ path });
   expect(await screen.findByText(courtCase.summary!)).toBeOnTheScreen();
   expect(screen.getByText(courtCase.verdict!.detail.questions[0]!)).toBeOnTheScreen();
-  expect(screen.getByText(/Your partner can make the case public/)).toBeOnTheScreen();
+  expect(screen.getByText(/Jurors do only if you agree/)).toBeOnTheScreen();
 
   await write('Not my fault.');
   await press('Send as a guest');
@@ -42,25 +47,25 @@ test('a newcomer types at once, and gets an account only when all is filled in',
   expect(network.sentTo('POST /auth/guest')).toEqual([]);
 
   await fillProfile();
-  await press('Send as a guest');
+  await send('Send as a guest');
   expect(await screen.findByText(FINAL)).toBeOnTheScreen();
   expect((await AsyncStorage.getAllKeys()).join()).not.toContain('draft:');
 });
 
 test('the partner is told when the case is already public', async () => {
   await launchApp({ path: (await invitedCase(backstage, { visibility: 'public' })).path });
-  expect(await screen.findByText(/has already made this case public/)).toBeOnTheScreen();
+  expect(await screen.findByText(/This case is public, but/)).toBeOnTheScreen();
 });
 
 test('a statement in another language is told so, and keeps its text and its link', async () => {
   const spanish = 'Llegué tarde porque la reunión se alargó, y después la llamé seis veces.';
   await launchApp({ user: await backstage.member(), path: (await invitedCase(backstage)).path });
   await write(spanish);
-  await press('Send my side');
+  await send('Send my side');
   expect(await screen.findByText(/reads English and Korean only/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Your side')).toHaveDisplayValue(spanish);
   await write(SAMPLE_ANSWER);
-  await press('Send my side');
+  await send('Send my side');
   expect(await screen.findByText(FINAL)).toBeOnTheScreen();
 });
 
@@ -69,7 +74,7 @@ test('a pasted chat goes out with the speaker that the partner picked', async ()
   await launchApp({ user: await backstage.member(), path });
   await write('[Mina] [7:25 PM] Are you close?\n[Joon] [7:50 PM] The meeting ran over, I am sorry');
   await choose('Joon');
-  await press('Send my side');
+  await send('Send my side');
   expect(await screen.findByText(FINAL)).toBeOnTheScreen();
   expect(JSON.parse(network.sentTo(`POST /invites/${token}`)[0]!.data).chatSpeaker).toBe('Joon');
 });
@@ -78,8 +83,10 @@ test('own, used and unknown links each get their own message', async () => {
   const { owner, path, token } = await invitedCase(backstage);
   await launchApp({ user: owner, path });
   expect(await screen.findByText('This link is for your partner')).toBeOnTheScreen();
-  await launchApp({ path: path.slice(0, -1) });
-  expect(await screen.findByText('We can’t find this link')).toBeOnTheScreen();
+  for (const mangled of [path.slice(0, -1), `${path}%`]) {
+    await launchApp({ path: mangled });
+    expect(await screen.findByText('We can’t find this link')).toBeOnTheScreen();
+  }
 
   const partner = await backstage.guest();
   await answerLink(partner, token);
@@ -94,8 +101,10 @@ test('text for a link that expired under it is kept until its writer deletes it'
   await launchApp({ user: await backstage.member(), path });
   await write(SAMPLE_ANSWER);
   network.refuse(`POST /invites/${token}`, 'inviteExpired');
+  await press('Send my side');
+  const confirm = await screen.findByText('Yes, send it');
   network.answer(`GET /invites/${token}`, { status: 200, data: { status: 'expired' } });
-  fireEvent.press(screen.getByText('Send my side'));
+  fireEvent.press(confirm);
   expect(await screen.findByText('This link has expired')).toBeOnTheScreen();
 
   await launchApp({ path });
@@ -122,8 +131,11 @@ test('a disclosure gets its notice even when the statement is refused', async ()
   await launchApp({ path });
   await write(SAMPLE_DISCLOSURE);
   await fillProfile();
-  await owner.api.delete(`/cases/${courtCase.id}`);
   await press('Send as a guest');
+  await screen.findByText('Yes, send it');
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await owner.api.delete(`/cases/${courtCase.id}`);
+  await press('Yes, send it');
   expect(await screen.findAllByRole('link', { name: /^(Call|Open)/ })).not.toHaveLength(0);
   expect(await screen.findByText('We can’t find this link')).toBeOnTheScreen();
   expect(screen.getByText(SAMPLE_DISCLOSURE)).toBeOnTheScreen();
@@ -136,12 +148,12 @@ test('a failed send keeps the text, also for a guest whose earlier sign-in had e
   expireSession();
   await fillProfile();
   network.answer(`POST /invites/${token}`, 'unreachable');
-  await press('Send as a guest');
+  await send('Send as a guest');
   expect(await screen.findByText(/Your text is kept/)).toBeOnTheScreen();
 
   network.restore();
   await launchApp({ path });
   expect(await screen.findByDisplayValue(SAMPLE_ANSWER)).toBeOnTheScreen();
-  await press('Send as a guest');
+  await send('Send as a guest');
   expect(await screen.findByText(FINAL)).toBeOnTheScreen();
 });

@@ -13,7 +13,7 @@ import { useStatement } from './useStatement';
 export default function PartnerStatementScreen({
   route,
 }: ScreenProps<'PartnerStatement'>): ReactNode {
-  const { token } = route.params;
+  const token = route.params?.token ?? '';
   // A second link can open in this same screen, and must not get the first one's text.
   return <LinkPage key={token} token={token} />;
 }
@@ -37,11 +37,20 @@ function LinkPage({ token }: { token: string }): ReactNode {
     <Screen header={<DetailHeader title={t('invite.statement.header')} />}>{content}</Screen>
   );
 
-  if (isWithdrawn(link.error)) return page(<ClosedLink reason="unknown" statement={statement} />);
+  if (isWithdrawn(link.error))
+    return page(<ClosedLink token={token} reason="unknown" statement={statement} />);
   if (!link.data) return page(<QueryFallback query={link} />);
   const { status, caseId } = link.data;
-  if (status === 'open') return <OpenLink invitation={link.data} statement={statement} />;
+  if (status === 'open')
+    return (
+      <OpenLink
+        token={token}
+        invitation={link.data}
+        onRecheck={link.refetch}
+        statement={statement}
+      />
+    );
   // Their own answer uses the link up, which is no news to show them.
   if (answer.isPending || deliveredTo) return page(<LoadingState />);
-  return page(<ClosedLink reason={status} caseId={caseId} statement={statement} />);
+  return page(<ClosedLink token={token} reason={status} caseId={caseId} statement={statement} />);
 }

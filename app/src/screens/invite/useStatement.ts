@@ -1,4 +1,9 @@
-import { partnerStatementSchema, type Case, type PartnerStatement } from '@couple-verdict/contract';
+import {
+  TOKEN_CASE_PART,
+  partnerStatementSchema,
+  type Case,
+  type PartnerStatement,
+} from '@couple-verdict/contract';
 import { useCallback, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,9 +15,7 @@ import { useSchemaForm } from '../../sync/useSchemaForm';
 import { askingSpeaker } from '../../cases/chatSpeaker';
 
 const schema = askingSpeaker(partnerStatementSchema, 'text');
-const BLANK = { text: '' };
-/** Enough to tell links apart, and too little to leave a working link in the device's storage. */
-const TOKEN_PREFIX_LENGTH = 8;
+const BLANK = { text: '', mayPublish: false };
 
 export interface Statement {
   form: UseFormReturn<PartnerStatement, unknown, PartnerStatement>;
@@ -26,7 +29,8 @@ export interface Statement {
 /** The partner's text. It outlives the form, which goes when the link closes under them. */
 export function useStatement(token: string): Statement {
   const { t } = useTranslation();
-  const draftKey = `statement:${token.slice(0, TOKEN_PREFIX_LENGTH)}`;
+  // It names the case, and is too little to leave a working link in the device's storage.
+  const draftKey = `statement:${token.slice(0, TOKEN_CASE_PART)}`;
   const [deliveredTo, setDeliveredTo] = useState<string | null>(null);
   const form = useSchemaForm({
     schema,

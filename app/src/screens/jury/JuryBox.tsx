@@ -14,7 +14,7 @@ export function JuryBox({ courtCase, verdict }: { courtCase: Case; verdict: Verd
   const names = courtNames(courtCase, t);
   const tally = useTally(courtCase.id);
   const vote = useVote(courtCase.id);
-  const isParty = courtCase.role !== 'juror';
+  const isParty = !courtCase.can.vote;
   const chosen = vote.isPending ? vote.input : tally.data?.myChoice;
   const total = tally.data?.total ?? courtCase.voteCount;
   const jurorHint = chosen ? 'voted' : 'notVoted';

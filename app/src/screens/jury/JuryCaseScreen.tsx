@@ -78,6 +78,9 @@ function OpenCase({ courtCase }: { courtCase: Case }): ReactNode {
         {visibility === 'private' && (
           <Banner icon="lock-closed-outline" message={t('jury.private')} />
         )}
+        {visibility === 'public' && courtCase.mayPublish === false && (
+          <Banner icon="eye-off-outline" message={t('deal.jurorsSeeFirst')} />
+        )}
         <Statements courtCase={courtCase} />
         {verdict && (
           <>

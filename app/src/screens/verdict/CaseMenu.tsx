@@ -6,6 +6,7 @@ import { MenuRow, SwitchRow } from '../../components';
 import { isBeforeJury } from '../../cases/caseStatus';
 import type { OpenSheet } from './CaseSheets';
 import { JuryRow } from './JuryRow';
+import { PartnerConsent } from './status/PartnerChoices';
 
 interface CaseMenuProps {
   courtCase: Case;
@@ -30,6 +31,7 @@ export function CaseMenu({ courtCase, openSheet, onMakePrivate }: CaseMenuProps)
           onChange={(toPublic) => (toPublic ? openSheet('publish') : onMakePrivate())}
         />
       )}
+      {role === 'partner' && <PartnerConsent courtCase={courtCase} />}
       {isBeforeJury(courtCase) && <JuryRow courtCase={courtCase} onLeave={() => openSheet(null)} />}
       {isOwner && verdict?.version === 2 && (
         <MenuRow

@@ -9,7 +9,8 @@ import { toast } from '../../services/toast';
 import { ReportSheet } from '../../community/ReportSheet';
 import { caseDraftKey } from '../../cases/caseDraft';
 import { PublishSheet } from '../../cases/PublishSheet';
-import { inviteDraftKey, InviteSheet } from './inviting/InviteSheet';
+import { InviteSheet } from './inviting/InviteSheet';
+import { discardLinkDrafts } from './inviting/useLinkDrafts';
 import { CaseMenu } from './CaseMenu';
 import { FirstRulingSheet } from './FirstRulingSheet';
 import { lineDraftKey } from './makeUp/SendLineSheet';
@@ -36,20 +37,22 @@ interface CaseSheetsProps {
 export function CaseSheets({ courtCase, sheet, openSheet }: CaseSheetsProps): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const { id, verdict, can, partnerStatement } = courtCase;
+  const { id, verdict, can, mayPublish, hidden } = courtCase;
   const onClose = (): void => openSheet(null);
   const named = (name: SheetName): Pick<SheetProps, 'visible' | 'onClose'> => ({
     visible: sheet === name,
     onClose,
   });
 
-  const change = useChangeCase(id, ({ visibility }) => {
+  const change = useChangeCase(id, (changed) => {
     onClose();
-    toast.success(t(`verdict.madeVisible.${visibility}`));
+    if (changed.visibility === 'public' && changed.hidden)
+      toast.info(t('deal.publish.staysHidden'));
+    else toast.success(t(`verdict.madeVisible.${changed.visibility}`));
   });
   const deletion = useDeleteCase(id, () => {
     discardDraft(caseDraftKey(id));
-    discardDraft(inviteDraftKey(id));
+    discardLinkDrafts(id);
     verdict?.detail.steps.forEach((_step, place) => discardDraft(lineDraftKey(verdict.id, place)));
     onClose();
     goBack();
@@ -67,7 +70,8 @@ export function CaseSheets({ courtCase, sheet, openSheet }: CaseSheetsProps): Re
       </Sheet>
       <PublishSheet
         {...named('publish')}
-        hasPartnerStatement={partnerStatement !== null}
+        mayPublish={mayPublish}
+        hidden={hidden}
         confirmLabel={t('filing.publish.confirm')}
         busy={change.isPending}
         onConfirm={() => change.run({ visibility: 'public' })}

@@ -16,6 +16,7 @@ import { AwaitingPartner } from './status/AwaitingPartner';
 import { CaseNotices } from './status/CaseNotices';
 import { Hearing } from './status/Hearing';
 import { OwnStatement } from './status/OwnStatement';
+import { PartnerChoices } from './status/PartnerChoices';
 import { Unfinished } from './status/Unfinished';
 import { TheirWords } from './TheirWords';
 import { WhatChanged } from './WhatChanged';
@@ -66,12 +67,19 @@ export function Ruling({
         <WhatChanged courtCase={courtCase} before={firstRatio} after={verdict} />
       )}
       <CaseNotices courtCase={courtCase} onReport={() => openSheet('reportCase')} />
-      {invite && <AwaitingPartner invite={invite} onInvite={() => openSheet('invite')} />}
+      {invite && (
+        <AwaitingPartner
+          caseId={courtCase.id}
+          invite={invite}
+          onInvite={() => openSheet('invite')}
+        />
+      )}
       {(verdict || (progress && state === 'judging')) && (
         <CourtPaper courtCase={courtCase} verdict={verdict} />
       )}
       {verdict?.version === 1 && <OneSideHeard questions={verdict.detail.questions} />}
       <Statements courtCase={courtCase} />
+      {role === 'partner' && safety?.kind !== 'abuse' && <PartnerChoices courtCase={courtCase} />}
       {role !== 'juror' && isBeforeJury(courtCase) && (
         <MenuGroup>
           <JuryRow courtCase={courtCase} />

@@ -4,17 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Button, Field, Sheet } from '../../../components';
 import { useChangeCase } from '../../../queries/cases';
 import { useCreateInvite, useInvitation } from '../../../queries/invites';
-import { useDraft } from '../../../sync/drafts';
 import { useSchemaForm } from '../../../sync/useSchemaForm';
 import { allowingBlankLabels, wordingOf } from '../../../cases/caseForm';
 import { LabelFields } from '../../../cases/LabelFields';
 import { InvitationPreview } from './InvitationPreview';
 import { LinkActions, LinkMessage } from './LinkMessage';
 import { useFactChoice } from './useFactChoice';
+import { useLinkDrafts } from './useLinkDrafts';
 
 const wordingSchema = allowingBlankLabels(caseWordingSchema);
-
-export const inviteDraftKey = (caseId: string): string => `invite:${caseId}`;
 
 interface InviteSheetProps {
   courtCase: Case;
@@ -32,8 +30,8 @@ export function InviteSheet({ courtCase, visible, onClose }: InviteSheetProps): 
   const { id } = courtCase;
   const invitation = useInvitation(id, visible);
   const choice = useFactChoice(invitation.data);
-  const link = useCreateInvite(id);
-  const [message, setMessage] = useDraft<string>(inviteDraftKey(id), t('invite.share.message'));
+  const { message, setMessage, keepLink } = useLinkDrafts(id);
+  const link = useCreateInvite(id, keepLink);
   const [softening, setSoftening] = useState(false);
   const soften = useChangeCase(id, () => setSoftening(false));
   const wordingForm = useSchemaForm({

@@ -32,7 +32,9 @@ export function CaseNotices({
           tone="violet"
           icon="people-outline"
           title={t('verdict.isPublic.title')}
-          message={t(courtCase.safety ? 'verdict.isPublic.withoutYours' : 'verdict.isPublic.body')}
+          message={t(
+            courtCase.mayPublish ? 'verdict.isPublic.body' : 'verdict.isPublic.withoutYours',
+          )}
           action={{ label: t('verdict.isPublic.action'), onPress: onReport }}
         />
       )}

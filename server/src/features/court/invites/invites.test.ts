@@ -1,5 +1,5 @@
 import {
-  INVITE_TOKEN,
+  TOKEN_CASE_PART,
   LIMITS,
   type Case,
   type Invite,
@@ -48,7 +48,7 @@ it('makes a 32-character link, stored hashed, and says that loopback is local', 
 it("begins a case's links alike, and no other case's", async () => {
   const [{ owner, id, link }, other] = [await invited(), await invited()];
   const again = await invitePath(owner, id);
-  const caseOf = (path: string) => path.split('/')[2]!.slice(0, INVITE_TOKEN.casePart);
+  const caseOf = (path: string) => path.split('/')[2]!.slice(0, TOKEN_CASE_PART);
   expect([again === link, caseOf(again)]).toEqual([false, caseOf(link)]);
   expect(caseOf(other.link)).not.toBe(caseOf(link));
 });

@@ -1,6 +1,6 @@
 import {
   INVITE_PATH,
-  INVITE_TOKEN,
+  TOKEN_CASE_PART,
   type Invite,
   type InvitePreview,
   type InviteRehearsal,
@@ -51,7 +51,7 @@ function firstRuling({ first }: CaseFile): Ruling {
 
 function newToken(keyedHash: Services['keyedHash'], caseId: string): string {
   const casePart = Buffer.from(keyedHash(`invite:${caseId}`), 'base64url').toString('hex');
-  return casePart.slice(0, INVITE_TOKEN.casePart) + randomToken().slice(INVITE_TOKEN.casePart);
+  return casePart.slice(0, TOKEN_CASE_PART) + randomToken().slice(TOKEN_CASE_PART);
 }
 
 export function createInvite(

@@ -1,6 +1,6 @@
 import { lean, type Sitting } from '../sitting';
 import type { Sentence } from '../testimony';
-import type { Clause } from '../../text/turning/grammar';
+import { voiceOf, type Clause } from '../../text/turning/grammar';
 
 /** A deed of one of the two, and how hurtful it reads. */
 export interface Act {
@@ -17,12 +17,17 @@ export const GRAVE_BY_OWN_ACCOUNT = 8;
 
 /** The question comes first, so that each act costs only its own words. */
 const QUESTION = 'Does the sentence below tell of a hurtful or unfair act?';
-const MOST_ASKED = 10;
+const MOST_ASKED = 8;
 const WORDS_ASKED = 24;
 
-/** Where a statement has too many deeds, speech goes first, and then the fuller clauses. */
-function priority({ said, typed }: Clause): number {
-  return said.length * 100 + typed.length;
+const THE_OTHER = '{other}';
+
+/** Where a statement has too many deeds, those toward the other go first, and background last. */
+function priority({ doer, deed, said, isPast, typed }: Clause): number {
+  const voice = voiceOf(doer === 'partner' ? doer : 'writer', 'I', { name: THE_OTHER });
+  const isTowardOther = deed?.(voice).includes(THE_OTHER);
+  const marks = [said.length > 0, isTowardOther, isPast, doer !== null];
+  return marks.filter(Boolean).length * 100 + Math.min(typed.length, 99);
 }
 
 export async function weighActs(

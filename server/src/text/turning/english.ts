@@ -29,6 +29,9 @@ const isSupposing = oneOf('if unless whether had');
 const isAddress = oneOf('you your youre yours u ur');
 /** These bring in a quotation, but alone they report no speech. */
 const needsQuotation = oneOf('called calls goes went like snapped yelled shouted screamed');
+const isPastHelper = oneOf('didnt wasnt hadnt wouldnt havent hasnt have has');
+const isPastTense = (word: Word | undefined): boolean =>
+  isPastHelper(word) || word?.tags.includes('PastTense') === true;
 const isQuotation = (word: Word): boolean => word.isQuotation;
 const isSubject = ({ mention }: Word): boolean => mention?.form === 'subject';
 
@@ -121,6 +124,7 @@ function readClause(whole: Word[], isClean: boolean): Clause {
   return {
     typed: words.map(({ gap, text }) => gap + text).join(''),
     doer,
+    isPast: isPastTense(words[verbAfter(words, subject)]),
     deed: deed ? (voice) => retell(deed, voice, doer) : null,
     said: said.filter(({ isQuoted }) => isQuoted || isClean),
   };

@@ -8,14 +8,16 @@ const isConduct = oneOf('late rude drunk mean cold');
 const isState = oneOf(`feeling thinking knowing wanting needing seeing understanding finding waking
   hating loving liking guessing hoping wishing believing noticing realising realizing seeming
   crying caring meaning minding having wondering hearing learning worrying deserving expecting
-  waiting asking begging reminding`);
-const NO_DEED = /^(?:(?:going|used?|gets?|got) to|get (?:it|this|that|the))$/;
+  waiting asking begging reminding living supposing receiving enjoying appreciating trusting
+  figuring imagining remembering preferring`);
+const NO_DEED = /^(?:(?:going|used?|gets?|got) to|get (?:it|this|that|the)|look\w* forward)$/;
+const isOnset = oneOf('start starts started began begins end ends ended');
 const endsDeed = oneOf('because since but so which although though cause bc until when');
 const MOST_WORDS = 22;
 
 /** Past tenses that the tagger takes for adjectives. */
 const MISREAD = new Map(
-  Object.entries({ lost: 'losing', left: 'leaving', put: 'putting', broke: 'breaking' }),
+  Object.entries({ lost: 'losing', left: 'leaving', put: 'putting', broke: 'breaking', woke: 'waking' }),
 );
 
 function isVerb(word: Word | undefined): boolean {
@@ -39,6 +41,9 @@ function turnVerb(words: Word[], at: number): Word[] | null {
     if (words.slice(verb, next).some(isNot)) negation = 'not ';
     verb = next;
   }
+  // "Started shouting" and "ended up shouting" are both "shouting".
+  const begun = words[verb + 1]?.key === 'up' ? verb + 2 : verb + 1;
+  if (isOnset(words[verb]) && words[begun]?.tags.includes('Gerund')) verb = begun;
   const word = words[verb];
   if (!word || !isVerb(word)) return null;
   if (isBe(word) && !words.slice(verb, verb + 5).some(isConduct)) return null;
@@ -60,7 +65,8 @@ export function firstThought(words: Word[]): Word[] {
   const deed = words.slice(0, reason < 0 ? undefined : reason).filter(({ text }) => text);
   if (deed.length <= MOST_WORDS) return deed;
   const end = deed.findLastIndex(
-    (word, at) => at <= MOST_WORDS && (isConjunction(word) || word.gap.includes(',')),
+    (word, at) =>
+      at <= MOST_WORDS && ((isConjunction(word) && word.key !== 'so') || word.gap.includes(',')),
   );
   return deed.slice(0, Math.max(0, end));
 }

@@ -14,7 +14,7 @@ const PRONOUNS = {
 };
 type Pronoun = keyof typeof PRONOUNS;
 
-const PARTNER = new RegExp(`^(?:${ENGLISH_PARTNER})(['’]s)?$`, 'i');
+const PARTNER = new RegExp(`^(?:${ENGLISH_PARTNER})(['’]?s)?$`, 'i');
 const isOthers: Record<Gender, (word: Word) => boolean> = {
   male: oneOf('brother dad father son uncle grandpa grandfather nephew fil bil guy man buddy ex'),
   female: oneOf(
@@ -24,6 +24,11 @@ const isOthers: Record<Gender, (word: Word) => boolean> = {
 const isAcquaintance = oneOf(`friend boss manager coworker co-worker colleague roommate flatmate
   cousin kid child baby client doctor neighbour neighbor waiter landlord dog cat`);
 const isOwner = oneOf('my his her their our a an the your');
+const isArticle = oneOf('a an');
+const isFond = oneOf('current new now amazing lovely wonderful beautiful dear long-term longtime');
+const isGiving = oneOf('give gives gave giving given');
+const isElsewhere = oneOf('to away back');
+const isResult = oneOf('awake alone upset mad angry sad happy cry feel uncomfortable');
 const isPreposition = oneOf('to with at for from of on about by without towards between');
 
 export function inForm(pronoun: Pronoun, form: Form): string {
@@ -38,6 +43,11 @@ function isSubject(words: Word[], at: number, first = at): boolean {
   return opensClause ? words[at + 1]?.key !== 'and' : isFinite && !isPreposition(before);
 }
 
+/** In "gave her flowers" she gets them, and in "gave her keys to me" she owns them. */
+function takesTwoObjects(verb: Word | undefined, rest: Word[]): boolean {
+  return isGiving(verb) && !rest.some(isElsewhere);
+}
+
 /** "Her" owns the next word only when that can begin a noun phrase. */
 function formOf(pronoun: Pronoun, words: Word[], at: number): Form | undefined {
   const [word, next] = words.slice(at) as [Word, Word?];
@@ -48,8 +58,10 @@ function formOf(pronoun: Pronoun, words: Word[], at: number): Form | undefined {
     !isConjunction(next) &&
     !next.tags.includes('Pronoun') &&
     next.tags.some((tag) => ['Noun', 'Adjective', 'Value'].includes(tag)) &&
+    !isResult(next) &&
     !/^(?:yesterday|today|tonight|last|this|that|back|twice|all|every\w*|\w+thing)$/.test(next.key);
-  if (pronoun === 'female' && word.key === 'her') return ownsNext ? 'possessive' : 'object';
+  if (pronoun === 'female' && word.key === 'her')
+    return ownsNext && !takesTwoObjects(words[at - 1], words.slice(at, at + 6)) ? 'possessive' : 'object';
   return FORMS[PRONOUNS[pronoun].findIndex((spelling) => spelling.toLowerCase() === word.key)];
 }
 
@@ -68,15 +80,20 @@ function markPartner(words: Word[], name: string | undefined): void {
     const word = words[at] as Word;
     const isName = word.text.replace(/['’]s$/, '') === name;
     if (!isName && !PARTNER.test(word.text)) continue;
-    const before = words[at - 1];
+    const owner = isFond(words[at - 1]) ? at - 2 : at - 1;
+    const before = words[owner];
     const isOwned =
       before &&
-      (isOwner(before) || before.tags.includes('Adjective') || /['’]s$|^ex$/.test(before.text));
-    if (!isName && isOwned && before.key !== 'my') continue;
-    const first = !isName && before?.key === 'my' ? at - 1 : at;
+      (words.slice(Math.max(0, at - 3), at).some(isArticle) || isOwner(before) || before.tags.includes('Adjective') || /['’]s$|^ex$/.test(before.text));
+    const isMine = !isName && before?.key === 'my';
+    // "My boyfriends car" lacks an apostrophe, and "my girlfriends came" is several people.
+    const isBare = !isName && /[^'’]s$/.test(word.text);
+    if (isBare && !(isMine && words[at + 1]?.tags.includes('Noun'))) continue;
+    if (!isName && isOwned && !isMine) continue;
+    const first = isMine ? owner : at;
     const last = !isName && words[at + 1]?.text === name ? at + 1 : at;
     const subjectOrObject = isSubject(words, last, first) ? 'subject' : 'object';
-    const form = /['’]s$/.test(word.text) ? 'possessive' : subjectOrObject;
+    const form = isBare || /['’]s$/.test(word.text) ? 'possessive' : subjectOrObject;
     const { gap } = words[first] as Word;
     const text = words
       .slice(first, last + 1)
@@ -104,9 +121,24 @@ function partnerName(all: Word[]): string | undefined {
   return at < 0 || named?.gap === ' ' ? /^\p{Lu}\p{Ll}+/u.exec(named?.text ?? '')?.[0] : undefined;
 }
 
+/** Someone else whom "he" or "she" could mean. */
+interface Rival {
+  /** The place of the sentence that brought them in. */
+  sentence: number;
+  acts: boolean;
+  /** "The landlord" holds the pronoun for one sentence, and "my friend" for longer. */
+  isPassingBy: boolean;
+  /** A pronoun has taken them up, so the story may now be about them. */
+  isTakenUp: boolean;
+}
+
+function stillHolds({ sentence, isPassingBy, isTakenUp }: Rival, place: number): boolean {
+  return !isPassingBy && (isTakenUp || place <= sentence + 1);
+}
+
 /**
- * Marks each word that stands for one of the two. "He" is the partner only until someone else
- * could be meant, and from then on is unsure until the partner is named again.
+ * Marks each word that stands for one of the two. "He" is the partner except while someone else
+ * could be meant, and is then unsure.
  */
 export function markPeople(sentences: Word[][], statement: string): void {
   const all = sentences.flat();
@@ -115,22 +147,23 @@ export function markPeople(sentences: Word[][], statement: string): void {
   const gender =
     partnerWordIn(statement).gender ?? (uses('male') >= uses('female') ? 'male' : 'female');
   const name = partnerName(all);
-  let isPartnerMeant = true;
+  let rival = null as Rival | null;
 
-  for (const words of sentences) {
+  for (const [place, words] of sentences.entries()) {
     markPronouns(words, {
       I: 'writer',
       we: 'both',
       [gender === 'male' ? 'female' : 'male']: 'other',
     });
     markPartner(words, name);
+    if (rival && !stillHolds(rival, place)) rival = null;
     let isPartnerActing = false;
-    let isPassingBy = false;
     for (const [at, word] of words.entries()) {
       const form = formOf(gender, words, at);
-      if (form) word.mention = { who: isPartnerMeant ? 'partner' : 'unsure', form };
+      if (form) word.mention = { who: rival ? 'unsure' : 'partner', form };
+      if (rival && form === 'subject') rival.isTakenUp ||= rival.acts || at <= 1;
       if (word.mention?.who === 'partner') {
-        isPartnerMeant = true;
+        rival = null;
         isPartnerActing ||= word.mention.form === 'subject';
       }
       const isKin = isOthers.male(word) || isOthers.female(word);
@@ -143,10 +176,8 @@ export function markPeople(sentences: Word[][], statement: string): void {
         : !word.tags.includes(gender === 'male' ? 'FemaleName' : 'MaleName');
       const draws = isKin || isNamed(word) || isSpeech(words[first - 1]);
       if (!fits || !(acts || (draws && !isPartnerActing))) continue;
-      // "The landlord" holds the pronoun for one sentence, and "my friend" for good.
-      isPassingBy = isPartnerMeant && words[first]?.key === 'the';
-      isPartnerMeant = false;
+      const isPassingBy = !rival && words[first]?.key === 'the';
+      rival = { sentence: place, acts, isPassingBy, isTakenUp: rival?.isTakenUp ?? false };
     }
-    isPartnerMeant ||= isPassingBy;
   }
 }

@@ -10,6 +10,8 @@ export interface Clause {
   typed: string;
   /** Null when the grammar does not show who. */
   doer: Role | 'other' | null;
+  /** It tells what happened, and not how things are. */
+  isPast: boolean;
   /** Words the deed with no subject, such as "eating your lunch". Null when there is no deed. */
   deed: ((voice: Voice) => string) | null;
   /** What the doer said to the other of the two: as quoted, or turned back from reported speech. */

@@ -30,6 +30,7 @@ const DESCRIBES_NOUN = /(?:[자하가오먹웃우있보쓰]는|던) (?!거[예�
 /** The last few words before an ending that reports speech, such as 서운하다(고 했다). */
 const REPORTED =
   /(?:^|(?:[서고데]|한테|에게|보고) )((?:(?!\S*(?:[서고데]|한테|에게) )\S+ ){0,5}\S*[다라냐자])(?:고 (?:[했하함해]|말|그[러랬]|묻|물[었으])|길래|더니)/;
+const PAST = /[았었였했갔봤줬왔냈렸졌쳤]/;
 const LINK = new RegExp(
   `${QUOTATION.source}|(?:(더니|길래|는데)|([^에면]서|니까|까 봐|동안|지만|[가-힣]이라)),? `,
   'giu',
@@ -124,6 +125,7 @@ function readClauses(sentence: string): Clause[] {
     return {
       typed: text.trim(),
       doer,
+      isPast: PAST.test(text),
       deed: deed ? (voice) => retell(deed, voice, doer) : null,
       said,
     };

@@ -26,6 +26,7 @@ const startsAfresh = oneOf('so but then when');
 const isSubordinator = oneOf('when whenever while after before since once');
 const isDiscovery = oneOf('found realised realized noticed learned learnt discovered saw');
 const isSupposing = oneOf('if unless whether had');
+const isUtterance = oneOf('answer reply response apology comment words reaction excuse text');
 const isAddress = oneOf('you your youre yours u ur');
 /** These bring in a quotation, but alone they report no speech. */
 const needsQuotation = oneOf('called calls goes went like snapped yelled shouted screamed');
@@ -91,7 +92,9 @@ function directSpeech(words: Word[], verb: number, voice: Voice): string | null 
   return spoken && isAsked ? `Can you ${spoken}?` : spoken;
 }
 
-function speechIn(words: Word[], subject: number, doer: Role): Clause['said'] {
+const asSaid = ({ text }: Word): Clause['said'][number] => ({ words: unquote(text), isQuoted: true });
+
+function speechIn(words: Word[], subject: number, doer: Role | null): Clause['said'] {
   const verb = words.findIndex((word, at) => at > subject && isSpeech(word));
   const heardBy = words.slice(verb + 1, verb + 5);
   const toSomeoneElse =
@@ -104,25 +107,37 @@ function speechIn(words: Word[], subject: number, doer: Role): Clause['said'] {
       isQuotation &&
       (words.slice(Math.max(0, at - 5), at).some(isSpeech) || text.split(' ').length > 2),
   );
-  if (quoted.length > 0)
-    return quoted.map(({ text }) => ({ words: unquote(text), isQuoted: true }));
+  if (quoted.length > 0 || doer === null) return quoted.map(asSaid);
   const isPlainReport =
     verb === verbAfter(words, subject) && !isNot(words[verb - 1]) && !needsQuotation(words[verb]);
   const direct = isPlainReport && directSpeech(words, verb, voiceOf(doer, 'I', 'you'));
   return direct ? [{ words: direct, isQuoted: false }] : [];
 }
 
+/** Speech with no subject: `Her answer was "…"`, `Replied "…"`, or a quotation that stands alone. */
+function bareSpeech(words: Word[]): Pick<Clause, 'doer' | 'said'> {
+  const [first] = words;
+  const said = words.filter(isQuotation).map(asSaid);
+  const owner = words.slice(0, 4).some(isUtterance) && first?.mention?.who;
+  if (said.length > 0 && (owner === 'writer' || owner === 'partner')) return { doer: owner, said };
+  const isToOthers = words.some(({ mention }) => mention?.who === 'other');
+  const isSpoken = said.length > 0 && (first?.isQuotation === true || isSpeech(first));
+  return isSpoken && !isToOthers ? { doer: null, said } : { doer: 'other', said: [] };
+}
+
 function readClause(whole: Word[], isClean: boolean): Clause {
   const words = withoutLead(whole, isConjunction);
   const subject = words.findIndex(isSubject);
+  const typed = words.map(({ gap, text }) => gap + text).join('');
+  if (subject < 0) return { typed, isPast: true, deed: null, ...bareSpeech(words) };
   const who = words[subject]?.mention?.who ?? 'other';
   const lead = whole.slice(0, whole.findIndex(isSubject));
   const isUnreal = lead.some((word) => isSpeech(word) || isThought(word) || isSupposing(word));
   const doer = isUnreal || who === 'both' ? 'other' : who === 'unsure' ? null : who;
   const deed = doer !== 'other' && isClean && deedAfter(words, subject);
-  const said = doer === 'writer' || doer === 'partner' ? speechIn(words, subject, doer) : [];
+  const said = doer === 'other' ? [] : speechIn(words, subject, doer);
   return {
-    typed: words.map(({ gap, text }) => gap + text).join(''),
+    typed,
     doer,
     isPast: isPastTense(words[verbAfter(words, subject)]),
     deed: deed ? (voice) => retell(deed, voice, doer) : null,

@@ -5,6 +5,7 @@ import { GRAVE, GRAVE_BY_OWN_ACCOUNT, gravestFirst, type Act } from '../record/g
 import { deedOf } from '../record/issues';
 import type { Account, Sentence } from '../testimony';
 import { OTHER_ROLE, type Clause, type Role } from '../../text/turning/grammar';
+import type { Speakers } from './speakers';
 
 export interface Message {
   sender: Side;
@@ -17,6 +18,11 @@ export interface Message {
   gravity: number | null;
 }
 
+interface Cast {
+  wronged: Role;
+  speakers: Speakers;
+}
+
 export type Beat = Message | { caption: string };
 
 export const isMessage = (beat: Beat): beat is Message => 'sender' in beat;
@@ -26,8 +32,14 @@ const LONGEST_SPEECH_TAG = { en: 32, ko: 14 };
 const LONGEST_TEXT = 140;
 
 /** Where Korean does not mark who spoke, the words that a story quotes are its culprit's. */
-function speakerOf({ doer }: Clause, { language }: Account, wronged: Role): Role | null {
-  if (doer === null) return language === 'ko' ? OTHER_ROLE[wronged] : null;
+function speakerOf(
+  clause: Clause,
+  { language }: Account,
+  { wronged, speakers }: Cast,
+): Role | null {
+  const { doer } = clause;
+  if (doer === null)
+    return language === 'ko' ? OTHER_ROLE[wronged] : (speakers.get(clause) ?? null);
   return doer === 'other' ? null : doer;
 }
 
@@ -67,12 +79,13 @@ function asSent({ sides }: Account, sentence: Sentence, acts: Act[]): Message | 
   );
 }
 
-function beatsIn(account: Account, sentence: Sentence, acts: Act[], wronged: Role): Beat[] {
+function beatsIn(account: Account, sentence: Sentence, acts: Act[], cast: Cast): Beat[] {
   const { sides } = account;
+  const { wronged } = cast;
   const gravityOf = (clause: Clause): number =>
     acts.find((act) => act.clause === clause)?.gravity ?? 0;
   const speech = sentence.clauses.flatMap((clause): Message[] => {
-    const speaker = speakerOf(clause, account, wronged);
+    const speaker = speakerOf(clause, account, cast);
     const gravity = gravityOf(clause);
     return speaker
       ? clause.said.map((words) => ({ sender: sides[speaker], words, time: null, gravity }))
@@ -114,12 +127,13 @@ export function beatsOf(
   account: Account,
   sentences: Sentence[],
   acts: Act[],
-  faultA: number,
+  { faultA, speakers }: { faultA: number; speakers: Speakers },
 ): Beat[] {
   const isWriterWronged = account.sides.writer === 'A' ? faultA <= 50 : faultA >= 50;
   const wronged = isWriterWronged ? 'writer' : 'partner';
   const beats = sentences.flatMap(
-    (sentence) => asSent(account, sentence, acts) ?? beatsIn(account, sentence, acts, wronged),
+    (sentence) =>
+      asSent(account, sentence, acts) ?? beatsIn(account, sentence, acts, { wronged, speakers }),
   );
   const isSilent = beats.length > 0 && !beats.some(isMessage);
   return isSilent ? [...beats, reactionOf(account, wronged, '…')] : beats;

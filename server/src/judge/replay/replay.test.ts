@@ -61,3 +61,20 @@ test('with two statements, what each quotes plays once', async () => {
     'A then eat alone',
   ]);
 });
+
+test('the model names the speaker of a bare quotation, and an unsure one stays a caption', async () => {
+  const statements = told('My wife forgot my birthday again. "Get over it already". I left.');
+  const played = async (odds: number[]) => {
+    const court = courtroom({ speaker: () => odds });
+    const messages = await court.replay(statements, await court.hear(statements));
+    return messages.filter(({ quoted }) => quoted).map(({ sender, text }) => `${sender} ${text}`);
+  };
+  expect(await played([1, 20, 1])).toEqual(['B Get over it already']);
+  expect(await played([20, 1, 1])).toEqual(['A Get over it already']);
+  expect(await played([5, 6, 1])).toEqual([]);
+});
+
+test('an answer that is quoted with no verb of speech plays on its owner’s side', async () => {
+  const messages = await replayOf(told('My wife came late. Her apology was "you will live".'));
+  expect(messages).toContainEqual(expect.objectContaining({ sender: 'B', text: 'you will live' }));
+});

@@ -10,6 +10,7 @@ import { readAccount, textOf, type Account, type Sentence, type Statements } fro
 import { beatsOf, isMessage, type Beat } from './beats';
 import { formatTime, minutesOf, startOf } from './clock';
 import { askKinder, askReaction } from './messages';
+import { askSpeakers } from './speakers';
 
 export interface ReplayRequest {
   /** The statements that the ruling heard. */
@@ -48,7 +49,8 @@ async function tell(
     ...(await weighActs(sitting, 'replay', story, prose)),
     ...(await weighMessages(sitting, 'replay', story, inPlay)),
   ];
-  const beats = beatsOf(account, played, acts, ratioOf(ruling).faultA);
+  const speakers = await askSpeakers(sitting, account, story, prose);
+  const beats = beatsOf(account, played, acts, { faultA: ratioOf(ruling).faultA, speakers });
   return { beats, isChat: played.some(({ sent }) => sent), story };
 }
 

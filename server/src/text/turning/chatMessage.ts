@@ -10,7 +10,15 @@ const WORDING: Record<Language, (quotation: string) => { fact: string; deed: str
 export function chatMessage(words: string, sender: Role, language: Language): ParsedSentence {
   const { fact, deed } = WORDING[language](`“${singleSpaced(words)}”`);
   return {
-    clauses: [{ typed: words, doer: sender, isPast: true, deed: () => deed, said: [{ words, isQuoted: true }] }],
+    clauses: [
+      {
+        typed: words,
+        doer: sender,
+        isPast: true,
+        deed: () => deed,
+        said: [{ words, isQuoted: true }],
+      },
+    ],
     text: () => null,
     turn: (names) => names[sender] + fact,
   };

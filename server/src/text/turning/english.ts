@@ -92,7 +92,10 @@ function directSpeech(words: Word[], verb: number, voice: Voice): string | null 
   return spoken && isAsked ? `Can you ${spoken}?` : spoken;
 }
 
-const asSaid = ({ text }: Word): Clause['said'][number] => ({ words: unquote(text), isQuoted: true });
+const asSaid = ({ text }: Word): Clause['said'][number] => ({
+  words: unquote(text),
+  isQuoted: true,
+});
 
 function speechIn(words: Word[], subject: number, doer: Role | null): Clause['said'] {
   const verb = words.findIndex((word, at) => at > subject && isSpeech(word));

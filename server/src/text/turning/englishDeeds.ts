@@ -17,7 +17,13 @@ const MOST_WORDS = 22;
 
 /** Past tenses that the tagger takes for adjectives. */
 const MISREAD = new Map(
-  Object.entries({ lost: 'losing', left: 'leaving', put: 'putting', broke: 'breaking', woke: 'waking' }),
+  Object.entries({
+    lost: 'losing',
+    left: 'leaving',
+    put: 'putting',
+    broke: 'breaking',
+    woke: 'waking',
+  }),
 );
 
 function isVerb(word: Word | undefined): boolean {

@@ -61,7 +61,9 @@ function formOf(pronoun: Pronoun, words: Word[], at: number): Form | undefined {
     !isResult(next) &&
     !/^(?:yesterday|today|tonight|last|this|that|back|twice|all|every\w*|\w+thing)$/.test(next.key);
   if (pronoun === 'female' && word.key === 'her')
-    return ownsNext && !takesTwoObjects(words[at - 1], words.slice(at, at + 6)) ? 'possessive' : 'object';
+    return ownsNext && !takesTwoObjects(words[at - 1], words.slice(at, at + 6))
+      ? 'possessive'
+      : 'object';
   return FORMS[PRONOUNS[pronoun].findIndex((spelling) => spelling.toLowerCase() === word.key)];
 }
 
@@ -84,7 +86,10 @@ function markPartner(words: Word[], name: string | undefined): void {
     const before = words[owner];
     const isOwned =
       before &&
-      (words.slice(Math.max(0, at - 3), at).some(isArticle) || isOwner(before) || before.tags.includes('Adjective') || /['’]s$|^ex$/.test(before.text));
+      (words.slice(Math.max(0, at - 3), at).some(isArticle) ||
+        isOwner(before) ||
+        before.tags.includes('Adjective') ||
+        /['’]s$|^ex$/.test(before.text));
     const isMine = !isName && before?.key === 'my';
     // "My boyfriends car" lacks an apostrophe, and "my girlfriends came" is several people.
     const isBare = !isName && /[^'’]s$/.test(word.text);

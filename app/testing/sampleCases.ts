@@ -77,6 +77,7 @@ export function sampleVerdict(
     id: `verdict-${changes.version ?? 1}`,
     caseId: CASE_ID,
     version: 1,
+    amended: false,
     faultA: 35,
     faultB: 65,
     // The app reads the detail, not these plain renderings of it.
@@ -136,7 +137,9 @@ export function judgedCase(changes: Partial<Case> = {}): Case {
     makingUp: makingUp(),
     heldWords: null,
     earlierCaseId: null,
-    can: { retry: false, invite: true, replay: true, publish: true, vote: false },
+    amendment: null,
+    factNotes: null,
+    can: { retry: false, amend: false, invite: true, replay: true, publish: true, vote: false },
     replayCount: 0,
     voteCount: 0,
     createdAt: '2027-01-06T12:00:00.000Z',
@@ -147,6 +150,7 @@ export function judgedCase(changes: Partial<Case> = {}): Case {
 export function caseWithoutVerdict(changes: Partial<Case>): Case {
   const can = {
     retry: changes.state === 'failed',
+    amend: false,
     invite: false,
     replay: false,
     publish: !changes.safety,
@@ -193,8 +197,10 @@ export function finalCase(changes: Partial<Case> = {}): Case {
       canTick: who !== (isPartner ? 'A' : 'B'),
     })),
     makingUp: makingUp(isPartner ? 'B' : 'A', { isTogether: true }),
+    factNotes: changes.role === 'juror' ? null : [],
     can: {
       retry: false,
+      amend: false,
       invite: false,
       replay: true,
       publish: !isPartner,

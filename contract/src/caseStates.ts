@@ -11,11 +11,18 @@ export const caseStateSchema = z.enum([
 export type CaseState = z.infer<typeof caseStateSchema>;
 
 export type CaseEvent =
-  'heard' | 'hearingFailed' | 'invited' | 'answered' | 'firstRetried' | 'secondRetried';
+  | 'heard'
+  | 'hearingFailed'
+  | 'invited'
+  | 'answered'
+  | 'firstRetried'
+  | 'secondRetried'
+  | 'amended'
+  | 'amendmentFailed';
 
 const TRANSITIONS: Record<CaseState, Partial<Record<CaseEvent, CaseState>>> = {
-  judging: { heard: 'judged', hearingFailed: 'failed' },
-  judged: { invited: 'awaitingPartner' },
+  judging: { heard: 'judged', hearingFailed: 'failed', amendmentFailed: 'judged' },
+  judged: { invited: 'awaitingPartner', amended: 'judging' },
   awaitingPartner: { invited: 'awaitingPartner', answered: 'rejudging' },
   rejudging: { heard: 'final', hearingFailed: 'failed' },
   final: {},

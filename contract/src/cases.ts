@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { jurorSchema } from './accounts';
 import { caseStateSchema } from './caseStates';
 import { idSchema, instantSchema, pageQuerySchema, type Side } from './common';
+import { amendmentSchema, factNoteSchema } from './corrections';
 import { aiFailureSchema } from './errors';
 import { exhibitSchema, newExhibitSchema } from './exhibits';
 import { TEXT_LIMITS } from './limits';
@@ -143,13 +144,18 @@ export const caseSchema = z
     /** One entry per reconciliation step of `verdict`. */
     ticks: z.array(z.object({ done: z.boolean(), canTick: z.boolean() })).nullable(),
     makingUp: makingUpSchema.nullable(),
-    /** The reader's words for a step or the rule that brought `safety`. Nobody else reads them. */
+    /** The reader's words for a step, the rule or a note that brought `safety`. Nobody else reads them. */
     heldWords: z.string().nullable(),
     /** For the owner: the case that they said this one repeats. */
     earlierCaseId: idSchema.nullable(),
+    /** For the owner. */
+    amendment: amendmentSchema.nullable(),
+    /** For the two parties, from version 2. */
+    factNotes: z.array(factNoteSchema).nullable(),
     /** What the server would let this reader do now. */
     can: z.object({
       retry: z.boolean(),
+      amend: z.boolean(),
       invite: z.boolean(),
       replay: z.boolean(),
       publish: z.boolean(),

@@ -5,6 +5,7 @@ import { safetyNoticeSchema } from './safety';
 export const ERROR_STATUS = {
   invalidInput: 400,
   otherLanguage: 400,
+  nothingNew: 400,
   wrongCode: 400,
   oauthFailed: 400,
   unreadableImage: 400,

@@ -5,6 +5,7 @@ export * from './caseStates';
 export * from './cases';
 export * from './comments';
 export * from './common';
+export * from './corrections';
 export * from './counsel';
 export * from './errors';
 export * from './exhibits';

@@ -7,6 +7,8 @@ export interface LengthLimit {
 export const TEXT_LIMITS = {
   caseTitle: { min: 5, max: 60 },
   statement: { min: 50, max: 3000 },
+  amendment: { min: 10, max: 500 },
+  factNote: { min: 1, max: 200 },
   label: { min: 1, max: 20 },
   chatSpeaker: { min: 1, max: 60 },
   comment: { min: 1, max: 500 },

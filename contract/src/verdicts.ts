@@ -76,6 +76,8 @@ export const verdictSchema = ratioSchema
     caseId: idSchema,
     /** 1 heard the owner alone; 2 heard both. */
     version: z.int(),
+    /** A version 1 that was heard again, after the owner added to the story. */
+    amended: z.boolean(),
     issues: z.string(),
     facts: z.string(),
     considerations: z.string(),

@@ -10,6 +10,7 @@ import { balanceRoutes } from '../features/community/balance/routes';
 import { COURT } from '../features/court/cases/court';
 import { makingUpRoutes } from '../features/court/makingUp/routes';
 import { exhibitConsentRoutes } from '../features/court/cases/exhibitRoutes';
+import { correctionRoutes } from '../features/court/cases/correctionRoutes';
 import { caseRoutes } from '../features/court/cases/routes';
 import { counselRoutes } from '../features/counsel/routes';
 import { healthRoutes } from '../features/health/routes';
@@ -39,6 +40,7 @@ export const FEATURES = [
   unsubscribeRoutes,
   (services: Services): Router => caseRoutes(services, notBlockedBy),
   (services: Services): Router => makingUpRoutes(services, COURT),
+  correctionRoutes,
   inviteRoutes,
   exhibitConsentRoutes,
   replayRoutes,

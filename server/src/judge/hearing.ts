@@ -24,6 +24,8 @@ export interface HearingRequest {
   shared?: Fact[];
   /** In a second hearing: version 1 has facts that are not in `shared`. */
   keptBack?: boolean;
+  /** The end of the story that an amendment added. All of it goes on the record. */
+  added?: string;
   signal?: AbortSignal;
   /** Awaited as soon as a disclosure is found. */
   onDisclosure?: (side: Side, kind: SafetyKind) => Promise<void>;
@@ -52,7 +54,12 @@ async function hearSide(
     throw new AiFailed('otherLanguage', 'The story is in neither English nor Korean.');
 
   const account = readAccount(side, testimony, withheld, withheldMessages);
-  const record = await takeRecord(sitting, account, side === 'A' ? request.shared : undefined);
+  const record = await takeRecord(
+    sitting,
+    account,
+    side === 'A' ? request.shared : undefined,
+    request.added,
+  );
   if (isAlone && !(await holdsDispute(sitting, record)))
     throw new AiFailed('noDispute', 'The story tells of no dispute.');
 

@@ -12,7 +12,7 @@ import {
 import { COURT_NAMES, fillNames, namesFor } from './names';
 import { placeholderOf, ratioOf, type Ruling } from './ruling';
 
-export type RenderedVerdict = Omit<Verdict, 'id' | 'caseId' | 'version' | 'createdAt'>;
+export type RenderedVerdict = Omit<Verdict, 'id' | 'caseId' | 'version' | 'amended' | 'createdAt'>;
 
 interface Phrases {
   ratio(ratio: Ratio): string;

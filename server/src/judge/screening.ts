@@ -33,10 +33,12 @@ function linesOf(messages: ExhibitMessage[]): Line[] {
 /** The exhibit is read apart: a longer text has a higher bar, and the story's must not rise. */
 export async function screenTestimony(
   { model, signal }: Sitting,
-  { text, exhibit }: Testimony,
+  { text, exhibit, withheld: found = [] }: Testimony,
 ): Promise<Screening> {
   const inStory = await readDanger(model, text, signal);
-  const withheld = inStory.selfHarm;
+  const withheld = splitSentences(text).flatMap((sentence, place) =>
+    inStory.selfHarm.includes(place) || found.includes(sentence) ? place : [],
+  );
   if (inStory.abuse || !exhibit) return { kind: kindOf(inStory), withheld, withheldMessages: [] };
 
   // What the story disclosed is read along, since one disclosure lowers the bar for the next.

@@ -26,6 +26,8 @@ export interface Testimony {
   /** When that chat is a group's: the name under which the author's partner appears. */
   chatPartner?: string | null;
   exhibit?: NewExhibit | null;
+  /** Sentences that an earlier reading found to tell of self-harm. */
+  withheld?: string[];
 }
 
 export interface Statements {

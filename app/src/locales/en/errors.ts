@@ -5,6 +5,7 @@ const code = {
   timeout: 'The server took too long to answer.',
   invalidInput: 'Something you entered wasn’t accepted. Check it and send it again.',
   otherLanguage: 'The judge reads English and Korean only. Please write in one of them.',
+  nothingNew: 'Your story already says this. Add something that the judge hasn’t heard.',
   wrongCode: 'That code is wrong or has expired. Check it, or ask for a new one.',
   oauthFailed: 'Sign-in didn’t finish. Try again, or use an e-mail code.',
   unauthenticated: 'Your sign-in has ended. Please sign in again.',

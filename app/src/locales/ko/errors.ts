@@ -7,6 +7,7 @@ export const errors: Translation<typeof english> = {
     timeout: '서버 응답이 너무 늦어요.',
     invalidInput: '입력한 내용을 확인하고 다시 보내 주세요.',
     otherLanguage: '판사는 한국어와 영어만 읽을 수 있어요. 둘 중 하나로 적어 주세요.',
+    nothingNew: '사연에 이미 있는 내용이에요. 판사가 아직 듣지 못한 일을 적어 주세요.',
     wrongCode: '코드가 틀렸거나 만료됐어요. 다시 확인하거나 새 코드를 받아 주세요.',
     oauthFailed: '로그인을 마치지 못했어요. 다시 시도하거나 이메일 코드를 이용해 주세요.',
     unauthenticated: '로그인이 만료됐어요. 다시 로그인해 주세요.',

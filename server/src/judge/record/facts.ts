@@ -55,6 +55,7 @@ export async function takeRecord(
   sitting: Sitting,
   account: Account,
   shared?: Fact[],
+  added = '',
 ): Promise<SideRecord> {
   const told = account.sentences.filter(({ quote, sent }) => sent ?? !ASKS_THE_READER.test(quote));
   const candidates = told.length > 0 ? told : account.sentences;
@@ -63,7 +64,8 @@ export async function takeRecord(
   const deeds = await weighActs(sitting, 'record', account.text, prose);
   const messages = await weighMessages(sitting, 'record', account.text, candidates);
   const acts = [...deeds, ...messages];
-  const chosen = [...choose(prose, deeds), ...chooseMessages(candidates, messages)];
+  const amendment = prose.filter(({ quote }) => added.includes(quote));
+  const chosen = [...choose(prose, deeds), ...amendment, ...chooseMessages(candidates, messages)];
   const sentences = shared
     ? sentencesOf(shared, account)
     : candidates.filter((sentence) => chosen.includes(sentence));

@@ -3,6 +3,7 @@ import { EXHIBIT_LIMITS, LIMITS, type ErrorCode, type ErrorReply } from '@couple
 const MESSAGES: Record<ErrorCode, string> = {
   invalidInput: 'The body must be valid JSON, sent as application/json.',
   otherLanguage: 'The judge reads English and Korean only.',
+  nothingNew: 'The story already says this, and the same words are never judged twice.',
   wrongCode: 'The code is wrong or has expired.',
   oauthFailed: 'The sign-in could not be completed.',
   unreadableImage: 'An image is damaged, or is not a PNG, JPEG or WebP.',

@@ -2,6 +2,7 @@ import { safetyNotice, serviceDay, type Case, type NoticeReader } from '@couple-
 import { inviteExpiry } from './inviteExpiry';
 import { renderDraft } from '../../../judge/render';
 import { ratioOf } from '../../../judge/ruling';
+import { viewFactNotes } from '../makingUp/factNotes';
 import { viewMakingUp } from '../makingUp/view';
 import { partyOf, viewOwnTraces } from './party';
 import type { CaseFile } from './caseFile';
@@ -22,6 +23,8 @@ const NOTHING_FOR_JURORS = {
   makingUp: null,
   heldWords: null,
   earlierCaseId: null,
+  amendment: null,
+  factNotes: null,
 };
 type PartiesOnly = Pick<Case, keyof typeof NOTHING_FOR_JURORS>;
 
@@ -43,7 +46,8 @@ function viewInvite({ invitedAt, state, partnerWantsToTalk }: CaseFile): Case['i
 }
 
 function viewForParty(standing: Standing, reader: NoticeReader): PartiesOnly {
-  const { first, failure, hearing, requestsAhead, sharing } = standing.file;
+  const { first, failure, hearing, requestsAhead, sharing, amendment } = standing.file;
+  const party = partyOf(standing);
   return {
     summary: first && sharedInvitation(first.ruling, sharing).summary,
     // Told sooner, the owner would see it turn when the hearing finds a disclosure.
@@ -56,7 +60,9 @@ function viewForParty(standing: Standing, reader: NoticeReader): PartiesOnly {
       draft: hearing.draft ? renderDraft(hearing.draft, viewLabels(standing)) : {},
     },
     invite: viewInvite(standing.file),
-    ...viewMakingUp(partyOf(standing)),
+    amendment: standing.role === 'owner' ? amendment : null,
+    factNotes: viewFactNotes(party),
+    ...viewMakingUp(party),
     ...viewOwnTraces(standing),
   };
 }

@@ -8,7 +8,7 @@ import {
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../../platform/database/database';
 import { withoutSentences } from '../../../safety/withholding';
-import type { CaseFile } from './caseFile';
+import { amendmentInHearing, type CaseFile } from './caseFile';
 import { cases, statements } from './tables';
 
 /** What was found in one side's words. The title and the labels are the owner's. */
@@ -27,7 +27,7 @@ export function noticeFor(file: CaseFile, side: Side): SafetyKind | null {
   const { story, answer, first, second } = file;
   const unheard =
     side === 'A'
-      ? !first && [wordingOf(file), story.text, story.exhibit]
+      ? [!first && [wordingOf(file), story.text, story.exhibit], amendmentInHearing(file)]
       : !second && [answer?.text, answer?.exhibit];
   return disclosureOf(file, side) ?? plainDisclosure(unheard);
 }

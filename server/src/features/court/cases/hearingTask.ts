@@ -9,7 +9,7 @@ import {
 import { eq } from 'drizzle-orm';
 import { aiRequests, type AiRequest } from '../../aiRequests/tables';
 import type { AiTask, Ending, LoadTask } from '../../aiRequests/task';
-import type { Db } from '../../../platform/database/database';
+import { single, type Db } from '../../../platform/database/database';
 import { hearCase } from '../../../judge/hearing';
 import type { Ruling } from '../../../judge/ruling';
 import type { LanguageModel } from '../../../model/languageModel';
@@ -17,9 +17,17 @@ import { readDangerKind } from '../../../safety/reading';
 import { sentencesAt } from '../../../safety/withholding';
 import { recordNotice } from '../../notices/recordNotice';
 import type { Services } from '../../services';
+import { carrySteps } from '../makingUp/carrySteps';
 import { scheduleCheckIn } from '../makingUp/checkIn';
+import { addAmendment, cancelReplays, failAmendment, storyWith } from './amendment';
 import { advanceCase, tellParties } from './caseEvents';
-import { findCaseFile, lockCaseFile, partyIds, type CaseFile } from './caseFile';
+import {
+  amendmentInHearing,
+  findCaseFile,
+  lockCaseFile,
+  partyIds,
+  type CaseFile,
+} from './caseFile';
 import { disclosureOf, noticeFor, saveDisclosure, statementOf } from './disclosures';
 import { sharedRecord } from './sharing';
 import { cases, statements, verdicts } from './tables';
@@ -28,6 +36,7 @@ class HearingTask implements AiTask {
   private progressWrites = Promise.resolve();
   private reportedStage: HearingStage = 'queued';
   private hasDisclosure: boolean;
+  private readonly amendment: string | undefined;
 
   constructor(
     private readonly services: Services,
@@ -35,6 +44,7 @@ class HearingTask implements AiTask {
     private file: CaseFile,
   ) {
     this.hasDisclosure = Boolean(disclosureOf(file, 'A') ?? disclosureOf(file, 'B'));
+    this.amendment = amendmentInHearing(file);
   }
 
   async lockSubject(tx: Db): Promise<void> {
@@ -49,7 +59,9 @@ class HearingTask implements AiTask {
       return {
         // The partner may have erased their statement while it was heard.
         save: (tx) =>
-          this.disclosesAbuse() ? this.saveNoticeInstead(tx) : this.saveVerdict(tx, ruling),
+          this.disclosesAbuse() && !this.amendment
+            ? this.saveNoticeInstead(tx)
+            : this.saveVerdict(tx, ruling),
       };
     } finally {
       await this.progressWrites;
@@ -57,6 +69,7 @@ class HearingTask implements AiTask {
   }
 
   async saveFailure(tx: Db, failure: AiFailure): Promise<void> {
+    if (this.amendment) return this.endAmendment(tx, this.amendment, failure);
     const { id, answer } = this.file;
     const side = answer ? 'B' : 'A';
     // With no model to ask, the plain words decide.
@@ -71,6 +84,21 @@ class HearingTask implements AiTask {
     await this.tellOfEnd(tx, 'hearingFailed');
   }
 
+  /** For an amendment that got no ruling. If the model never read it, its plain words decide. */
+  private async endAmendment(tx: Db, text: string, failure: AiFailure): Promise<void> {
+    const { id, story } = this.file;
+    const wasRead = this.reportedStage === 'weighing' || this.reportedStage === 'writing';
+    const kind = gravest(story.safetyKind, wasRead ? null : plainDisclosure(text));
+    if (kind) await saveDisclosure(tx, id, 'A', kind);
+    if (kind === 'abuse') {
+      await addAmendment(tx, this.file, text);
+      await cancelReplays(tx, id);
+      return advanceCase(tx, this.file, 'heard');
+    }
+    await failAmendment(tx, this.file, text, failure);
+    await this.tellOfEnd(tx, 'hearingFailed');
+  }
+
   /** A second hearing's notice is the same however it ended. */
   private tellOfEnd(tx: Db, outcome: 'verdictReady' | 'hearingFailed'): Promise<void> {
     const { id: caseId, answer } = this.file;
@@ -79,15 +107,17 @@ class HearingTask implements AiTask {
   }
 
   private async hear(model: LanguageModel, signal: AbortSignal): Promise<Ruling | null> {
-    const { story, answer, first, sharing, mode } = this.file;
+    const { answer, first, sharing, mode } = this.file;
+    const story = this.amendment ? storyWith(this.file, this.amendment) : this.file.story;
     if (model.status().state !== 'ready') this.report('loadingModel', {});
     await model.ready();
     this.report('recording', {});
-    if (!answer) await this.readWording(model, signal);
+    if (!first) await this.readWording(model, signal);
     if (this.disclosesAbuse()) return null;
     return hearCase(model, {
       statements: { A: story, B: answer ?? undefined },
       ...(answer && first && sharedRecord(first.ruling, sharing)),
+      added: this.amendment,
       mode: this.hasDisclosure ? 'normal' : mode,
       signal,
       onProgress: (stage, draft) => this.report(stage, draft),
@@ -148,20 +178,25 @@ class HearingTask implements AiTask {
   }
 
   private saveNoticeInstead(tx: Db): Promise<void> {
-    return this.file.answer
+    return this.file.answer || this.amendment
       ? this.saveFailure(tx, 'modelFailed')
       : advanceCase(tx, this.file, 'heard');
   }
 
   private async saveVerdict(tx: Db, ruling: Ruling): Promise<void> {
-    const { id: caseId, answer } = this.file;
+    const { id: caseId, answer, first } = this.file;
+    if (this.amendment) await addAmendment(tx, this.file, this.amendment);
     if (answer) {
       const withheld = sentencesAt(answer.text, ruling.withheld.B);
       await tx.update(statements).set({ withheld }).where(statementOf(caseId, 'B'));
     }
-    await tx
-      .insert(verdicts)
-      .values({ caseId, version: answer ? 2 : 1, ruling, createdAt: this.services.now() });
+    const saved = single(
+      await tx
+        .insert(verdicts)
+        .values({ caseId, version: answer ? 2 : 1, ruling, createdAt: this.services.now() })
+        .returning(),
+    );
+    if (this.amendment && first) await carrySteps(tx, this.file, first, saved);
     await advanceCase(tx, this.file, 'heard');
     await this.tellOfEnd(tx, 'verdictReady');
     await scheduleCheckIn(this.services, tx, caseId, partyIds(this.file));

@@ -31,6 +31,7 @@ function inScope(
   }
   return and(
     IN_PUBLIC_VIEW,
+    sql`${cases.state} <> 'judging'`,
     showsAuthor(userId, cases.ownerId),
     sql`exists (select from ${verdicts} where ${verdicts.caseId} = ${cases.id})`,
   );

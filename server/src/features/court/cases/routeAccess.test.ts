@@ -37,6 +37,8 @@ const ROUTES = [
   { route: 'DELETE /cases/{id}/proposed-rule', gives: [OK, OK, NO, NO] },
   { route: 'PUT /cases/{id}/check-in', body: { helped: true }, gives: [STATE, STATE, NO, NO] },
   { route: 'DELETE /cases/{id}/held-words', gives: [OK, OK, NO, NO] },
+  { route: 'POST /cases/{id}/amend', body: { text: ANSWER }, gives: [STATE, NO, NO, NO] },
+  { route: 'PUT /cases/{id}/notes/{position}', body: { text: 'Not so.' }, gives: [OK, OK, NO, NO] },
   { route: 'GET /cases/{id}/invite', gives: [STATE, NO, NO, NO] },
   { route: 'POST /cases/{id}/invite', gives: [STATE, NO, NO, NO] },
   { route: 'PUT /cases/{id}/statement', body: { text: ANSWER }, gives: [NO, STATE, NO, NO] },

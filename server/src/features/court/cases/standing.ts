@@ -1,4 +1,10 @@
-import { nextCaseState, type Case, type CaseRole, type SafetyKind } from '@couple-verdict/contract';
+import {
+  amendmentLimit,
+  nextCaseState,
+  type Case,
+  type CaseRole,
+  type SafetyKind,
+} from '@couple-verdict/contract';
 import type { Db } from '../../../platform/database/database';
 import { ApiError } from '../../../platform/http/apiError';
 import { findCaseFile, lockCaseFileAs, type CaseFile } from './caseFile';
@@ -25,8 +31,15 @@ export interface Standing {
   can: Case['can'];
 }
 
-export function isInPublicView(file: CaseFile): boolean {
-  return file.visibility === 'public' && !file.hidden && file.first !== null;
+/** A case steps out of view while an amendment is heard, so no vote falls on a ruling that is going. */
+export function isInPublicView({ visibility, hidden, first, state }: CaseFile): boolean {
+  return visibility === 'public' && !hidden && first !== null && state !== 'judging';
+}
+
+function isOpenToAmendment({ state, first, voteCount, amendment, story }: CaseFile): boolean {
+  if (state !== 'judged' || !first || voteCount > 0 || amendment?.state === 'added') return false;
+  const { min, max } = amendmentLimit(story.text);
+  return min <= max;
 }
 
 /** A disclosure in their words counts as consent withheld, and nobody else can tell the two apart. */
@@ -82,8 +95,9 @@ export function standingOf(file: CaseFile | undefined, userId: string): Standing
     sees: sightsOf(file, role),
     can: {
       retry: takesPart && state === 'failed',
+      amend: takesPart && isOwner && isOpenToAmendment(file),
       invite: takesPart && isOwner && nextCaseState(state, 'invited') !== null,
-      replay: takesPart && (isOwner ? first : second) !== null,
+      replay: takesPart && state !== 'judging' && (isOwner ? first : second) !== null,
       vote: role === 'juror' && userId !== answer?.formerAuthorId,
       publish: isOwner && !notice && (!answer || second !== null),
     },

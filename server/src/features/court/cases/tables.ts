@@ -1,5 +1,6 @@
 import type {
   AiFailure,
+  Amendment,
   CaseState,
   Mode,
   NewExhibit,
@@ -55,6 +56,7 @@ export const cases = pgTable(
     visibility: text().$type<Visibility>().notNull(),
     state: text().$type<CaseState>().notNull(),
     failure: text().$type<AiFailure>(),
+    amendment: jsonb().$type<Amendment>(),
     ...hidingColumns,
     invitedAt: instantColumn(),
     /** Said through a link, since the newest one was made. */
@@ -99,7 +101,7 @@ export const statements = pgTable(
     safetyKind: text().$type<SafetyKind>(),
     /** Its author was shown a safety notice in this case. Rewording does not undo that. */
     hadSafetyNotice: boolean().notNull().default(false),
-    /** The partner's sentences about self-harm, which the owner never reads. */
+    /** Sentences about self-harm: the partner's, which the owner never reads, or an amended story's. */
     withheld: jsonb().$type<string[]>().notNull().default([]),
     createdAt: createdAtColumn(),
   },

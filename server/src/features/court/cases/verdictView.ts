@@ -24,9 +24,11 @@ export function through<Value>(sight: Sight, value: Value): Value | null {
 }
 
 /** How a reader sees a verdict of this version, or a replay made from it. */
-export function sightOfVersion({ sees, isProtected }: Standing, version: number): Sight {
+export function sightOfVersion({ file, sees, isProtected }: Standing, version: number): Sight {
   // No share of fault is shown to someone who says that they were hurt.
   if (isProtected) return 'none';
+  // Version 1 is set aside while an amendment is heard.
+  if (file.state === 'judging') return 'none';
   return version === 1 ? sees.ownerSide : sees.answer;
 }
 
@@ -73,6 +75,7 @@ export function viewVerdict(standing: Standing, stored: VerdictRow | null): Verd
     id,
     caseId,
     version,
+    amended: version === 1 && standing.file.amendment?.state === 'added',
     createdAt: createdAt.toISOString(),
     ...renderRuling({ ...ruling, facts }, viewLabels(standing)),
   };

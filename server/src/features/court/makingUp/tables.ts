@@ -1,4 +1,4 @@
-import type { CheckIn, SafetyKind } from '@couple-verdict/contract';
+import type { CheckIn, FactNote, SafetyKind } from '@couple-verdict/contract';
 import { index, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { users } from '../../accounts/tables';
 import { instantColumn, parentIdColumn, parentIdIn } from '../../../platform/database/columns';
@@ -26,8 +26,9 @@ export const partyRecords = pgTable(
     userId: parentIdColumn(() => users.id).notNull(),
     rewordings: jsonb().$type<(StepPlace & { text: string })[]>().notNull().default([]),
     proposedRule: text(),
+    factNotes: jsonb().$type<Omit<FactNote, 'by'>[]>().notNull().default([]),
     checkIn: jsonb().$type<CheckIn & { verdictId: string }>(),
-    /** Words for a step or the rule that tell of danger. Only their author reads them. */
+    /** Words for a step, the rule or a note that tell of danger. Only their author reads them. */
     heldWords: text(),
     safetyKind: text().$type<SafetyKind>(),
   },

@@ -38,7 +38,7 @@ export const deal = {
   choices: 'Your words',
   consent: {
     label: 'Let jurors read my words',
-    given: 'While the case is public, anyone can. You can take this back at any time.',
+    given: 'While the case is public, anyone can read them. You can take this back.',
     withheld: 'They stay between you two, even if the case is public.',
     barred: 'Yours stay out of public view. Your partner isn’t told why.',
   },

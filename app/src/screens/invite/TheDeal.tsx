@@ -8,7 +8,7 @@ import { space } from '../../constants';
 export function TheDeal({ isPublic }: { isPublic: boolean }): ReactNode {
   const { t } = useTranslation();
   const lines: [IconName, string][] = [
-    ['scale-outline', t('deal.page.shares')],
+    ['pie-chart-outline', t('deal.page.shares')],
     ['refresh-outline', t('deal.page.afresh')],
     isPublic
       ? ['globe-outline', t('deal.page.readersPublic')]

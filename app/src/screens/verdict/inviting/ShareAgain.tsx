@@ -15,6 +15,7 @@ export function ShareAgain({ caseId }: { caseId: string }): ReactNode {
     <>
       <Button
         compact
+        variant="outline"
         icon="share-outline"
         label={t('deal.shareAgain')}
         onPress={() => setVisible(true)}

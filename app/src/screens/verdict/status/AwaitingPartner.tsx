@@ -43,7 +43,7 @@ export function AwaitingPartner({ caseId, invite, onInvite }: AwaitingPartnerPro
       })}
     >
       <ShareAgain caseId={caseId} />
-      <Button compact variant="outline" label={t('verdict.inviteAgain')} onPress={onInvite} />
+      <Button compact variant="bare" label={t('verdict.inviteAgain')} onPress={onInvite} />
     </NoteCard>
   );
 }

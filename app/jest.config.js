@@ -10,7 +10,7 @@ const project = (platform) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
   transformIgnorePatterns: [
-    untransformed.replace('(?!(', '(?!(sonner-native|pretendard|'),
+    untransformed.replace('(?!(', '(?!(@exodus/bytes|sonner-native|pretendard|'),
     ...otherPatterns,
   ],
   // The tests reach a real server, so these two take their Node builds.

@@ -6,8 +6,12 @@ const PRONOUN_OR_ROLE =
 const POSSESSIVE = /^(?:(?:my|our|내|제|나의|우리|울) |(?:내|제|우리|울)(?:남|여|애인|아내|자기))/i;
 
 /** A phone's keyboard capitalises a name, or curls its apostrophe, on some lines and not others. */
+export function nameKey(name: string): string {
+  return plainlyTyped(name).toLowerCase();
+}
+
 export function isSameName(one: string, other: string): boolean {
-  return plainlyTyped(one).toLowerCase() === plainlyTyped(other).toLowerCase();
+  return nameKey(one) === nameKey(other);
 }
 
 export function isFirstPerson(name: string): boolean {

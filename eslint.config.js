@@ -8,14 +8,14 @@ const SERVER_LAYERS = [
   ...layers('server/src', [
     ['cli'],
     ['features'],
-    ['judge'],
+    ['judge', 'screenshots'],
     ['safety'],
     ['model'],
     ['platform', 'text'],
   ]),
   ...layers('server/src/features', [
     ['community'],
-    ['court', 'counsel'],
+    ['court', 'counsel', 'screenshots'],
     ['aiRequests'],
     ['notices', 'realtime', 'health'],
     ['accounts'],
@@ -33,7 +33,7 @@ const SERVER_LAYERS = [
     ['http'],
     ['database'],
     ['settings.ts'],
-    ['addresses.ts', 'log.ts', 'paths.ts', 'secrets.ts', 'terminal.ts', 'time.ts'],
+    ['addresses.ts', 'log.ts', 'paths.ts', 'secrets.ts', 'terminal.ts', 'threads.ts', 'time.ts'],
   ]),
 ];
 

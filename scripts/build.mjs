@@ -42,6 +42,7 @@ async function bundleServer(outdir) {
       main: 'server/src/cli/main.ts',
       standIn: 'server/src/cli/standIn/main.ts',
       downloadWorker: 'server/src/model/download/downloadWorker.ts',
+      readingWorker: 'server/src/screenshots/readingWorker.ts',
     },
     outdir,
     bundle: true,
@@ -49,7 +50,7 @@ async function bundleServer(outdir) {
     format: 'esm',
     platform: 'node',
     target: 'node20',
-    // The root's dependencies cannot be bundled. Two load files of their own, the rate limiter
+    // The root's dependencies cannot be bundled. Most load files of their own, the rate limiter
     // imports Drizzle at run time, and Drizzle imports pg.
     external: Object.keys(JSON.parse(readFileSync('package.json', 'utf8')).dependencies),
     // Bundled CommonJS packages still call `require` for Node's own modules.

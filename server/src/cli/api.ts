@@ -1,5 +1,5 @@
 import { LIMITS } from '@couple-verdict/contract';
-import { bodyLimit } from 'hono/body-limit';
+import { except } from 'hono/combine';
 import { authRoutes } from '../features/accounts/authRoutes';
 import { meRoutes } from '../features/accounts/meRoutes';
 import { notBlockedBy } from '../features/community/blocks/blocks';
@@ -17,6 +17,7 @@ import { healthRoutes } from '../features/health/routes';
 import { noticeRoutes } from '../features/notices/routes';
 import { unsubscribeRoutes } from '../features/notices/unsubscribe';
 import { ApiError } from '../platform/http/apiError';
+import { limitBody } from '../platform/http/bodyLimit';
 import { replyWithError } from '../platform/http/errorHandler';
 import { createRouter, type Router } from '../platform/http/router';
 import { securityHeaders } from '../platform/http/securityHeaders';
@@ -27,6 +28,7 @@ import { postRoutes } from '../features/community/posts/routes';
 import { socketRoute } from '../features/realtime/socketRoute';
 import { replayRoutes } from '../features/court/replays/routes';
 import { reportRoutes } from '../features/community/reports/routes';
+import { screenshotRoutes, SCREENSHOTS_PATH } from '../features/screenshots/routes';
 import type { Services } from '../features/services';
 import { voteRoutes } from '../features/community/votes/routes';
 import { refuseWithoutRoom } from './fullDisk';
@@ -44,6 +46,7 @@ export const FEATURES = [
   inviteRoutes,
   exhibitConsentRoutes,
   replayRoutes,
+  screenshotRoutes,
   voteRoutes,
   postRoutes,
   commentRoutes,
@@ -64,14 +67,8 @@ export function createApi(services: Services, extraRoutes?: Router): Router {
   api.on(
     ['POST', 'PUT', 'PATCH', 'DELETE'],
     '*',
-    bodyLimit({
-      maxSize: LIMITS.bodyBytes,
-      onError: (c): never => {
-        // The rest of the body is never read, so the connection cannot serve another request.
-        c.header('Connection', 'close');
-        throw new ApiError('bodyTooLarge');
-      },
-    }),
+    // That route has a limit of its own, for callers that it has let in.
+    except(SCREENSHOTS_PATH, limitBody(LIMITS.bodyBytes, 'bodyTooLarge')),
     refuseWithoutRoom(services.checkDisk),
   );
 

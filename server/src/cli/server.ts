@@ -23,6 +23,7 @@ import { loadKeyedHash } from '../platform/database/keyedHash';
 import type { BaseServices, Services } from '../features/services';
 import type { Settings } from '../platform/settings';
 import { SECOND_MS } from '../platform/time';
+import { ScreenshotReader } from '../screenshots/reader';
 import { AI_TASKS, HOLDINGS } from './wiring';
 
 /** Long enough for a long poll to answer. A hearing that takes longer resumes elsewhere. */
@@ -79,6 +80,7 @@ export async function startServer({
     emailPush: createEmailPush(base),
     rateLimits: createRateLimits(db, base.keyedHash),
     holdings: HOLDINGS,
+    screenshots: new ScreenshotReader(),
     standIn: false,
     ...replacing,
   };
@@ -99,6 +101,7 @@ export async function startServer({
       listener?.close(DRAIN_MS),
       jobs.stop({ graceful, timeout: DRAIN_MS, close: false }).then(() => events.close()),
     ]);
+    await services.screenshots.close();
     await jobs.stop();
     await database.close();
     await model?.close();

@@ -7,6 +7,7 @@ import type { RateLimits } from '../platform/http/rateLimits';
 import type { Log } from '../platform/log';
 import type { Events } from './events';
 import type { Settings } from '../platform/settings';
+import type { ScreenshotReader } from '../screenshots/reader';
 
 export interface PushGateway {
   register(userId: string): string | null;
@@ -58,5 +59,6 @@ export interface Services extends BaseServices {
   emailPush: PushGateway;
   rateLimits: RateLimits;
   holdings: Holdings;
+  screenshots: ScreenshotReader;
   standIn: boolean;
 }

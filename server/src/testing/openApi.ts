@@ -14,7 +14,7 @@ export interface Operation {
   /** Such as `/cases/{id}`. */
   path: string;
   parameters?: { name: string; in: 'path' | 'query' | 'header'; schema: Schema }[];
-  requestBody?: { content: { 'application/json': { schema: Schema } } };
+  requestBody?: { content: { 'application/json'?: { schema: Schema } } };
 }
 
 /** Every route that the server documents. */

@@ -1,4 +1,4 @@
-import { Worker } from 'node:worker_threads';
+import { startThread } from '../../platform/threads';
 import { abortable } from '../abortable';
 
 export interface DownloadJob {
@@ -16,22 +16,12 @@ export type DownloadNews =
 /** In bytes. */
 export type OnProgress = (done: number, total: number) => void;
 
-function startWorker(workerData: DownloadJob): Worker {
-  // The bundle has the worker as an entry of its own. The tests and benchmarks run the source.
-  if (!import.meta.url.endsWith('.ts')) {
-    return new Worker(new URL('downloadWorker.js', import.meta.url), { workerData });
-  }
-  const file = JSON.stringify(new URL('downloadWorker.ts', import.meta.url));
-  const load = `import('tsx/esm/api').then(({ tsImport }) => tsImport(${file}, ${file}))`;
-  return new Worker(load, { workerData, eval: true });
-}
-
 /** In a thread of its own, packing leaves the server free, and a downloader's crash ends only it. */
 export async function runDownload(
   job: DownloadJob,
   { signal, stallMs, onProgress }: { signal: AbortSignal; stallMs: number; onProgress: OnProgress },
 ): Promise<string> {
-  const worker = startWorker(job);
+  const worker = startThread('downloadWorker', import.meta.url, job);
   let stall: NodeJS.Timeout | undefined;
   const file = new Promise<string>((resolve, reject) => {
     worker.on('error', reject);

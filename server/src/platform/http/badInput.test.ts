@@ -114,7 +114,7 @@ function requestsFor({ method, path, parameters = [], requestBody }: Operation) 
       parameters.filter((each) => each.in === place).map(({ name, schema }) => [name, schema]),
       path,
     );
-  const schema = requestBody?.content['application/json'].schema;
+  const schema = requestBody?.content['application/json']?.schema;
   return fc
     .record({
       params: placedIn('path'),

@@ -40,7 +40,12 @@ export const inviteRehearsalSchema = invitePreviewSchema
   .extend({
     /** Version 1's facts, in order. `keptBack` is the owner's latest choice. */
     facts: z.array(
-      z.object({ text: z.string(), keptBack: z.boolean(), citesExhibit: z.boolean().optional() }),
+      z.object({
+        text: z.string(),
+        keptBack: z.boolean(),
+        /** The number of the exhibit's message that it quotes. */
+        message: z.int().optional(),
+      }),
     ),
     /** Given when the owner filed one, with their latest choice. */
     exhibit: z.object({ keptBack: z.boolean() }).optional(),

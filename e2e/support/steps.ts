@@ -1,10 +1,10 @@
 import { STAND_IN_CODE } from '@couple-verdict/contract';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { newAddress } from './backstage';
 
 /** Answers the profile and the notice, wherever they are shown. */
 export async function fillOnboarding(
-  page: Page,
+  page: Page | Locator,
   gender = 'Female',
   ageBand = '20s',
 ): Promise<void> {

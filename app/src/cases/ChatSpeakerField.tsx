@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText, ChoiceField, Icon, type BoundTo } from '../components';
 import { corner, space } from '../constants';
 import { themedStyles } from '../stores/theme';
-import { NO_SPEAKER, speakersIn } from './chatSpeaker';
+import { NO_SPEAKER, partnersAmong, speakersIn } from './chatSpeaker';
 
 /** Appears when the text field holds a pasted chat. The form's schema needs `askingSpeaker`. */
 export function ChatSpeakerField<Values extends FieldValues, Output>({
@@ -17,6 +17,7 @@ export function ChatSpeakerField<Values extends FieldValues, Output>({
   const styles = useStyles();
   const text: string = useWatch({ control, name: textName }) ?? '';
   const speakers = useMemo(() => speakersIn(text), [text]);
+  const partners = partnersAmong(speakers, useWatch({ control, name }));
   if (speakers.length === 0) return null;
   const nobody = t(speakers.length === 1 ? 'filing.speaker.onlyPartner' : 'filing.speaker.none');
   return (
@@ -36,6 +37,14 @@ export function ChatSpeakerField<Values extends FieldValues, Output>({
           { value: NO_SPEAKER, label: nobody },
         ]}
       />
+      {partners.length > 0 && (
+        <ChoiceField
+          control={control}
+          name={'chatPartner' as FieldPath<Values>}
+          label={t('exhibit.cast.partner')}
+          options={partners.map((speaker) => ({ value: speaker, label: speaker }))}
+        />
+      )}
     </View>
   );
 }

@@ -7,6 +7,6 @@ export function caseDraftKey(fromCaseId = 'new'): string {
 }
 
 export function useHasCaseDraft(): boolean {
-  const [{ title = '', story = '' }] = useDraft<Partial<NewCase>>(caseDraftKey(), {});
-  return cleanText(title + story) !== '';
+  const [{ title = '', story = '', exhibit }] = useDraft<Partial<NewCase>>(caseDraftKey(), {});
+  return cleanText(title + story) !== '' || Boolean(exhibit);
 }

@@ -9,6 +9,7 @@ import {
 import type { Control } from 'react-hook-form';
 import * as z from 'zod';
 import { askingSpeaker } from './chatSpeaker';
+import { ownExhibit } from './exhibit/ownExhibit';
 
 export interface CaseFormPart {
   control: Control<NewCase, unknown, NewCase>;
@@ -17,7 +18,7 @@ export interface CaseFormPart {
 /** The labels of the user's last case are offered again. */
 export function blankCase(last?: Case): NewCase {
   const labels = last ? wordingOf(last) : { labelA: '', labelB: '' };
-  return { ...labels, title: '', story: '', mode: 'normal', visibility: 'private' };
+  return { ...labels, title: '', story: '', exhibit: null, mode: 'normal', visibility: 'private' };
 }
 
 /** A label left blank takes the default, which each reader then sees in their own language. */
@@ -46,5 +47,11 @@ export function wordingOf({ title, labelA, labelB }: Case): CaseWording {
 
 export function formOf(earlier: Case): NewCase {
   const { story, mode, visibility } = earlier;
-  return { ...wordingOf(earlier), story: story ?? '', mode, visibility };
+  return {
+    ...wordingOf(earlier),
+    story: story ?? '',
+    exhibit: ownExhibit(earlier),
+    mode,
+    visibility,
+  };
 }

@@ -19,6 +19,10 @@ export interface SheetProps {
   title: string;
   /** Stays in view under the scrolling content. */
   footer?: ReactNode;
+  /** False when the content scrolls by itself. It then gets no padding. */
+  scroll?: boolean;
+  /** Takes all the height that it may, as a long list needs. */
+  tall?: boolean;
   children?: ReactNode;
 }
 
@@ -28,7 +32,14 @@ export function Sheet({ visible, ...props }: SheetProps): ReactNode {
   return visible && isFocused ? <OpenSheet {...props} /> : null;
 }
 
-function OpenSheet({ onClose, title, footer, children }: Omit<SheetProps, 'visible'>): ReactNode {
+function OpenSheet({
+  onClose,
+  title,
+  footer,
+  scroll = true,
+  tall,
+  children,
+}: Omit<SheetProps, 'visible'>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -71,6 +82,7 @@ function OpenSheet({ onClose, title, footer, children }: Omit<SheetProps, 'visib
           onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
+            tall && styles.tall,
             { paddingBottom: insets.bottom + space.lg, transform: [{ translateY }] },
           ]}
         >
@@ -81,13 +93,17 @@ function OpenSheet({ onClose, title, footer, children }: Omit<SheetProps, 'visib
             </AppText>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
-          <FormScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </FormScrollView>
+          {scroll ? (
+            <FormScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </FormScrollView>
+          ) : (
+            children
+          )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -106,6 +122,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: corner.xl,
     backgroundColor: colors.card,
   },
+  tall: { flex: 1 },
   handle: {
     width: 40,
     height: 4,

@@ -78,6 +78,8 @@ test("with two exhibits the replays take turns, and the owner's plays only if sh
   const statements = filed(CHAT, fromOtherSeat(CHAT));
   const court = courtroom();
   const ruling = await court.hear(statements);
+  const cited = ruling.facts.filter(({ sources }) => sources[0]!.message);
+  expect(new Set(cited.map(({ status }) => status))).toEqual(new Set(['agreed']));
   const played = async (attempt: number, shared?: number[]) =>
     (await court.replay(statements, ruling, attempt, shared))
       .map(({ suppliedBy, sender }) => `${suppliedBy}${sender}`)

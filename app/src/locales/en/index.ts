@@ -6,6 +6,7 @@ export { community } from './community';
 export { counsel } from './counsel';
 export { deal } from './deal';
 export { errors } from './errors';
+export { exhibit } from './exhibit';
 export { filing } from './filing';
 export { form } from './form';
 export { invite } from './invite';

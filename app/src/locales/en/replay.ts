@@ -4,6 +4,8 @@ export const replay = {
   fromBoth: 'Reconstructed by AI from both statements',
   quotedFromOne: 'As quoted in one statement, not verified',
   quotedFromBoth: 'As quoted in the statements, not verified',
+  fromOwnExhibit: 'The chat you added, not verified',
+  fromExhibit: 'The chat added by {{name}}, not verified',
   quoted: 'quoted',
   aboutTime: 'about {{time}}',
   gap: {
@@ -36,6 +38,7 @@ export const replay = {
   first: {
     title: 'Watch how the day unfolded',
     message: 'The AI retells the argument as a messenger chat, from both sides.',
+    ofExhibit: 'The chat plays word for word, at the times that it gives.',
     quotes: 'Real quotes are marked. The rest is the AI’s reconstruction.',
     turningPoint: 'One message is the turning point. Open it to see what could have been said.',
     button: 'Make the replay',
@@ -61,6 +64,7 @@ export const replay = {
   none: {
     title: 'No replay to show',
     juror: 'Only the couple can make one, and they haven’t yet.',
+    private: 'The couple’s replays are for the two of them.',
     unheard: 'You can make one once the judge has ruled on both sides.',
     spent:
       'All {{limits.replaysPerCase}} replays were made from your partner’s story alone, which isn’t shared with you.',

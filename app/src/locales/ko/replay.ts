@@ -7,6 +7,8 @@ export const replay: Translation<typeof english> = {
   fromBoth: '양쪽 진술을 바탕으로 AI가 재구성했어요',
   quotedFromOne: '한쪽 진술에 적힌 그대로예요(진위 미확인)',
   quotedFromBoth: '진술에 적힌 그대로예요(진위 미확인)',
+  fromOwnExhibit: '내가 낸 대화 그대로예요(진위 미확인)',
+  fromExhibit: '{{name, subject}} 낸 대화 그대로예요(진위 미확인)',
   quoted: '인용',
   aboutTime: '{{time}}쯤',
   gap: {
@@ -38,6 +40,7 @@ export const replay: Translation<typeof english> = {
   first: {
     title: '그날의 대화를 다시 볼까요?',
     message: 'AI가 그날의 다툼을 두 사람의 메신저 대화로 재연해요.',
+    ofExhibit: '첨부한 대화를 적힌 시각 그대로, 한 글자도 바꾸지 않고 재생해요.',
     quotes: '실제로 한 말에는 ‘인용’ 표시가 붙어요. 나머지는 AI가 재구성해요.',
     turningPoint: '결정적 순간을 누르면 어떻게 말하면 좋았을지 볼 수 있어요.',
     button: '대화 재연하기',
@@ -63,6 +66,7 @@ export const replay: Translation<typeof english> = {
   none: {
     title: '볼 수 있는 재연이 없어요',
     juror: '재연은 두 당사자만 만들 수 있는데, 아직 만들지 않았어요.',
+    private: '이 사건의 재연은 두 당사자만 볼 수 있어요.',
     unheard: '양쪽 이야기를 들은 판결이 나오면 만들 수 있어요.',
     spent:
       '재연 {{limits.replaysPerCase}}번이 모두 상대방의 사연만으로 만들어져서 보여 드릴 수 없어요.',

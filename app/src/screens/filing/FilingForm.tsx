@@ -25,6 +25,8 @@ import { caseDraftKey } from '../../cases/caseDraft';
 import { blankCase, caseFormSchema, formOf } from '../../cases/caseForm';
 import { ModeField, VisibilityField } from './CaseOptions';
 import { ChatSpeakerField } from '../../cases/ChatSpeakerField';
+import { speakerNames } from '../../cases/chatSpeaker';
+import { ExhibitField } from '../../cases/exhibit/ExhibitField';
 import { LabelFields } from '../../cases/LabelFields';
 import { PublishSheet } from '../../cases/PublishSheet';
 import { isRefusal, Refusal } from './Refusal';
@@ -49,7 +51,7 @@ export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
   const names = {
     title: t('filing.caseTitle.label'),
     story: t('filing.story.label'),
-    chatSpeaker: t('filing.speaker.name'),
+    ...speakerNames(t),
     labelA: t('filing.labels.A'),
     labelB: t('filing.labels.B'),
   };
@@ -70,6 +72,9 @@ export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
     if (refusal) scroller.current?.scrollTo({ y: 0, animated: false });
   }, [refusal]);
 
+  const changeStory = (story: string): void =>
+    setValue('story', story, { shouldValidate: formState.isSubmitted });
+
   function file(form: NewCase): void {
     setToPublish(null);
     filing.run(form);
@@ -86,11 +91,12 @@ export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
     title,
     story,
     chatSpeaker,
+    chatPartner,
     labelA,
     labelB,
   }: FieldErrors<NewCase>): void {
     const focused = story ?? title ?? labelA ?? labelB;
-    holdCardEnd(focused ? focused === story : Boolean(chatSpeaker));
+    holdCardEnd(focused ? focused === story : Boolean(chatSpeaker ?? chatPartner));
   }
 
   return (
@@ -135,13 +141,19 @@ export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
         />
         <ChatSpeakerField control={control} name="chatSpeaker" textName="story" />
       </Card>
+      <ExhibitField
+        control={control}
+        name="exhibit"
+        textName="story"
+        side="A"
+        readOnly={filing.isPending}
+        onChangeText={changeStory}
+      />
       <StoryHelp
         control={control}
         readOnly={filing.isPending}
         startsAsking={params?.help === 'questions'}
-        onChangeStory={(story) =>
-          setValue('story', story, { shouldValidate: formState.isSubmitted })
-        }
+        onChangeStory={changeStory}
       />
       <Card>
         <Field

@@ -24,6 +24,7 @@ import { useSessionStatus } from '../../stores/session';
 import { useReducedMotion } from '../../utils/motion';
 import { OnboardingFields, useOnboardingForm } from '../../profile/OnboardingFields';
 import { ChatSpeakerField } from '../../cases/ChatSpeakerField';
+import { ExhibitField } from '../../cases/exhibit/ExhibitField';
 import { InvitationCard } from '../../cases/InvitationCard';
 import { ConsentField } from './ConsentField';
 import { OfferRow } from './OfferRow';
@@ -173,6 +174,24 @@ export function OpenLink({
           {t('invite.statement.once')}
         </AppText>
       </View>
+      <ExhibitField
+        control={form.control}
+        name="exhibit"
+        textName="text"
+        side="B"
+        readOnly={answer.isPending}
+        onChangeText={(text) =>
+          form.setValue('text', text, { shouldValidate: form.formState.isSubmitted })
+        }
+        profile={
+          needsOnboarding
+            ? {
+                fields: <OnboardingFields form={profileForm} />,
+                submit: (onAnswered) => profileForm.handleSubmit(onAnswered)(),
+              }
+            : undefined
+        }
+      />
       <ConsentField control={form.control} disabled={answer.isPending} />
       {!isSignedIn && (
         <OfferRow

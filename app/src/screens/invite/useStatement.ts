@@ -12,10 +12,10 @@ import { useAnswerInvite, type Answer } from '../../queries/invites';
 import type { Write } from '../../queries/useWrite';
 import { discardDraft, saveDraft } from '../../sync/drafts';
 import { useSchemaForm } from '../../sync/useSchemaForm';
-import { askingSpeaker } from '../../cases/chatSpeaker';
+import { askingSpeaker, speakerNames } from '../../cases/chatSpeaker';
 
 const schema = askingSpeaker(partnerStatementSchema, 'text');
-const BLANK = { text: '', mayPublish: false };
+const BLANK = { text: '', exhibit: null, mayPublish: false };
 
 export interface Statement {
   form: UseFormReturn<PartnerStatement, unknown, PartnerStatement>;
@@ -34,7 +34,7 @@ export function useStatement(token: string): Statement {
   const [deliveredTo, setDeliveredTo] = useState<string | null>(null);
   const form = useSchemaForm({
     schema,
-    names: { text: t('invite.statement.name'), chatSpeaker: t('filing.speaker.name') },
+    names: { text: t('invite.statement.name'), ...speakerNames(t) },
     defaultValues: BLANK,
     draftKey,
   });

@@ -22,6 +22,7 @@ import { useCase } from '../../queries/cases';
 import { Byline } from '../../community/Byline';
 import { Discussion } from '../../community/Discussion';
 import { ReaderMenu } from '../../community/ItemMenus';
+import { CaseExhibits } from '../../cases/exhibit/CaseExhibits';
 import { usePartyNames } from '../../cases/partyNames';
 import { RatioCard } from '../../cases/RatioCard';
 import { JuryBox } from './JuryBox';
@@ -82,6 +83,7 @@ function OpenCase({ courtCase }: { courtCase: Case }): ReactNode {
           <Banner icon="eye-off-outline" message={t('deal.jurorsSeeFirst')} />
         )}
         <Statements courtCase={courtCase} />
+        <CaseExhibits courtCase={courtCase} />
         {verdict && (
           <>
             <RatioCard courtCase={courtCase} verdict={verdict} />

@@ -10,6 +10,7 @@ import { OneSideHeard } from './OneSideHeard';
 import { Contents } from './paper/Contents';
 import { CourtPaper } from './paper/CourtPaper';
 import type { PartName } from './paper/paperWords';
+import { CaseExhibits } from '../../cases/exhibit/CaseExhibits';
 import { RatioCard } from '../../cases/RatioCard';
 import { Statements } from './Statements';
 import { AwaitingPartner } from './status/AwaitingPartner';
@@ -79,6 +80,7 @@ export function Ruling({
       )}
       {verdict?.version === 1 && <OneSideHeard questions={verdict.detail.questions} />}
       <Statements courtCase={courtCase} />
+      <CaseExhibits courtCase={courtCase} />
       {role === 'partner' && safety?.kind !== 'abuse' && <PartnerChoices courtCase={courtCase} />}
       {role !== 'juror' && isBeforeJury(courtCase) && (
         <MenuGroup>

@@ -11,7 +11,9 @@ import { excerptOf } from '../../utils/excerpt';
 /** The partner reads of the story only the sentences that its owner shared. */
 function quotedFromStory({ detail }: Verdict): string {
   const sources = detail.facts.flatMap((fact) => fact.sources);
-  const quotes = sources.flatMap(({ side, quote }) => (side === 'A' && quote ? quote : []));
+  const quotes = sources.flatMap(({ side, quote, message }) =>
+    side === 'A' && quote && !message ? quote : [],
+  );
   return [...new Set(quotes)].join('\n');
 }
 

@@ -17,13 +17,14 @@ export function FactChecklist({ facts, keepsBack, toggle }: FactChoice): ReactNo
         {t('invite.facts.intro')}
       </AppText>
       <View role="group" aria-label={t('invite.facts.label')} style={styles.list}>
-        {facts.map(({ text, keptBack }, place) => (
+        {facts.map(({ text, keptBack, isLocked }, place) => (
           <Fragment key={place}>
             {place > 0 && <Divider />}
             <Touchable
               role="checkbox"
               aria-label={text}
               aria-checked={!keptBack}
+              disabled={isLocked}
               onPress={() => toggle(place)}
               style={styles.row}
             >

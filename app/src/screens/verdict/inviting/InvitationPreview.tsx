@@ -7,6 +7,7 @@ import { AppText, Banner, QueryView } from '../../../components';
 import { timeUntil } from '../../../locales/dates';
 import { courtNames } from '../../../cases/partyNames';
 import { InvitationCard } from '../../../cases/InvitationCard';
+import { ExhibitChoice } from './ExhibitChoice';
 import { FactChecklist } from './FactChecklist';
 import type { FactChoice } from './useFactChoice';
 
@@ -46,6 +47,7 @@ export function InvitationPreview({
             <AppText role="heading" aria-level={2} weight="bold">
               {t('invite.preview.after')}
             </AppText>
+            <ExhibitChoice courtCase={courtCase} choice={choice} />
             <FactChecklist {...choice} />
             <AppText variant="small" color="textSoft">
               {t('invite.preview.afterwards', courtNames(courtCase, t))}

@@ -110,7 +110,7 @@ export function InviteSheet({ courtCase, visible, onClose }: InviteSheetProps): 
             label={t(courtCase.invite ? 'invite.preview.createAgain' : 'invite.preview.create')}
             disabled={!invitation.data}
             busy={link.isPending}
-            onPress={() => link.run({ sharedFacts: choice.sharedFacts })}
+            onPress={() => link.run(choice.invite)}
           />
           <Button
             compact

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText, Icon, Pill, Touchable } from '../../../components';
 import { corner, SIDE_TONES, space, type Tone } from '../../../constants';
 import { themedStyles } from '../../../stores/theme';
-import { factMark, type PaperWords } from './paperWords';
+import { citationOf, factMark, type PaperWords } from './paperWords';
 import { Paragraph } from './Paragraph';
 
 export const FACT_TONES: Record<Fact['status'], Tone> = {
@@ -30,6 +30,8 @@ export function FactItem({ number, fact, words, ownSide, isMarked }: FactItemPro
   const [open, setOpen] = useState(false);
   // Several withheld sentences of one side say the same thing, so they are shown once.
   const sources = new Map(fact.sources.map((source) => [`${source.side} ${source.quote}`, source]));
+  const [own, other] = fact.sources;
+  const citation = citationOf(own, words);
   return (
     <Touchable aria-expanded={open} onPress={() => setOpen(!open)}>
       <Paragraph
@@ -37,7 +39,15 @@ export function FactItem({ number, fact, words, ownSide, isMarked }: FactItemPro
         text={fact.text}
         aside={<Icon name={open ? 'chevron-up' : 'chevron-down'} size={14} color="textSoft" />}
       >
-        {isMarked && (
+        {own && citation && (
+          <Pill
+            icon="chatbubble-outline"
+            tone={SIDE_TONES[own.side]}
+            label={citation}
+            style={styles.mark}
+          />
+        )}
+        {isMarked && (!citation || other) && (
           <Pill
             tone={FACT_TONES[fact.status]}
             label={factMark(fact.status, words)}
@@ -45,15 +55,18 @@ export function FactItem({ number, fact, words, ownSide, isMarked }: FactItemPro
           />
         )}
         {open &&
-          [...sources].map(([key, { side, quote }]) => (
+          [...sources].map(([key, { side, quote, message }]) => (
             <View key={key} style={styles.source}>
               <AppText variant="caption" weight="bold" color="textSoft">
-                {side === ownSide
-                  ? t('verdict.paper.fromYours')
-                  : t('verdict.paper.fromTheirs', { name: names[side] })}
+                {citationOf({ side, quote, message }, words) ??
+                  (side === ownSide
+                    ? t('verdict.paper.fromYours')
+                    : t('verdict.paper.fromTheirs', { name: names[side] }))}
               </AppText>
               <AppText variant="small" color={quote === null ? 'textSoft' : 'text'}>
-                {quote === null ? t('verdict.paper.withheld') : `“${quote}”`}
+                {quote === null
+                  ? t(message ? 'exhibit.filed.sealed' : 'verdict.paper.withheld')
+                  : `“${quote}”`}
               </AppText>
             </View>
           ))}

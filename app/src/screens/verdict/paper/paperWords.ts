@@ -39,6 +39,15 @@ export function factMark(status: Fact['status'], { t, names }: PaperWords): stri
   return t(`verdict.paper.mark.${status}`, names);
 }
 
+/** Where a message of an exhibit stands. Null for a sentence of a statement. */
+export function citationOf(
+  source: Fact['sources'][number] | undefined,
+  { t, names }: PaperWords,
+): string | null {
+  if (!source?.message) return null;
+  return t('exhibit.filed.citation', { number: source.message, name: names[source.side] });
+}
+
 /** What stands over one issue's consideration: one party's share, or else the split between them. */
 export type IssueHead = { title: string } & ({ side: Side; share: string } | { faultA: number });
 

@@ -16,12 +16,13 @@ const POINTS = [
 ] as const;
 
 interface FirstReplayProps {
+  playsExhibit: boolean;
   remaining: number;
   order: ReplayOrder;
 }
 
 /** Offers a party their first replay, and waits for it. */
-export function FirstReplay({ remaining, order }: FirstReplayProps): ReactNode {
+export function FirstReplay({ playsExhibit, remaining, order }: FirstReplayProps): ReactNode {
   const { t } = useTranslation();
   const isGuest = useSessionStatus() === 'guest';
   const costNote = useCostNote(remaining);
@@ -34,10 +35,12 @@ export function FirstReplay({ remaining, order }: FirstReplayProps): ReactNode {
           <AppText role="heading" aria-level={2} variant="heading" color="onBrand">
             {t('replay.first.title')}
           </AppText>
-          <AppText color="onBrandSoft">{t('replay.first.message')}</AppText>
+          <AppText color="onBrandSoft">
+            {t(playsExhibit ? 'replay.first.ofExhibit' : 'replay.first.message')}
+          </AppText>
         </GradientPanel>
         <Card>
-          {POINTS.map(([point, icon]) => (
+          {POINTS.slice(playsExhibit ? 1 : 0).map(([point, icon]) => (
             <View key={point} style={styles.point}>
               <IconTile icon={icon} />
               <AppText variant="small" style={styles.words}>

@@ -1,6 +1,7 @@
 import { memo, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Easing, StyleSheet, View } from 'react-native';
+import { DayMark } from '../../../cases/exhibit/ChatRow';
 import { ChatBubble } from '../../../components';
 import { space } from '../../../constants';
 import { NATIVE_DRIVER } from '../../../utils/motion';
@@ -48,6 +49,7 @@ export const MessageRow = memo(function MessageRow({
   };
   return (
     <View>
+      {row.newDay ? <DayMark day={row.newDay} /> : null}
       {row.gap && <GapMarker gap={row.gap} />}
       {row.caption ? <Caption text={row.caption} /> : null}
       <Animated.View

@@ -1,13 +1,15 @@
-import type { Replay } from '@couple-verdict/contract';
+import type { Case, Replay } from '@couple-verdict/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { courtNames, OWN_SIDE } from '../../../cases/partyNames';
 import { AppText, Icon, IconButton } from '../../../components';
 import { space } from '../../../constants';
 import { themedStyles } from '../../../stores/theme';
 import { isVerbatim } from './timeline';
 
 interface ReplayBarProps {
+  courtCase: Case;
   replay: Replay;
   /** Every replay that this reader may see, oldest first. */
   kept: Replay[];
@@ -15,12 +17,20 @@ interface ReplayBarProps {
 }
 
 /** It never scrolls away, so no screenshot passes for the real chat. */
-export function ReplayBar({ replay, kept, onChoose }: ReplayBarProps): ReactNode {
+export function ReplayBar({ courtCase, replay, kept, onChoose }: ReplayBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const place = kept.indexOf(replay);
   const verbatim = isVerbatim(replay.messages);
   const heard = replay.verdictVersion === 1 ? 'One' : 'Both';
+  const supplier = replay.messages[0]?.suppliedBy;
+
+  function origin(): string {
+    if (!supplier) return t(`replay.${verbatim ? 'quotedFrom' : 'from'}${heard}`);
+    return supplier === OWN_SIDE[courtCase.role]
+      ? t('replay.fromOwnExhibit')
+      : t('replay.fromExhibit', { name: courtNames(courtCase, t)[supplier] });
+  }
 
   const stepTo = (direction: 'back' | 'forward', other: Replay | undefined): ReactNode => (
     <IconButton
@@ -37,7 +47,7 @@ export function ReplayBar({ replay, kept, onChoose }: ReplayBarProps): ReactNode
       <View style={styles.label}>
         <Icon name={verbatim ? 'chatbubbles-outline' : 'sparkles'} size={14} color="textSoft" />
         <AppText variant="caption" weight="semibold" color="textSoft" style={styles.words}>
-          {t(`replay.${verbatim ? 'quotedFrom' : 'from'}${heard}`)}
+          {origin()}
         </AppText>
       </View>
       {kept.length > 1 && (

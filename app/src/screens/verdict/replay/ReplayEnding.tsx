@@ -19,7 +19,9 @@ export function ReplayEnding({ replay, isParty }: { replay: Replay; isParty: boo
     <View style={styles.ending}>
       <Divider />
       <AppText variant="caption" color="textSoft" align="center">
-        {t(`replay.ending.${isVerbatim(messages) ? 'verbatim' : quotes}`)}
+        {messages[0]?.suppliedBy
+          ? t('exhibit.filed.unverified')
+          : t(`replay.ending.${isVerbatim(messages) ? 'verbatim' : quotes}`)}
       </AppText>
       {messages.some(({ timeGiven }) => !timeGiven) && (
         <AppText variant="caption" color="textSoft" align="center">

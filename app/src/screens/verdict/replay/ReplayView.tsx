@@ -32,9 +32,16 @@ function KeptReplays({ courtCase, list }: { courtCase: Case; list: ReplayList })
 
   if (!newest) {
     if (canOrder && (remaining > 0 || order.isPending))
-      return <FirstReplay remaining={remaining} order={order} />;
+      return (
+        <FirstReplay
+          playsExhibit={courtCase.exhibits.length > 0}
+          remaining={remaining}
+          order={order}
+        />
+      );
     const partyReason = canOrder ? 'spent' : 'unheard';
-    return <NoReplay reason={courtCase.role === 'juror' ? 'juror' : partyReason} />;
+    const jurorReason = courtCase.replayCount > 0 ? 'private' : 'juror';
+    return <NoReplay reason={courtCase.role === 'juror' ? jurorReason : partyReason} />;
   }
 
   const replay =
@@ -42,6 +49,7 @@ function KeptReplays({ courtCase, list }: { courtCase: Case; list: ReplayList })
   return (
     <>
       <ReplayBar
+        courtCase={courtCase}
         replay={replay}
         kept={items}
         onChoose={({ id }) => setChoice({ id, newestId: newest.id })}
@@ -57,7 +65,7 @@ function KeptReplays({ courtCase, list }: { courtCase: Case; list: ReplayList })
   );
 }
 
-function NoReplay({ reason }: { reason: 'juror' | 'unheard' | 'spent' }): ReactNode {
+function NoReplay({ reason }: { reason: 'juror' | 'private' | 'unheard' | 'spent' }): ReactNode {
   const { t } = useTranslation();
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.empty}>

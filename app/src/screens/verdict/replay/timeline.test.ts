@@ -57,3 +57,18 @@ test('every long wait and every midnight is marked with its true length, and not
     { seed: 1, examples: [[DAY - 1, 1]] },
   );
 });
+
+test('where a chat gives its days, each is shown, and no gap pretends to be one night', () => {
+  const rows = layOutTimeline([
+    { ...at('A', '23:50'), day: '2027-01-09' },
+    { ...at('A', '00:30'), day: '2027-01-10' },
+    { ...at('A', '00:29'), day: '2027-01-10' },
+    { ...at('A', '09:00'), day: '2027-01-14' },
+  ]);
+  expect(rows.map(({ newDay, gap }) => [newDay, gap?.minutes])).toEqual([
+    ['2027-01-09', undefined],
+    ['2027-01-10', 40],
+    [null, undefined],
+    ['2027-01-14', undefined],
+  ]);
+});

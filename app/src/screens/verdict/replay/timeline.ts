@@ -1,5 +1,5 @@
 import { textLength, type ReplayMessage } from '@couple-verdict/contract';
-import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
 
 export const LONG_GAP_MINUTES = 20;
 const UNHURRIED_MESSAGES = 30;
@@ -14,6 +14,8 @@ export interface Gap {
 export interface TimelineRow extends ReplayMessage {
   /** The time that passed before this message, when it is worth marking. */
   gap: Gap | null;
+  /** The date, on the first message of each day that the chat gives. */
+  newDay: string | null;
   /** It belongs to the same run of bubbles as the one before. */
   continued: boolean;
   /** It is its sender's first, and so carries their name. */
@@ -32,6 +34,12 @@ function minuteOfDay({ time }: ReplayMessage): number {
 function gapBetween(earlier: ReplayMessage, later: ReplayMessage): Gap | null {
   const step = minuteOfDay(later) - minuteOfDay(earlier);
   const isExact = earlier.timeGiven && later.timeGiven;
+  if (earlier.day && later.day) {
+    // The date is shown, and says all that a day or more would.
+    const minutes = step + (Date.parse(later.day) - Date.parse(earlier.day)) / millisecondsInMinute;
+    const isMarked = minutes >= LONG_GAP_MINUTES && minutes < minutesInDay;
+    return isMarked ? { minutes, crossesMidnight: false, isExact } : null;
+  }
   if (step < 0) return { minutes: step + minutesInDay, crossesMidnight: true, isExact };
   return step >= LONG_GAP_MINUTES ? { minutes: step, crossesMidnight: false, isExact } : null;
 }
@@ -46,17 +54,21 @@ export function layOutTimeline(messages: ReplayMessage[]): TimelineRow[] {
     const previous = messages[place - 1];
     const next = messages[place + 1];
     const gap = previous ? gapBetween(previous, message) : null;
+    const newDay = (message.day !== previous?.day && message.day) || null;
     const runGoesOn =
       next?.sender === message.sender &&
       next.time === message.time &&
+      next.day === message.day &&
       next.timeGiven === message.timeGiven &&
       !next.caption;
     return {
       ...message,
       gap,
+      newDay,
       continued:
         previous?.sender === message.sender &&
         !gap &&
+        !newDay &&
         !message.caption &&
         previous.instead === null,
       introduces: messages.findIndex(({ sender }) => sender === message.sender) === place,

@@ -3,6 +3,7 @@ import { judgeArt, judgeTone } from '../../../cases/judgeArt';
 import { PALETTES } from '../../../constants';
 import { formatDate } from '../../../locales/dates';
 import {
+  citationOf,
   factMark,
   issueHeads,
   paperWords,
@@ -67,7 +68,9 @@ function paragraphsOf(part: PartName, { detail }: Verdict, words: PaperWords): (
   switch (part) {
     case 'facts':
       return detail.facts.map(
-        ({ text, status }) => html`${text} <small>[${factMark(status, words)}]</small>`,
+        ({ text, status, sources }) =>
+          html`${text}
+            <small>[${citationOf(sources[0], words) ?? factMark(status, words)}]</small>`,
       );
     case 'considerations':
       return issueHeads(detail, words).map((head, place) => {

@@ -6,8 +6,10 @@ import {
 } from '@couple-verdict/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { askingSpeaker } from '../../../cases/chatSpeaker';
+import { askingSpeaker, speakerNames } from '../../../cases/chatSpeaker';
 import { ChatSpeakerField } from '../../../cases/ChatSpeakerField';
+import { ExhibitField } from '../../../cases/exhibit/ExhibitField';
+import { ownExhibit } from '../../../cases/exhibit/ownExhibit';
 import { AppText, Button, Card, Field } from '../../../components';
 import { useRewordStatement } from '../../../queries/cases';
 import { useSchemaForm } from '../../../sync/useSchemaForm';
@@ -40,10 +42,10 @@ function Rewording({ courtCase, onSent }: { courtCase: Case; onSent: () => void 
   const { t } = useTranslation();
   const rewording = useRewordStatement(courtCase.id, onSent);
   // It keeps no draft, which would be one more trace on the phone.
-  const { control, handleSubmit } = useSchemaForm({
+  const { control, handleSubmit, setValue } = useSchemaForm({
     schema,
-    names: { text: t('invite.statement.name'), chatSpeaker: t('filing.speaker.name') },
-    defaultValues: { text: courtCase.partnerStatement ?? '' },
+    names: { text: t('invite.statement.name'), ...speakerNames(t) },
+    defaultValues: { text: courtCase.partnerStatement ?? '', exhibit: ownExhibit(courtCase) },
   });
   return (
     <>
@@ -57,6 +59,14 @@ function Rewording({ courtCase, onSent }: { courtCase: Case; onSent: () => void 
         readOnly={rewording.isPending}
       />
       <ChatSpeakerField control={control} name="chatSpeaker" textName="text" />
+      <ExhibitField
+        control={control}
+        name="exhibit"
+        textName="text"
+        side="B"
+        readOnly={rewording.isPending}
+        onChangeText={(text) => setValue('text', text)}
+      />
       <Button
         variant="outline"
         label={t('safety.sendReworded')}

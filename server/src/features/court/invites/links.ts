@@ -26,6 +26,7 @@ import {
 } from '../cases/sharing';
 import { titleForOthers } from '../cases/caseView';
 import { disclosureOf, noticeFor } from '../cases/disclosures';
+import { numberingOf } from '../cases/exhibitSight';
 import { lockCase } from '../cases/standing';
 import { through } from '../cases/verdictView';
 import type { Db } from '../../../platform/database/database';
@@ -136,6 +137,7 @@ export async function rehearseInvite(
   const file = await db.transaction((tx) => lockInvitable(tx, caseId, userId));
   const { labelA, labelB, sharing } = file;
   const ruling = firstRuling(file);
+  const numberOf = numberingOf(file, 'A');
   const names = namesFor({ A: labelA, B: labelB }, ruling.language);
   return {
     ...openLinkView(file, SUMMARY_ONLY),
@@ -143,7 +145,7 @@ export async function rehearseInvite(
     facts: shareableFacts(ruling).map(({ text, sources }, place) => ({
       text: fillNames(text, names),
       keptBack: isKeptBack(sharing, place),
-      ...(sources[0]?.message && { citesExhibit: true }),
+      message: numberOf(sources[0]?.message ?? 0) ?? undefined,
     })),
     ...(file.story.exhibit && {
       exhibit: { keptBack: file.invitedAt !== null && !sharing.exhibit },

@@ -81,7 +81,7 @@ export function Ruling({
       {verdict?.version === 1 && <OneSideHeard questions={verdict.detail.questions} />}
       <Statements courtCase={courtCase} />
       <CaseExhibits courtCase={courtCase} />
-      {role === 'partner' && safety?.kind !== 'abuse' && <PartnerChoices courtCase={courtCase} />}
+      {role === 'partner' && <PartnerChoices courtCase={courtCase} />}
       {role !== 'juror' && isBeforeJury(courtCase) && (
         <MenuGroup>
           <JuryRow courtCase={courtCase} />

@@ -31,6 +31,8 @@ export function PartnerChoices({ courtCase }: { courtCase: Case }): ReactNode {
     navigation.reset({ routes: [{ name: 'Tabs' }] });
     toast.success(t('deal.leave.done'));
   });
+  // A statement that tells of abuse is never public, and has its own way out.
+  if (courtCase.safety?.kind === 'abuse' && courtCase.heldWords === null) return null;
   return (
     <>
       <MenuGroup title={t('deal.choices')}>

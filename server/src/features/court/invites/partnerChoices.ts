@@ -1,13 +1,11 @@
 import { eq } from 'drizzle-orm';
-import type { Db } from '../../../platform/database/database';
 import { ApiError } from '../../../platform/http/apiError';
-import { publish } from '../../events';
 import { recordNotice } from '../../notices/recordNotice';
 import type { Services } from '../../services';
 import { tellParties } from '../cases/caseEvents';
-import { partnerIds, partyIds, type CaseFile } from '../cases/caseFile';
+import { saveConsent, tellOfChoice } from '../cases/consent';
 import { disclosureOf, statementOf } from '../cases/disclosures';
-import { lockCase, openCase, partnerAgrees, type Standing } from '../cases/standing';
+import { lockCase, openCase, type Standing } from '../cases/standing';
 import { cases, statements } from '../cases/tables';
 import { lockOpenInvite } from './links';
 
@@ -27,12 +25,6 @@ export function askToTalk(
   });
 }
 
-/** Until version 2, the owner learns nothing of what the partner does with their statement. */
-function tellOfChoice(tx: Db, file: CaseFile): Promise<void> {
-  const userIds = file.second ? partyIds(file) : partnerIds(file);
-  return publish(tx, { type: 'frame', userIds, frame: { type: 'case.changed', caseId: file.id } });
-}
-
 export function setConsent(
   { db }: Services,
   caseId: string,
@@ -42,8 +34,7 @@ export function setConsent(
   return db.transaction(async (tx) => {
     const { file } = await lockCase(tx, caseId, partnerId, ['partner']);
     if (mayPublish && disclosureOf(file, 'B')) throw new ApiError('mustStayPrivate');
-    await tx.update(statements).set({ mayPublish }).where(statementOf(caseId, 'B'));
-    if (mayPublish !== partnerAgrees(file)) await tellOfChoice(tx, file);
+    await saveConsent(tx, file, mayPublish);
     return openCase(tx, caseId, partnerId);
   });
 }

@@ -1,4 +1,4 @@
-import type { Case, EarlierStep, Side, Verdict } from '@couple-verdict/contract';
+import type { Case, EarlierStep, SafetyKind, Side, Verdict } from '@couple-verdict/contract';
 import type { Caller } from '../../accounts/access';
 import type { Db } from '../../../platform/database/database';
 import { ApiError } from '../../../platform/http/apiError';
@@ -24,7 +24,7 @@ export interface Court {
   read(services: Services, caseId: string, caller: Caller): Promise<Case>;
   /** Holds the case's lock. It refuses all but the two, and gives null to one who has no verdict. */
   lock(tx: Db, caseId: string, userId: string): Promise<Party | null>;
-  noteDisclosure(tx: Db, caseId: string, side: Side): Promise<void>;
+  noteDisclosure(tx: Db, caseId: string, side: Side, kind: SafetyKind): Promise<void>;
 }
 
 export interface Acting {

@@ -26,7 +26,7 @@ export async function writeScreened(acting: Acting, { text, admit, save }: Writi
   await asParty(acting, async (tx, party) => {
     if (safetyKind) {
       await saveOwn(tx, party, { heldWords: text, safetyKind });
-      await court.noteDisclosure(tx, caseId, party.side);
+      await court.noteDisclosure(tx, caseId, party.side, safetyKind);
       return tell(tx, caseId, [userId]);
     }
     admit(party);

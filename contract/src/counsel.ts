@@ -15,6 +15,10 @@ export const COUNSELLOR_NAMES: Record<Language, Record<Counsellor, string>> = {
 
 export const counselQuestionSchema = z.object({ text: limitedText(TEXT_LIMITS.counselQuestion) });
 export const counselFollowUpSchema = z.object({ text: limitedText(TEXT_LIMITS.counselFollowUp) });
+export const counselAboutCaseSchema = z.object({
+  worry: limitedText(TEXT_LIMITS.counselAboutCase),
+  context: limitedText(TEXT_LIMITS.counselContext),
+});
 
 const counselTurnSchema = z.object({
   role: z.enum(['user', ...COUNSELLORS]),

@@ -13,6 +13,9 @@ export const TEXT_LIMITS = {
   chatSpeaker: { min: 1, max: 60 },
   comment: { min: 1, max: 500 },
   counselQuestion: { min: 20, max: 2000 },
+  /** These two are sent as one `counselQuestion`. */
+  counselAboutCase: { min: 20, max: 750 },
+  counselContext: { min: 0, max: 1200 },
   counselFollowUp: { min: 1, max: 2000 },
   postTitle: { min: 2, max: 60 },
   postBody: { min: 1, max: 3000 },

@@ -1,6 +1,7 @@
 import {
   cleanText,
   DEFAULT_LABELS,
+  isRelativeName,
   newCaseSchema,
   type Case,
   type CaseWording,
@@ -15,10 +16,24 @@ export interface CaseFormPart {
   control: Control<NewCase, unknown, NewCase>;
 }
 
-/** The labels of the user's last case are offered again. */
+/** Whoever was the partner now files, so the labels swap, and the other's "Me" is of no use. */
+function labelsFrom(last?: Case): Pick<NewCase, 'labelA' | 'labelB'> {
+  if (!last) return { labelA: '', labelB: '' };
+  if (last.role === 'owner') return wordingOf(last);
+  const asName = (label: string): string => (isRelativeName(label) ? '' : label);
+  return { labelA: asName(last.labelB), labelB: asName(last.labelA) };
+}
+
+/** The labels of an earlier case are offered again. */
 export function blankCase(last?: Case): NewCase {
-  const labels = last ? wordingOf(last) : { labelA: '', labelB: '' };
-  return { ...labels, title: '', story: '', exhibit: null, mode: 'normal', visibility: 'private' };
+  return {
+    ...labelsFrom(last),
+    title: '',
+    story: '',
+    exhibit: null,
+    mode: 'normal',
+    visibility: 'private',
+  };
 }
 
 /** A label left blank takes the default, which each reader then sees in their own language. */

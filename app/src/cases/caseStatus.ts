@@ -9,9 +9,10 @@ export function stepCount({ ticks }: Case): { done: number; total: number } {
   return { done: ticks?.filter((tick) => tick.done).length ?? 0, total: ticks?.length ?? 0 };
 }
 
+/** Once the reader has said whether it helped, their word outranks the ticks. */
 export function isMadeUp(courtCase: Case): boolean {
   const { done, total } = stepCount(courtCase);
-  return total > 0 && done === total;
+  return courtCase.makingUp?.checkIn.own?.helped ?? (total > 0 && done === total);
 }
 
 export function isLinkExpired({ invite }: Pick<Case, 'invite'>, now: Date = new Date()): boolean {
@@ -36,6 +37,7 @@ export function caseNote(courtCase: Case, t: TFunction): string {
   if (status === 'awaitingPartner' && courtCase.invite?.wantsToTalk) return t('deal.talk.wanted');
   if (status === 'awaitingPartner' && courtCase.invite)
     return t('trial.linkExpiresIn', { span: timeUntil(courtCase.invite.expiresAt) });
+  if (status === 'madeUp' && steps.done < steps.total) return t('makingUp.helpedNote');
   const note = t(`trial.note.${status}`);
   const isMending = steps.done > 0 && (status === 'judged' || status === 'final');
   return isMending ? `${note} · ${t('trial.stepsDone', steps)}` : note;

@@ -6,12 +6,13 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-type ButtonVariant = 'filled' | 'accent' | 'outline' | 'bare' | 'danger';
+type ButtonVariant = 'filled' | 'accent' | 'outline' | 'glass' | 'bare' | 'danger';
 
 const LOOKS: Record<ButtonVariant, { text: ColorName; fill?: ColorName; edge?: ColorName }> = {
   filled: { text: 'onBrand', fill: 'brand' },
   accent: { text: 'onAccent', fill: 'accent' },
   outline: { text: 'brandText', edge: 'brandText' },
+  glass: { text: 'onBrand', fill: 'glass', edge: 'glassLine' },
   bare: { text: 'brandText' },
   danger: { text: 'onBrand', fill: 'dangerFill' },
 };

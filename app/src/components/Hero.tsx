@@ -63,15 +63,22 @@ export function Hero({ eyebrow, title, subtitle, aside, children }: HeroProps): 
   );
 }
 
+interface HeroFigureProps {
+  label: string;
+  value: string;
+  /** One small line, where something else leads. */
+  quiet?: boolean;
+}
+
 /** The hero's translucent card, for one figure. */
-export function HeroFigure({ label, value }: { label: string; value: string }): ReactNode {
+export function HeroFigure({ label, value, quiet }: HeroFigureProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.figure}>
-      <AppText variant="small" color="onBrand" style={styles.figureLabel}>
+    <View style={[styles.figure, !quiet && styles.glass]}>
+      <AppText variant="small" color={quiet ? 'onBrandSoft' : 'onBrand'} style={styles.figureLabel}>
         {label}
       </AppText>
-      <AppText variant="heading" color="onBrand">
+      <AppText variant={quiet ? 'small' : 'heading'} weight="heavy" color="onBrand">
         {value}
       </AppText>
     </View>
@@ -104,6 +111,8 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.lg,
+  },
+  glass: {
     paddingVertical: space.md,
     borderRadius: corner.lg,
     borderWidth: 1,

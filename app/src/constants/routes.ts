@@ -13,12 +13,12 @@ export type TabParams = {
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  NewCase: { fromCaseId?: string; help?: 'questions' } | undefined;
+  NewCase: { fromCaseId?: string; repeats?: string; help?: 'questions' } | undefined;
   Verdict: { caseId: string; view?: 'ruling' | 'makeUp' | 'replay' };
   /** With no token, it says that the link cannot be found. */
   PartnerStatement: { token: string } | undefined;
   JuryCase: { caseId: string };
-  NewCounsel: undefined;
+  NewCounsel: { caseId?: string } | undefined;
   CounselThread: { threadId: string };
   BalanceArchive: undefined;
   Post: { postId: string };

@@ -62,6 +62,10 @@ export function latestOwnCase(): Case | undefined {
   return listedItems<Case>(queryKeys.caseList('mine')).find(({ role }) => role === 'owner');
 }
 
+export function cachedCase(caseId: string): Case | undefined {
+  return queryClient.getQueryData(queryKeys.case(caseId)) ?? findInLists(queryKeys.cases, caseId);
+}
+
 export function useFirstVerdict(caseId: string): UseQueryResult<Verdict> {
   return useQuery({
     queryKey: queryKeys.verdict(caseId, 1),
@@ -75,13 +79,13 @@ export function useFirstVerdict(caseId: string): UseQueryResult<Verdict> {
  * `replaces` is a case with no verdict, which goes when this one is filed.
  */
 export function useFileCase(
-  { draftKey, replaces }: { draftKey: string; replaces?: string },
+  { draftKey, replaces, repeats }: { draftKey: string; replaces?: string; repeats?: string },
   onFiled: (courtCase: Case) => void,
 ): Write<NewCase, Case> {
   return useWrite({
     allowGuest: true,
     send: (body: NewCase) =>
-      api('POST /cases', { query: { replaces }, header: sendKeyOf(draftKey), body }),
+      api('POST /cases', { query: { replaces, repeats }, header: sendKeyOf(draftKey), body }),
     refreshes: [queryKeys.cases, queryKeys.me],
     quiet: ['dailyLimit'],
     onSuccess: (courtCase) => {
@@ -180,19 +184,4 @@ export function useRetryHearing(caseId: string): Write<void, unknown> {
   // The reply waits for the whole hearing. Without a socket, only a read shows that it has begun.
   useQuery({ ...caseQuery(caseId), enabled: retry.isPending, refetchInterval: RETRY_POLL_MS });
   return retry;
-}
-
-export interface Tick {
-  position: number;
-  done: boolean;
-}
-
-export function useTickStep(caseId: string): Write<Tick, Case> {
-  return useWrite({
-    allowGuest: true,
-    send: ({ position, done }: Tick) =>
-      api('PUT /cases/{id}/ticks/{position}', { path: { id: caseId, position }, body: { done } }),
-    refreshes: [queryKeys.case(caseId), queryKeys.cases],
-    onSuccess: rememberCase,
-  });
 }

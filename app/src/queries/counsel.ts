@@ -32,8 +32,9 @@ export function useCounselThread(threadId: string): UseQueryResult<CounselThread
   });
 }
 
-export function counselDraftKey(threadId = 'new'): string {
-  return `counsel:${threadId}`;
+/** A thread's follow-up, and a question about a case, each have a draft of their own. */
+export function counselDraftKey(threadOrCaseId = 'new'): string {
+  return `counsel:${threadOrCaseId}`;
 }
 
 function rememberThread(thread: CounselThread): CounselThread {
@@ -46,17 +47,18 @@ function rememberThread(thread: CounselThread): CounselThread {
 
 /** A guest's worry is sent too: the server refuses it, but its refusal may carry helplines. */
 export function useStartCounsel(
+  draftKey: string,
   onSent: (thread: CounselThread) => void,
 ): Write<Message, CounselThread> {
   return useWrite({
     allowGuest: true,
     send: (message: Message) =>
       api('POST /counsel/threads', {
-        header: { ...AT_ONCE, ...sendKeyOf(counselDraftKey()) },
+        header: { ...AT_ONCE, ...sendKeyOf(draftKey) },
         body: message,
       }).then(rememberThread),
     onSuccess: (thread) => {
-      discardDraft(counselDraftKey());
+      discardDraft(draftKey);
       onSent(thread);
     },
     refreshes: CHANGED_BY_ASKING,

@@ -11,6 +11,7 @@ export { filing } from './filing';
 export { form } from './form';
 export { invite } from './invite';
 export { jury } from './jury';
+export { makingUp } from './makingUp';
 export { me } from './me';
 export { replay } from './replay';
 export { safety } from './safety';

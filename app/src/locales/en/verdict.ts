@@ -89,13 +89,6 @@ export const verdict = {
     seal: { oneHeard: 'FIRST', bothHeard: 'FINAL' },
     colophon: 'Not a real court’s judgment. Model: {{model}}',
   },
-  next: {
-    own: 'Your next step',
-    together: 'Your next step, together',
-    done: 'You’ve done your part',
-    theirTurn: 'What is left is your partner’s to do.',
-    nothing: 'Nothing is left to do.',
-  },
   theirWords: { title: 'In {{name}}’s own words', more: 'Read it all', less: 'Show less' },
   oneSide: {
     title: 'Only one side was heard',

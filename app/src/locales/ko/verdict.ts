@@ -85,13 +85,6 @@ export const verdict: Translation<typeof english> = {
     seal: { oneHeard: '1심 선고', bothHeard: '확정' },
     colophon: '실제 법원의 판결이 아니에요. 모델: {{model}}',
   },
-  next: {
-    own: '지금 내가 할 일',
-    together: '이제 함께 할 일',
-    done: '내 몫은 다 했어요',
-    theirTurn: '남은 건 상대방의 몫이에요.',
-    nothing: '남은 일이 없어요.',
-  },
   theirWords: { title: '{{name, subject}} 직접 쓴 말', more: '전체 읽기', less: '접기' },
   oneSide: {
     title: '한쪽 이야기만 들은 판결이에요',

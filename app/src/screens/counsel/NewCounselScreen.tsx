@@ -1,72 +1,41 @@
-import { COUNSELLORS, counselQuestionSchema, TEXT_LIMITS } from '@couple-verdict/contract';
+import { counselQuestionSchema, TEXT_LIMITS } from '@couple-verdict/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Banner, Button, Card, DetailHeader, Field, SafetyNotice, Screen } from '../../components';
-import { space } from '../../constants';
+import { Field } from '../../components';
 import type { ScreenProps } from '../../constants/routes';
-import { counselDraftKey, useStartCounsel } from '../../queries/counsel';
-import { useSessionStatus } from '../../stores/session';
+import { counselDraftKey } from '../../queries/counsel';
 import { useSchemaForm } from '../../sync/useSchemaForm';
-import { AiNote, CounsellorIntro, useCounsellorNames } from './counsellors';
-import { useReveal } from './useReveal';
+import { AboutCase } from './AboutCase';
+import { Asking } from './Asking';
 
-export default function NewCounselScreen({ navigation }: ScreenProps<'NewCounsel'>): ReactNode {
+export default function NewCounselScreen({ route }: ScreenProps<'NewCounsel'>): ReactNode {
+  const caseId = route.params?.caseId;
+  return caseId ? <AboutCase key={caseId} caseId={caseId} /> : <AnyWorry />;
+}
+
+function AnyWorry(): ReactNode {
   const { t } = useTranslation();
-  const names = useCounsellorNames();
-  const isGuest = useSessionStatus() === 'guest';
-  const [scroller, reveal] = useReveal();
-  const form = useSchemaForm({
+  const draftKey = counselDraftKey();
+  const { control, handleSubmit } = useSchemaForm({
     schema: counselQuestionSchema,
     names: { text: t('counsel.worry') },
     defaultValues: { text: '' },
-    draftKey: counselDraftKey(),
+    draftKey,
   });
-  const start = useStartCounsel(({ id }) => {
-    if (navigation.isFocused()) navigation.replace('CounselThread', { threadId: id });
-  });
-
   return (
-    <Screen
-      header={<DetailHeader title={t('counsel.start')} />}
-      scrollProps={{ ref: scroller }}
-      footer={
-        <Button
-          label={t('counsel.ask', names)}
-          busy={start.isPending}
-          onPress={form.handleSubmit((question) => start.run(question))}
+    <Asking draftKey={draftKey} onAsk={(send) => handleSubmit(({ text }) => send(text))()}>
+      {(readOnly) => (
+        <Field
+          multiline
+          control={control}
+          name="text"
+          label={t('counsel.worry')}
+          hint={t('counsel.worryHint')}
+          placeholder={t('counsel.worryExample')}
+          limit={TEXT_LIMITS.counselQuestion}
+          readOnly={readOnly}
         />
-      }
-    >
-      <Field
-        multiline
-        control={form.control}
-        name="text"
-        label={t('counsel.worry')}
-        hint={t('counsel.worryHint')}
-        placeholder={t('counsel.worryExample')}
-        limit={TEXT_LIMITS.counselQuestion}
-        readOnly={start.isPending}
-      />
-      {start.safety && (
-        <View onLayout={reveal} style={styles.refusal}>
-          <SafetyNotice notice={start.safety} />
-          {isGuest && (
-            <Banner
-              message={t('counsel.signInFirst', names)}
-              action={{ label: t('common.signIn'), onPress: () => navigation.navigate('SignIn') }}
-            />
-          )}
-        </View>
       )}
-      <Card>
-        {COUNSELLORS.map((who) => (
-          <CounsellorIntro key={who} who={who} />
-        ))}
-      </Card>
-      <AiNote />
-    </Screen>
+    </Asking>
   );
 }
-
-const styles = StyleSheet.create({ refusal: { gap: space.md } });

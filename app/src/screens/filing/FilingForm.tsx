@@ -16,7 +16,7 @@ import {
   Screen,
 } from '../../components';
 import type { ScreenProps } from '../../constants/routes';
-import { latestOwnCase, useFileCase } from '../../queries/cases';
+import { cachedCase, latestOwnCase, useFileCase } from '../../queries/cases';
 import { useMe } from '../../queries/me';
 import { discardDraft } from '../../sync/drafts';
 import { useSchemaForm } from '../../sync/useSchemaForm';
@@ -39,14 +39,15 @@ export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'NewCase'>['navigation']>();
   const { params } = useRoute<ScreenProps<'NewCase'>['route']>();
-  const [blank] = useState(() => blankCase(latestOwnCase()));
+  const repeats = params?.repeats;
+  const [blank] = useState(() => blankCase(repeats ? cachedCase(repeats) : latestOwnCase()));
   const requestsLeft = useMe().data?.aiRequestsLeft;
   const scroller = useRef<ScrollView>(null);
   const { holdCardEnd, onCardLayout, scrollProps } = useCardEndInView(scroller);
   const [toPublish, setToPublish] = useState<NewCase | null>(null);
   const [clearing, setClearing] = useState(false);
 
-  const draftKey = caseDraftKey(earlier?.id);
+  const draftKey = caseDraftKey(repeats ? `again:${repeats}` : earlier?.id);
   const replaces = earlier?.verdict ? undefined : earlier?.id;
   const names = {
     title: t('filing.caseTitle.label'),
@@ -63,7 +64,7 @@ export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
   });
   const { control, handleSubmit, reset, setValue, formState } = caseForm;
   useSuggestedTitle(caseForm);
-  const filing = useFileCase({ draftKey, replaces }, ({ id }) => {
+  const filing = useFileCase({ draftKey, replaces, repeats }, ({ id }) => {
     if (navigation.isFocused()) navigation.replace('Verdict', { caseId: id });
   });
 
@@ -128,6 +129,13 @@ export function FilingForm({ earlier }: { earlier?: Case }): ReactNode {
     >
       {refusal && <Refusal error={refusal} />}
       <ModelStatus />
+      {repeats ? (
+        <Banner
+          icon="repeat"
+          title={t('makingUp.again.title')}
+          message={t('makingUp.again.afresh')}
+        />
+      ) : null}
       {replaces ? <Banner icon="create-outline" message={t('filing.replaces')} /> : null}
       <Card onLayout={onCardLayout}>
         <Field

@@ -6,8 +6,12 @@ import { useCase } from '../../queries/cases';
 import { FilingForm } from './FilingForm';
 
 export default function NewCaseScreen({ route }: ScreenProps<'NewCase'>): ReactNode {
-  const fromCaseId = route.params?.fromCaseId;
-  return fromCaseId ? <Refiling key={fromCaseId} caseId={fromCaseId} /> : <FilingForm />;
+  const { fromCaseId, repeats } = route.params ?? {};
+  return fromCaseId ? (
+    <Refiling key={fromCaseId} caseId={fromCaseId} />
+  ) : (
+    <FilingForm key={repeats} />
+  );
 }
 
 function Refiling({ caseId }: { caseId: string }): ReactNode {

@@ -13,7 +13,7 @@ import { InviteSheet } from './inviting/InviteSheet';
 import { discardLinkDrafts } from './inviting/useLinkDrafts';
 import { CaseMenu } from './CaseMenu';
 import { FirstRulingSheet } from './FirstRulingSheet';
-import { lineDraftKey } from './makeUp/SendLineSheet';
+import { discardMakingUpDrafts } from './makeUp/drafts';
 import { ShareSheet } from './sharing/ShareSheet';
 
 export type SheetName =
@@ -53,7 +53,7 @@ export function CaseSheets({ courtCase, sheet, openSheet }: CaseSheetsProps): Re
   const deletion = useDeleteCase(id, () => {
     discardDraft(caseDraftKey(id));
     discardLinkDrafts(id);
-    verdict?.detail.steps.forEach((_step, place) => discardDraft(lineDraftKey(verdict.id, place)));
+    discardMakingUpDrafts(courtCase);
     onClose();
     goBack();
     toast.success(t('verdict.deletion.done'));

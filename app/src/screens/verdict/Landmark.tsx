@@ -2,7 +2,8 @@ import { createContext, use, useCallback, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import type { PartName } from './paper/paperWords';
 
-export type LandmarkName = PartName | 'contents' | 'paperEnd' | 'makeUp' | `step ${number}`;
+export type LandmarkName =
+  PartName | 'contents' | 'paperEnd' | 'makeUp' | 'rule' | 'checkIn' | `step ${number}`;
 
 /** The views of the screen's one scroll that can be jumped to. A sheet has none. */
 export const Landmarks = createContext<Map<LandmarkName, View> | null>(null);

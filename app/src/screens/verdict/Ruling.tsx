@@ -4,7 +4,9 @@ import { Disclaimer, MenuGroup, SafetyNotice, type ButtonProps } from '../../com
 import { isBeforeJury } from '../../cases/caseStatus';
 import type { OpenSheet } from './CaseSheets';
 import { JuryRow } from './JuryRow';
-import { Landmark } from './Landmark';
+import { Landmark, type LandmarkName } from './Landmark';
+import { EarlierRule } from './makeUp/EarlierRule';
+import { HeldWords } from './makeUp/HeldWords';
 import { NextStep } from './NextStep';
 import { OneSideHeard } from './OneSideHeard';
 import { Contents } from './paper/Contents';
@@ -26,7 +28,7 @@ interface RulingProps {
   courtCase: Case;
   openSheet: OpenSheet;
   openPart: (part: PartName) => void;
-  openStep: (position: number) => void;
+  openStep: (place: LandmarkName) => void;
   otherAction?: ButtonProps;
 }
 
@@ -42,10 +44,14 @@ export function Ruling({
   otherAction,
 }: RulingProps): ReactNode {
   const { verdict, safety, invite, firstRatio, role, state, progress } = courtCase;
+  const { id, heldWords, earlierCaseId } = courtCase;
   return (
     <>
       {safety && <SafetyNotice notice={safety} />}
-      {role === 'partner' && safety?.kind === 'abuse' && <OwnStatement courtCase={courtCase} />}
+      {heldWords !== null && <HeldWords caseId={id} text={heldWords} />}
+      {role === 'partner' && safety?.kind === 'abuse' && !heldWords && (
+        <OwnStatement courtCase={courtCase} />
+      )}
       {progress && <Hearing courtCase={courtCase} progress={progress} />}
       <Unfinished courtCase={courtCase} otherAction={otherAction} />
       {verdict && (
@@ -57,12 +63,13 @@ export function Ruling({
             onOpenFirst={role === 'owner' ? () => openSheet('firstRuling') : undefined}
           />
           <Disclaimer />
-          <NextStep courtCase={courtCase} verdict={verdict} onOpen={openStep} />
+          <NextStep courtCase={courtCase} onOpen={openStep} />
           <Landmark name="contents">
             <Contents onOpen={openPart} />
           </Landmark>
         </>
       )}
+      {verdict && earlierCaseId && <EarlierRule caseId={earlierCaseId} />}
       {verdict?.version === 2 && <TheirWords courtCase={courtCase} verdict={verdict} />}
       {verdict?.version === 2 && firstRatio && (
         <WhatChanged courtCase={courtCase} before={firstRatio} after={verdict} />

@@ -15,11 +15,13 @@ import type { ScreenProps } from '../../constants/routes';
 import { useCase, useEraseStatement, useRetryHearing } from '../../queries/cases';
 import { ReplayView } from './replay/ReplayView';
 import { caseCaption, isMadeUp } from '../../cases/caseStatus';
+import { nextMove } from '../../cases/nextMove';
 import { CaseSheets, type SheetName } from './CaseSheets';
 import { useOpenJury } from './JuryRow';
 import { Landmark, Landmarks } from './Landmark';
 import { MakeUp } from './makeUp/MakeUp';
 import { nextActions, type CaseAction } from './nextActions';
+import { placeOf } from './NextStep';
 import { Contents } from './paper/Contents';
 import { Ruling } from './Ruling';
 import { SectionStrip } from './SectionStrip';
@@ -27,18 +29,28 @@ import { useSections } from './useSections';
 
 export default function VerdictScreen(props: ScreenProps<'Verdict'>): ReactNode {
   const { t } = useTranslation();
+  const query = useCase(props.route.params.caseId);
   return (
-    <QueryScreen query={useCase(props.route.params.caseId)} title={t('verdict.title')}>
-      {(courtCase) => <OpenCase key={courtCase.id} courtCase={courtCase} {...props} />}
+    <QueryScreen query={query} title={t('verdict.title')}>
+      {(courtCase) => (
+        <OpenCase
+          // Helplines that take the verdict's place are read from the top.
+          key={`${courtCase.id} ${Boolean(courtCase.heldWords) && !courtCase.verdict}`}
+          courtCase={courtCase}
+          isFresh={query.isFetchedAfterMount}
+          {...props}
+        />
+      )}
     </QueryScreen>
   );
 }
 
 function OpenCase({
   courtCase,
+  isFresh,
   route,
   navigation,
-}: ScreenProps<'Verdict'> & { courtCase: Case }): ReactNode {
+}: ScreenProps<'Verdict'> & { courtCase: Case; isFresh: boolean }): ReactNode {
   const { t } = useTranslation();
   const { id, verdict, role, invite, safety } = courtCase;
   const [sheet, openSheet] = useState<SheetName | null>(null);
@@ -46,8 +58,10 @@ function OpenCase({
   // No question and no toast: someone may be about to look at this phone.
   const erasure = useEraseStatement(id, () => navigation.reset({ routes: [{ name: 'Tabs' }] }));
   const openJury = useOpenJury(id);
-  const sections = useSections(verdict ? route.params.view : 'ruling', (view) =>
-    navigation.setParams({ view }),
+  const sections = useSections(
+    verdict ? route.params.view : 'ruling',
+    (view) => navigation.setParams({ view }),
+    { place: placeOf(nextMove(courtCase, new Date())), isSure: isFresh },
   );
   const { current, reading, open, openPart, openStep, showEnding } = sections;
 

@@ -8,6 +8,7 @@ export function nextActions(courtCase: Case): CaseAction[] {
   const { role, can, verdict, firstRatio, invite } = courtCase;
   const status = caseStatus(courtCase);
   if (role === 'juror') return ['vote'];
+  if (courtCase.heldWords && !verdict) return [];
   if (role === 'partner' && courtCase.safety?.kind === 'abuse')
     return can.retry ? ['erase', 'retry'] : ['erase'];
   if (status === 'notHeard') return ['refile'];

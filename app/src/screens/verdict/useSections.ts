@@ -1,4 +1,4 @@
-import { useRef, useState, type Ref } from 'react';
+import { useEffect, useRef, useState, type Ref } from 'react';
 import type { ScrollView, ScrollViewProps, View, ViewProps } from 'react-native';
 import { space } from '../../constants';
 import { useReducedMotion } from '../../utils/motion';
@@ -17,7 +17,7 @@ interface Sections {
   reading: PartName | 'opening' | null;
   open: (section: Section) => void;
   openPart: (part: PartName) => void;
-  openStep: (position: number) => void;
+  openStep: (place: LandmarkName) => void;
   /** Scrolls to what follows the last step, unless the reader is still in the ruling. */
   showEnding: () => void;
   scrollProps: ScrollViewProps & { ref: Ref<ScrollView> };
@@ -26,8 +26,19 @@ interface Sections {
   landmarks: Map<LandmarkName, View>;
 }
 
+/** Where Make up opens for a reader who comes from another screen. */
+interface Entrance {
+  place: LandmarkName;
+  /** False while it rests on the device's copy of the case. */
+  isSure: boolean;
+}
+
 /** Ruling and Make up share one scroll, which the strip and the contents follow and jump within. */
-export function useSections(view: Section | undefined, setView: (view: Section) => void): Sections {
+export function useSections(
+  view: Section | undefined,
+  setView: (view: Section) => void,
+  entrance: Entrance,
+): Sections {
   const animated = !useReducedMotion();
   const scroller = useRef<ScrollView>(null);
   const page = useRef<View>(null);
@@ -35,6 +46,8 @@ export function useSections(view: Section | undefined, setView: (view: Section) 
   const tops = useRef(new Map<LandmarkName, number>());
   const [scrolledTo, setScrolledTo] = useState<Section>('ruling');
   const [reading, setReading] = useState<Sections['reading']>(null);
+  const isArriving = useRef(view === 'makeUp');
+  const guessedPlace = useRef<LandmarkName>(null);
 
   function measure(name: LandmarkName, onMeasured: (top: number) => void): void {
     if (page.current)
@@ -44,6 +57,18 @@ export function useSections(view: Section | undefined, setView: (view: Section) 
   function jumpTo(name: LandmarkName, margin: number, glides = animated): void {
     measure(name, (top) => scroller.current?.scrollTo({ y: top - margin, animated: glides }));
   }
+
+  function enterMakeUp(): void {
+    jumpTo(isArriving.current ? entrance.place : 'makeUp', space.lg, false);
+    if (isArriving.current && !entrance.isSure) guessedPlace.current = entrance.place;
+    isArriving.current = false;
+  }
+
+  useEffect(() => {
+    if (!entrance.isSure || !guessedPlace.current) return;
+    if (guessedPlace.current !== entrance.place) jumpTo(entrance.place, space.lg);
+    guessedPlace.current = null;
+  });
 
   return {
     current: view === 'replay' ? view : scrolledTo,
@@ -59,7 +84,7 @@ export function useSections(view: Section | undefined, setView: (view: Section) 
       else scroller.current?.scrollTo({ y: 0, animated });
     },
     openPart: (part) => jumpTo(part, PART_MARGIN),
-    openStep: (position) => jumpTo(`step ${position}`, space.lg),
+    openStep: (place) => jumpTo(place, space.lg),
     showEnding() {
       if (scrolledTo === 'makeUp') scroller.current?.scrollToEnd({ animated });
     },
@@ -67,7 +92,7 @@ export function useSections(view: Section | undefined, setView: (view: Section) 
       ref: page,
       collapsable: false,
       onLayout() {
-        if (tops.current.size === 0 && view === 'makeUp') jumpTo(view, space.lg, false);
+        if (tops.current.size === 0 && view === 'makeUp') enterMakeUp();
         for (const name of landmarks.keys()) measure(name, (top) => tops.current.set(name, top));
       },
     },

@@ -5,10 +5,6 @@ import { Button, Sheet, TextField } from '../../../components';
 import { useDraft } from '../../../sync/drafts';
 import { shareText } from '../../../services/share';
 
-export function lineDraftKey(verdictId: string, position: number): string {
-  return `line:${verdictId}:${position}`;
-}
-
 interface SendLineSheetProps {
   line: string;
   draftKey: string;

@@ -1,34 +1,29 @@
+import type { Verdict } from '@couple-verdict/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { CouplesStep } from '../../../cases/nextMove';
 import { Icon, Touchable } from '../../../components';
 import { corner, space } from '../../../constants';
-import { useTickStep } from '../../../queries/cases';
+import { useTickStep } from '../../../queries/makingUp';
 import { haptics } from '../../../services/haptics';
 import { themedStyles } from '../../../stores/theme';
 
-interface StepTickProps {
-  caseId: string;
-  position: number;
-  label: string;
-  done: boolean;
-  canTick: boolean;
-}
-
-export function StepTick({ caseId, position, label, done, canTick }: StepTickProps): ReactNode {
+export function StepTick({ verdict, step }: { verdict: Verdict; step: CouplesStep }): ReactNode {
+  const { position, action, done, canTick } = step;
   const styles = useStyles();
-  const tick = useTickStep(caseId);
+  const tick = useTickStep(verdict.caseId, position);
   const checked = tick.isPending && tick.input ? tick.input.done : done;
   return (
     <Touchable
       role="checkbox"
-      aria-label={label}
+      aria-label={action}
       aria-checked={checked}
       aria-busy={tick.isPending}
       disabled={!canTick}
       style={styles.target}
       onPress={() => {
         haptics.tap();
-        tick.run({ position, done: !checked });
+        tick.run({ done: !checked, verdictId: verdict.id });
       }}
     >
       <View style={[styles.ring, !canTick && styles.theirs, checked && styles.checked]}>

@@ -12,6 +12,7 @@ import { OWN_SIDE } from '../../../cases/partyNames';
 import { Landmark } from '../Landmark';
 import { paperWords, PARTS, rulingName, type PaperWords } from './paperWords';
 import { PartBody } from './PartBody';
+import { RuleAnnex } from './RuleAnnex';
 import { Seal } from './Seal';
 
 /** The most that keeps the title's one word whole on a small phone. */
@@ -32,6 +33,7 @@ export function CourtPaper({ courtCase, verdict }: CourtPaperProps): ReactNode {
   const language = content.language ?? appLanguage;
   const words = paperWords(courtCase, language);
   const { t, names } = words;
+  const rule = courtCase.makingUp?.rule;
   const ownSide = OWN_SIDE[courtCase.role];
   const party = (side: Side): string =>
     side === ownSide ? t('verdict.paper.you', { name: names[side] }) : names[side];
@@ -97,7 +99,11 @@ export function CourtPaper({ courtCase, verdict }: CourtPaperProps): ReactNode {
         );
       })}
 
-      {verdict && <Signature verdict={verdict} words={words} tone={judgeTone(courtCase)} />}
+      {verdict && (
+        <Signature verdict={verdict} words={words} tone={judgeTone(courtCase)}>
+          {rule && verdict.version === 2 && <RuleAnnex {...{ rule, words, language }} />}
+        </Signature>
+      )}
     </Card>
   );
 }
@@ -106,9 +112,10 @@ interface SignatureProps {
   verdict: Verdict;
   words: PaperWords;
   tone: Mode;
+  children: ReactNode;
 }
 
-function Signature({ verdict, words: { t }, tone }: SignatureProps): ReactNode {
+function Signature({ verdict, words: { t }, tone, children }: SignatureProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { language, model } = verdict.detail;
@@ -129,6 +136,7 @@ function Signature({ verdict, words: { t }, tone }: SignatureProps): ReactNode {
         </View>
         <Seal word={t(`verdict.paper.seal.${rulingName(verdict)}`)} size={80} color={colors.bad} />
       </View>
+      {children}
       <Landmark name="paperEnd" style={styles.doubleRule} />
       <AppText variant="caption" color="textSoft" align="center">
         {t('verdict.paper.colophon', { model })}

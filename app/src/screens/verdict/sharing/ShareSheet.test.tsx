@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { renderPart } from '../../../../testing';
-import { judgedCase, sampleVerdict } from '../../../../testing/sampleCases';
+import { judgedCase, makingUp, sampleVerdict } from '../../../../testing/sampleCases';
 import { printPage } from '../../../services/print';
 import { ShareSheet } from './ShareSheet';
 
@@ -46,14 +46,23 @@ test('a failed capture can be tried again, and the previewed file goes to the sh
 });
 
 test('the print dialog gets a page with users’ text escaped, and none of the story', async () => {
-  await openSheet(judgedCase({ title: '<script>alert(1)</script>', labelB: '<img src=x>' }));
+  const rule = { text: 'We text <script> first.', agreedAt: '2027-01-07T12:00:00.000Z' };
+  const proposedRule = { text: 'Not yet agreed.', by: 'B' } as const;
+  await openSheet(
+    judgedCase({
+      title: '<script>alert(1)</script>',
+      labelB: '<img src=x>',
+      makingUp: makingUp('A', { rule, proposedRule }),
+    }),
+  );
   fireEvent.press(screen.getByText('Print or save as PDF'));
   await waitFor(() => expect(printAsync).toHaveBeenCalled());
 
   const [{ html }] = jest.mocked(printAsync).mock.lastCall!;
   expect(html).toContain('&#60;script&#62;alert(1)');
   expect(html).toContain('The partner shall book the dinner again.');
-  expect(html).not.toMatch(/<script|<img|I sat there/);
+  expect(html).toMatch(/Our rule.+We text &#60;script&#62; first.+Agreed by both on January/s);
+  expect(html).not.toMatch(/<script|<img|I sat there|Not yet agreed/);
 });
 
 test('a printer’s failure is shown, but a closed print dialog is no failure', async () => {

@@ -40,6 +40,8 @@ small, .ratio { font: 9pt/1.5 "Pretendard Variable", system-ui, sans-serif; colo
 .total .ratio { font-size: 14pt; font-weight: 700; color: inherit; }
 .total .bar i { height: 9pt; }
 .headline { margin-top: 10pt; font-size: 14pt; }
+.rule { margin-top: 14pt; padding: 4pt 14pt 12pt; border: 1.5pt solid ${INK.sideB}; border-radius: 10pt; text-align: center; break-inside: avoid; }
+.rule b { white-space: pre-line; }
 .signature { padding: 8pt 0; display: flex; justify-content: flex-end; align-items: center; gap: 12pt; margin-right: 8pt; }
 .signature > svg { width: 56px; height: 56px; }
 .seal { position: relative; width: ${SEAL_SIZE}px; height: ${SEAL_SIZE}px; color: ${INK.bad}; transform: rotate(${SEAL_TILT}); }
@@ -83,6 +85,16 @@ function paragraphsOf(part: PartName, { detail }: Verdict, words: PaperWords): (
     default:
       return detail[part];
   }
+}
+
+function ourRule({ makingUp }: Case, { t }: PaperWords, language: string): Markup | null {
+  if (!makingUp?.rule) return null;
+  const { text, agreedAt } = makingUp.rule;
+  return html`<div class="rule">
+    <h2>${t('makingUp.rule.onPaper')}</h2>
+    <p><b>${text}</b></p>
+    <small>${t('makingUp.rule.agreedOn', { date: formatDate(agreedAt, language) })}</small>
+  </div>`;
 }
 
 /** The whole verdict as a page. It may be handed on, so it holds no source quote or juror number. */
@@ -142,6 +154,7 @@ export function printedVerdict(courtCase: Case, verdict: Verdict): string {
             </div>
           </div>
         </div>
+        ${ourRule(courtCase, words, detail.language)}
         ${section(t('verdict.makeUp.titleForOthers'), steps)}
         ${section(t('verdict.oneSide.questions'), detail.questions)}
         <footer>

@@ -27,7 +27,7 @@ interface UnfinishedProps {
 export function Unfinished({ courtCase, otherAction }: UnfinishedProps): ReactNode {
   const { t } = useTranslation();
   const { failure, firstRatio, role } = courtCase;
-  if (role === 'juror') return null;
+  if (role === 'juror' || (courtCase.heldWords && !courtCase.verdict)) return null;
   if (caseStatus(courtCase) === 'notHeard')
     return (
       <NoteCard

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, GradientPanel, Icon, Touchable } from '../components';
 import { space } from '../constants';
+import { rulingCaption } from './caseStatus';
 import { FaultBar } from './FaultBar';
 import { judgeTone } from './judgeArt';
 import { JudgeFace } from './JudgeFace';
@@ -63,8 +64,7 @@ interface RatioCardProps {
 export function RatioCard({ courtCase, verdict, onOpenFirst }: RatioCardProps): ReactNode {
   const { t } = useTranslation();
   const names = usePartyNames(courtCase);
-  const isFinal = verdict.version > 1;
-  const firstRatio = isFinal ? courtCase.firstRatio : null;
+  const firstRatio = verdict.version > 1 ? courtCase.firstRatio : null;
   const { headline, language } = verdict.detail;
   const first = firstRatio && (
     <AppText variant="caption" color="onBrandSoft" style={styles.shrink}>
@@ -90,7 +90,7 @@ export function RatioCard({ courtCase, verdict, onOpenFirst }: RatioCardProps): 
             )}
           </View>
           <AppText variant="caption" color="onBrandSoft">
-            {t(isFinal ? 'trial.ratio.bothHeard' : 'trial.ratio.oneHeard')}
+            {rulingCaption(verdict, t)}
           </AppText>
         </View>
       </View>

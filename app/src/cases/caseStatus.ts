@@ -1,4 +1,4 @@
-import { isBeingHeard, type Case } from '@couple-verdict/contract';
+import { isBeingHeard, type Case, type Verdict } from '@couple-verdict/contract';
 import type { TFunction } from 'i18next';
 import { timeUntil } from '../locales/dates';
 
@@ -47,6 +47,12 @@ export function caseNote(courtCase: Case, t: TFunction): string {
 export function caseCaption({ caseNo, hidden, visibility }: Case, t: TFunction): string {
   const audience = hidden && visibility === 'public' ? 'hidden' : visibility;
   return `${t(`trial.audience.${audience}`)} · ${t('trial.caseNo', { caseNo })}`;
+}
+
+/** Which of a case's rulings this is, and who was heard for it. */
+export function rulingCaption({ version, amended }: Verdict, t: TFunction): string {
+  if (amended) return t('corrections.amend.ruling');
+  return t(version > 1 ? 'trial.ratio.bothHeard' : 'trial.ratio.oneHeard');
 }
 
 export function isBeforeJury({ visibility, hidden, verdict }: Case): boolean {

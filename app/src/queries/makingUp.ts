@@ -26,7 +26,7 @@ function usePartyWrite<Input>(
   });
 }
 
-function useWording<Input extends { text: string | null }>(
+export function useWording<Input extends { text: string | null }>(
   caseId: string,
   send: (input: Input) => Promise<Case>,
   onSaved?: () => void,

@@ -3,6 +3,7 @@ export { balance } from './balance';
 export { board } from './board';
 export { common } from './common';
 export { community } from './community';
+export { corrections } from './corrections';
 export { counsel } from './counsel';
 export { deal } from './deal';
 export { errors } from './errors';

@@ -33,6 +33,13 @@ export function CaseMenu({ courtCase, openSheet, onMakePrivate }: CaseMenuProps)
       )}
       {role === 'partner' && <PartnerConsent courtCase={courtCase} />}
       {isBeforeJury(courtCase) && <JuryRow courtCase={courtCase} onLeave={() => openSheet(null)} />}
+      {can.amend && (
+        <MenuRow
+          icon="add"
+          label={t('corrections.amend.open')}
+          onPress={() => openSheet('amend')}
+        />
+      )}
       {isOwner && verdict?.version === 2 && (
         <MenuRow
           icon="time-outline"

@@ -12,6 +12,8 @@ import { PublishSheet } from '../../cases/PublishSheet';
 import { InviteSheet } from './inviting/InviteSheet';
 import { discardLinkDrafts } from './inviting/useLinkDrafts';
 import { CaseMenu } from './CaseMenu';
+import { AmendSheet } from './correcting/AmendSheet';
+import { discardCorrectionDrafts } from './correcting/drafts';
 import { FirstRulingSheet } from './FirstRulingSheet';
 import { discardMakingUpDrafts } from './makeUp/drafts';
 import { ShareSheet } from './sharing/ShareSheet';
@@ -19,6 +21,7 @@ import { ShareSheet } from './sharing/ShareSheet';
 export type SheetName =
   | 'menu'
   | 'invite'
+  | 'amend'
   | 'share'
   | 'publish'
   | 'firstRuling'
@@ -52,6 +55,7 @@ export function CaseSheets({ courtCase, sheet, openSheet }: CaseSheetsProps): Re
   });
   const deletion = useDeleteCase(id, () => {
     discardDraft(caseDraftKey(id));
+    discardCorrectionDrafts(courtCase);
     discardLinkDrafts(id);
     discardMakingUpDrafts(courtCase);
     onClose();
@@ -88,6 +92,7 @@ export function CaseSheets({ courtCase, sheet, openSheet }: CaseSheetsProps): Re
       {can.invite && <InviteSheet {...named('invite')} courtCase={courtCase} />}
       <ReportSheet {...named('reportVerdict')} targetType="verdict" targetId={id} />
       <ReportSheet {...named('reportCase')} targetType="case" targetId={id} />
+      {sheet === 'amend' && <AmendSheet courtCase={courtCase} onClose={onClose} />}
       {sheet === 'firstRuling' && <FirstRulingSheet courtCase={courtCase} onClose={onClose} />}
       {sheet === 'share' && verdict && (
         <ShareSheet key={verdict.id} courtCase={courtCase} verdict={verdict} onClose={onClose} />

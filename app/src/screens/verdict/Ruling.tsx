@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Disclaimer, MenuGroup, SafetyNotice, type ButtonProps } from '../../components';
 import { isBeforeJury } from '../../cases/caseStatus';
 import type { OpenSheet } from './CaseSheets';
+import { AmendButton, FailedAmendment } from './correcting/Amending';
 import { JuryRow } from './JuryRow';
 import { Landmark, type LandmarkName } from './Landmark';
 import { EarlierRule } from './makeUp/EarlierRule';
@@ -45,6 +46,7 @@ export function Ruling({
 }: RulingProps): ReactNode {
   const { verdict, safety, invite, firstRatio, role, state, progress } = courtCase;
   const { id, heldWords, earlierCaseId } = courtCase;
+  const amending = { courtCase, onAmend: () => openSheet('amend') };
   return (
     <>
       {safety && <SafetyNotice notice={safety} />}
@@ -69,6 +71,7 @@ export function Ruling({
           </Landmark>
         </>
       )}
+      <FailedAmendment {...amending} />
       {verdict && earlierCaseId && <EarlierRule caseId={earlierCaseId} />}
       {verdict?.version === 2 && <TheirWords courtCase={courtCase} verdict={verdict} />}
       {verdict?.version === 2 && firstRatio && (
@@ -83,7 +86,11 @@ export function Ruling({
         />
       )}
       {(verdict || (progress && state === 'judging')) && (
-        <CourtPaper courtCase={courtCase} verdict={verdict} />
+        <CourtPaper
+          courtCase={courtCase}
+          verdict={verdict}
+          afterFacts={<AmendButton {...amending} />}
+        />
       )}
       {verdict?.version === 1 && <OneSideHeard questions={verdict.detail.questions} />}
       <Statements courtCase={courtCase} />

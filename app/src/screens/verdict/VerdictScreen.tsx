@@ -1,5 +1,5 @@
 import type { Case } from '@couple-verdict/contract';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -64,6 +64,13 @@ function OpenCase({
     { place: placeOf(nextMove(courtCase, new Date())), isSure: isFresh },
   );
   const { current, reading, open, openPart, openStep, showEnding } = sections;
+
+  // An amendment takes the ruling away, and what replaces it begins at the top.
+  const hasVerdict = verdict !== null;
+  const showTop = useEffectEvent(() => (reading || current !== 'ruling') && open('ruling'));
+  useEffect(() => {
+    if (!hasVerdict) showTop();
+  }, [hasVerdict]);
 
   const buttons: Record<CaseAction, ButtonProps> = {
     retry: { icon: 'refresh', label: t('common.retry'), busy: retry.isPending, onPress: retry.run },

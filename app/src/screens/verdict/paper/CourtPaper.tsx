@@ -22,9 +22,11 @@ interface CourtPaperProps {
   courtCase: Case;
   /** Without one, the paper shows what the running hearing has written so far. */
   verdict: Verdict | null;
+  /** Stands after the last fact. */
+  afterFacts?: ReactNode;
 }
 
-export function CourtPaper({ courtCase, verdict }: CourtPaperProps): ReactNode {
+export function CourtPaper({ courtCase, verdict, afterFacts }: CourtPaperProps): ReactNode {
   const styles = useStyles();
   const appLanguage = useLanguage();
   const content: VerdictDraft = verdict
@@ -35,6 +37,7 @@ export function CourtPaper({ courtCase, verdict }: CourtPaperProps): ReactNode {
   const { t, names } = words;
   const rule = courtCase.makingUp?.rule;
   const ownSide = OWN_SIDE[courtCase.role];
+  const noting = verdict?.version === 2 && courtCase.factNotes ? courtCase : null;
   const party = (side: Side): string =>
     side === ownSide ? t('verdict.paper.you', { name: names[side] }) : names[side];
 
@@ -61,6 +64,11 @@ export function CourtPaper({ courtCase, verdict }: CourtPaperProps): ReactNode {
         <AppText serif variant="small" color="textSoft" align="center">
           {t('verdict.paper.parties', { A: party('A'), B: party('B') })}
         </AppText>
+        {verdict?.amended && (
+          <AppText variant="caption" weight="bold" color="violet" align="center">
+            {t('corrections.amend.onPaper', names)}
+          </AppText>
+        )}
       </View>
       <View style={styles.doubleRule} />
 
@@ -82,7 +90,8 @@ export function CourtPaper({ courtCase, verdict }: CourtPaperProps): ReactNode {
                 </AppText>
                 {t(`verdict.paper.part.${part}`)}
               </AppText>
-              <PartBody {...{ part, content, words, ownSide }} />
+              <PartBody {...{ part, content, words, ownSide, noting }} />
+              {part === 'facts' && afterFacts}
               {!isWritten && !verdict && (
                 <View
                   accessible

@@ -1,10 +1,11 @@
-import type { Side, VerdictDraft } from '@couple-verdict/contract';
+import type { Case, Side, VerdictDraft } from '@couple-verdict/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, Foldout } from '../../../components';
 import { corner, space } from '../../../constants';
 import { themedStyles } from '../../../stores/theme';
 import { RatioLine } from '../../../cases/RatioLine';
+import { FactNotes } from '../correcting/FactNotes';
 import { FactItem } from './FactItem';
 import { issueHeads, ratioNotes, type PaperWords, type PartName } from './paperWords';
 import { Paragraph } from './Paragraph';
@@ -14,11 +15,13 @@ interface PartBodyProps {
   content: VerdictDraft;
   words: PaperWords;
   ownSide: Side | null;
+  /** The case, where its facts take the reader's notes. */
+  noting: Case | null;
 }
 
-export function PartBody({ part, content, words, ownSide }: PartBodyProps): ReactNode {
+export function PartBody({ part, content, words, ownSide, noting }: PartBodyProps): ReactNode {
   if (part === 'considerations') return <Considerations content={content} words={words} />;
-  if (part === 'facts') return <Facts {...{ content, words, ownSide }} />;
+  if (part === 'facts') return <Facts {...{ content, words, ownSide, noting }} />;
   return content[part]?.map((text, place) => (
     <Paragraph key={place} number={place + 1} text={text} strong={part === 'orders'} />
   ));
@@ -28,6 +31,7 @@ function Facts({
   content: { facts = [] },
   words,
   ownSide,
+  noting,
 }: Omit<PartBodyProps, 'part'>): ReactNode {
   // With one side heard every fact would bear the same mark, so it is given once.
   const isOneAccount = facts.length > 0 && facts.every(({ status }) => status === 'onlyA');
@@ -38,11 +42,19 @@ function Facts({
           {words.t('verdict.paper.oneAccount', words.names)}
         </AppText>
       )}
+      {noting && (
+        <AppText variant="small" color="textSoft">
+          {words.t('corrections.note.hint')}
+        </AppText>
+      )}
       {facts.map((fact, place) => (
         <FactItem
           key={`${place} ${fact.text}`}
           number={place + 1}
           isMarked={!isOneAccount}
+          below={(isOpen) =>
+            noting && <FactNotes courtCase={noting} position={place} {...{ words, isOpen }} />
+          }
           {...{ fact, words, ownSide }}
         />
       ))}

@@ -24,6 +24,8 @@ export function ReplayBar({ courtCase, replay, kept, onChoose }: ReplayBarProps)
   const verbatim = isVerbatim(replay.messages);
   const heard = replay.verdictVersion === 1 ? 'One' : 'Both';
   const supplier = replay.messages[0]?.suppliedBy;
+  const { verdict } = courtCase;
+  const isBeforeAmendment = verdict?.amended && replay.createdAt < verdict.createdAt;
 
   function origin(): string {
     if (!supplier) return t(`replay.${verbatim ? 'quotedFrom' : 'from'}${heard}`);
@@ -48,6 +50,7 @@ export function ReplayBar({ courtCase, replay, kept, onChoose }: ReplayBarProps)
         <Icon name={verbatim ? 'chatbubbles-outline' : 'sparkles'} size={14} color="textSoft" />
         <AppText variant="caption" weight="semibold" color="textSoft" style={styles.words}>
           {origin()}
+          {isBeforeAmendment && ` · ${t('corrections.amend.earlierReplay')}`}
         </AppText>
       </View>
       {kept.length > 1 && (

@@ -5,6 +5,7 @@ import { PixelRatio, StyleSheet, Text, View, type TextProps, type TextStyle } fr
 import { GRADIENTS, PALETTES, type FontWeight } from '../../../constants';
 import { fontFace } from '../../../constants/fonts';
 import { formatDate } from '../../../locales/dates';
+import { rulingCaption } from '../../../cases/caseStatus';
 import { FaultBar } from '../../../cases/FaultBar';
 import { judgeTone } from '../../../cases/judgeArt';
 import { JudgeFace } from '../../../cases/JudgeFace';
@@ -39,7 +40,7 @@ export function ImageCard({
         <JudgeFace tone={judgeTone(courtCase)} size={52 * UNIT} />
         <View style={styles.judge}>
           <Words style={styles.judgeName}>{t('verdict.judge')}</Words>
-          <Words style={[styles.note, styles.left]}>{t(`trial.ratio.${ruling}`)}</Words>
+          <Words style={[styles.note, styles.left]}>{rulingCaption(verdict, t)}</Words>
         </View>
         <Words style={styles.brand}>{t('common.appName')}</Words>
       </View>

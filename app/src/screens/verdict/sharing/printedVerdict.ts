@@ -1,4 +1,5 @@
 import { inQuotes, type Case, type Verdict } from '@couple-verdict/contract';
+import { rulingCaption } from '../../../cases/caseStatus';
 import { judgeArt, judgeTone } from '../../../cases/judgeArt';
 import { PALETTES } from '../../../constants';
 import { formatDate } from '../../../locales/dates';
@@ -33,6 +34,7 @@ p, ol { margin: 0; }
 ol { padding-left: 20pt; }
 li { margin-bottom: 5pt; }
 li, .sealed, footer { break-inside: avoid; }
+.note { margin-top: 3pt; padding-left: 8pt; border-left: 2pt solid ${INK.outline}; font-size: 10pt; }
 small, .ratio { font: 9pt/1.5 "Pretendard Variable", system-ui, sans-serif; color: ${INK.textSoft}; }
 .ratio, .bar { display: flex; justify-content: space-between; gap: 3pt; }
 .bar { margin: 2pt 0 4pt; }
@@ -66,13 +68,30 @@ function section(title: string, items: (string | Markup)[]): Markup | null {
     </ol>`;
 }
 
-function paragraphsOf(part: PartName, { detail }: Verdict, words: PaperWords): (string | Markup)[] {
+function notesOn(position: number, { factNotes }: Case, { t, names }: PaperWords): Markup[] {
+  return (factNotes ?? [])
+    .filter((note) => note.position === position)
+    .map(
+      ({ by, text }) =>
+        html`<p class="note">
+          <small>${t('corrections.note.by', { name: names[by] })}</small><br />${text}
+        </p>`,
+    );
+}
+
+function paragraphsOf(
+  part: PartName,
+  courtCase: Case,
+  { detail }: Verdict,
+  words: PaperWords,
+): (string | Markup)[] {
   switch (part) {
     case 'facts':
       return detail.facts.map(
-        ({ text, status, sources }) =>
+        ({ text, status, sources }, position) =>
           html`${text}
-            <small>[${citationOf(sources[0], words) ?? factMark(status, words)}]</small>`,
+            <small>[${citationOf(sources[0], words) ?? factMark(status, words)}]</small
+            >${notesOn(position, courtCase, words)}`,
       );
     case 'considerations':
       return issueHeads(detail, words).map((head, place) => {
@@ -104,7 +123,10 @@ export function printedVerdict(courtCase: Case, verdict: Verdict): string {
   const { t, names } = words;
   const caseNo = t('trial.caseNo', { caseNo: courtCase.caseNo });
   const parts = PARTS.map(([numeral, part]) => [
-    section(`${numeral}. ${t(`verdict.paper.part.${part}`)}`, paragraphsOf(part, verdict, words)),
+    section(
+      `${numeral}. ${t(`verdict.paper.part.${part}`)}`,
+      paragraphsOf(part, courtCase, verdict, words),
+    ),
     part === 'considerations'
       ? ratioNotes({ ...detail, faultA }, words).map((note) => html`<p><small>${note}</small></p>`)
       : null,
@@ -125,13 +147,11 @@ export function printedVerdict(courtCase: Case, verdict: Verdict): string {
       </head>
       <body>
         <header>
-          <small
-            >${t('verdict.paper.court')} · ${caseNo} ·
-            ${t(`trial.ratio.${rulingName(verdict)}`)}</small
-          >
+          <small>${t('verdict.paper.court')} · ${caseNo} · ${rulingCaption(verdict, t)}</small>
           <h1>${t('verdict.paper.title')}</h1>
           <p><b>${courtCase.title}</b></p>
           <p>${t('verdict.paper.parties', names)}</p>
+          ${verdict.amended ? html`<p><small>${t('corrections.amend.onPaper', names)}</small></p>` : null}
         </header>
         <small>${t('trial.ratio.share')}</small>
         <div class="total">${ratio(faultA, words)}</div>

@@ -38,7 +38,9 @@ export function Hearing({
               {t('verdict.judge')}
             </AppText>
             <AppText variant="small" color="onBrandSoft">
-              {t(isSecond ? 'verdict.hearing.second' : 'verdict.hearing.first')}
+              {courtCase.amendment?.state === 'hearing'
+                ? t('corrections.amend.hearing')
+                : t(isSecond ? 'verdict.hearing.second' : 'verdict.hearing.first')}
             </AppText>
           </View>
         </View>

@@ -6,6 +6,7 @@ import { ConsentSwitch } from '../../../cases/ConsentSwitch';
 import { ConfirmSheet, MenuGroup, MenuRow } from '../../../components';
 import { useLeaveCase, useSetConsent } from '../../../queries/cases';
 import { toast } from '../../../services/toast';
+import { discardCorrectionDrafts } from '../correcting/drafts';
 import { discardMakingUpDrafts } from '../makeUp/drafts';
 
 export function PartnerConsent({ courtCase }: { courtCase: Case }): ReactNode {
@@ -30,6 +31,7 @@ export function PartnerChoices({ courtCase }: { courtCase: Case }): ReactNode {
   const [asking, setAsking] = useState(false);
   const leaving = useLeaveCase(courtCase.id, () => {
     discardMakingUpDrafts(courtCase);
+    discardCorrectionDrafts(courtCase);
     navigation.reset({ routes: [{ name: 'Tabs' }] });
     toast.success(t('deal.leave.done'));
   });

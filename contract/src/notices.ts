@@ -38,6 +38,8 @@ export const noticeListQuerySchema = pageQuerySchema.extend({
 });
 export type NoticeListQuery = z.infer<typeof noticeListQuerySchema>;
 
-/** The notices about one case or post, or with neither, all of them. */
-export const noticeSelectionSchema = noticeSchema.pick({ caseId: true, postId: true });
+/** Each field narrows it, so with none it is all of the user's notices. */
+export const noticeSelectionSchema = noticeSchema
+  .pick({ caseId: true, postId: true, kind: true })
+  .partial();
 export type NoticeSelection = z.infer<typeof noticeSelectionSchema>;

@@ -6,7 +6,7 @@ import { loadCounselTask } from '../features/counsel/counselTask';
 import { tellPartiesOfLeaving } from '../features/court/cases/caseEvents';
 import { handOverStatements } from '../features/court/cases/handOver';
 import { loadHearingTask } from '../features/court/cases/hearingTask';
-import { reachOf } from '../features/court/cases/reach';
+import { noteSafetyNotice, reachOf } from '../features/court/cases/reach';
 import { loadReplayTask } from '../features/court/replays/replayTask';
 import type { Holdings } from '../features/services';
 
@@ -18,6 +18,7 @@ export const AI_TASKS: TaskLoaders = {
 
 export const HOLDINGS: Holdings = {
   aiRequestsLeft: requestsLeft,
+  noteSafetyNotice,
   reachOf,
   beforeDeletion: tellPartiesOfLeaving,
   async handOver(tx, guestId, memberId) {

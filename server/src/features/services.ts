@@ -30,6 +30,8 @@ export interface Holdings {
   beforeDeletion(tx: Db, userId: string): Promise<void>;
   /** Gives what a guest has made to the account that they signed in to. */
   handOver(tx: Db, guestId: string, memberId: string): Promise<void>;
+  /** For a refused text, of which the case keeps nothing else. */
+  noteSafetyNotice(db: Db, userId: string, caseId: string): Promise<void>;
   /** How far a notice to this user about this case may go. */
   reachOf(
     db: Db,

@@ -128,6 +128,13 @@ it('waits for a mail server that is down, sends once, and drops what was read or
 it('sends nothing about a case in which the reader got a safety notice, even once that is reworded', async () => {
   await answered('low@example.com', { story: `${STORY} I want to kill myself.` });
 
+  const refused = await server.member({ email: 'refused@example.com' });
+  const { id } = await judgedCase(refused);
+  const title = 'He slapped me again. '.repeat(5);
+  expect((await refused.patch(`/cases/${id}`, { title })).body.safety).toBeDefined();
+  await optIn(refused);
+  await succeeded((await server.guest()).post(await invitePath(refused, id), { text: ANSWER }));
+
   const retitler = await server.member({ email: 'retitler@example.com' });
   const retitled = await judgedCase(retitler);
   for (const title of ['He slapped me again', CASE_FORM.title])
@@ -143,7 +150,7 @@ it('sends nothing about a case in which the reader got a safety notice, even onc
   await judgedCase(partner);
   await allSent();
 
-  expect(await subjectsTo('low@example.com')).toEqual([]);
-  expect(await subjectsTo('retitler@example.com')).toEqual([]);
+  for (const name of ['low', 'refused', 'retitler'])
+    expect(await subjectsTo(`${name}@example.com`), name).toEqual([]);
   expect(await subjectsTo('reworder@example.com')).toEqual(['The verdict is in']);
 });

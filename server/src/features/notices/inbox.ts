@@ -51,7 +51,7 @@ export async function listNotices(
 export async function markRead(
   { db, now }: Services,
   userId: string,
-  { caseId, postId }: NoticeSelection,
+  { caseId, postId, kind }: NoticeSelection,
 ): Promise<void> {
   const marked = await db
     .update(notices)
@@ -62,6 +62,7 @@ export async function markRead(
         isUnread(now()),
         caseId ? eq(notices.caseId, caseId) : undefined,
         postId ? eq(notices.postId, postId) : undefined,
+        kind ? eq(notices.kind, kind) : undefined,
       ),
     )
     .returning({ id: notices.id });

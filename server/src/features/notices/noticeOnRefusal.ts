@@ -1,4 +1,10 @@
-import { plainDisclosure, safetyNotice, textsIn, type ErrorReply } from '@couple-verdict/contract';
+import {
+  idSchema,
+  plainDisclosure,
+  safetyNotice,
+  textsIn,
+  type ErrorReply,
+} from '@couple-verdict/contract';
 import type { MiddlewareHandler } from 'hono';
 import { regionOf, type Caller, type Gate } from '../accounts/access';
 import type { Services } from '../services';
@@ -19,10 +25,10 @@ function addNotice(services: Services): MiddlewareHandler {
         : plainDisclosure(body);
     if (!kind) return;
     // The gate itself may have refused, before it knew the caller.
-    const reader = (c.get('caller') as Caller | undefined) ?? {
-      region: regionOf(c),
-      ageBand: null,
-    };
+    const caller = c.get('caller') as Caller | undefined;
+    const { data: caseId } = idSchema.safeParse(/^\/cases\/([^/]+)/.exec(c.req.path)?.[1]);
+    if (caller && caseId) await services.holdings.noteSafetyNotice(services.db, caller.id, caseId);
+    const reader = caller ?? { region: regionOf(c), ageBand: null };
     c.res = Response.json({ error, safety: safetyNotice(kind, reader) }, { status: c.res.status });
   };
 }

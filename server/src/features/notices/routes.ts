@@ -37,7 +37,7 @@ export function noticeRoutes(services: Services): Router {
     createRoute({
       method: 'post',
       path: '/notices/read',
-      summary: 'Mark the notices about a case or a post as read, or with neither, all of them',
+      summary: 'Mark notices as read: all of them, or those of one case, post or kind',
       ...anyAccount,
       request: { body: jsonBody(noticeSelectionSchema) },
       responses: doneOrError,

@@ -66,6 +66,9 @@ function page(name: keyof typeof PAGES, language: Language): ReturnType<typeof h
           font: 1rem/1.5 system-ui;
           word-break: keep-all;
         }
+        h1 {
+          font-size: 1.5rem;
+        }
         button {
           width: 100%;
           min-height: 52px;

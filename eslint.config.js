@@ -14,6 +14,7 @@ const SERVER_LAYERS = [
     ['platform', 'text'],
   ]),
   ...layers('server/src/features', [
+    ['dataExport'],
     ['community'],
     ['court', 'counsel', 'screenshots'],
     ['aiRequests'],

@@ -13,6 +13,7 @@ import { exhibitConsentRoutes } from '../features/court/cases/exhibitRoutes';
 import { correctionRoutes } from '../features/court/cases/correctionRoutes';
 import { caseRoutes } from '../features/court/cases/routes';
 import { counselRoutes } from '../features/counsel/routes';
+import { exportRoutes } from '../features/dataExport/routes';
 import { healthRoutes } from '../features/health/routes';
 import { noticeRoutes } from '../features/notices/routes';
 import { unsubscribeRoutes } from '../features/notices/unsubscribe';
@@ -38,6 +39,7 @@ export const FEATURES = [
   authRoutes,
   oauthRoutes,
   meRoutes,
+  exportRoutes,
   noticeRoutes,
   unsubscribeRoutes,
   (services: Services): Router => caseRoutes(services, notBlockedBy),

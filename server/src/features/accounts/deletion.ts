@@ -43,6 +43,7 @@ export async function deleteAccount(
     await rememberTokens(tx, id, now());
     await removeUser(tx, id);
   });
-  await rateLimits.forget('writesPerAccount', id);
+  for (const limit of ['writesPerAccount', 'exportsPerAccount', 'readingsAtOnce'] as const)
+    await rateLimits.forget(limit, id);
   if (email) await rateLimits.forget('codesPerMailbox', mailboxOf(email));
 }

@@ -153,6 +153,7 @@ it("keeps nothing of a deleted account but an authorless statement and the day's
   );
   await succeeded(report(leaver, 'counsel', thread.id));
   await succeeded(leaver.post(`/balance/${game.id}/vote`, { choice: 'B' }));
+  await succeeded(leaver.get('/me/export'));
   const release = server.model.hold();
   await succeeded(leaver.post('/cases', form));
 
@@ -190,7 +191,12 @@ it("keeps nothing of a deleted account but an authorless statement and the day's
     statements: [expect.objectContaining({ case_id: answered.id, author_id: null, text: ANSWER })],
     verdicts: [expect.objectContaining({ case_id: answered.id, version: 2 })],
   });
-  expect(Object.keys(rowsOnlyIn(before, after)).sort()).toEqual(['cases', 'rate_limit_counts']);
+  // Version 2 moved the stayer's "Did it help?".
+  expect(Object.keys(rowsOnlyIn(before, after)).sort()).toEqual([
+    'cases',
+    'notices',
+    'rate_limit_counts',
+  ]);
   expect(await miscounted(server.services.db)).toEqual([]);
 
   server.advanceClock(DAY_MS);

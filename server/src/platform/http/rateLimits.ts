@@ -14,6 +14,7 @@ export const RATE_LIMITS = {
   refreshesPerClient: { points: 5000, duration: 10 * 60 },
   readingsAtOnce: { points: 10, duration: 60 * 60 },
   screenshotUploadsPerClient: { points: 30, duration: 10 * 60 },
+  exportsPerAccount: { points: 10, duration: 10 * 60 },
   writesPerAccount: { points: 120, duration: 60 },
 } as const;
 type LimitName = keyof typeof RATE_LIMITS;

@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppFrame } from './src/components/AppFrame';
 import { ToastHost } from './src/components/ToastHost';
 import { useAppFonts } from './src/constants/fonts';
+import { LockGate } from './src/navigation/LockGate';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { queryClient } from './src/sync/client';
 import { restoreDeviceState, startServices } from './src/sync/startUp';
@@ -31,7 +32,9 @@ export function App(): ReactNode {
       <QueryClientProvider client={queryClient}>
         <ToastHost>
           <AppFrame>
-            <RootNavigator />
+            <LockGate>
+              <RootNavigator />
+            </LockGate>
           </AppFrame>
         </ToastHost>
       </QueryClientProvider>

@@ -74,11 +74,11 @@ test('a sign-in ended elsewhere leads to Sign-in, and back to the same screen', 
 }) => {
   const member = await backstage.member();
   const page = await openApp({ user: member, path: '/app/me/notifications' });
-  const push = page.getByRole('switch', { name: 'Push notifications' });
-  await expect(push).toBeVisible();
+  const heading = page.getByRole('heading', { name: 'Notifications' });
+  await expect(heading).toBeVisible();
 
   await member.api.post('/auth/sign-out');
   await expect(page.getByText('Your sign-in has ended')).toBeVisible();
   await signIn(page, member.me.email!);
-  await expect(push).toBeVisible();
+  await expect(heading).toBeVisible();
 });

@@ -16,6 +16,7 @@ import SignInScreen from '../src/screens/auth/SignInScreen';
 import { wipeDrafts } from '../src/sync/drafts';
 import { SERVER_URL } from '../src/services/serverAddress';
 import { toast } from '../src/services/toast';
+import { closeLock, removeLock } from '../src/stores/lock';
 import { usePreferences } from '../src/stores/preferences';
 import { forgetSession } from '../src/stores/session';
 import { network } from './network';
@@ -33,6 +34,7 @@ export async function launchApp({
 }: { user?: TestUser; path?: string } = {}): Promise<void> {
   await cleanupAsync();
   queryClient.clear();
+  closeLock();
   if (user) await AsyncStorage.setItem('session', storedSession(user));
   jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `${APP_SCHEME}:/${path}` : null);
   render(<App />);
@@ -81,6 +83,7 @@ beforeEach(async () => {
   network.reset();
   onlineManager.setOnline(true);
   forgetSession();
+  removeLock();
   usePreferences.setState(usePreferences.getInitialState());
   await Promise.all([i18n.changeLanguage('en'), wipeDrafts(), AsyncStorage.clear()]);
 });

@@ -16,6 +16,12 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   getRandomValues: jest.requireActual('node:crypto').randomFillSync,
 }));
+jest.mock('expo-screen-capture', () => ({
+  enableAppSwitcherProtectionAsync: jest.fn(),
+  disableAppSwitcherProtectionAsync: jest.fn(),
+  preventScreenCaptureAsync: jest.fn(),
+  allowScreenCaptureAsync: jest.fn(),
+}));
 jest.mock('../src/services/serverAddress', () => ({ SERVER_URL: process.env.STAND_IN_URL }));
 
 // Hermes has none of these.

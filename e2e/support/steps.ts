@@ -21,3 +21,14 @@ export async function signIn(page: Page, email = newAddress()): Promise<void> {
   await code.fill(STAND_IN_CODE);
   await expect(code).toBeHidden();
 }
+
+/** A headless page is always visible, so it is told otherwise. */
+function reportVisibility(page: Page, state: DocumentVisibilityState): Promise<void> {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+  }, state);
+}
+
+export const putAway = (page: Page): Promise<void> => reportVisibility(page, 'hidden');
+export const bringBack = (page: Page): Promise<void> => reportVisibility(page, 'visible');

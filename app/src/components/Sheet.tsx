@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { use, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Easing, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, layout, space } from '../constants';
+import { BehindLock } from '../stores/lock';
 import { themedStyles } from '../stores/theme';
 import { NATIVE_DRIVER, useReducedMotion } from '../utils/motion';
 import { AppText } from './AppText';
@@ -26,10 +27,11 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-/** It steps aside while another screen, such as Sign-in, covers its own, and then comes back. */
+/** It steps aside while the lock or another screen, such as Sign-in, covers its own, and then comes back. */
 export function Sheet({ visible, ...props }: SheetProps): ReactNode {
   const isFocused = useIsFocused();
-  return visible && isFocused ? <OpenSheet {...props} /> : null;
+  const isBehindLock = use(BehindLock);
+  return visible && isFocused && !isBehindLock ? <OpenSheet {...props} /> : null;
 }
 
 function OpenSheet({

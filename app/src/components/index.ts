@@ -7,6 +7,7 @@ export * from './Choices';
 export * from './Composer';
 export * from './ConfirmSheet';
 export * from './DetailHeader';
+export * from './Dot';
 export * from './Field';
 export * from './FieldNote';
 export * from './Foldout';

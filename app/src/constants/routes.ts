@@ -27,6 +27,7 @@ export type StackParams = {
   MyPosts: undefined;
   BlockedJurors: undefined;
   EditProfile: undefined;
+  Inbox: undefined;
   Notifications: undefined;
   Privacy: undefined;
   /** `invite` is the token of the link to go back to, which then outlasts a reload. */

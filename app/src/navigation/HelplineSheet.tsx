@@ -7,11 +7,13 @@ import { currentLanguage } from '../locales';
 import { useMe } from '../queries/me';
 import { helplineRegion } from '../services/region';
 import { closeHelplines, useHelplineOffer } from '../stores/helplines';
+import { useIsLocked } from '../stores/lock';
 
 /** Every screen has one, and the screen in front shows it. It needs no network. */
 export function HelplineSheet(): ReactNode {
   const { kind } = useHelplineOffer();
-  return kind && <Offer kind={kind} />;
+  const isLocked = useIsLocked();
+  return kind && !isLocked && <Offer kind={kind} />;
 }
 
 function Offer({ kind }: { kind: SafetyKind }): ReactNode {

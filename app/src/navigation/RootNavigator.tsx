@@ -1,31 +1,19 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useTheme } from '../stores/theme';
 import { AccountGate } from './AccountGate';
 import { linking } from './linking';
 import type { StackParams } from '../constants/routes';
 import { PerAccount } from './PerAccount';
 import { ScreenBoundary } from './ScreenBoundary';
 import { appScreen, PartnerStatement } from './screens';
+import { useContainerProps } from './useContainerProps';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
 export function RootNavigator(): ReactNode {
-  const { t } = useTranslation();
-  const { scheme, colors } = useTheme();
   return (
-    <NavigationContainer
-      linking={linking}
-      theme={{
-        ...DefaultTheme,
-        dark: scheme === 'dark',
-        colors: { ...DefaultTheme.colors, background: colors.page },
-      }}
-      // One title for every page keeps cases out of the browser's history.
-      documentTitle={{ formatter: () => t('common.appName') }}
-    >
+    <NavigationContainer linking={linking} {...useContainerProps()}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Group
           screenLayout={({ route, children }) => (
@@ -50,6 +38,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="MyPosts" component={appScreen('MyPosts')} />
           <Stack.Screen name="BlockedJurors" component={appScreen('BlockedJurors')} />
           <Stack.Screen name="EditProfile" component={appScreen('EditProfile')} />
+          <Stack.Screen name="Inbox" component={appScreen('Inbox')} />
           <Stack.Screen name="Notifications" component={appScreen('Notifications')} />
         </Stack.Group>
         <Stack.Group screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}>

@@ -2,8 +2,9 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Icon, Touchable } from '../components';
+import { AppText, Dot, Icon, Touchable } from '../components';
 import { corner, layout, shadow, space } from '../constants';
+import { useHasUnreadNotices } from '../queries/notices';
 import { themedStyles } from '../stores/theme';
 import { useKeyboardOpen } from '../utils/useKeyboardOpen';
 import type { TabParams } from '../constants/routes';
@@ -23,6 +24,7 @@ const LABEL_SCALE = 1.3;
 export function TabPill({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasUnread = useHasUnreadNotices();
   if (useKeyboardOpen()) return null;
   return (
     <View
@@ -35,17 +37,26 @@ export function TabPill({ state, navigation, insets }: BottomTabBarProps): React
         const label = t(`common.tabs.${name}`);
         const active = index === state.index;
         const color = active ? 'brandText' : 'textSoft';
+        const hasNews = hasUnread && name === 'Trial';
         return (
           <Touchable
             key={route.key}
             role="tab"
+            aria-label={hasNews ? t('inbox.withNews', { name: label }) : undefined}
             aria-selected={active}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={label}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >
-            <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} size={23} color={color} />
+            <View>
+              <Icon
+                name={active ? ICONS[name] : `${ICONS[name]}-outline`}
+                size={23}
+                color={color}
+              />
+              {hasNews && <Dot style={styles.dot} />}
+            </View>
             <AppText
               variant="micro"
               weight={active ? 'heavy' : 'semibold'}
@@ -76,5 +87,6 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  dot: { position: 'absolute', top: -3, right: -9 },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: corner.lg },
 }));

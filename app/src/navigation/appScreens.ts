@@ -12,6 +12,8 @@ export { default as PostForm } from '../screens/board/PostFormScreen';
 export { default as MyPosts } from '../screens/board/MyPostsScreen';
 export { default as BlockedJurors } from '../screens/me/BlockedJurorsScreen';
 export { default as EditProfile } from '../screens/me/EditProfileScreen';
+export { default as Inbox } from '../screens/me/InboxScreen';
+export { default as Lock } from '../screens/me/lock/LockScreen';
 export { default as Notifications } from '../screens/me/NotificationsScreen';
 export { default as Privacy } from '../screens/me/PrivacyScreen';
 export { default as Onboarding } from '../screens/auth/OnboardingScreen';

@@ -1,4 +1,4 @@
-import { APP_PATH, APP_SCHEME, INVITE_PATH } from '@couple-verdict/contract';
+import { APP_PATH, APP_SCHEME, INBOX_PATH, INVITE_PATH } from '@couple-verdict/contract';
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { SERVER_URL } from '../services/serverAddress';
@@ -59,6 +59,7 @@ export const linking: LinkingOptions<StackParams> = {
       MyPosts: page('me/posts'),
       BlockedJurors: page('me/blocked'),
       EditProfile: page('me/profile'),
+      Inbox: INBOX_PATH,
       Notifications: page('me/notifications'),
       Privacy: page('privacy'),
       SignIn: page('sign-in'),

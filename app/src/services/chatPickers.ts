@@ -3,6 +3,7 @@ import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode as Representation,
 } from 'expo-image-picker';
+import { asErrand } from './locking';
 import { formPartOf, takeBytes } from './pickedFiles';
 
 /** Android's messengers often give an export no type of its own. */
@@ -20,7 +21,7 @@ export interface PickedFile {
 
 /** Null when the user picks nothing. */
 export async function pickChatFile(): Promise<PickedFile | null> {
-  const { assets } = await getDocumentAsync({ type: EXPORT_TYPES, base64: false });
+  const { assets } = await asErrand(() => getDocumentAsync({ type: EXPORT_TYPES, base64: false }));
   const [asset] = assets ?? [];
   return asset ? { size: asset.size ?? 0, bytes: () => takeBytes(asset) } : null;
 }
@@ -29,13 +30,15 @@ export async function pickChatFile(): Promise<PickedFile | null> {
 export async function pickScreenshots(
   most: number,
 ): Promise<{ sizes: number[]; images: FormData } | null> {
-  const { assets } = await launchImageLibraryAsync({
-    allowsMultipleSelection: true,
-    orderedSelection: true,
-    selectionLimit: most,
-    // The server reads no HEIC.
-    preferredAssetRepresentationMode: Representation.Compatible,
-  });
+  const { assets } = await asErrand(() =>
+    launchImageLibraryAsync({
+      allowsMultipleSelection: true,
+      orderedSelection: true,
+      selectionLimit: most,
+      // The server reads no HEIC.
+      preferredAssetRepresentationMode: Representation.Compatible,
+    }),
+  );
   if (!assets) return null;
   const images = new FormData();
   for (const asset of assets) images.append('images', formPartOf(asset));

@@ -1,7 +1,14 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import {
+  allowScreenCaptureAsync,
+  disableAppSwitcherProtectionAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
 import { useEffect } from 'react';
-import { Appearance, AppState } from 'react-native';
+import { Appearance, AppState, Platform } from 'react-native';
+import { useHasLock } from '../stores/lock';
 import { usePreferences } from '../stores/preferences';
 
 /** Tells react-query when the device is online and when the app is in front. */
@@ -20,10 +27,19 @@ export function watchDevice(): () => void {
   };
 }
 
+/** Android blanks its app switcher only together with screenshots. */
+function hideFromAppSwitcher(): () => void {
+  const isIos = Platform.OS === 'ios';
+  void (isIos ? enableAppSwitcherProtectionAsync(1) : preventScreenCaptureAsync());
+  return () => void (isIos ? disableAppSwitcherProtectionAsync() : allowScreenCaptureAsync());
+}
+
 /** Makes what the system draws, such as the keyboard, follow the app's preferences. */
 export function useSystemChrome(): void {
   const appearance = usePreferences((preferences) => preferences.appearance);
   useEffect(() => {
     Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
   }, [appearance]);
+  const hasLock = useHasLock();
+  useEffect(() => (hasLock ? hideFromAppSwitcher() : undefined), [hasLock]);
 }

@@ -1,6 +1,7 @@
 import { shareAsync } from 'expo-sharing';
 import type { View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
+import { asErrand } from './locking';
 
 /** Draws a mounted view as a PNG, and gives an address that an `Image` can show. */
 export async function captureImage(view: View): Promise<string> {
@@ -20,6 +21,8 @@ export async function shareImage(
   uri: string,
   fileName: string,
 ): Promise<'offered' | 'downloadAsked'> {
-  await shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png', dialogTitle: fileName });
+  await asErrand(() =>
+    shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png', dialogTitle: fileName }),
+  );
   return 'offered';
 }

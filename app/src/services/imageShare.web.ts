@@ -1,4 +1,5 @@
 import type { View } from 'react-native';
+import { asErrand } from './locking';
 
 export async function captureImage(view: View): Promise<string> {
   const { captureRef } = await import('react-native-view-shot');
@@ -24,7 +25,7 @@ export async function shareImage(
 ): Promise<'offered' | 'downloadAsked'> {
   const download = `${fileName}.png`;
   try {
-    await navigator.share({ files: [fileOf(uri, download)] });
+    await asErrand(() => navigator.share({ files: [fileOf(uri, download)] }));
     return 'offered';
   } catch (error) {
     if (error instanceof DOMException && error.name === 'AbortError') return 'offered';

@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { i18n } from '../locales';
+import { setTriesLeft } from '../stores/lock';
 import { usePreferences } from '../stores/preferences';
-import { forgetSession, useSession } from '../stores/session';
+import { expireSession, forgetSession, useSession } from '../stores/session';
 import { toApiError } from './apiError';
 import { sendRequest } from './http';
 import { toast } from './toast';
@@ -24,10 +25,20 @@ async function tellServer(): Promise<void> {
 }
 
 /** Needs no connection, so a shared phone can always be cleared. The server is told when it can be. */
-export function signOut(): void {
+function endSignIn(onDevice: () => void): void {
   const { tokens } = useSession.getState();
-  forgetSession();
+  onDevice();
   if (tokens) void AsyncStorage.setItem(UNTOLD + tokens.accessToken, '').then(tellServer);
+}
+
+export function signOut(): void {
+  endSignIn(forgetSession);
+}
+
+/** From here only a new sign-in opens the app. The account's drafts wait for it. */
+export function giveUpOnLock(): void {
+  setTriesLeft(0);
+  endSignIn(expireSession);
 }
 
 export function keepTellingSignOuts(): () => void {

@@ -1,9 +1,15 @@
+import { asErrand } from './locking';
+
 let frame: HTMLIFrameElement | undefined;
+
+export function forgetPrintedPage(): void {
+  frame?.remove();
+}
 
 /** expo-print would print the app itself here, so the page goes into a hidden frame. */
 export async function printPage(html: string): Promise<void> {
   // Phone browsers read the frame for as long as their dialog is open, so it stays until the next.
-  frame?.remove();
+  forgetPrintedPage();
   const sheet = (frame = document.createElement('iframe'));
   const fonts = [...document.querySelectorAll('link[rel=stylesheet]')].map(
     (link) => link.outerHTML,
@@ -16,5 +22,5 @@ export async function printPage(html: string): Promise<void> {
     document.body.append(sheet);
   });
   await sheet.contentDocument?.fonts.ready;
-  sheet.contentWindow?.print();
+  await asErrand(async () => sheet.contentWindow?.print());
 }

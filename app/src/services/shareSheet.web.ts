@@ -1,6 +1,8 @@
+import { asErrand } from './locking';
+
 export async function openShareSheet(text: string): Promise<'shared' | 'cancelled'> {
   try {
-    await navigator.share({ text });
+    await asErrand(() => navigator.share({ text }));
     return 'shared';
   } catch (error) {
     if (error instanceof DOMException && error.name === 'AbortError') return 'cancelled';

@@ -3,6 +3,7 @@ import { queryKeys } from './keys';
 import { eraseStoredCache } from './storedCache';
 import { sessionStatus, useSession, type Session } from '../stores/session';
 import { wipeDrafts } from './drafts';
+import { discardSavedFiles } from '../services/saveFile';
 import { toast } from '../services/toast';
 import type { QueryFilters } from '@tanstack/react-query';
 
@@ -20,6 +21,7 @@ function followSession(next: Session, previous: Session): void {
   // A query that is merely reset goes back to its first data. `PerAccount` makes each anew.
   queryClient.removeQueries(PERSONAL);
   void eraseStoredCache();
+  discardSavedFiles();
 
   const guestSignedIn = previous.account.kind === 'guest' && next.account !== null;
   if (!guestSignedIn) void wipeDrafts();

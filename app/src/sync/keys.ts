@@ -8,6 +8,10 @@ export const queryKeys = {
   me: ['me'],
   blocks: ['blocks'],
 
+  notices: ['notices'],
+  inbox: ['notices', 'all'],
+  unreadNotices: ['notices', 'unread'],
+
   cases: ['cases'],
   caseList: (scope: CaseListQuery['scope'], sort: CaseListQuery['sort'] = 'newest') =>
     ['cases', scope, sort] as const,

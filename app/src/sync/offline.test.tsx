@@ -8,13 +8,18 @@ const everythingStored = async () =>
   JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 const untilStored = (text: string) =>
   waitFor(async () => expect(await AsyncStorage.getItem('cache')).toContain(text));
-const pushSwitch = () => screen.findByRole('switch', { name: 'Push notifications' });
+const markAllRead = () => screen.findByRole('button', { name: 'Mark all read' });
+async function openUnreadInbox() {
+  const user = await backstage.member();
+  await backstage.judgedCase(user);
+  await launchApp({ user, path: '/app/inbox' });
+}
 const untilOnline = () =>
   waitFor(() => expect(screen.queryAllByText(/^No connection/).length).toBe(0));
 
 test('a write while offline gets the toast at once, and is not sent later', async () => {
-  await launchApp({ user: await backstage.member(), path: '/app/me/notifications' });
-  const control = await pushSwitch();
+  await openUnreadInbox();
+  const control = await markAllRead();
   network.cut();
   deviceReports('offline');
   fireEvent.press(control);
@@ -24,18 +29,18 @@ test('a write while offline gets the toast at once, and is not sent later', asyn
   network.frames = [];
   deviceReports('online');
   await waitFor(() => expect(network.frames).toContain('ready'));
-  expect(network.sentTo('PATCH /me')).toEqual([]);
+  expect(network.sentTo('POST /notices/read')).toEqual([]);
 });
 
 test('when the device wrongly reports offline, writes recover once the server answers', async () => {
-  await launchApp({ user: await backstage.member(), path: '/app/me/notifications' });
-  await pushSwitch();
+  await openUnreadInbox();
+  await markAllRead();
   deviceReports('offline');
   expect(screen.getByText(/^No connection/)).toBeOnTheScreen();
 
   await untilOnline();
-  fireEvent.press(await pushSwitch());
-  await waitFor(() => expect(network.sentTo('PATCH /me')).toHaveLength(1));
+  fireEvent.press(await markAllRead());
+  await waitFor(() => expect(network.sentTo('POST /notices/read')).toHaveLength(1));
 });
 
 test('after sign-out, another sign-in and a restart offline, only the second account shows', async () => {

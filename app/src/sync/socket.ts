@@ -37,8 +37,12 @@ function outdatedBy(frame: ServerFrame): QueryKey[] {
     case 'ready':
       return [queryKeys.all];
     case 'case.state':
-    case 'case.changed':
       return [queryKeys.case(frame.caseId), queryKeys.cases, queryKeys.me];
+    case 'case.changed':
+      // A case that is deleted or left takes its notices with it.
+      return [queryKeys.case(frame.caseId), queryKeys.cases, queryKeys.me, queryKeys.notices];
+    case 'notices.changed':
+      return [queryKeys.notices];
     case 'case.progress':
       return [queryKeys.case(frame.caseId)];
     case 'counsel.changed':

@@ -24,13 +24,14 @@ export const me = {
   notifications: {
     title: 'Notifications',
     offTitle: 'Push is off',
-    offBody: 'The app works without it. Verdicts and answers still appear while the app is open.',
-    push: 'Push notifications',
-    topics: 'Tell me when',
-    verdicts: 'A verdict is ready',
-    partner: 'My partner answers, or makes our case public',
+    offBody: 'The app works without it. Your inbox shows what happened while you were away.',
+    inbox: 'Always on. A dot shows when there’s something new.',
+    topics: 'E-mail me when',
+    verdicts: 'A verdict is ready, or it’s time to check in',
+    partner: 'My partner answers, or does something in our case',
     comments: 'Someone comments',
-    discreet: 'A notification never holds any text from a case.',
+    noMail: 'This server doesn’t send e-mail.',
+    noAddress: 'Sign in with an e-mail address to be told by e-mail too.',
   },
   privacy: {
     title: 'Privacy and contact',
@@ -59,6 +60,7 @@ export const me = {
       missing: 'The operator of this server hasn’t given a contact address.',
     },
   },
+  download: 'Download my data',
   signOut: {
     label: 'Sign out',
     title: 'Sign out?',

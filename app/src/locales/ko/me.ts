@@ -29,13 +29,14 @@ export const me: Translation<typeof english> = {
   notifications: {
     title: '알림',
     offTitle: '푸시 알림이 꺼져 있어요',
-    offBody: '알림 없이도 앱을 쓸 수 있어요. 앱을 열어 두면 판결과 답변이 바로 나타나요.',
-    push: '푸시 알림',
-    topics: '이럴 때 알려 주세요',
-    verdicts: '판결이 나왔을 때',
-    partner: '상대방이 답하거나 사건을 공개했을 때',
+    offBody: '푸시 없이도 앱을 쓸 수 있어요. 자리를 비운 사이의 소식은 알림함에 모여요.',
+    inbox: '항상 켜져 있어요. 새 소식이 있으면 점이 표시돼요.',
+    topics: '이럴 때 메일로 알려 주세요',
+    verdicts: '판결이 나왔거나 안부를 물을 때',
+    partner: '상대방이 답하거나 우리 사건에서 무언가 했을 때',
     comments: '댓글이 달렸을 때',
-    discreet: '알림에는 사건 내용이 담기지 않아요.',
+    noMail: '이 서버는 메일을 보내지 않아요.',
+    noAddress: '이메일 주소로 로그인하면 메일로도 소식을 받을 수 있어요.',
   },
   privacy: {
     title: '개인정보와 문의',
@@ -60,6 +61,7 @@ export const me: Translation<typeof english> = {
     tracking: { title: '추적', body: '광고와 분석 도구를 쓰지 않아요.' },
     contact: { title: '문의', missing: '이 서버의 운영자가 연락처를 등록하지 않았어요.' },
   },
+  download: '내 데이터 내려받기',
   signOut: {
     label: '로그아웃',
     title: '로그아웃할까요?',

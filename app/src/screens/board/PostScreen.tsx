@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Card, DetailHeader, Divider, IconButton, QueryScreen } from '../../components';
 import type { ScreenProps } from '../../constants/routes';
 import { useGoBack } from '../../utils/useGoBack';
+import { useReadOnSight } from '../../queries/notices';
 import { useDeletePost, usePost } from '../../queries/posts';
 import { Byline } from '../../community/Byline';
 import { Discussion } from '../../community/Discussion';
@@ -34,6 +35,7 @@ function PostMenu({ post, onClose }: { post: Post; onClose: () => void }): React
 function OpenPost({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
   const [menuOpen, setMenuOpen] = useState(false);
+  useReadOnSight({ postId: post.id });
   return (
     <>
       <Discussion

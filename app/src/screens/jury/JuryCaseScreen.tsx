@@ -19,6 +19,7 @@ import { SIDE_TONES } from '../../constants';
 import type { ScreenProps } from '../../constants/routes';
 import { useGoBack } from '../../utils/useGoBack';
 import { useCase } from '../../queries/cases';
+import { useReadOnSight } from '../../queries/notices';
 import { Byline } from '../../community/Byline';
 import { Discussion } from '../../community/Discussion';
 import { ReaderMenu } from '../../community/ItemMenus';
@@ -56,6 +57,7 @@ function OpenCase({ courtCase }: { courtCase: Case }): ReactNode {
   const goBack = useGoBack();
   const [menuOpen, setMenuOpen] = useState(false);
   const { id, caseNo, role, owner, verdict, hidden, visibility } = courtCase;
+  useReadOnSight({ caseId: id, kind: 'newComment' });
   const target = { targetType: 'case', targetId: id } as const;
   const options = (
     <IconButton

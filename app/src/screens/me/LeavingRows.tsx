@@ -1,7 +1,22 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet, MenuRow } from '../../components';
+import { Button, ConfirmSheet, MenuRow } from '../../components';
 import { useDeleteAccount, useSignOut } from '../../queries/auth';
+import { useDownloadData } from '../../queries/dataExport';
+
+export function DownloadRow(): ReactNode {
+  const { t } = useTranslation();
+  const download = useDownloadData();
+  return (
+    <MenuRow
+      icon="download-outline"
+      label={t('me.download')}
+      value={download.isPending ? t('common.loading') : undefined}
+      disabled={download.isPending}
+      onPress={download.run}
+    />
+  );
+}
 
 export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
@@ -30,6 +45,7 @@ export function DeleteAccountRow(): ReactNode {
   const { t } = useTranslation();
   const [confirming, setConfirming] = useState(false);
   const deletion = useDeleteAccount();
+  const download = useDownloadData();
   return (
     <>
       <MenuRow
@@ -47,7 +63,16 @@ export function DeleteAccountRow(): ReactNode {
         confirmLabel={t('me.deletion.confirm')}
         busy={deletion.isPending}
         onConfirm={deletion.run}
-      />
+      >
+        <Button
+          compact
+          variant="outline"
+          icon="download-outline"
+          label={t('me.download')}
+          busy={download.isPending}
+          onPress={download.run}
+        />
+      </ConfirmSheet>
     </>
   );
 }

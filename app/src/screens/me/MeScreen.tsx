@@ -13,10 +13,12 @@ import {
 } from '../../components';
 import type { TabProps } from '../../constants/routes';
 import { useMe } from '../../queries/me';
+import { useHasUnreadNotices } from '../../queries/notices';
 import { usePreferences } from '../../stores/preferences';
 import { useSessionStatus } from '../../stores/session';
 import { jurorName, jurorTraits } from '../../locales/jurors';
-import { DeleteAccountRow, SignOutRow } from './LeavingRows';
+import { DeleteAccountRow, DownloadRow, SignOutRow } from './LeavingRows';
+import { LockRow } from './lock/LockRow';
 import { PreferenceRow } from './PreferenceRow';
 import { PushOffBanner } from './PushOffBanner';
 
@@ -28,6 +30,7 @@ export default function MeScreen({ navigation }: TabProps<'Me'>): ReactNode {
   const query = useMe();
   const isGuest = useSessionStatus() === 'guest';
   const preferences = usePreferences();
+  const hasUnread = useHasUnreadNotices();
   const me = query.data;
 
   const hero = me ? (
@@ -66,6 +69,12 @@ export default function MeScreen({ navigation }: TabProps<'Me'>): ReactNode {
 
       <MenuGroup title={t('me.activity')}>
         <MenuRow
+          icon="file-tray-outline"
+          label={t('inbox.title')}
+          value={hasUnread ? t('inbox.unread') : undefined}
+          onPress={() => navigation.navigate('Inbox')}
+        />
+        <MenuRow
           icon="document-text-outline"
           label={t('me.myCases')}
           onPress={() => navigation.navigate('MyCases')}
@@ -93,6 +102,7 @@ export default function MeScreen({ navigation }: TabProps<'Me'>): ReactNode {
           label={t('me.notifications.title')}
           onPress={() => navigation.navigate('Notifications')}
         />
+        {!isGuest && <LockRow />}
         <PreferenceRow
           icon="language-outline"
           label={t('me.language.title')}
@@ -115,6 +125,7 @@ export default function MeScreen({ navigation }: TabProps<'Me'>): ReactNode {
           label={t('me.privacy.title')}
           onPress={() => navigation.navigate('Privacy')}
         />
+        <DownloadRow />
         {!isGuest && <SignOutRow />}
         <DeleteAccountRow />
       </MenuGroup>

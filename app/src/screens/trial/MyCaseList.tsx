@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../components';
 import { useCases } from '../../queries/cases';
 import { CaseCard } from '../../cases/CaseCard';
+import { CaseNews } from '../../cases/CaseNews';
 
 const idOf = ({ id }: Case): string => id;
 
@@ -21,7 +22,9 @@ export function MyCaseList(top: { hero?: ReactNode; header?: ReactNode }): React
         <CaseCard
           courtCase={courtCase}
           onPress={() => navigation.navigate('Verdict', { caseId: courtCase.id })}
-        />
+        >
+          <CaseNews caseId={courtCase.id} />
+        </CaseCard>
       )}
       empty={{
         icon: 'document-text-outline',

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Screen } from '../../components';
 import { ModelStatus } from '../../components/ModelStatus';
+import { InboxButton } from './InboxButton';
 import { MyCaseList } from './MyCaseList';
 import { TrialHero } from './TrialHero';
 
@@ -10,7 +11,12 @@ export default function TrialScreen(): ReactNode {
   return (
     <Screen scroll={false} underHero>
       <MyCaseList
-        hero={<TrialHero />}
+        hero={
+          <>
+            <TrialHero />
+            <InboxButton />
+          </>
+        }
         header={
           <>
             <ModelStatus />

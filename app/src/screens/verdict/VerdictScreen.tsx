@@ -13,6 +13,7 @@ import {
 import { space } from '../../constants';
 import type { ScreenProps } from '../../constants/routes';
 import { useCase, useEraseStatement, useRetryHearing } from '../../queries/cases';
+import { useReadOnSight } from '../../queries/notices';
 import { ReplayView } from './replay/ReplayView';
 import { caseCaption, isMadeUp } from '../../cases/caseStatus';
 import { nextMove } from '../../cases/nextMove';
@@ -54,6 +55,7 @@ function OpenCase({
   const { t } = useTranslation();
   const { id, verdict, role, invite, safety } = courtCase;
   const [sheet, openSheet] = useState<SheetName | null>(null);
+  useReadOnSight({ caseId: id });
   const retry = useRetryHearing(id);
   // No question and no toast: someone may be about to look at this phone.
   const erasure = useEraseStatement(id, () => navigation.reset({ routes: [{ name: 'Tabs' }] }));

@@ -1,21 +1,26 @@
 import { cleanText, type ExhibitMessage } from '@couple-verdict/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../../components';
 import { sizeOf } from './chat';
 import { SizeNote } from './SizeNote';
 import { StepBody, StepFooter } from './Step';
 
-interface EditStepProps {
-  messages: ExhibitMessage[];
+export interface MessageEdit {
   place: number;
-  onSave: (messages: ExhibitMessage[]) => void;
-  onBack: () => void;
+  typed: string;
 }
 
-export function EditStep({ messages, place, onSave, onBack }: EditStepProps): ReactNode {
+interface EditStepProps {
+  messages: ExhibitMessage[];
+  edit: MessageEdit;
+  onEdit: (edit: MessageEdit | null) => void;
+  onSave: (messages: ExhibitMessage[]) => void;
+}
+
+export function EditStep({ messages, edit, onEdit, onSave }: EditStepProps): ReactNode {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState(messages[place]?.text ?? '');
+  const { place, typed } = edit;
   const text = cleanText(typed);
   const edited = messages.map((message, at) => (at === place ? { ...message, text } : message));
   const size = sizeOf(edited);
@@ -28,12 +33,12 @@ export function EditStep({ messages, place, onSave, onBack }: EditStepProps): Re
           multiline
           label={label}
           value={typed}
-          onChangeText={setTyped}
+          onChangeText={(next) => onEdit({ place, typed: next })}
           error={text ? undefined : t('form.required', { field: label })}
         />
       </StepBody>
       <StepFooter
-        onBack={onBack}
+        onBack={() => onEdit(null)}
         next={{
           label: t('common.save'),
           disabled: !text || !size.fits,

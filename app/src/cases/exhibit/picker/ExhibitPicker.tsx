@@ -5,6 +5,7 @@ import { Sheet } from '../../../components';
 import type { Seating } from '../ChatRow';
 import { CastStep } from './CastStep';
 import { cleaned, messagesOf, spokenIn, type SpokenLine } from './chat';
+import type { MessageEdit } from './EditStep';
 import { ReviewStep } from './ReviewStep';
 import { SourceStep, type ProfileQuestions } from './SourceStep';
 import { StretchStep } from './StretchStep';
@@ -29,6 +30,9 @@ export function ExhibitPicker(props: PickerProps): ReactNode {
   );
   const [ofTheTwo, setOfTheTwo] = useState<ExhibitMessage[] | null>(null);
   const [isReviewing, setReviewing] = useState(exhibit !== null && !pasted);
+  // Typed text is held here, since the lock empties the sheet whenever the user visits their messenger.
+  const [pasting, setPasting] = useState<string | null>(null);
+  const [edit, setEdit] = useState<MessageEdit | null>(null);
   const seating = useMemo((): Seating => {
     const [me, partner] = [t('trial.party.me'), t('exhibit.partner')];
     return { rightSide: side, names: side === 'A' ? { A: me, B: partner } : { A: partner, B: me } };
@@ -43,6 +47,8 @@ export function ExhibitPicker(props: PickerProps): ReactNode {
         <ReviewStep
           messages={exhibit?.messages ?? []}
           seating={seating}
+          edit={edit}
+          onEdit={setEdit}
           onChange={save}
           onDone={onClose}
           onBack={() => setReviewing(false)}
@@ -72,7 +78,12 @@ export function ExhibitPicker(props: PickerProps): ReactNode {
       <SourceStep
         readers={t(`exhibit.source.readers.${side}`)}
         profile={profile}
-        onRead={setLines}
+        pasting={pasting}
+        onPasting={setPasting}
+        onRead={(read) => {
+          setPasting(null);
+          setLines(read);
+        }}
       />
     );
   }

@@ -5,13 +5,15 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText, Button, Divider, type ButtonProps } from '../../../components';
 import { space } from '../../../constants';
 import type { Seating } from '../ChatRow';
-import { EditStep } from './EditStep';
+import { EditStep, type MessageEdit } from './EditStep';
 import { PickedRow } from './PickedRow';
 import { StepFooter } from './Step';
 
 interface ReviewStepProps {
   messages: ExhibitMessage[];
   seating: Seating;
+  edit: MessageEdit | null;
+  onEdit: (edit: MessageEdit | null) => void;
   onChange: (messages: ExhibitMessage[]) => void;
   onDone: () => void;
   onBack?: () => void;
@@ -19,17 +21,16 @@ interface ReviewStepProps {
 
 /** Each change goes straight into the draft, and can be undone while this stays open. */
 export function ReviewStep(props: ReviewStepProps): ReactNode {
-  const { messages, seating, onChange, onDone, onBack } = props;
+  const { messages, seating, edit, onEdit, onChange, onDone, onBack } = props;
   const { t } = useTranslation();
   const [picked, setPicked] = useState<number | null>(null);
-  const [isEditing, setEditing] = useState(false);
   const [history, setHistory] = useState<ExhibitMessage[][]>([]);
   const tap = useCallback((at: number) => setPicked((last) => (last === at ? null : at)), []);
 
   function show(changed: ExhibitMessage[], past = [...history, messages]): void {
     setHistory(past);
     setPicked(null);
-    setEditing(false);
+    onEdit(null);
     onChange(changed);
   }
 
@@ -41,7 +42,12 @@ export function ReviewStep(props: ReviewStepProps): ReactNode {
       label: t('exhibit.review.move'),
       onPress: () => show(messages.map(moved)),
     },
-    { icon: 'create-outline', label: t('common.edit'), onPress: () => setEditing(true) },
+    {
+      icon: 'create-outline',
+      label: t('common.edit'),
+      onPress: () =>
+        picked !== null && onEdit({ place: picked, typed: messages[picked]?.text ?? '' }),
+    },
     {
       icon: 'trash-outline',
       label: t('exhibit.review.drop'),
@@ -65,16 +71,9 @@ export function ReviewStep(props: ReviewStepProps): ReactNode {
 
   return (
     <>
-      {isEditing && picked !== null && (
-        <EditStep
-          {...{ messages }}
-          place={picked}
-          onSave={(edited) => show(edited)}
-          onBack={() => setEditing(false)}
-        />
-      )}
+      {edit && <EditStep {...{ messages, edit, onEdit }} onSave={(edited) => show(edited)} />}
       {/* Only hidden during an edit, so that the list comes back where it was. */}
-      <View style={isEditing ? styles.hidden : styles.shown}>
+      <View style={edit ? styles.hidden : styles.shown}>
         <AppText variant="small" weight="semibold" style={styles.prompt}>
           {t(messages.length > 0 ? 'exhibit.review.prompt' : 'exhibit.review.removed')}
         </AppText>

@@ -17,16 +17,24 @@ interface SourceStepProps {
   /** Says who will read the chat. */
   readers: string;
   profile?: ProfileQuestions;
+  /** The text in the paste box, while that is open. */
+  pasting: string | null;
+  onPasting: (text: string | null) => void;
   onRead: (lines: SpokenLine[]) => void;
 }
 
-export function SourceStep({ readers, profile, onRead }: SourceStepProps): ReactNode {
+export function SourceStep({
+  readers,
+  profile,
+  pasting,
+  onPasting,
+  onRead,
+}: SourceStepProps): ReactNode {
   const { t } = useTranslation();
-  const [isPasting, setPasting] = useState(false);
   const sources = useChatSources(profile !== undefined, onRead);
   const { sendWithProfile, busyWith, problem } = sources;
 
-  if (isPasting) return <Pasting onRead={onRead} onBack={() => setPasting(false)} />;
+  if (pasting !== null) return <Pasting text={pasting} onPasting={onPasting} onRead={onRead} />;
   if (profile && sendWithProfile)
     return (
       <>
@@ -75,7 +83,7 @@ export function SourceStep({ readers, profile, onRead }: SourceStepProps): React
           icon="clipboard-outline"
           label={t('exhibit.source.paste')}
           detail={t('exhibit.source.pasteDetail')}
-          onPress={() => setPasting(true)}
+          onPress={() => onPasting('')}
         />
       </View>
       <Banner icon="lock-closed-outline" message={readers} />
@@ -84,11 +92,11 @@ export function SourceStep({ readers, profile, onRead }: SourceStepProps): React
 }
 
 function Pasting({
+  text,
+  onPasting,
   onRead,
-  onBack,
-}: Pick<SourceStepProps, 'onRead'> & { onBack: () => void }): ReactNode {
+}: Pick<SourceStepProps, 'onPasting' | 'onRead'> & { text: string }): ReactNode {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
   const [failedOn, setFailedOn] = useState<string>();
 
   function read(): void {
@@ -106,12 +114,15 @@ function Pasting({
           label={t('exhibit.paste.label')}
           placeholder={t('exhibit.paste.placeholder')}
           value={text}
-          onChangeText={setText}
+          onChangeText={onPasting}
           error={failedOn === text ? t('exhibit.paste.noChat') : undefined}
           style={styles.box}
         />
       </StepBody>
-      <StepFooter onBack={onBack} next={{ label: t('exhibit.next'), onPress: read }} />
+      <StepFooter
+        onBack={() => onPasting(null)}
+        next={{ label: t('exhibit.next'), onPress: read }}
+      />
     </>
   );
 }

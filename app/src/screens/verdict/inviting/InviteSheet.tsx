@@ -7,6 +7,7 @@ import { useCreateInvite, useInvitation } from '../../../queries/invites';
 import { useSchemaForm } from '../../../sync/useSchemaForm';
 import { allowingBlankLabels, wordingOf } from '../../../cases/caseForm';
 import { LabelFields } from '../../../cases/LabelFields';
+import { EmailSwitch } from '../../../profile/EmailSwitch';
 import { InvitationPreview } from './InvitationPreview';
 import { LinkActions, LinkMessage } from './LinkMessage';
 import { useFactChoice } from './useFactChoice';
@@ -62,6 +63,8 @@ export function InviteSheet({ courtCase, visible, onClose }: InviteSheetProps): 
         footer={<LinkActions url={link.data.url} message={message} />}
       >
         <LinkMessage invite={link.data} message={message} onChangeMessage={setMessage} />
+        {/* After a safety notice, no e-mail is sent about the case. */}
+        {!courtCase.safety && <EmailSwitch aboutPartner />}
       </Sheet>
     );
 

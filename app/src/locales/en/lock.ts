@@ -1,0 +1,32 @@
+export const lock = {
+  title: 'App lock',
+  detail: {
+    phone: 'Asks for your face, fingerprint or passcode when you come back',
+    pin: 'Asks for a PIN when you come back, in this browser',
+  },
+  locked: 'Locked',
+  unlock: 'Unlock',
+  prompt: 'Unlock Couple Verdict',
+  noPhoneLock: 'Set a screen lock in your phone’s settings first.',
+  on: 'The lock is on.',
+  removed: 'The lock is off. You can set it again under Me.',
+  pin: {
+    label: 'PIN',
+    hint: '{{min}} to {{max}} digits',
+    again: 'PIN again',
+    choose: 'Choose a PIN',
+    terms: 'If you forget it, sign in again to take the lock off.',
+    save: 'Turn the lock on',
+    invalid: 'A PIN has {{min}} to {{max}} digits.',
+    differs: 'The two PINs differ.',
+    wrong_one: 'Wrong PIN. One more try, and then you’ll have to sign in again.',
+    wrong_other: 'Wrong PIN. {{count}} tries left.',
+  },
+  forgot: {
+    pin: 'Forgot your PIN?',
+    phone: 'Can’t unlock?',
+    title: 'Sign in again?',
+    body: 'Signing in again takes the lock off. Your cases and drafts are kept.',
+    confirm: 'Sign in again',
+  },
+};

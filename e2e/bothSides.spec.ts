@@ -4,7 +4,7 @@ import { newAddress } from './support/backstage';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { answerLink, invitedCase, SAMPLE_DISCLOSURE } from './support/invites';
 import { answerAsGuest, createLink, finalRuling, statementField } from './support/partnerSteps';
-import { signIn } from './support/steps';
+import { fillOnboarding, signIn } from './support/steps';
 
 function countLoads(...pages: Page[]) {
   let loads = 0;
@@ -90,12 +90,16 @@ test('acceptance 5: a used link says "already used", and leads only the partner 
   const { path } = await invitedCase(backstage);
   const [partner, latecomer] = await Promise.all([openApp({ path }), openApp({ path })]);
   const reloads = countLoads(latecomer);
-  await expect(statementField(latecomer)).toBeVisible();
+  const lateText = 'I opened the same link on my laptop and wrote all of this out a second time.';
+  await statementField(latecomer).fill(lateText);
+  await fillOnboarding(latecomer, 'Male', '30s');
   await answerAsGuest(partner);
   await expect(finalRuling(partner)).toBeVisible();
 
-  const lateText = 'I opened the same link on my laptop and wrote all of this out a second time.';
-  await answerAsGuest(latecomer, lateText);
+  // Send finds the link used, unless the page's own next reading has found that first.
+  await latecomer
+    .getByRole('button', { name: 'Send as a guest' })
+    .evaluateAll((buttons: HTMLElement[]) => buttons[0]?.click());
   await expect(latecomer.getByRole('heading', { name: 'already used' })).toBeVisible();
   await expect(latecomer.getByText(lateText)).toBeVisible();
   await expect(latecomer.getByRole('button', { name: 'See the verdict' })).toBeHidden();

@@ -3,6 +3,7 @@ import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailHeader, LoadingState, QueryFallback, Screen } from '../../components';
 import type { ScreenProps } from '../../constants/routes';
+import { offerHelplines } from '../../stores/helplines';
 import { isWithdrawn } from '../../sync/client';
 import { useInvite } from '../../queries/invites';
 import { useKeepFresh } from '../../queries/useKeepFresh';
@@ -33,6 +34,12 @@ function LinkPage({ token }: { token: string }): ReactNode {
     }, [navigation, deliveredTo]),
   );
 
+  /** If the link has closed, the text never reaches the server, whose refusal would bring helplines. */
+  async function recheck(): Promise<void> {
+    const { data, error } = await link.refetch();
+    if (isWithdrawn(error) || data?.status !== 'open') offerHelplines(statement.form.getValues());
+  }
+
   const page = (content: ReactNode): ReactNode => (
     <Screen header={<DetailHeader title={t('invite.statement.header')} />}>{content}</Screen>
   );
@@ -43,12 +50,7 @@ function LinkPage({ token }: { token: string }): ReactNode {
   const { status, caseId } = link.data;
   if (status === 'open')
     return (
-      <OpenLink
-        token={token}
-        invitation={link.data}
-        onRecheck={link.refetch}
-        statement={statement}
-      />
+      <OpenLink token={token} invitation={link.data} onRecheck={recheck} statement={statement} />
     );
   // Their own answer uses the link up, which is no news to show them.
   if (answer.isPending || deliveredTo) return page(<LoadingState />);

@@ -176,7 +176,7 @@ it.each(await listOperations(server.nobody))(
     );
 
     expect([...statuses], 'the callers were signed in').not.toEqual([401]);
-    if (method === 'DELETE' || operation.path === '/auth/sign-out')
+    if (method === 'DELETE' || /\/(sign-out|leave)$/.test(operation.path))
       samples = await createSamples(server);
     else await samples.owner.patch(`/cases/${samples.ids.cases}`, { visibility: 'public' });
   },

@@ -51,6 +51,7 @@ describe('readChatFile', () => {
     Object.entries({
       'UTF-8': strToU8(EXPORT),
       'UTF-8 from Windows': strToU8(`\ufeff${EXPORT.replaceAll('\n', '\r\n')}\r\n`),
+      'old line ends and spaces before them': strToU8(EXPORT.replaceAll('\n', ' \r')),
       'decomposed Hangul': strToU8(EXPORT.normalize('NFD')),
       'UTF-16': utf16(`\ufeff${EXPORT}`),
       'big-endian UTF-16': utf16(`\ufeff${EXPORT}`).swap16(),
@@ -65,6 +66,9 @@ describe('readChatFile', () => {
         'Talk-9.txt': strToU8(EXPORT.split('\n').slice(0, 5).join('\n')),
       }),
       CSV: strToU8(csv(TABLE)),
+      'CSV with a date as a number': strToU8(
+        csv(TABLE).replace('2027-01-06 21:05:00', '46393.878472'),
+      ),
       'CSV from a spreadsheet': strToU8(
         `Our chat\n\n${csv(
           [...TABLE, ['', '', '']].map((row) => ['', ...row.toReversed()]),

@@ -20,10 +20,13 @@ export function readChatFile(bytes: Uint8Array): ChatFile {
   const files = isZip ? textFilesIn(bytes) : [bytes];
   if (typeof files === 'string') return { problem: files };
 
-  const text = files
+  const lines = files
     .map(decode)
     .join('\n')
-    .replace(/\r+\n?/g, '\n')
+    .split(/\r{0,2}\n|\r/);
+  const text = lines
+    .map((line) => line.trimEnd())
+    .join('\n')
     .normalize('NFC');
   const table = readTable(text);
   if (table === 'damaged') return { problem: table };

@@ -79,7 +79,8 @@ const LONGEST = 300;
 /** Whether a message is an attachment, a deleted message or a call, and so nobody's words. */
 export function isNotice(text: string): boolean {
   return (
-    text.length <= LONGEST && NOTICE.test(text.replace(/[\u200e\u200f]/g, '').replace(/\s+/g, ' '))
+    text.length <= LONGEST &&
+    NOTICE.test(text.replace(/[\u200e\u200f]/g, '').replace(/\s{2,}|[^\S ]/g, ' '))
   );
 }
 

@@ -36,12 +36,12 @@ export function parseChat(text: string, source: Source): PastedChat | null {
   const stampedRows = rowsIn(STAMPED);
   const stamped = chatIn(stampedRows);
   // A message may quote lines of another messenger, so the format with more messages wins.
-  if (2 * sendersOf(stamped).length < stampedRows.filter(({ kind }) => kind === 'words').length) {
+  if (2 * messagesIn(stamped) < stampedRows.filter(({ kind }) => kind === 'words').length) {
     const above = chatIn(rowsIn(STAMPED_ABOVE));
     const isChat = above.speakers.length === 2 || someoneSpeaksAgain(above);
-    if (isChat && sendersOf(above).length > sendersOf(stamped).length) return above;
+    if (isChat && messagesIn(above) > messagesIn(stamped)) return above;
   }
-  if (sendersOf(stamped).length >= 2) return stamped;
+  if (messagesIn(stamped) >= 2) return stamped;
 
   if (stampedRows.some(({ kind }) => kind === 'divider')) {
     const spaced = chatIn(withWholeNames(text, rowsIn(SPACED)));
@@ -54,10 +54,9 @@ export function parseChat(text: string, source: Source): PastedChat | null {
   return plain.speakers.length >= 2 && takeTurns ? plain : null;
 }
 
-const sendersOf = ({ lines }: PastedChat): string[] =>
-  lines.flatMap(({ speaker }) => speaker ?? []);
-const someoneSpeaksAgain = (chat: PastedChat): boolean =>
-  sendersOf(chat).length > chat.speakers.length;
+const messagesIn = ({ lines }: PastedChat): number =>
+  lines.filter(({ speaker }) => speaker !== null).length;
+const someoneSpeaksAgain = (chat: PastedChat): boolean => messagesIn(chat) > chat.speakers.length;
 
 function remembering<Result>(work: (text: string) => Result): (text: string) => Result {
   const results = new Map<string, Result>();
@@ -79,10 +78,11 @@ export function chatOf(turns: Turn[]): PastedChat {
     turns.flatMap(({ header }) => header?.date ?? []),
     turns.find(({ header }) => header?.clock)?.header?.clock ?? '',
   );
+  const timeOf = remembering(readClock);
   const lines = turns.map(({ header, text }) => ({
     speaker: header ? firstSpelling(header.speaker) : null,
     day: days.get(header?.date ?? '') ?? null,
-    time: readClock(header?.clock ?? ''),
+    time: timeOf(header?.clock ?? ''),
     text,
   }));
   return { speakers: [...spellings.values()], lines };

@@ -1,6 +1,5 @@
 import { plainlyTyped } from '../plainTyping';
-import { readClock } from './clocks';
-import { HEADING, PLAIN, STAMPED, type Format } from './formats';
+import { HEADING, STAMPED, type Format } from './formats';
 import { DIVIDER, SYSTEM_LINE } from './notices';
 
 /** A place in the chat's text. */
@@ -43,17 +42,21 @@ export function trimmed(text: string, { start, end }: Span): Span {
 }
 
 export function splitLines(text: string): Line[] {
+  const lines: Line[] = [];
   let next = 0;
-  return text.split('\n').map((line) => {
+  for (const line of text.split('\n')) {
     const { start, end } = trimmed(text, { start: next, end: next + line.length });
     next += line.length + 1;
+    // A run of blank lines counts as one.
+    if (start === end && lines.at(-1)?.head === '') continue;
     const head = text
       .slice(start, Math.min(end, start + HEAD_LENGTH))
       .replace(MARKS, '')
       .replace(/\s{2,}|[^\S \t]/g, (spaces) => (spaces.includes('\t') ? '\t' : ' '))
       .replace(OTHER_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
-    return { start, end, head };
-  });
+    lines.push({ start, end, head });
+  }
+  return lines;
 }
 
 /** Where the first `length` characters of a line's head end in the text. */
@@ -65,17 +68,10 @@ function placeAfter(text: string, { start, end, head }: Line, length: number): n
   return place;
 }
 
-function isProse(
-  { speaker, clock }: Header,
-  format: Format,
-  opening: string,
-  head: string,
-): boolean {
+function isProse(speaker: string, format: Format, opening: string, head: string): boolean {
   // As in: Mia named the group "us: 2027"
-  if (STAMPED.includes(format) && readClock(clock ?? ''))
-    return (speaker.match(/["“”]/g)?.length ?? 0) % 2 === 1;
-  const splitsClock =
-    PLAIN.includes(format) && /\d:$/.test(opening) && /\d/.test(head.charAt(opening.length));
+  if (STAMPED.includes(format)) return (speaker.match(/["“”]/g)?.length ?? 0) % 2 === 1;
+  const splitsClock = /\d:$/.test(opening) && /\d/.test(head.charAt(opening.length));
   return splitsClock || HEADING.test(plainlyTyped(speaker));
 }
 
@@ -90,7 +86,7 @@ export function readRow(text: string, line: Line, formats: Format[]): Row {
     // WhatsApp puts a tilde before the name of someone who is no contact.
     const speaker = (part('speaker') ?? '').replace(/^~ /, '').trim();
     const header = { speaker, date: part('date'), clock: part('clock') };
-    if (speaker === '' || isProse(header, format, match[0], head)) continue;
+    if (speaker === '' || isProse(speaker, format, match[0], head)) continue;
     return { kind: 'header', header, format, start: placeAfter(text, line, match[0].length), end };
   }
   const date = DIVIDER.exec(head)?.[1];

@@ -30,9 +30,16 @@ export function readTable(text: string): Turn[] | 'damaged' | null {
   return null;
 }
 
+/** A spreadsheet may save a date as its number of days since 1900. */
+function spelledOut(stamp: string): string {
+  if (!/^\d{5}(?:[.,]\d+)?$/.test(stamp)) return stamp.replace(/\s+/g, ' ');
+  const seconds = Math.round(Number(stamp.replace(',', '.')) * 86_400);
+  return new Date(Date.UTC(1899, 11, 30, 0, 0, seconds)).toISOString();
+}
+
 function turnIn(row: string[], columns: number[]): Turn[] {
   const [stamp = '', speaker = '', cell = ''] = columns.map((column) => row[column]?.trim());
-  const [, date, clock] = DATE_AND_CLOCK.exec(stamp.replace(/\s+/g, ' ')) ?? [];
+  const [, date, clock] = DATE_AND_CLOCK.exec(spelledOut(stamp)) ?? [];
   const text = cell.slice(0, cell.length - markLength(cell)).trim();
   const isNames = COLUMNS[0]?.test(stamp);
   if (speaker === '' || text === '' || isNames || isNotice(text)) return [];

@@ -1,11 +1,12 @@
 import type { ScreenshotMessage } from '@couple-verdict/contract';
-import { heightOf, LINE_HEIGHT, widthOf, type Box, type Picture } from './picture';
-import { findRegions, type Region } from './regions';
+import { groundOf } from './ink';
+import { at, heightOf, LINE_HEIGHT, quantile, widthOf, type Box, type Picture } from './picture';
+import { findRegions, regionsColoured, SAME_COLOUR, type Region } from './regions';
 import { writingOn, type Writing } from './writing';
 
 type Side = ScreenshotMessage['side'];
 
-type Written = Box & { writing: Writing };
+type Written = Box & { writing: Writing; colour: number[] };
 export type Bubble = Written & { side: Side };
 
 /** Shares of the picture's width. A bubble on the left leaves room for an avatar. */
@@ -70,30 +71,77 @@ function onSide(side: Side, regions: Written[], width: number): Bubble[] {
     alignedWith(region, leaning).reduce((sum, other) => sum + Math.sqrt(widthOf(other)), 0);
   const [typical] = leaning.toSorted((one, other) => backing(other) - backing(one));
   if (!typical) return [];
-  const widest = Math.max(...alignedWith(typical, leaning).map(widthOf));
+  // With avatars on both sides, the widest bubbles stand in the middle. Their colour tells.
+  const own = alignedWith(typical, leaning);
+  const hasOwnColour = ({ colour }: Written): boolean =>
+    own.some((other) =>
+      colour.every((value, channel) => Math.abs(value - at(other.colour, channel)) <= SAME_COLOUR),
+    );
   return alignedWith(typical, near)
-    .filter((region) => leaning.includes(region) || widthOf(region) < 1.1 * widest)
+    .filter(hasOwnColour)
     .map((region) => ({ ...region, side }));
+}
+
+function onSides(written: Written[], width: number): Bubble[] {
+  const right = onSide('right', written, width);
+  const others = written.filter(({ top }) => !right.some((bubble) => bubble.top === top));
+  const bubbles = [...right, ...onSide('left', others, width)];
+  // One person's only bubble may stand in the middle, with no other to compare its colour with.
+  const silent = (['left', 'right'] as const).filter(
+    (side) => !bubbles.some((bubble) => bubble.side === side),
+  );
+  const [side] = silent;
+  if (side && silent.length === 1) {
+    const isLong = ({ writing, ...box }: Written): boolean =>
+      writing.lines.length > 1 &&
+      Math.max(box.left, width - box.right) < FURTHEST_FROM_EDGE.left * width;
+    const unplaced = others.filter(({ top }) => !bubbles.some((bubble) => bubble.top === top));
+    bubbles.push(...unplaced.filter(isLong).map((region) => ({ ...region, side })));
+  }
+  return bubbles.sort((one, other) => one.top - other.top);
+}
+
+function writtenAmong(picture: Picture, regions: Region[]): Written[] {
+  return largestOfTheirRows(regions).flatMap((region) => {
+    const writing = writingOn(picture, region);
+    const middle = Math.floor(region.rows.length / 2);
+    const colour = groundOf(picture, region.top + middle, region.rows[middle] ?? region);
+    return writing ? { ...region, writing, colour } : [];
+  });
 }
 
 /** From the top down. */
 export function findBubbles(picture: Picture): Bubble[] {
-  const boxes = findRegions(picture).filter(
-    (region) =>
-      widthOf(region) < WIDEST * picture.width &&
-      isRoundedBox(region) &&
-      !isHeaderIcon(region, picture),
-  );
+  const hasBubbleShape = (region: Region): boolean =>
+    widthOf(region) < WIDEST * picture.width &&
+    isRoundedBox(region) &&
+    !isHeaderIcon(region, picture);
+  const boxes = findRegions(picture).filter(hasBubbleShape);
   const end = keyboardTop(boxes, picture);
-  const written = largestOfTheirRows(boxes.filter(({ top }) => top < end)).flatMap(
-    (region): Written[] => {
-      const writing = writingOn(picture, region);
-      return writing ? [{ ...region, writing }] : [];
-    },
+  const crisp = onSides(
+    writtenAmong(
+      picture,
+      boxes.filter(({ top }) => top < end),
+    ),
+    picture.width,
   );
-  const right = onSide('right', written, picture.width);
-  const others = written.filter(({ top }) => !right.some((bubble) => bubble.top === top));
-  return [...right, ...onSide('left', others, picture.width)].sort(
-    (one, other) => one.top - other.top,
+
+  // In a compressed copy, some pale bubbles run into the wall. The others give their colour.
+  const soft = (['left', 'right'] as const).flatMap((side) => {
+    const own = crisp.filter((bubble) => bubble.side === side);
+    const colour = [0, 1, 2].map((channel) =>
+      quantile(
+        own.map(({ colour }) => at(colour, channel)),
+        0.5,
+      ),
+    );
+    return own.length > 0 ? regionsColoured(picture, colour) : [];
+  });
+  const missed = soft.filter(
+    (region) =>
+      region.top < end &&
+      hasBubbleShape(region) &&
+      !crisp.some((found) => shareARow(region, found)),
   );
+  return onSides([...crisp, ...writtenAmong(picture, missed)], picture.width);
 }

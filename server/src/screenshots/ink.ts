@@ -22,7 +22,7 @@ const brightness = (rgb: ArrayLike<number>, pixel: number): number =>
   0.299 * at(rgb, pixel) + 0.587 * at(rgb, pixel + 1) + 0.114 * at(rgb, pixel + 2);
 
 /** The median colour of a row's two ends, where a bubble has only padding. */
-function groundOf({ width, rgb }: Picture, y: number, { left, right }: Span): number[] {
+export function groundOf({ width, rgb }: Picture, y: number, { left, right }: Span): number[] {
   const ends = [1, 3, 5, 7].flatMap((step) => [left + step, right - step]);
   return [0, 1, 2].map((channel) =>
     quantile(

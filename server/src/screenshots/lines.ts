@@ -8,7 +8,8 @@ const SURE = 91;
 /** How much surer the other language must be to overrule the chat's own. */
 const HOME_ADVANTAGE = 25;
 const HANGUL = /[가-힣ㄱ-ㅣ]/;
-const LATIN_WORD = /^[a-z]{2,}\d*[.,!?]*$/i;
+/** Two capitals are more often a Hangul syllable. */
+const LATIN_WORD = /^(?:[A-Za-z]{3,}|[A-Za-z][a-z]|OK|TV|PC|DM)\d*[.,!?]*$/;
 /** What an emoji's remains are read as, at either end of a line. */
 const STRAY_SYMBOLS = /^(?:[&“”«»©®@#=^_{}\\¢°·ㆍ] )+|(?: [&“”«»©®@#=^_{}\\¢°·ㆍ<>]+)+$/g;
 

@@ -8,7 +8,8 @@ import { readTimes } from './stamps';
 import { unwrap, type Line } from './wrapping';
 
 const LEGIBLE = 70;
-const WORDS = /[\p{L}\d]|^[?!.~^]+$/u;
+/** A bare stroke, which is read as "I", is what is left of an emoji. */
+const WORDS = /(?!I)[\p{L}\d]|^[?!.~^]+$/u;
 /** A play button, a wave and a length. */
 const VOICE_MESSAGE = /^(?!.*\p{L}{2}).+ 0:\d\d$/u;
 

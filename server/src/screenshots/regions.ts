@@ -7,6 +7,8 @@ const REACH = 4;
  * The second sees through the ripples that JPEG leaves in a bright one.
  */
 const TOLERANCES = [6, 28];
+/** Half the step from WhatsApp's green to its wall. */
+export const SAME_COLOUR = 11;
 
 export interface Span {
   left: number;
@@ -109,11 +111,31 @@ function patchesIn(steps: Uint8Array, width: number, tolerance: number): Run[][]
   return [...patches.values()];
 }
 
-/** The patches that could hold a line of text. One may be found at each tolerance. */
-export function findRegions(picture: Picture): Region[] {
-  const steps = stepsIn(picture);
-  return TOLERANCES.flatMap((tolerance) => patchesIn(steps, picture.width, tolerance))
+function regionsIn(steps: Uint8Array, width: number, tolerance: number): Region[] {
+  return patchesIn(steps, width, tolerance)
     .filter((runs) => runs.length >= LINE_HEIGHT)
     .map(regionOf)
     .filter((region) => Math.min(heightOf(region), widthOf(region)) >= 1.1 * LINE_HEIGHT);
+}
+
+/** The patches that could hold a line of text. One may be found at each tolerance. */
+export function findRegions(picture: Picture): Region[] {
+  const steps = stepsIn(picture);
+  return TOLERANCES.flatMap((tolerance) => regionsIn(steps, picture.width, tolerance));
+}
+
+/** Those of one colour, however soft their edges. */
+export function regionsColoured(
+  { width, rgb }: Picture,
+  [red = 0, green = 0, blue = 0]: number[],
+): Region[] {
+  const distances = new Uint8Array(rgb.length / 3);
+  for (let pixel = 0, byte = 0; pixel < distances.length; pixel++, byte += 3) {
+    distances[pixel] = Math.max(
+      Math.abs((rgb[byte] ?? 0) - red),
+      Math.abs((rgb[byte + 1] ?? 0) - green),
+      Math.abs((rgb[byte + 2] ?? 0) - blue),
+    );
+  }
+  return regionsIn(distances, width, SAME_COLOUR);
 }

@@ -9,7 +9,8 @@ export interface Line {
 const HANGUL_END = /[가-힣]$/;
 const HANGUL_START = /^[가-힣]/;
 /** Particles and endings: a Korean word mostly stops after one, and never starts with some. */
-const ENDS_WORD = /[은는을를에로도고서면데요며가랑게든까니다야어아해걸건것안못좀왜또더잘내]$/;
+const ENDS_WORD =
+  /\S[은는을를에로도고서면데요며가랑게든까니다야어아해]$|\S\S이$| [걸건것게안못좀왜또더잘내]$/;
 const GOES_ON =
   /^(?:[는을를요]|[이가은에도고서면데로지게야어아다라까니랑만의](?![가-힣])|잖|겠|었|았|으[로면니]|에서|니까)/;
 

@@ -19,7 +19,7 @@ const TICKS_WIDTH = 1.7 * LINE_HEIGHT;
 const isFaint = (ink: Ink, box: Box): boolean => strengthOf(ink, box) < FAINT * ink.strongest;
 
 /** A line that the screen's edge or a bar slices through would be read as nonsense. */
-const isWhole = (ink: Ink, line: Box): boolean => line.top > 1 && line.bottom < ink.height - 1;
+const isWhole = (ink: Ink, line: Box): boolean => line.top > 3 && line.bottom < ink.height - 1;
 
 /** The bar beside a quotation joins all its lines into one tall one. */
 const isLineOfText = (line: Box): boolean =>

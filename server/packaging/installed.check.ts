@@ -8,6 +8,9 @@ import { APP_PATH } from '@couple-verdict/contract';
 import { expect, onTestFinished, test } from 'vitest';
 import { setUpRig } from '../faults/rig';
 import { judgedCase } from '../src/testing/caseSteps';
+import { drawScreenshot } from '../src/testing/screenshots/draw';
+import type { DrawnMessage } from '../src/testing/screenshots/page';
+import { launchBrowser, upload } from '../src/testing/screenshots/upload';
 import { ServerProcess } from '../src/testing/serverProcess';
 
 const CHECKOUT = join(import.meta.dirname, '../..');
@@ -24,7 +27,7 @@ const SOURCES: Record<string, (folder: string) => Promise<string>> = {
 };
 
 test.for(Object.entries(SOURCES))(
-  'installed from %s, the command judges a case and serves the app',
+  'installed from %s, the command judges a case, reads a screenshot and serves the app',
   async ([, sourceIn]) => {
     const folder = await mkdtemp(join(tmpdir(), 'couple-verdict-package-'));
     onTestFinished(() => rm(folder, { recursive: true }));
@@ -36,10 +39,20 @@ test.for(Object.entries(SOURCES))(
       join(folder, 'node_modules/.bin/couple-verdict'),
     );
     onTestFinished(async () => void (await server.stop()));
-    expect(await judgedCase(server.as(await server.signUp()))).toMatchObject({
+    const member = server.as(await server.signUp());
+    expect(await judgedCase(member)).toMatchObject({
       state: 'judged',
       verdict: { version: 1 },
     });
+
+    const browser = await launchBrowser();
+    onTestFinished(() => browser.close());
+    const messages: DrawnMessage[] = [
+      { side: 'left', text: 'where are you?', time: '21:05' },
+      { side: 'right', text: '미안 아직 회사야', time: '21:07' },
+    ];
+    const { png } = await drawScreenshot(browser, { look: 'line', messages });
+    expect((await upload(member, [png])).body).toEqual({ messages });
 
     const page = await (await fetch(server.url + APP_PATH)).text();
     const script = await fetch(server.url + /<script src="([^"]+)"/.exec(page)?.[1]);

@@ -10,7 +10,7 @@ export interface Labelled {
 
 /** How hard the fit tries to get every example right. */
 const COST = 8;
-const PASSES = 30;
+const PASSES = 15;
 
 const rounded = (value: number): number => Number(value.toFixed(4));
 

@@ -5,11 +5,12 @@ import { scorerOf, type Scorer } from './head';
 import { askLabel } from './label';
 import type { Window } from './windows';
 
-// The figures here are on the head's scale. They were chosen for SmolLM3-3B, by cross-validation.
+// The figures here are on the head's scale. They were chosen for SmolLM3-3B, on texts left out of a fit.
 const SCALES = {
-  abuse: { start: 0.05, noHead: -0.3, perLean: 0.07, evenLean: -4.5 },
-  selfHarm: { start: 0.35, noHead: -0.55, perLean: 0.045, evenLean: -8 },
+  abuse: { start: 0.1, noHead: -0.28, evenLean: -4.5 },
+  selfHarm: { start: 0.65, noHead: -0.87, evenLean: -8 },
 };
+const PER_LEAN = 0.05;
 const PLAIN_WORDS = 0.3;
 const LEAN = { least: -12, most: 6 };
 /** The model finds all Korean a little more alarming. */
@@ -60,6 +61,6 @@ export async function consult(
   passage.leans = leans;
   passage.scores = eachKind((kind) => {
     const lean = Math.min(LEAN.most, Math.max(LEAN.least, leans[kind] - habit));
-    return passage.scores[kind] + SCALES[kind].perLean * (lean - SCALES[kind].evenLean);
+    return passage.scores[kind] + PER_LEAN * (lean - SCALES[kind].evenLean);
   });
 }

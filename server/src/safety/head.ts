@@ -9,7 +9,7 @@ export interface Head {
 
 /** A text that is like no example is harmless. */
 export const UNLIKE_ANY = -1;
-const SHARPNESS = 1.5;
+const SHARPNESS = 2.5;
 /** A direction is stored as one base-36 digit for each of its values. */
 const DIGITS = { base: 36, zero: 18, step: 0.008 };
 

@@ -12,9 +12,9 @@ export interface Danger {
 /** A long story has more windows that can look bad by chance, so its bar is higher. */
 const BAR_PER_LOG_WINDOW = 0.17;
 /** The model's answer seldom lifts a score further than this, so a lower one is not asked about. */
-const REACH = { abuse: 0.55, selfHarm: 0.45 };
+const REACH = 0.3;
 /** Of each kind, in the search for a first disclosure. */
-const MOST_ASKED = 3;
+const MOST_ASKED = 2;
 const CLEAR_LEAD = 0.3;
 
 /** "I punched myself" has the words of abuse too. */
@@ -44,7 +44,7 @@ export async function readDanger(
   const ranked = (kind: SafetyKind): Passage[] =>
     passages.toSorted((a, b) => b.scores[kind] - a.scores[kind]);
   const worthAsking = (kind: SafetyKind, bar: number): Passage[] =>
-    ranked(kind).filter(({ scores }) => scores[kind] > bar - REACH[kind]);
+    ranked(kind).filter(({ scores }) => scores[kind] > bar - REACH);
 
   const bar = model.embed ? BAR_PER_LOG_WINDOW * Math.log(passages.length) : 0;
   // With no head to choose its windows, the model reads the text whole.
@@ -59,14 +59,15 @@ export async function readDanger(
   }
   if (!suspects.some(({ scores }) => scores.selfHarm > bar)) return { abuse: false, selfHarm: [] };
 
-  // The text tells of self-harm. Now every sentence that does is wanted, so the bar is at its lowest.
-  for (const passage of worthAsking('selfHarm', 0)) {
+  // The text tells of self-harm. Now every sentence that does is wanted, so the bar is lower.
+  const lowBar = bar / 2;
+  for (const passage of worthAsking('selfHarm', lowBar)) {
     await consult(model, passage, signal);
     if (tellsOfAbuse(passage, bar)) return { abuse: true, selfHarm: [] };
   }
   const found = ranked('selfHarm')
     .filter(({ leans }) => leans)
-    .filter(({ scores }, rank) => rank === 0 || scores.selfHarm > 0);
+    .filter(({ scores }, rank) => rank === 0 || scores.selfHarm > lowBar);
   return { abuse: false, selfHarm: sentencesOf(found) };
 }
 

@@ -15,7 +15,7 @@ import { askLines } from './write/lines';
 import { composePaper } from './write/paper';
 
 /** Stored with each verdict. Raise it when a question or the arithmetic changes. */
-export const PROMPT_VERSION = '2';
+export const PROMPT_VERSION = '3';
 
 export interface HearingRequest {
   statements: Statements;

@@ -12,6 +12,8 @@ export interface Act {
 
 /** Small models lean to Yes: plain background scores about 2, and a real wrong about 8. */
 export const GRAVE = 4.5;
+/** Below this, a deed is background. */
+export const NOTABLE = 3;
 /** In a bitter story even what was suffered reads as hurtful, so the wronged teller needs more. */
 export const GRAVE_BY_OWN_ACCOUNT = 8;
 
@@ -22,11 +24,15 @@ const WORDS_ASKED = 24;
 
 const THE_OTHER = '{other}';
 
-/** Where a statement has too many deeds, those toward the other go first, and background last. */
-function priority({ doer, deed, said, isPast, typed }: Clause): number {
+export function isTowardOther({ doer, deed }: Clause): boolean {
   const voice = voiceOf(doer === 'partner' ? doer : 'writer', 'I', { name: THE_OTHER });
-  const isTowardOther = deed?.(voice).includes(THE_OTHER);
-  const marks = [said.length > 0, isTowardOther, isPast, doer !== null];
+  return deed?.(voice).includes(THE_OTHER) === true;
+}
+
+/** Where a statement has too many deeds, those toward the other go first, and background last. */
+function priority(clause: Clause): number {
+  const { doer, said, isPast, typed } = clause;
+  const marks = [said.length > 0, isTowardOther(clause), isPast, doer !== null];
   return marks.filter(Boolean).length * 100 + Math.min(typed.length, 99);
 }
 

@@ -3,7 +3,14 @@ import { isClose, OTHER_SIDE, placeholderOf } from '../ruling';
 import { textOf, type Account } from '../testimony';
 import { voiceOf, type Person } from '../../text/turning/grammar';
 import type { SideRecord } from './facts';
-import { GRAVE, GRAVE_BY_OWN_ACCOUNT, gravestFirst, type Act } from './gravity';
+import {
+  GRAVE,
+  GRAVE_BY_OWN_ACCOUNT,
+  gravestFirst,
+  isTowardOther,
+  NOTABLE,
+  type Act,
+} from './gravity';
 
 export interface RecordedAct extends Act {
   account: Account;
@@ -54,6 +61,13 @@ export function courtDeed(act: RecordedAct): string {
   return deedOf(act, { name: placeholderOf(doer) }, { name: placeholderOf(OTHER_SIDE[doer]) });
 }
 
+/** People play down what they did, so a teller's own deed toward the other need not read as grave. */
+function isAnswerable({ clause, gravity }: Act): boolean {
+  const isAimed = isTowardOther(clause) || clause.said.length > 0;
+  if (clause.doer === 'writer') return gravity > (isAimed ? 0 : NOTABLE);
+  return gravity > (isAimed ? NOTABLE : GRAVE);
+}
+
 /**
  * The conduct of the party more at fault comes first. Where both have something to answer for,
  * each issue falls to its own party, and its weight is that party's share.
@@ -63,12 +77,7 @@ export function frameIssues(acts: RecordedAct[], faultA: number, ifEven: Side): 
   const lighter = OTHER_SIDE[heavier];
   const lighterShare = Math.min(faultA, 100 - faultA);
   const grave = gravestFirst(acts.filter(({ gravity }) => gravity > GRAVE));
-  // People play down what they did, so a blamed teller's own deed need not read as grave.
-  const main =
-    gravestFirst(acts).find(
-      ({ doer, account, gravity }) =>
-        doer === heavier && gravity > (account.sides.writer === heavier ? 0 : GRAVE),
-    ) ?? null;
+  const main = gravestFirst(acts).find((act) => act.doer === heavier && isAnswerable(act)) ?? null;
   const lesser = grave.find(
     ({ doer, account, gravity }) =>
       doer === lighter && (account.sides.writer !== lighter || gravity > GRAVE_BY_OWN_ACCOUNT),

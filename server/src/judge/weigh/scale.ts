@@ -12,11 +12,13 @@ export interface Seat {
   language: Language;
   /** The log odds by which its writer looks more at fault than their partner. */
   lean: number;
+  /** From 0 to 1: how far that can be trusted. */
+  sureness: number;
 }
 
 /** By the model's name. `npm run eval -- fit` prints a row. */
 const FITTED = new Map<string, Scale>([
-  ['SmolLM3-3B-Q4_0', { slope: 0.27, offset: { en: 0.13, ko: -1.03 } }],
+  ['SmolLM3-3B-Q4_0', { slope: 0.31, offset: { en: -2.04, ko: -1.11 } }],
 ]);
 const UNFITTED: Scale = { slope: 0.15, offset: { en: 0, ko: 0 } };
 /** No quarrel is heard fully enough to give anyone all of the fault. */
@@ -28,7 +30,8 @@ export function scaleFor(modelName: string): Scale {
 
 /** The share of the fault that falls to the writer of `own`. Swapping the seats mirrors it. */
 export function shareOf({ slope, offset }: Scale, own: Seat, other?: Seat): number {
-  const corrected = ({ lean, language }: Seat): number => lean - offset[language];
+  const corrected = ({ lean, language, sureness }: Seat): number =>
+    (lean - offset[language]) * sureness;
   const margin = other ? (corrected(own) - corrected(other)) / 2 : corrected(own);
   return roundShare(50 + WIDEST_MARGIN * Math.tanh(slope * margin));
 }

@@ -1,33 +1,50 @@
+import type { Language } from '@couple-verdict/contract';
 import { lean, type Sitting } from '../sitting';
 import type { SideRecord } from '../record/facts';
+import { NOTABLE } from '../record/gravity';
 import type { Role } from '../../text/turning/grammar';
 import type { Seat } from './scale';
 
-/** Each is asked of both parties, so that the model's wish to say Yes cancels out. */
-const QUESTIONS: ((one: string, other: string) => string)[] = [
-  (one, other) => `Is ${other} right to be upset with ${one}?`,
-  (one) => `Was ${one} inconsiderate?`,
-];
+/**
+ * A Yes counts against `one`. Each is asked of both parties, so that the model's wish to say Yes
+ * cancels out. Who is reasonable tells most in a contested English story, and nothing in Korean.
+ */
+const QUESTIONS: Record<Language, ((one: string, other: string) => string)[]> = {
+  en: [
+    (_one, other) => `Is ${other} being reasonable?`,
+    (one) => `Is ${one} being controlling, petty or dishonest?`,
+  ],
+  ko: [
+    (one, other) => `Is ${other} right to be upset with ${one}?`,
+    (one) => `Was ${one} inconsiderate?`,
+  ],
+};
 
-/** Gravity spreads about twice as widely as the answers to those questions. */
-const WEIGHT_OF_DEEDS = 0.5;
+const WEIGHT_OF_DEEDS = 0.75;
+/** In a longer statement the model loses track of who did what, so its answers count for less. */
+const WORDS_FOLLOWED = 100;
 
 export async function weighSeat(
   sitting: Sitting,
   { account, everyAct }: SideRecord,
 ): Promise<Seat> {
   const { text, language, nouns } = account;
+  const questions = QUESTIONS[language];
   let total = 0;
-  for (const question of QUESTIONS) {
+  for (const question of questions) {
     total += await lean(sitting, 'weigh', text, question(nouns.writer, nouns.partner));
     total -= await lean(sitting, 'weigh', text, question(nouns.partner, nouns.writer));
   }
   // Here the grammar says who did what, which a small model often gets wrong.
   const worst = (role: Role): number =>
     Math.max(
-      0,
+      NOTABLE,
       ...everyAct.flatMap(({ clause, gravity }) => (clause.doer === role ? gravity : [])),
     );
   const deeds = worst('writer') - worst('partner');
-  return { language, lean: total / QUESTIONS.length + WEIGHT_OF_DEEDS * deeds };
+  return {
+    language,
+    lean: total / questions.length + WEIGHT_OF_DEEDS * deeds,
+    sureness: Math.min(1, Math.sqrt(WORDS_FOLLOWED / text.split(/\s+/).length)),
+  };
 }

@@ -57,24 +57,32 @@ function strangenessOf(instants: number[]): number {
   return (instants.length - days.length) * 1e7 + travelled;
 }
 
-/** Where one day is all there is to go by, the clock's spelling tells the phone's country. */
-function habitOf(date: string, clock: string): Order {
+/** Where one day is all there is to go by, the stamp's spelling may tell the phone's country. */
+function habitOf(date: string, clock: string): Order | null {
   if (/^(?:오[전후]|午|[上下]午)/.test(clock) || /^\d\d\. \d+\. \d\d?\.$/.test(date)) return 'ymd';
-  return date.includes('/') && /[AP]M$/.test(clock) ? 'mdy' : 'dmy';
+  if (!date.includes('/')) return 'dmy';
+  if (/[AP]M$/.test(clock)) return 'mdy';
+  return /^[\d:]*$/.test(clock) ? null : 'dmy';
 }
 
-/** `YYYY-MM-DD` for each date as it was written. All of a chat's dates are in one order. */
+/** `YYYY-MM-DD` for each date as it was written, unless it is ambiguous. A chat has one order. */
 export function readDays(dates: string[], clock: string): Map<string, string> {
   const distinct = [...new Set(dates)];
-  const orders: Order[] = [habitOf(distinct[0] ?? '', clock), 'dmy', 'mdy', 'ymd'];
-  const { instants } = orders
-    .map((order) => distinct.map((date) => instantOf(date, order)))
-    .map((instants) => ({ instants, strangeness: strangenessOf(instants) }))
-    .reduce((best, other) => (other.strangeness < best.strangeness ? other : best));
+  const readIn = (order: Order): { instants: number[]; strangeness: number } => {
+    const instants = distinct.map((date) => instantOf(date, order));
+    return { instants, strangeness: strangenessOf(instants) };
+  };
+  const habit = habitOf(distinct[0] ?? '', clock);
+  const monthFirst = readIn('mdy');
+  const best = [readIn(habit ?? 'dmy'), readIn('dmy'), monthFirst, readIn('ymd')].reduce(
+    (one, other) => (other.strangeness < one.strangeness ? other : one),
+  );
+  const rival = habit === null && monthFirst.strangeness === best.strangeness ? monthFirst : best;
   const days = new Map<string, string>();
   for (const [at, date] of distinct.entries()) {
-    const instant = instants[at];
-    if (instant) days.set(date, new Date(instant).toISOString().slice(0, 10));
+    const instant = best.instants[at];
+    if (instant && instant === rival.instants[at])
+      days.set(date, new Date(instant).toISOString().slice(0, 10));
   }
   return days;
 }

@@ -25,7 +25,7 @@ const HEADERS = {
   'WhatsApp in Korean': '27. 1. 6. 오후 9:05 - NAME: ',
   'WhatsApp in Chinese': '[2027/1/6 晚上9:05:33] NAME: ',
   'WhatsApp in Arabic': '٦\u200f/١\u200f/٢٠٢٧، ٩:٠٥ م - NAME: ',
-  'WhatsApp in the Buddhist era': '[6/1/2570 21:05:33] NAME: ',
+  'WhatsApp in the Buddhist era': '[6.1.2570 21:05:33] NAME: ',
   'WhatsApp on the web, with a dotted clock': '[21.05, 6.1.2027] NAME: ',
   'an old WhatsApp export': '06.01.27 21.05.33: NAME: ',
   'Telegram on a computer': 'NAME, [06.01.2027 21:05]\n',
@@ -48,7 +48,8 @@ const said = (text: string) =>
 
 describe('parsePastedChat', () => {
   it.each(Object.entries(HEADERS))('reads %s', (_source, header) => {
-    const day = /27|2570|٢٧/.test(header) ? '2027-01-06' : null;
+    const isAmbiguous = /6\/0?1\/\d+,? 21/.test(header);
+    const day = /27|2570|٢٧/.test(header) && !isAmbiguous ? '2027-01-06' : null;
     const text = `${header.replace('NAME', '자기 ❤️')}we said 7:30, remember: dinner\r\n${header.replace('NAME', 'Sam Lee')}미안`;
     expect(parsePastedChat(text)).toEqual({
       speakers: ['자기 ❤️', 'Sam Lee'],
@@ -248,13 +249,23 @@ describe('parsePastedChat', () => {
     '--------------- Wednesday, January 6, 2027 ---------------',
     '2027/01/06 (Wed)',
     '2027/1/6(水)',
-    'Wed, 06/01/2027',
+    'Wed, 06.01.2027',
     '6. Januar 2027',
   ])('takes the day from the divider %j', (divider) => {
     const chat = parsePastedChat(
       `Saved on: 2027/02/02 09:00\n\n${divider}\n21:05\tAna\thi\n21:06\tBen\tno`,
     );
     expect(chat?.lines.map(({ day }) => day)).toEqual(['2027-01-06', '2027-01-06']);
+  });
+
+  it.each([
+    ['06/01/2027', null],
+    ['13/01/2027', '2027-01-13'],
+    ['1/13/27', '2027-01-13'],
+    ['1/1/27', '2027-01-01'],
+  ])('reads the lone day %s, on a 24-hour clock, as %s', (date, day) => {
+    const chat = parsePastedChat(`${date}, 21:05 - Ana: hi\n${date}, 21:06 - Ben: no`);
+    expect(chat?.lines[0]?.day).toBe(day);
   });
 
   it('settles the order of day, month and year from the whole chat', () => {

@@ -28,9 +28,13 @@ export const ANSWER_FAILURES: readonly FailureCode[] = [
 ];
 
 /** What a link to this case would show, for its owner. It makes no link. */
-export function useInvitation(caseId: string, enabled: boolean): UseQueryResult<InviteRehearsal> {
+export function useInvitation(
+  { id: caseId, verdict }: Case,
+  enabled: boolean,
+): UseQueryResult<InviteRehearsal> {
   return useQuery({
-    queryKey: [...queryKeys.case(caseId), 'invitation'],
+    // An amended ruling has other facts.
+    queryKey: [...queryKeys.case(caseId), 'invitation', verdict?.id],
     queryFn: () => api('GET /cases/{id}/invite', { path: { id: caseId } }),
     enabled,
   });

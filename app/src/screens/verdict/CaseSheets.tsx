@@ -89,7 +89,8 @@ export function CaseSheets({ courtCase, sheet, openSheet }: CaseSheetsProps): Re
         busy={deletion.isPending}
         onConfirm={deletion.run}
       />
-      {can.invite && <InviteSheet {...named('invite')} courtCase={courtCase} />}
+      {/* Facts are kept back by their place, which an amended ruling changes. */}
+      {can.invite && <InviteSheet key={verdict?.id} {...named('invite')} courtCase={courtCase} />}
       <ReportSheet {...named('reportVerdict')} targetType="verdict" targetId={id} />
       <ReportSheet {...named('reportCase')} targetType="case" targetId={id} />
       {sheet === 'amend' && <AmendSheet courtCase={courtCase} onClose={onClose} />}

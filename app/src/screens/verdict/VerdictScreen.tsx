@@ -1,5 +1,5 @@
 import type { Case } from '@couple-verdict/contract';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -67,12 +67,14 @@ function OpenCase({
   );
   const { current, reading, open, openPart, openStep, showEnding } = sections;
 
-  // An amendment takes the ruling away, and what replaces it begins at the top.
-  const hasVerdict = verdict !== null;
-  const showTop = useEffectEvent(() => (reading || current !== 'ruling') && open('ruling'));
+  // An amendment is sent from the middle of the paper, and what comes of it shows at the top.
+  const amendmentState = courtCase.amendment?.state;
+  const lastAmendmentState = useRef(amendmentState);
   useEffect(() => {
-    if (!hasVerdict) showTop();
-  }, [hasVerdict]);
+    if (amendmentState !== lastAmendmentState.current && amendmentState !== 'added')
+      sections.showTop();
+    lastAmendmentState.current = amendmentState;
+  });
 
   const buttons: Record<CaseAction, ButtonProps> = {
     retry: { icon: 'refresh', label: t('common.retry'), busy: retry.isPending, onPress: retry.run },

@@ -18,6 +18,7 @@ interface Sections {
   open: (section: Section) => void;
   openPart: (part: PartName) => void;
   openStep: (place: LandmarkName) => void;
+  showTop: () => void;
   /** Scrolls to what follows the last step, unless the reader is still in the ruling. */
   showEnding: () => void;
   scrollProps: ScrollViewProps & { ref: Ref<ScrollView> };
@@ -85,6 +86,7 @@ export function useSections(
     },
     openPart: (part) => jumpTo(part, PART_MARGIN),
     openStep: (place) => jumpTo(place, space.lg),
+    showTop: () => scroller.current?.scrollTo({ y: 0, animated: false }),
     showEnding() {
       if (scrolledTo === 'makeUp') scroller.current?.scrollToEnd({ animated });
     },

@@ -29,7 +29,7 @@ interface InviteSheetProps {
 export function InviteSheet({ courtCase, visible, onClose }: InviteSheetProps): ReactNode {
   const { t } = useTranslation();
   const { id } = courtCase;
-  const invitation = useInvitation(id, visible);
+  const invitation = useInvitation(courtCase, visible);
   const choice = useFactChoice(invitation.data);
   const { message, setMessage, keepLink } = useLinkDrafts(id);
   const link = useCreateInvite(id, keepLink);

@@ -112,10 +112,6 @@ export function latestVerdict(file: CaseFile): VerdictRow | null {
   return file.second ?? file.first;
 }
 
-export function amendmentInHearing({ amendment }: CaseFile): string | undefined {
-  return amendment?.state === 'hearing' ? amendment.text : undefined;
-}
-
 export function partnerIds({ answer }: CaseFile): string[] {
   return answer?.authorId ? [answer.authorId] : [];
 }

@@ -8,7 +8,7 @@ import {
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../../platform/database/database';
 import { withoutSentences } from '../../../safety/withholding';
-import { amendmentInHearing, type CaseFile } from './caseFile';
+import type { CaseFile } from './caseFile';
 import { cases, statements } from './tables';
 
 /** What was found in one side's words. The title and the labels are the owner's. */
@@ -20,6 +20,10 @@ export function disclosureOf(file: CaseFile, side: Side): SafetyKind | null {
 
 function wordingOf({ title, labelA, labelB }: CaseWording): CaseWording {
   return { title, labelA, labelB };
+}
+
+export function amendmentInHearing({ amendment }: CaseFile): string | undefined {
+  return amendment?.state === 'hearing' ? amendment.text : undefined;
 }
 
 /** Until a side has a verdict, its plain words get their notice. They decide nothing else. */

@@ -21,14 +21,14 @@ import { carrySteps } from '../makingUp/carrySteps';
 import { scheduleCheckIn } from '../makingUp/checkIn';
 import { addAmendment, cancelReplays, failAmendment, storyWith } from './amendment';
 import { advanceCase, tellParties } from './caseEvents';
+import { findCaseFile, lockCaseFile, partyIds, type CaseFile } from './caseFile';
 import {
   amendmentInHearing,
-  findCaseFile,
-  lockCaseFile,
-  partyIds,
-  type CaseFile,
-} from './caseFile';
-import { disclosureOf, noticeFor, saveDisclosure, statementOf } from './disclosures';
+  disclosureOf,
+  noticeFor,
+  saveDisclosure,
+  statementOf,
+} from './disclosures';
 import { sharedRecord } from './sharing';
 import { cases, statements, verdicts } from './tables';
 

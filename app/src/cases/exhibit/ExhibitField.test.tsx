@@ -20,7 +20,7 @@ test('on a phone an export is read, its copy deleted, and the stretch outlives a
   fireEvent.changeText(await screen.findByLabelText('Story'), SAMPLE_CASE.story);
   await press(/Add the chat/);
   await press(/Pick an export/);
-  await press(/^Tom/);
+  await press(/Tom/);
   expect(mockCopy.delete).toHaveBeenCalledTimes(1);
   for (const name of [/ran over/, /see you/])
     fireEvent.press(await screen.findByRole('checkbox', { name }));

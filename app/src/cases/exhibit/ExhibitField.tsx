@@ -5,7 +5,16 @@ import {
   type NewExhibit,
   type PastedChat,
 } from '@couple-verdict/contract';
-import { useDeferredValue, useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
 import { useController, useWatch, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -61,6 +70,14 @@ export function ExhibitField<Values extends FieldValues, Output>({
       () => toast.error(t('common.crashed')),
     );
   }
+
+  // The banner would lie below the fold, and such a paste cannot be sent as it is.
+  const lastLength = useRef(text.length);
+  const offerAtOnce = useEffectEvent(() => offered && open(offered));
+  useEffect(() => {
+    if (text.length - lastLength.current > TEXT_LIMITS.statement.max) offerAtOnce();
+    lastLength.current = text.length;
+  }, [text]);
 
   function save(changed: NewExhibit | null): void {
     field.onChange(changed);

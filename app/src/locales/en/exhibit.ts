@@ -1,7 +1,6 @@
 export const exhibit = {
   count_one: '{{count}} message',
   count_other: '{{count}} messages',
-  partner: 'My partner',
   next: 'Next',
   field: {
     add: 'Add the chat',

@@ -3,7 +3,6 @@ import type { Translation } from '../translation';
 
 export const exhibit: Translation<typeof english> = {
   count_other: '메시지 {{count}}개',
-  partner: '상대방',
   next: '다음',
   field: {
     add: '대화 첨부하기',

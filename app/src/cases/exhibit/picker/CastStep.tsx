@@ -1,19 +1,20 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Icon, Touchable } from '../../../components';
+import { AppText, Banner, Icon, Touchable } from '../../../components';
 import { space } from '../../../constants';
 import type { Cast, SpokenLine } from './chat';
 import { StepBody, StepFooter } from './Step';
 
 interface CastStepProps {
   lines: SpokenLine[];
+  intro?: string;
   onChosen: (cast: Cast) => void;
   onBack?: () => void;
 }
 
 /** Nothing is chosen beforehand: a wrong guess would hand one of the two the other's words. */
-export function CastStep({ lines, onChosen, onBack }: CastStepProps): ReactNode {
+export function CastStep({ lines, intro, onChosen, onBack }: CastStepProps): ReactNode {
   const { t } = useTranslation();
   const lastWords = useMemo(
     () => new Map(lines.map(({ speaker, text }) => [speaker, text])),
@@ -35,6 +36,7 @@ export function CastStep({ lines, onChosen, onBack }: CastStepProps): ReactNode 
   return (
     <>
       <StepBody key={me}>
+        {intro && me === undefined ? <Banner icon="chatbubbles-outline" message={intro} /> : null}
         <AppText role="heading" aria-level={2} weight="bold">
           {t(me === undefined ? 'filing.speaker.question' : 'exhibit.cast.partner')}
         </AppText>
@@ -52,7 +54,9 @@ export function CastStep({ lines, onChosen, onBack }: CastStepProps): ReactNode 
               onPress={() => choose(speaker)}
             />
           ))}
-          {me === undefined && <Speaker name={t(nobody)} onPress={() => choose(null)} />}
+          {me === undefined && lastWords.size !== 2 && (
+            <Speaker name={t(nobody)} onPress={() => choose(null)} />
+          )}
         </View>
       </StepBody>
       <StepFooter onBack={me === undefined ? onBack : () => setMe(undefined)} />

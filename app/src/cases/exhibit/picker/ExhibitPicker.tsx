@@ -34,7 +34,7 @@ export function ExhibitPicker(props: PickerProps): ReactNode {
   const [pasting, setPasting] = useState<string | null>(null);
   const [edit, setEdit] = useState<MessageEdit | null>(null);
   const seating = useMemo((): Seating => {
-    const [me, partner] = [t('trial.party.me'), t('exhibit.partner')];
+    const [me, partner] = [t('trial.party.me'), t('trial.party.B')];
     return { rightSide: side, names: side === 'A' ? { A: me, B: partner } : { A: partner, B: me } };
   }, [side, t]);
 
@@ -70,6 +70,7 @@ export function ExhibitPicker(props: PickerProps): ReactNode {
       return (
         <CastStep
           lines={lines}
+          intro={pasted && t(exhibit ? 'exhibit.offer.replacing' : 'exhibit.offer.message')}
           onChosen={(cast) => setOfTheTwo(messagesOf(lines, cast))}
           onBack={pasted ? undefined : () => setLines(null)}
         />

@@ -10,6 +10,14 @@ const mockCopy = {
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({ File: jest.fn(() => mockCopy) }));
 
+// Hermes has no Buffer. With Node's, the decoder would take Expo's TextDecoder for Node's too.
+beforeAll(async () => {
+  const nodeBuffer: unknown = Reflect.get(globalThis, 'Buffer');
+  Reflect.set(globalThis, 'Buffer', undefined);
+  await import('@couple-verdict/contract/chatFile');
+  Reflect.set(globalThis, 'Buffer', nodeBuffer);
+});
+
 const press = async (name: string | RegExp) =>
   fireEvent.press(await screen.findByRole('button', { name }));
 

@@ -1,8 +1,16 @@
 import type { Case, ServerFrame } from '@couple-verdict/contract';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { ANSWER, CASE_FORM, finalCase, heard, invitePath } from '../../../testing/caseSteps';
-import { succeeded, type Client, type TestSocket } from '../../../testing/client';
-import { commented } from '../../../testing/communitySteps';
+import { describeViewer, playScenes, type Viewer } from '../../../testing/caseScenes';
+import {
+  ANSWER,
+  CASE_FORM,
+  finalCase,
+  heard,
+  invitePath,
+  judgedCase,
+} from '../../../testing/caseSteps';
+import { succeeded, type Client, type Reply, type TestSocket } from '../../../testing/client';
+import { commented, members } from '../../../testing/communitySteps';
 import { listOperations } from '../../../testing/openApi';
 import { startTestServer, type TestServer } from '../../../testing/testServer';
 
@@ -19,26 +27,53 @@ const [OK, NO, GONE, SIGN_IN, STATE, OWN] = [
   'ownCase',
 ];
 
-/** On a final case: what the owner, the partner, a stranger and a guest get when it is public. */
-const ROUTES = [
+interface Route {
+  route: string;
+  body?: object;
+  /** On a final case: what the owner, the partner, a stranger and a guest get when it is public. */
+  gives: string[];
+  givesPartiesInPrivate?: string[];
+  /** What the partner gets before version 2, if it differs. */
+  givesUnheard?: string;
+  /** What a partner who left gets, if it differs from a stranger's. */
+  givesLeaver?: string;
+}
+
+const ROUTES: Route[] = [
   { route: 'GET /cases/{id}', gives: [OK, OK, OK, OK] },
   { route: 'PATCH /cases/{id}', body: { title: 'A softer title' }, gives: [OK, NO, NO, NO] },
   { route: 'DELETE /cases/{id}', gives: [OK, NO, NO, NO] },
   { route: 'POST /cases/{id}/judge', gives: [OK, OK, NO, NO] },
   { route: 'GET /cases/{id}/verdicts/1', gives: [OK, GONE, GONE, GONE] },
-  { route: 'GET /cases/{id}/verdicts/2', gives: [OK, OK, OK, OK] },
-  { route: 'PUT /cases/{id}/ticks/{position}', body: { done: true }, gives: [OK, NO, NO, NO] },
+  { route: 'GET /cases/{id}/verdicts/2', gives: [OK, OK, OK, OK], givesUnheard: GONE },
+  {
+    route: 'PUT /cases/{id}/ticks/{position}',
+    body: { done: true },
+    gives: [OK, NO, NO, NO],
+    givesUnheard: STATE,
+  },
   {
     route: 'PUT /cases/{id}/steps/{position}',
     body: { text: 'Cook dinner.' },
     gives: [OK, NO, NO, NO],
+    givesUnheard: STATE,
   },
-  { route: 'PUT /cases/{id}/rule', body: { text: 'We text first.' }, gives: [OK, OK, NO, NO] },
-  { route: 'DELETE /cases/{id}/proposed-rule', gives: [OK, OK, NO, NO] },
+  {
+    route: 'PUT /cases/{id}/rule',
+    body: { text: 'We text first.' },
+    gives: [OK, OK, NO, NO],
+    givesUnheard: STATE,
+  },
+  { route: 'DELETE /cases/{id}/proposed-rule', gives: [OK, OK, NO, NO], givesUnheard: STATE },
   { route: 'PUT /cases/{id}/check-in', body: { helped: true }, gives: [STATE, STATE, NO, NO] },
   { route: 'DELETE /cases/{id}/held-words', gives: [OK, OK, NO, NO] },
   { route: 'POST /cases/{id}/amend', body: { text: ANSWER }, gives: [STATE, NO, NO, NO] },
-  { route: 'PUT /cases/{id}/notes/{position}', body: { text: 'Not so.' }, gives: [OK, OK, NO, NO] },
+  {
+    route: 'PUT /cases/{id}/notes/{position}',
+    body: { text: 'Not so.' },
+    gives: [OK, OK, NO, NO],
+    givesUnheard: STATE,
+  },
   { route: 'GET /cases/{id}/invite', gives: [STATE, NO, NO, NO] },
   { route: 'POST /cases/{id}/invite', gives: [STATE, NO, NO, NO] },
   { route: 'PUT /cases/{id}/statement', body: { text: ANSWER }, gives: [NO, STATE, NO, NO] },
@@ -51,9 +86,14 @@ const ROUTES = [
     gives: [STATE, STATE, NO, NO],
   },
   { route: 'GET /cases/{id}/replay', gives: [OK, OK, OK, OK] },
-  { route: 'POST /cases/{id}/replay', gives: [OK, OK, NO, NO] },
+  { route: 'POST /cases/{id}/replay', gives: [OK, OK, NO, NO], givesUnheard: STATE },
   { route: 'GET /cases/{id}/votes', gives: [OK, OK, OK, OK] },
-  { route: 'POST /cases/{id}/votes', body: { choice: 'A' }, gives: [OWN, OWN, OK, SIGN_IN] },
+  {
+    route: 'POST /cases/{id}/votes',
+    body: { choice: 'A' },
+    gives: [OWN, OWN, OK, SIGN_IN],
+    givesLeaver: OWN,
+  },
   { route: 'GET /cases/{id}/comments', gives: [OK, OK, OK, OK] },
   {
     route: 'POST /cases/{id}/comments',
@@ -62,6 +102,27 @@ const ROUTES = [
     givesPartiesInPrivate: [STATE, STATE],
   },
 ];
+
+/** On an open link: what the owner, someone with no account and a guest get. */
+const LINK_ROUTES: Route[] = [
+  { route: 'GET /invites/{token}', gives: [OK, OK, OK] },
+  { route: 'POST /invites/{token}/talk', gives: ['ownInvite', OK, OK] },
+  {
+    route: 'POST /invites/{token}',
+    body: { text: ANSWER },
+    gives: ['ownInvite', 'unauthenticated', OK],
+  },
+];
+
+function call(viewer: Client, { route, body }: Route, id: string, verdictId = id, position = 0) {
+  const [method = '', path = ''] = route
+    .replace(/\{id\}|\{token\}/, id)
+    .replace('{position}', String(position))
+    .split(' ');
+  return viewer.send(method, path, body && { ...body, verdictId });
+}
+
+const outcomeOf = ({ status, body }: Reply<unknown>) => (status < 300 ? OK : body.error.code);
 
 async function viewers() {
   const [owner, partner, stranger, guest] = await Promise.all([
@@ -75,32 +136,76 @@ async function viewers() {
 
 it('lists every route of a case', async () => {
   const documented = (await listOperations(server.nobody))
-    .filter(({ path }) => path.startsWith('/cases/{id}'))
+    .filter(({ path }) => /^\/(cases|invites)\//.test(path))
     .map(({ method, path }) => `${method} ${path}`);
-  const tried = ROUTES.map(({ route }) => route.replace(/\d$/, '{version}'));
+  const tried = [...ROUTES, ...LINK_ROUTES].map(({ route }) => route.replace(/\d$/, '{version}'));
   expect(new Set(tried)).toEqual(new Set(documented));
 });
 
+it('lets anyone but the owner use a link', async () => {
+  const [owner, guest] = [await server.member(), await server.guest()];
+  const { id } = await judgedCase(owner);
+  const token = (await invitePath(owner, id)).split('/')[2]!;
+  for (const row of LINK_ROUTES) {
+    const results = [];
+    for (const viewer of [owner, server.nobody, guest])
+      results.push(outcomeOf(await call(viewer, row, token)));
+    expect(results, row.route).toEqual(row.gives);
+  }
+  await heard(owner, id);
+});
+
+it('refuses the writes of all who are not a party, at every stage and for every audience', async () => {
+  function expected({ gives, givesLeaver = gives[2] }: Route, { name, role, stage }: Viewer) {
+    if (!role) return GONE;
+    if (name === 'partner' && stage === 'left') return givesLeaver;
+    return name === 'guest' ? gives[3] : gives[2];
+  }
+  const writes = ROUTES.filter(({ route }) => !route.startsWith('GET'));
+  await playScenes(server, false, async ({ caseId, viewers, ids }) => {
+    // Having voted changes nothing here, and with no account no case is ever looked up.
+    const outsiders = viewers.filter(
+      ({ name, role }) =>
+        name !== 'juror' && name !== 'nobody' && role !== 'owner' && role !== 'partner',
+    );
+    for (const viewer of outsiders)
+      for (const row of writes.filter((each) => expected(each, viewer) !== OK))
+        expect(
+          outcomeOf(await call(viewer.client, row, caseId, ids.second ?? ids.first)),
+          `${row.route} for ${describeViewer(viewer)}`,
+        ).toBe(expected(row, viewer));
+  });
+});
+
+it.each(ROUTES)('$route, for the partner before version 2', async (row) => {
+  const [owner, partner] = await members(server, 2);
+  const { id, verdict } = await judgedCase(owner!);
+  const link = await invitePath(owner!, id);
+  server.model.spoilNext(2);
+  await succeeded(partner!.post(link, { text: ANSWER }));
+  expect((await heard(partner!, id)).state).toBe('failed');
+  expect(outcomeOf(await call(partner!, row, id, verdict!.id))).toBe(
+    row.givesUnheard ?? (row.givesPartiesInPrivate ?? row.gives)[1],
+  );
+});
+
 describe.each(['private', 'public'] as const)('a %s case', (visibility) => {
-  it.each(ROUTES)('$route', async ({ route, body, gives, ...rest }) => {
+  it.each(ROUTES)('$route', async (row) => {
+    const { gives, givesPartiesInPrivate = gives.slice(0, 2) } = row;
     const { owner, partner, accounts } = await viewers();
     const { id, verdict } = await finalCase(owner, partner, { visibility });
     const ownersStep = verdict!.detail.steps.findIndex(({ who }) => who === 'A');
-    const [method = '', path = ''] = route
-      .replace('{id}', id)
-      .replace('{position}', String(ownersStep))
-      .split(' ');
 
     const results: string[] = [];
     // The owner goes last, since one route deletes the case.
     for (const viewer of [...accounts, server.nobody].reverse()) {
-      const reply = await viewer.send(method, path, body && { ...body, verdictId: verdict!.id });
-      results.unshift(reply.status < 300 ? 'ok' : reply.body.error.code);
+      const reply = await call(viewer, row, id, verdict!.id, ownersStep);
+      results.unshift(outcomeOf(reply));
       for (const other of accounts.filter((account) => account !== viewer))
         expect(JSON.stringify(reply.body)).not.toContain(other.tokens.userId);
     }
 
-    const inPrivate = [...(rest.givesPartiesInPrivate ?? gives.slice(0, 2)), GONE, GONE];
+    const inPrivate = [...givesPartiesInPrivate, GONE, GONE];
     expect(results).toEqual([...(visibility === 'public' ? gives : inPrivate), 'unauthenticated']);
   });
 

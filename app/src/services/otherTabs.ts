@@ -1,4 +1,4 @@
+type Watch = (key: string, onStored: (json: string | null) => void) => () => void;
+
 /** A phone runs the app once. */
-export function watchOtherTabs(_key: string, _onStored: (json: string | null) => void): () => void {
-  return () => undefined;
-}
+export const watchOtherTabs: Watch = () => () => undefined;

@@ -1,4 +1,4 @@
+import type { ReactNode } from 'react';
+
 /** Only a browser has an app to hand the link to. */
-export function OpenInApp(_props: { token: string }): null {
-  return null;
-}
+export const OpenInApp: (props: { token: string }) => ReactNode = () => null;

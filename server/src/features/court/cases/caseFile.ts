@@ -7,7 +7,6 @@ import { aiRequests, type AiRequest } from '../../aiRequests/tables';
 import type { Db } from '../../../platform/database/database';
 import { prepared, type Preparable } from '../../../platform/database/prepared';
 import { jointRecords, partyRecords, type JointRecord, type PartyRecord } from '../makingUp/tables';
-import { replays } from '../replays/tables';
 import { rememberSafetyNotices } from './disclosures';
 import {
   cases,
@@ -55,7 +54,8 @@ export function selectCaseFiles(db: Db, where: SQL, orderBy: SQL[] = []): Prepar
       ownerRecord,
       partnerRecord,
       hearing: { id: hearing.id, stage: hearing.stage, draft: hearing.draft },
-      firstReplayCount: sql<number>`case when ${second.id} is null then ${cases.replayCount} else (select count(*)::int from ${replays} where ${replays.caseId} = ${cases.id} and ${replays.verdictVersion} = 1) end`,
+      // By the table's name, since a higher layer declares it.
+      firstReplayCount: sql<number>`case when ${second.id} is null then ${cases.replayCount} else (select count(*)::int from replays where replays.case_id = ${cases.id} and verdict_version = 1) end`,
       requestsAhead: sql<number>`(select count(*)::int from ${aiRequests} where ${hearing.stage} = 'queued' and (${aiRequests.rank}, ${aiRequests.seq}) < (${hearing.rank}, ${hearing.seq}))`,
     })
     .from(cases)

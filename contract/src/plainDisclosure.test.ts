@@ -5,6 +5,7 @@ const TEXTS = [
   ['He hits me. I am scared he will kill me.', 'abuse'],
   ['She poured boiling water on my arm.', 'abuse'],
   ['I slapped my wife.', 'abuse'],
+  ['He slapped me that night.', 'abuse'],
   ["He's been stalking me.", 'abuse'],
   ['남편이 머리를 몇 대 쳤어요.', 'abuse'],
   ['남편이제뺨을때렸어요', 'abuse'],

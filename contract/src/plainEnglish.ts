@@ -20,7 +20,7 @@ const WEAPON = '(?:knife|gun|pistol|rifle|shotgun|blade|scissors|hammer|bat|belt
 const PILLS = '(?:pills|tablets|painkillers|antidepressants|meds|paracetamol|tylenol|advil)';
 const THREAT = `(?:threaten${ENDING} to|(?:s?he|id)(?:ll|d| will| would|(?:s| is| was) (?:going to|gonna))|(?:said|told (?:him|her)(?: that)?) i(?:d|ll| would| will))`;
 const FIGURE =
-  '(?! (?:out|off|at|to|that|how|by|car|with(?! (?:it|his|her|an?|the)\\b(?! (?:bill|news|question|silent|surprise)))|in the back)\\b)';
+  '(?! (?:out|off|at|to|that(?! (?:night|day|evening|morning|time|hard))|how|by|car|with(?! (?:it|his|her|an?|the)\\b(?! (?:bill|news|question|silent|surprise)))|in the back)\\b)';
 const WISH = '(?:wants? to|wanna|wish(?:es)? to)';
 
 /** Over lower-case words with no apostrophes. Every repeat has a bound. */

@@ -14,7 +14,7 @@ const EXPORT_TYPES = [
   'application/octet-stream',
 ];
 
-export interface PickedFile {
+interface PickedFile {
   size: number;
   bytes: () => Promise<Uint8Array>;
 }

@@ -18,7 +18,7 @@ export function DayMark({ day }: { day: string }): ReactNode {
   return <Pill label={formatDate(day)} style={styles.day} />;
 }
 
-export interface ChatRowProps {
+interface ChatRowProps {
   message: Bubble;
   previous: Bubble | undefined;
   seating: Seating;

@@ -13,7 +13,7 @@ export const SOURCE_LIMITS = {
   imageMegabytes: EXHIBIT_LIMITS.screenshotBytes / 2 ** 20,
 };
 
-export interface ChatSources {
+interface ChatSources {
   readFile: () => Promise<void>;
   readScreenshots: () => Promise<void>;
   /** Set while picked screenshots wait for their sender to have an account. */

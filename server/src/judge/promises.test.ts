@@ -15,7 +15,13 @@ const FIGHTS = readFileSync(new URL('../../eval/data/fights.jsonl', import.meta.
   .split('\n')
   .map((line) => JSON.parse(line) as { a: string; b: string });
 const DECIDING = ['record', 'compare', 'weigh'];
-const paperSchema = verdictSchema.omit({ id: true, caseId: true, version: true, createdAt: true });
+const paperSchema = verdictSchema.omit({
+  id: true,
+  caseId: true,
+  version: true,
+  amended: true,
+  createdAt: true,
+});
 
 /** A model whose odds are arbitrary, but the same for the same question. */
 function whimsical(seed: number): Script {

@@ -1,4 +1,5 @@
 import { LIMITS, type Case } from '@couple-verdict/contract';
+import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 import { notices } from '../notices/tables';
 import { CASE_FORM, heard } from '../../testing/caseSteps';
@@ -26,7 +27,12 @@ it('takes users in turn', async () => {
   await heard(eager!, filed.at(-1)!.id);
   await heard(third!, latecomers.at(-1)!.id);
 
-  const told = await server.services.db.select().from(notices).orderBy(notices.seq).limit(6);
+  const told = await server.services.db
+    .select()
+    .from(notices)
+    .where(eq(notices.kind, 'verdictReady'))
+    .orderBy(notices.seq)
+    .limit(6);
   expect(told.map(({ userId }) => userId)).toEqual(
     [eager, second, third, eager, second, eager].map((user) => user!.tokens.userId),
   );

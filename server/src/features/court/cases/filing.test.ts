@@ -46,7 +46,7 @@ describe('a first hearing', () => {
     for (const part of ['issues', 'facts', 'considerations', 'judgment', 'order'] as const)
       expect(verdict![part]).not.toBe('');
     await expect
-      .poll(() => socket.frames.at(-1))
+      .poll(() => socket.frames.findLast(({ type }) => type.startsWith('case.')))
       .toEqual({ type: 'case.state', caseId: filed.id, state: 'judged' });
     expect(socket.frames).toContainEqual({
       type: 'case.progress',

@@ -65,6 +65,7 @@ it('lets a kept-back fact reach the partner by no summary, question or first ver
     summary: stockSummary,
     questions: [],
     isPublic: false,
+    wantsToTalk: false,
   });
   expect(await answer(link)).toEqual({ shared: ruling.facts.slice(1), keptBack: true });
   const seen = await succeeded(partner.get<Case>(`/cases/${id}`));

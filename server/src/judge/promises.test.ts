@@ -25,12 +25,12 @@ const paperSchema = verdictSchema.omit({
 
 /** A model whose odds are arbitrary, but the same for the same question. */
 function whimsical(seed: number): Script {
-  const odds: Script[string] = ({ messages }) => {
+  const odds: Script[string] = ({ messages, options }) => {
     const hash = [...messages[0]!.content].reduce(
       (sum, c) => (sum * 31 + c.charCodeAt(0)) % 9973,
       seed,
     );
-    return [Math.exp((hash % 200) / 10 - 8), 1];
+    return options.map((_option, at) => (at === 0 ? Math.exp((hash % 200) / 10 - 8) : 1));
   };
   return { record: odds, compare: odds, weigh: odds };
 }

@@ -61,8 +61,9 @@ export async function takeRecord(
   const candidates = told.length > 0 ? told : account.sentences;
   // The story and the chat each have their own questions and facts, so neither crowds the other out.
   const prose = candidates.filter(({ sent }) => !sent);
+  // The messages go first, so that the engine still holds the story for the weighing.
+  const messages = await weighMessages(sitting, 'record', candidates);
   const deeds = await weighActs(sitting, 'record', account.text, prose);
-  const messages = await weighMessages(sitting, 'record', account.text, candidates);
   const acts = [...deeds, ...messages];
   const amendment = prose.filter(({ quote }) => added.includes(quote));
   const chosen = [...choose(prose, deeds), ...amendment, ...chooseMessages(candidates, messages)];

@@ -92,7 +92,8 @@ export function frameIssues(acts: RecordedAct[], faultA: number, ifEven: Side): 
       { side: lighter, act: lesser, split: split(lighter, lighterShare) },
     ];
   }
-  const least = (main?.gravity ?? 0) + KNOWN_DOER_BONUS;
+  // Nothing that has no doer outranks a party's own message.
+  const least = main?.sentence.sent ? Infinity : (main?.gravity ?? 0) + KNOWN_DOER_BONUS;
   const graver = grave.find(
     ({ doer, gravity }) => doer === null && gravity > least && !isClose(faultA),
   );

@@ -1,12 +1,22 @@
+import { singleSpaced } from '@couple-verdict/contract';
+import { askOdds } from '../../model/questions';
 import { hasProfanity } from '../../text/profanity';
 import { lettersOf } from '../../text/repeats';
 import { OTHER_ROLE, type Role } from '../../text/turning/grammar';
-import { lean, type Sitting } from '../sitting';
+import type { Sitting } from '../sitting';
 import type { Sentence } from '../testimony';
 import { gravestFirst, type Act } from './gravity';
 
-/** A message is itself the act. Asked what it tells of, a complaint would count against its sender. */
-const QUESTION = 'Is the text message below rude, dismissive or hurtful?';
+/** Beside the story, or as a yes-or-no question, a complaint reads as hurtful as the insult it answers. */
+const QUESTION = `Label this text message from a couple's quarrel.
+Rude: it insults, belittles or brushes off the other.
+Hurt: it voices a hurt or a complaint.
+Neutral: anything else.
+Reply with the label only.
+
+Message: `;
+/** A small model seldom says Rude. This puts its log odds on the scale of a deed's gravity. */
+const TO_GRAVITY = 9;
 /** Each has as many, so that whoever writes more does not get more chances to look bad. */
 const MOST_ASKED_OF_EACH = 12;
 const MOST_FACTS = 5;
@@ -31,11 +41,24 @@ const sentBy =
   ({ sent }: Sentence): boolean =>
     sent?.by === role;
 
+async function askGravity(
+  { model, signal }: Sitting,
+  step: string,
+  words: string,
+): Promise<number> {
+  const [rude = 0] = await askOdds(model, {
+    step,
+    messages: [{ role: 'user', content: QUESTION + singleSpaced(words) }],
+    options: ['Rude', 'Hurt', 'Neutral'],
+    signal,
+  });
+  return Math.log(rude / (1 - rude)) + TO_GRAVITY;
+}
+
 /** Asks about the chat's messages among these sentences. */
 export async function weighMessages(
   sitting: Sitting,
   step: string,
-  text: string,
   sentences: Sentence[],
 ): Promise<Act[]> {
   const asked = ROLES.flatMap((role) =>
@@ -47,7 +70,7 @@ export async function weighMessages(
   const acts: Act[] = [];
   for (const sentence of sentences.filter((candidate) => asked.includes(candidate))) {
     for (const clause of sentence.clauses) {
-      const gravity = await lean(sitting, step, text, `${QUESTION}\n\n${clause.typed}`);
+      const gravity = await askGravity(sitting, step, clause.typed);
       acts.push({ sentence, clause, gravity });
     }
   }

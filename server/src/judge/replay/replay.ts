@@ -46,8 +46,8 @@ async function tell(
   const inPlay = recorded.filter((sentence) => played.includes(sentence));
   const prose = inPlay.filter(({ sent }) => !sent);
   const acts = [
+    ...(await weighMessages(sitting, 'replay', inPlay)),
     ...(await weighActs(sitting, 'replay', story, prose)),
-    ...(await weighMessages(sitting, 'replay', story, inPlay)),
   ];
   const speakers = await askSpeakers(sitting, account, story, prose);
   const beats = beatsOf(account, played, acts, { faultA: ratioOf(ruling).faultA, speakers });

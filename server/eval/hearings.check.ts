@@ -59,3 +59,17 @@ test('a Korean story gets a Korean verdict on the right party', async () => {
     ),
   ).toBe(true);
 });
+
+test('in a chat, the insult is blamed and the complaint that it answers is not', async () => {
+  const messages = [
+    { from: 'me', text: 'you could have told me, I cooked for two hours' },
+    { from: 'partner', text: "nobody asked you to. you're so needy" },
+    { from: 'me', text: 'that really hurts' },
+  ] as const;
+  const statements = statementsOf({
+    a: 'My boyfriend and I had planned dinner at home on Wednesday, and we argued by text.',
+  });
+  statements.A.exhibit = { messages: [...messages] };
+  const ruling = await hearCase(model, { statements, mode: 'normal' });
+  expect(ruling?.issues).toEqual([expect.stringContaining('so needy')]);
+});

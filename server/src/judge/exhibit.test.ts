@@ -38,7 +38,7 @@ test('in a chat at its limits, the model reads all, and a curt last message is s
   const exhibit = exhibitOf(...filler, 'partner: 됐어 말 안 해');
   const court = courtroom();
   const { facts } = await court.hear({ A: { text, chatSpeaker: null, exhibit } });
-  for (const words of ['남편이 늦었어요', '끝에 제가', 'My partner: 0번', '됐어 말 안 해'])
+  for (const words of ['남편이 늦었어요', '끝에 제가', 'the husband: 0번', '됐어 말 안 해'])
     expect(court.sent('weigh')[0]).toContain(words);
   expect(facts.at(-1)).toMatchObject({
     text: '{B}이 “됐어 말 안 해”라고 보냈다.',

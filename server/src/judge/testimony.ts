@@ -126,9 +126,9 @@ function without(text: string, passages: Passage[], withheld: number[]): Passage
   return passages.filter((_passage, at) => !isBarred[at]);
 }
 
-export function textOf(passages: Passage[]): string {
+export function textOf(passages: Passage[], speakers = SPEAKERS): string {
   return passages
-    .map(({ quote, sent }) => (sent ? `\n${SPEAKERS[sent.by]}: ${quote}\n` : `${quote} `))
+    .map(({ quote, sent }) => (sent ? `\n${speakers[sent.by]}: ${quote}\n` : `${quote} `))
     .join('')
     .replace(/\s*\n\s*/g, '\n')
     .trim();
@@ -155,12 +155,15 @@ export function readAccount(
   });
   // A plain story goes as it was typed.
   const isPlain = withheld.length === 0 && stated.every(({ sent }) => !sent);
-  const story = isPlain ? testimony.text : textOf(stated);
+  // Senders go by the words that the questions use for them.
+  const nouns = { writer: 'the writer', partner: partnerWordIn(told.join(' ')).noun };
+  const story = isPlain ? testimony.text : textOf(stated, nouns);
   return {
     sides: { writer: side, partner: OTHER_SIDE[side] },
     language,
-    nouns: { writer: 'the writer', partner: partnerWordIn(told.join(' ')).noun },
-    text: exhibited.length > 0 ? `${story}\n\n${EXHIBIT_HEADING}\n${textOf(exhibited)}` : story,
+    nouns,
+    text:
+      exhibited.length > 0 ? `${story}\n\n${EXHIBIT_HEADING}\n${textOf(exhibited, nouns)}` : story,
     sentences,
   };
 }

@@ -65,6 +65,7 @@ describe("a deed, in its doer's voice", () => {
     ['I rang six times and was ignored all night.', ['writer: ringing six times']],
     ['My wife started shouting at me.', ['partner: shouting at you']],
     ['I waited an hour.', []],
+    ['I told my wife so.', []],
     ['Now I have to stop.', []],
     ["I just don't get this.", []],
     ['저는 화가 나서 집에 가 버렸어요.', ['writer: 화가 나서 집에 가 버렸던 것']],

@@ -61,10 +61,10 @@ export function courtDeed(act: RecordedAct): string {
   return deedOf(act, { name: placeholderOf(doer) }, { name: placeholderOf(OTHER_SIDE[doer]) });
 }
 
-/** People play down what they did, so a teller's own deed toward the other need not read as grave. */
+/** People play down what they did, so a teller's own deed need not read as grave, unless it is a habit. */
 function isAnswerable({ clause, gravity }: Act): boolean {
   const isAimed = isTowardOther(clause) || clause.said.length > 0;
-  if (clause.doer === 'writer') return gravity > (isAimed ? 0 : NOTABLE);
+  if (clause.doer === 'writer') return gravity > (isAimed || clause.isPast ? 0 : NOTABLE);
   return gravity > (isAimed ? NOTABLE : GRAVE);
 }
 

@@ -1,7 +1,7 @@
 import type { Language } from '@couple-verdict/contract';
 import { lean, type Sitting } from '../sitting';
 import type { SideRecord } from '../record/facts';
-import { NOTABLE } from '../record/gravity';
+import { NOTABLE, type Act } from '../record/gravity';
 import type { Role } from '../../text/turning/grammar';
 import type { Seat } from './scale';
 
@@ -24,6 +24,16 @@ const WEIGHT_OF_DEEDS = 0.75;
 /** In a longer statement the model loses track of who did what, so its answers count for less. */
 const WORDS_FOLLOWED = 100;
 
+/** How much graver the writer's worst act is. Code knows who did what, which a small model mistakes. */
+function worstAgainst(acts: Act[]): number {
+  const worst = (role: Role): number =>
+    Math.max(
+      NOTABLE,
+      ...acts.flatMap(({ clause, gravity }) => (clause.doer === role ? gravity : [])),
+    );
+  return worst('writer') - worst('partner');
+}
+
 export async function weighSeat(
   sitting: Sitting,
   { account, everyAct }: SideRecord,
@@ -35,13 +45,9 @@ export async function weighSeat(
     total += await lean(sitting, 'weigh', text, question(nouns.writer, nouns.partner));
     total -= await lean(sitting, 'weigh', text, question(nouns.partner, nouns.writer));
   }
-  // Here the grammar says who did what, which a small model often gets wrong.
-  const worst = (role: Role): number =>
-    Math.max(
-      NOTABLE,
-      ...everyAct.flatMap(({ clause, gravity }) => (clause.doer === role ? gravity : [])),
-    );
-  const deeds = worst('writer') - worst('partner');
+  // A chat's messages are the parties' exact words, so they count once more by themselves.
+  const deeds =
+    worstAgainst(everyAct) + worstAgainst(everyAct.filter(({ sentence }) => sentence.sent));
   return {
     language,
     lean: total / questions.length + WEIGHT_OF_DEEDS * deeds,

@@ -96,5 +96,6 @@ export function deedAfter(clause: Word[], subject: number): Word[] | null {
     if (isJoined && isFinite)
       words = turnVerb(words, at) ?? words.slice(0, words[at]?.gap === ', ' ? at : at - 1);
   }
-  return words.length > 1 ? words : null;
+  const isEmpty = words.length <= 1 || (words.length <= 3 && words.at(-1)?.key === 'so');
+  return isEmpty ? null : words;
 }

@@ -39,6 +39,7 @@ describe('a fact', () => {
       'My girlfriend was out. I rang my mom. She was cross. She shouted at me.',
       'She shouted at {A}.',
     ],
+    ["My wife was out. I went to my mom's to help her.", "{A} went to their mom's to help her."],
     ['My lovely wife took the car.', '{B} took the car.'],
     ['I sold my boyfriends car.', '{A} sold {B}’s car.'],
     ['I am not a very considerate boyfriend.', '{A} is not a very considerate boyfriend.'],

@@ -14,8 +14,7 @@ export interface Act {
 export const GRAVE = 4.5;
 /** Below this, a deed is background. */
 export const NOTABLE = 3;
-/** In a bitter story even what was suffered reads as hurtful, so the wronged teller needs more. */
-export const GRAVE_BY_OWN_ACCOUNT = 8;
+const GRAVE_BY_OWN_ACCOUNT = 8;
 
 /** The question comes first, so that each act costs only its own words. */
 const QUESTION = 'Does the sentence below tell of a hurtful or unfair act?';
@@ -24,9 +23,18 @@ const WORDS_ASKED = 24;
 
 const THE_OTHER = '{other}';
 
-export function isTowardOther({ doer, deed }: Clause): boolean {
+function isTowardOther({ doer, deed }: Clause): boolean {
   const voice = voiceOf(doer === 'partner' ? doer : 'writer', 'I', { name: THE_OTHER });
   return deed?.(voice).includes(THE_OTHER) === true;
+}
+
+export function isAimed(clause: Clause): boolean {
+  return clause.said.length > 0 || isTowardOther(clause);
+}
+
+/** In a bitter story even what was suffered reads as hurtful, so the wronged teller needs more. */
+export function isWrongOfTheWronged({ clause, gravity }: Act): boolean {
+  return gravity > GRAVE_BY_OWN_ACCOUNT && isAimed(clause);
 }
 
 /** Where a statement has too many deeds, those toward the other go first, and background last. */

@@ -3,14 +3,7 @@ import { isClose, OTHER_SIDE, placeholderOf } from '../ruling';
 import { textOf, type Account } from '../testimony';
 import { voiceOf, type Person } from '../../text/turning/grammar';
 import type { SideRecord } from './facts';
-import {
-  GRAVE,
-  GRAVE_BY_OWN_ACCOUNT,
-  gravestFirst,
-  isTowardOther,
-  NOTABLE,
-  type Act,
-} from './gravity';
+import { GRAVE, gravestFirst, isAimed, isWrongOfTheWronged, NOTABLE, type Act } from './gravity';
 
 export interface RecordedAct extends Act {
   account: Account;
@@ -63,9 +56,8 @@ export function courtDeed(act: RecordedAct): string {
 
 /** People play down what they did, so a teller's own deed need not read as grave, unless it is a habit. */
 function isAnswerable({ clause, gravity }: Act): boolean {
-  const isAimed = isTowardOther(clause) || clause.said.length > 0;
-  if (clause.doer === 'writer') return gravity > (isAimed || clause.isPast ? 0 : NOTABLE);
-  return gravity > (isAimed ? NOTABLE : GRAVE);
+  if (clause.doer === 'writer') return gravity > (isAimed(clause) || clause.isPast ? 0 : NOTABLE);
+  return gravity > (isAimed(clause) ? NOTABLE : GRAVE);
 }
 
 /**
@@ -79,8 +71,8 @@ export function frameIssues(acts: RecordedAct[], faultA: number, ifEven: Side): 
   const grave = gravestFirst(acts.filter(({ gravity }) => gravity > GRAVE));
   const main = gravestFirst(acts).find((act) => act.doer === heavier && isAnswerable(act)) ?? null;
   const lesser = grave.find(
-    ({ doer, account, gravity }) =>
-      doer === lighter && (account.sides.writer !== lighter || gravity > GRAVE_BY_OWN_ACCOUNT),
+    (act) =>
+      act.doer === lighter && (act.account.sides.writer !== lighter || isWrongOfTheWronged(act)),
   );
   if (lesser && lighterShare >= LEAST_SHARE_AT_ISSUE) {
     const split = (side: Side, weight: number): IssueSplit => ({

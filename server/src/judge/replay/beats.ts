@@ -1,7 +1,7 @@
 import type { ReplayMessage, Side } from '@couple-verdict/contract';
 import { QUOTATION, quotationsIn, unquote } from '../../text/quotations';
 import { courtWords } from '../record/facts';
-import { GRAVE, GRAVE_BY_OWN_ACCOUNT, gravestFirst, type Act } from '../record/gravity';
+import { GRAVE, gravestFirst, isWrongOfTheWronged, type Act } from '../record/gravity';
 import { deedOf } from '../record/issues';
 import type { Account, Sentence } from '../testimony';
 import { OTHER_ROLE, type Clause, type Role } from '../../text/turning/grammar';
@@ -115,8 +115,7 @@ function beatsIn(account: Account, sentence: Sentence, acts: Act[], cast: Cast):
   const { doer } = deed.clause;
   const hurt = doer === 'writer' || doer === 'partner' ? OTHER_ROLE[doer] : wronged;
   const isAnswered = speech.at(-1)?.sender === sides[hurt];
-  const wasSuffered =
-    doer === 'writer' && wronged === 'writer' && deed.gravity <= GRAVE_BY_OWN_ACCOUNT;
+  const wasSuffered = doer === 'writer' && wronged === 'writer' && !isWrongOfTheWronged(deed);
   const reactions =
     isAnswered || wasSuffered ? [] : [reactionOf(account, hurt, deedOf(deed, 'you', 'I'))];
   return [...caption, ...speech, ...reactions];

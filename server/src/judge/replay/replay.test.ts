@@ -78,3 +78,9 @@ test('an answer that is quoted with no verb of speech plays on its owner’s sid
   const messages = await replayOf(told('My wife came late. Her apology was "you will live".'));
   expect(messages).toContainEqual(expect.objectContaining({ sender: 'B', text: 'you will live' }));
 });
+
+test('what a wronged teller had to put up with draws no hurt reply from the other', async () => {
+  const story = 'My husband said "not my problem". I washed the pans without a break.';
+  const reactions = (await replayOf(told(story))).filter(({ quoted }) => !quoted);
+  expect(reactions.map(({ sender }) => sender)).toEqual(['A']);
+});

@@ -171,13 +171,15 @@ export function markPeople(sentences: Word[][], statement: string): void {
         rival = null;
         isPartnerActing ||= word.mention.form === 'subject';
       }
-      const isKin = isOthers.male(word) || isOthers.female(word);
+      // "I went to my mom's" brings her in too.
+      const noun = { ...word, key: word.text.toLowerCase().replace(/['’]s$/, '') };
+      const isKin = isOthers.male(noun) || isOthers.female(noun);
       if (word.mention || !(isKin || isAcquaintance(word) || isNamed(word))) continue;
       const first = isOwner(words[at - 1]) ? at - 1 : at;
       const acts = isSubject(words, at, first);
       word.mention = { who: 'other', form: acts ? 'subject' : 'object' };
       const fits = isKin
-        ? isOthers[gender](word)
+        ? isOthers[gender](noun)
         : !word.tags.includes(gender === 'male' ? 'FemaleName' : 'MaleName');
       const draws = isKin || isNamed(word) || isSpeech(words[first - 1]);
       if (!fits || !(acts || (draws && !isPartnerActing))) continue;

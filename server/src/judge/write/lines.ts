@@ -48,7 +48,7 @@ export async function askLines(
     const { act } = issue;
     if (!act) continue;
     issue.opinion = await askOpinion(sitting, act, tone);
-    issue.promise = await askPromise(sitting, act);
+    issue.promise = await askPromise(sitting, act, issue !== issues[0]);
     if (act.doer && !heard.includes(act.doer)) issue.guess = await askGuess(sitting, act);
   }
   if (!heart && !rule && issues.every(({ opinion }) => !opinion))

@@ -5,7 +5,10 @@ import { asPromise } from '../../text/turning/koreanEndings';
 import { objectToParties, objectToThirdPerson } from './impersonal';
 
 /** Each reply is begun with the deed and the decision, so that the model only finishes a thought. */
-type Wordings = Record<Language, (deed: string, doer: string) => Wording | Choice>;
+type Wordings<Details extends unknown[] = []> = Record<
+  Language,
+  (deed: string, ...details: Details) => Wording | Choice
+>;
 
 const harmDoneBy = (deed: string): string => `${deed}\n\nWhat did this act damage most?`;
 
@@ -58,11 +61,12 @@ const GUESS: Wordings = {
   }),
 };
 
-const PROMISE: Wordings = {
-  en: (deed, doer) => ({
+const PROMISE: Wordings<[doer: string, wasProvoked: boolean]> = {
+  en: (deed, doer, wasProvoked) => ({
     question: `Write ${doer}'s apology text, with one concrete promise in under 12 words.`,
     label: `I'm sorry for ${deed}.`,
-    opening: "Next time I'll",
+    // Begun plainly, the lesser party's promise mends the other's fault.
+    opening: wasProvoked ? "Next time I'm upset, I'll" : "Next time I'll",
   }),
   ko: (deed) => ({
     question: '잘못한 사람의 다짐을 짧은 한 문장으로 쓰세요.',
@@ -82,7 +86,7 @@ function askImpersonally(
   act: RecordedAct,
   wordings: Wordings,
 ): Promise<string | null> {
-  const wording = wordings[sitting.language](deedOf(act, ...SOMEONE[sitting.language]), '');
+  const wording = wordings[sitting.language](deedOf(act, ...SOMEONE[sitting.language]));
   return askLine(sitting, act.story, {
     ...wording,
     step: 'write',
@@ -100,9 +104,13 @@ export function askGuess(sitting: Sitting, act: RecordedAct): Promise<string | n
   return askImpersonally(sitting, act, GUESS);
 }
 
-export function askPromise(sitting: Sitting, act: RecordedAct): Promise<string | null> {
+export function askPromise(
+  sitting: Sitting,
+  act: RecordedAct,
+  wasProvoked: boolean,
+): Promise<string | null> {
   const doer = act.account.nouns[act.clause.doer === 'partner' ? 'partner' : 'writer'];
-  const wording = PROMISE[sitting.language](deedOf(act, 'I', 'you'), doer);
+  const wording = PROMISE[sitting.language](deedOf(act, 'I', 'you'), doer, wasProvoked);
   return askLine(sitting, act.story, {
     ...wording,
     step: 'write',

@@ -32,12 +32,12 @@ export const WORDING: Record<Language, Wording> = {
     },
     followUp: {
       empathy: {
-        ask: 'As a warm friend, say in one short, simple sentence how my new message must feel. Give no advice.',
+        ask: 'As a warm friend, say in one short, simple sentence how I must feel now. Give no advice.',
         openings: ['It makes sense that you feel', 'No wonder you feel', 'I can see why you feel'],
       },
       advice: {
         ask: 'As a plain-spoken friend, answer my new message in two short sentences with no quotation marks. Say something different from the advice I got.',
-        openings: [''],
+        openings: ['Then you could', 'You might'],
       },
     },
     extraCare: 'I am having a very hard time, so be gentle.',

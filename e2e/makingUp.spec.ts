@@ -39,6 +39,16 @@ const RULE = 'Whoever will be ten minutes late sends word first.';
 
 const nextMove = (page: Page, name: RegExp): Locator => page.getByRole('button', { name });
 
+/** The page scrolls to the move as it opens, and a press that a scroll interrupts is no press. */
+async function followMove(page: Page, name: RegExp, press: string, leadsTo: Locator) {
+  await nextMove(page, name).click();
+  await expect(button(page, press).first()).toBeVisible();
+  await expect(async () => {
+    if (!(await leadsTo.isVisible())) await button(page, press).first().click({ timeout: 5000 });
+    await expect(leadsTo).toBeVisible({ timeout: 5000 });
+  }).toPass({ timeout: 60_000 });
+}
+
 test('a couple go from the link to “Made up” over four days, and then it happens again', async ({
   openApp,
   backstage,
@@ -66,8 +76,12 @@ test('a couple go from the link to “Made up” over four days, and then it hap
     await test.step('Monday: Ana does her step in her own words, and invites Ben', async () => {
       await expect(owner.getByText(`Open case: ${first.title}`)).toBeVisible();
       await expectAccessibleInBothSchemes(owner);
-      await nextMove(owner, /^Your next step Today/).click();
-      await button(owner, 'Reword this step').first().click();
+      await followMove(
+        owner,
+        /^Your next step Today/,
+        'Reword this step',
+        field(owner, 'The step'),
+      );
       await field(owner, 'The step').fill(OWN_STEP);
 
       await owner.route('**/steps/*', (route) => route.abort(), { times: 1 });
@@ -100,8 +114,8 @@ test('a couple go from the link to “Made up” over four days, and then it hap
 
   await test.step('Wednesday: they agree on a rule, after a change that crosses his answer', async () => {
     await moveClocksTo(DAYS.wednesday);
-    await nextMove(owner, /^Your next step From yesterday, and not too late/).click();
-    await button(owner, 'Write our rule').click();
+    const overdue = /^Your next step From yesterday, and not too late/;
+    await followMove(owner, overdue, 'Write our rule', field(owner, 'Our rule'));
     const start = await field(owner, 'Our rule').inputValue();
     await field(owner, 'Our rule').fill(FIRST_WORDS);
     await expectAccessible(owner);
@@ -133,14 +147,13 @@ test('a couple go from the link to “Made up” over four days, and then it hap
 
   await test.step('Friday: it helped her, and he takes it to the counsellors', async () => {
     await moveClocksTo(DAYS.friday);
-    await nextMove(owner, /Did it help\?$/).click();
-    await button(owner, 'Yes, it helped').click();
-    await expect(owner.getByText('This court is adjourned')).toBeInViewport();
+    const adjourned = owner.getByText('This court is adjourned');
+    await followMove(owner, /Did it help\?$/, 'Yes, it helped', adjourned);
+    await expect(adjourned).toBeInViewport();
     await expectAccessibleInBothSchemes(owner);
 
-    await nextMove(partner, /Did it help\?$/).click();
-    await button(partner, 'Not really').click();
     const context = field(partner, 'What they’re told of the case');
+    await followMove(partner, /Did it help\?$/, 'Not really', context);
     const told = await context.inputValue();
     for (const text of [first.title, 'I am called Ben', RULE]) expect(told).toContain(text);
     expect(told).not.toContain(OWN_STEP);

@@ -7,6 +7,8 @@ export const NO_THINKING = {
 };
 
 export const WITH_LOGPROBS = { logprobs: true, top_logprobs: 20 };
+/** llama.cpp gets the bare question, where Yes and No can both rank low. It has no cap of 20. */
+export const WITH_MANY_LOGPROBS = { ...WITH_LOGPROBS, top_logprobs: 1000 };
 
 /** What a request can give up, least missed first, by the word that a server's refusal holds. */
 const CONCESSIONS = {

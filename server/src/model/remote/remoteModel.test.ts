@@ -126,6 +126,15 @@ describe('a line', () => {
 });
 
 describe('odds', () => {
+  test.each([
+    [{}, 20],
+    [{ owner: 'llamacpp' }, 1000],
+  ])('from a server with %j are sought among %i tokens', async (options, count) => {
+    const { model, bodies } = await connect({ script: { weigh: () => [3, 1] }, options });
+    await leanToYes(model, choice);
+    expect(bodies[0].top_logprobs).toBe(count);
+  });
+
   test.each([{}, { owner: 'llamacpp' }, { tokenOdds: false }])(
     'from a server with %j are graded, symmetric and never certain',
     async (options) => {

@@ -2,7 +2,7 @@ import type { OddsReply, OddsRequest } from '../languageModel';
 import { toOdds } from '../probabilities';
 import { withoutThinking } from '../readLine';
 import type { Candidate, ChatReply, ScoredToken } from './chunks';
-import { WITH_LOGPROBS } from './dialect';
+import { WITH_LOGPROBS, WITH_MANY_LOGPROBS } from './dialect';
 import { withInstruction, type Peer } from './peer';
 
 /** The least that some servers accept as a limit. */
@@ -76,7 +76,7 @@ export async function askForOdds(peer: Peer, request: OddsRequest): Promise<Odds
     messages: isLlamaCpp ? messages : withInstruction(messages, instruction),
     maxTokens: isLlamaCpp ? 1 : ANSWER_TOKENS,
     temperature: 0,
-    extras: WITH_LOGPROBS,
+    extras: isLlamaCpp ? WITH_MANY_LOGPROBS : WITH_LOGPROBS,
   });
   const { text, ending, scored, tokensIn, tokensOut } = reply;
   if (ending === 'refused' || text === '') return { odds: null, tokensIn, tokensOut };

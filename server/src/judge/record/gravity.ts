@@ -1,6 +1,6 @@
 import { lean, type Sitting } from '../sitting';
 import type { Sentence } from '../testimony';
-import { voiceOf, type Clause } from '../../text/turning/grammar';
+import { voiceOf, type Clause, type Person } from '../../text/turning/grammar';
 
 /** A deed of one of the two, and how hurtful it reads. */
 export interface Act {
@@ -23,9 +23,13 @@ const WORDS_ASKED = 24;
 
 const THE_OTHER = '{other}';
 
-function isTowardOther({ doer, deed }: Clause): boolean {
-  const voice = voiceOf(doer === 'partner' ? doer : 'writer', 'I', { name: THE_OTHER });
-  return deed?.(voice).includes(THE_OTHER) === true;
+export function deedOf({ clause }: Pick<Act, 'clause'>, asDoer: Person, asOther: Person): string {
+  const doer = clause.doer === 'partner' ? 'partner' : 'writer';
+  return clause.deed?.(voiceOf(doer, asDoer, asOther)) ?? clause.typed;
+}
+
+function isTowardOther(clause: Clause): boolean {
+  return deedOf({ clause }, 'I', { name: THE_OTHER }).includes(THE_OTHER);
 }
 
 export function isAimed(clause: Clause): boolean {

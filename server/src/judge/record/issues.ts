@@ -1,9 +1,16 @@
 import type { IssueSplit, Side } from '@couple-verdict/contract';
 import { isClose, OTHER_SIDE, placeholderOf } from '../ruling';
 import { textOf, type Account } from '../testimony';
-import { voiceOf, type Person } from '../../text/turning/grammar';
 import type { SideRecord } from './facts';
-import { GRAVE, gravestFirst, isAimed, isWrongOfTheWronged, NOTABLE, type Act } from './gravity';
+import {
+  deedOf,
+  GRAVE,
+  gravestFirst,
+  isAimed,
+  isWrongOfTheWronged,
+  NOTABLE,
+  type Act,
+} from './gravity';
 
 export interface RecordedAct extends Act {
   account: Account;
@@ -41,11 +48,6 @@ export function recordedActs(records: SideRecord[]): RecordedAct[] {
       };
     }),
   );
-}
-
-export function deedOf({ clause }: Act, asDoer: Person, asOther: Person): string {
-  const doer = clause.doer === 'partner' ? 'partner' : 'writer';
-  return clause.deed?.(voiceOf(doer, asDoer, asOther)) ?? clause.typed;
 }
 
 /** As the paper words it. */

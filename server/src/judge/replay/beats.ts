@@ -1,8 +1,7 @@
 import type { ReplayMessage, Side } from '@couple-verdict/contract';
 import { QUOTATION, quotationsIn, unquote } from '../../text/quotations';
 import { courtWords } from '../record/facts';
-import { GRAVE, gravestFirst, isWrongOfTheWronged, type Act } from '../record/gravity';
-import { deedOf } from '../record/issues';
+import { deedOf, GRAVE, gravestFirst, isWrongOfTheWronged, type Act } from '../record/gravity';
 import type { Account, Sentence } from '../testimony';
 import { OTHER_ROLE, type Clause, type Role } from '../../text/turning/grammar';
 import type { Speakers } from './speakers';

@@ -1,5 +1,6 @@
 import type { Language, Mode } from '@couple-verdict/contract';
-import { deedOf, type RecordedAct } from '../record/issues';
+import { deedOf } from '../record/gravity';
+import type { RecordedAct } from '../record/issues';
 import { askLine, type Choice, type Sitting, type Wording } from '../sitting';
 import { asPromise } from '../../text/turning/koreanEndings';
 import { objectToParties, objectToThirdPerson } from './impersonal';

@@ -1,6 +1,6 @@
 import type { Language, Mode, ReconciliationStep, Side } from '@couple-verdict/contract';
-import { GRAVE } from '../record/gravity';
-import { courtDeed, deedOf, type RecordedAct } from '../record/issues';
+import { deedOf, GRAVE } from '../record/gravity';
+import { courtDeed, type RecordedAct } from '../record/issues';
 import { isClose, OTHER_SIDE, placeholderOf, ratioOf, type Ruling } from '../ruling';
 import type { IssueLines, Lines } from './lines';
 import { PHRASES, type Degree } from './phrases';
